@@ -1,0 +1,39 @@
+const TRANSFORMED_PACKAGES = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "@reduxjs/toolkit",
+  "@shopify/flash-list",
+  "@formatjs",
+  "canonicalize",
+  "immer",
+  "react-redux",
+];
+
+function createAppProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src", "<rootDir>/tests"],
+    testMatch: ["<rootDir>/tests/app/**/*.test.js"],
+    resolver: "react-native-worklets/jest/resolver",
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/setup.js"],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+  };
+}
+
+module.exports = {
+  // The first render of a test file includes transforming every module that it imports.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "domain",
+      testEnvironment: "node",
+      roots: ["<rootDir>/domain", "<rootDir>/tests"],
+      testMatch: ["<rootDir>/tests/domain/**/*.test.js"],
+    },
+    createAppProject("ios"),
+    createAppProject("android"),
+  ],
+};
