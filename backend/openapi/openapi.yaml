@@ -1,0 +1,142 @@
+openapi: 3.1.0
+info:
+  title: Homestamp API
+  version: 0.1.0
+  description: >-
+    JSON is camelCase. A create call takes a client-generated UUID as `id`, and a repeat returns
+    the stored row. An id that belongs to another user gives 404.
+servers:
+  - url: /
+security:
+  - bearerToken: []
+paths:
+  /me:
+    $ref: "./account.yaml#/paths/~1me"
+  /me/email:
+    $ref: "./account.yaml#/paths/~1me~1email"
+  /me/email/verification:
+    $ref: "./account.yaml#/paths/~1me~1email~1verification"
+  /me/password:
+    $ref: "./account.yaml#/paths/~1me~1password"
+  /me/deletion:
+    $ref: "./account.yaml#/paths/~1me~1deletion"
+  /auth/signup:
+    $ref: "./auth.yaml#/paths/~1auth~1signup"
+  /auth/login:
+    $ref: "./auth.yaml#/paths/~1auth~1login"
+  /auth/code/request:
+    $ref: "./auth.yaml#/paths/~1auth~1code~1request"
+  /auth/code/verify:
+    $ref: "./auth.yaml#/paths/~1auth~1code~1verify"
+  /auth/password/reset:
+    $ref: "./auth.yaml#/paths/~1auth~1password~1reset"
+  /auth/logout:
+    $ref: "./auth.yaml#/paths/~1auth~1logout"
+  /entries:
+    $ref: "./entries.yaml#/paths/~1entries"
+  /entries/{id}:
+    $ref: "./entries.yaml#/paths/~1entries~1{id}"
+  /entries/{id}/restore:
+    $ref: "./entries.yaml#/paths/~1entries~1{id}~1restore"
+  /health:
+    $ref: "./health.yaml#/paths/~1health"
+  /homes:
+    $ref: "./homes.yaml#/paths/~1homes"
+  /homes/claims:
+    $ref: "./homes.yaml#/paths/~1homes~1claims"
+  /homes/{id}:
+    $ref: "./homes.yaml#/paths/~1homes~1{id}"
+  /homes/{id}/changes:
+    $ref: "./homes.yaml#/paths/~1homes~1{id}~1changes"
+  /photos:
+    $ref: "./photos.yaml#/paths/~1photos"
+  /photos/{id}:
+    $ref: "./photos.yaml#/paths/~1photos~1{id}"
+  /systems:
+    $ref: "./systems.yaml#/paths/~1systems"
+  /systems/{id}:
+    $ref: "./systems.yaml#/paths/~1systems~1{id}"
+  /tasks:
+    $ref: "./tasks.yaml#/paths/~1tasks"
+  /tasks/{id}:
+    $ref: "./tasks.yaml#/paths/~1tasks~1{id}"
+components:
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+  schemas:
+    User:
+      $ref: "./account.yaml#/schemas/User"
+    Role:
+      $ref: "./auth.yaml#/schemas/Role"
+    Password:
+      $ref: "./auth.yaml#/schemas/Password"
+    NewPassword:
+      $ref: "./auth.yaml#/schemas/NewPassword"
+    EmailCode:
+      $ref: "./auth.yaml#/schemas/EmailCode"
+    Session:
+      $ref: "./auth.yaml#/schemas/Session"
+    Id:
+      $ref: "./common.yaml#/schemas/Id"
+    NullableId:
+      $ref: "./common.yaml#/schemas/NullableId"
+    Date:
+      $ref: "./common.yaml#/schemas/Date"
+    NullableDate:
+      $ref: "./common.yaml#/schemas/NullableDate"
+    Timestamp:
+      $ref: "./common.yaml#/schemas/Timestamp"
+    NullableTimestamp:
+      $ref: "./common.yaml#/schemas/NullableTimestamp"
+    Cents:
+      $ref: "./common.yaml#/schemas/Cents"
+    NullableCents:
+      $ref: "./common.yaml#/schemas/NullableCents"
+    NullableYear:
+      $ref: "./common.yaml#/schemas/NullableYear"
+    Text:
+      $ref: "./common.yaml#/schemas/Text"
+    Name:
+      $ref: "./common.yaml#/schemas/Name"
+    NullableName:
+      $ref: "./common.yaml#/schemas/NullableName"
+    EmailInput:
+      $ref: "./common.yaml#/schemas/EmailInput"
+    Error:
+      $ref: "./common.yaml#/schemas/Error"
+    EntryType:
+      $ref: "./entries.yaml#/schemas/EntryType"
+    EntryFields:
+      $ref: "./entries.yaml#/schemas/EntryFields"
+    Entry:
+      $ref: "./entries.yaml#/schemas/Entry"
+    Sqft:
+      $ref: "./homes.yaml#/schemas/Sqft"
+    Beds:
+      $ref: "./homes.yaml#/schemas/Beds"
+    Baths:
+      $ref: "./homes.yaml#/schemas/Baths"
+    Heating:
+      $ref: "./homes.yaml#/schemas/Heating"
+    HomeFacts:
+      $ref: "./homes.yaml#/schemas/HomeFacts"
+    Home:
+      $ref: "./homes.yaml#/schemas/Home"
+    ChangePage:
+      $ref: "./homes.yaml#/schemas/ChangePage"
+    Photo:
+      $ref: "./photos.yaml#/schemas/Photo"
+    SystemKind:
+      $ref: "./systems.yaml#/schemas/SystemKind"
+    SystemFields:
+      $ref: "./systems.yaml#/schemas/SystemFields"
+    SystemDraft:
+      $ref: "./systems.yaml#/schemas/SystemDraft"
+    System:
+      $ref: "./systems.yaml#/schemas/System"
+    TaskFields:
+      $ref: "./tasks.yaml#/schemas/TaskFields"
+    Task:
+      $ref: "./tasks.yaml#/schemas/Task"
