@@ -52,6 +52,10 @@ paths:
     $ref: "./photos.yaml#/paths/~1photos"
   /photos/{id}:
     $ref: "./photos.yaml#/paths/~1photos~1{id}"
+  /share-links:
+    $ref: "./shareLinks.yaml#/paths/~1share-links"
+  /share-links/{id}:
+    $ref: "./shareLinks.yaml#/paths/~1share-links~1{id}"
   /systems:
     $ref: "./systems.yaml#/paths/~1systems"
   /systems/{id}:
@@ -60,6 +64,20 @@ paths:
     $ref: "./tasks.yaml#/paths/~1tasks"
   /tasks/{id}:
     $ref: "./tasks.yaml#/paths/~1tasks~1{id}"
+  /homes/{id}/passport:
+    $ref: "./verify.yaml#/paths/~1homes~1{id}~1passport"
+  /verify/{code}:
+    $ref: "./verify.yaml#/paths/~1verify~1{code}"
+  /verify/{code}/report.pdf:
+    $ref: "./verify.yaml#/paths/~1verify~1{code}~1report.pdf"
+  /verify/{code}/bundle.zip:
+    $ref: "./verify.yaml#/paths/~1verify~1{code}~1bundle.zip"
+  /verify/{code}/photos/{id}:
+    $ref: "./verify.yaml#/paths/~1verify~1{code}~1photos~1{id}"
+  /passport:
+    $ref: "./verify.yaml#/paths/~1passport"
+  /passport/{code}:
+    $ref: "./verify.yaml#/paths/~1passport~1{code}"
 components:
   securitySchemes:
     bearerToken:
@@ -128,6 +146,8 @@ components:
       $ref: "./homes.yaml#/schemas/ChangePage"
     Photo:
       $ref: "./photos.yaml#/schemas/Photo"
+    ShareLink:
+      $ref: "./shareLinks.yaml#/schemas/ShareLink"
     SystemKind:
       $ref: "./systems.yaml#/schemas/SystemKind"
     SystemFields:
@@ -140,3 +160,15 @@ components:
       $ref: "./tasks.yaml#/schemas/TaskFields"
     Task:
       $ref: "./tasks.yaml#/schemas/Task"
+    PassportVerdict:
+      $ref: "./verify.yaml#/schemas/PassportVerdict"
+    Passport:
+      $ref: "./verify.yaml#/schemas/Passport"
+    CheckResult:
+      $ref: "./verify.yaml#/schemas/CheckResult"
+    PassportHome:
+      $ref: "./verify.yaml#/schemas/PassportHome"
+    PassportSystem:
+      $ref: "./verify.yaml#/schemas/PassportSystem"
+    PassportEntry:
+      $ref: "./verify.yaml#/schemas/PassportEntry"
