@@ -1,0 +1,35 @@
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { afterAll, beforeAll, expect, it } from "@jest/globals";
+import { createStores } from "../../adapters/stores/createStores.js";
+import { createAppleSigner } from "./appleSigner.js";
+
+const google = { packageName: undefined, serviceAccountPath: undefined };
+const apple = { bundleId: undefined, appAppleId: undefined, rootCertificatePath: undefined };
+let temporaryDirectory;
+
+beforeAll(async () => {
+  temporaryDirectory = await mkdtemp(path.join(tmpdir(), "homestamp-stores-"));
+});
+afterAll(() => rm(temporaryDirectory, { recursive: true }));
+
+it("creates no store without settings", () => {
+  expect(createStores({ apple, google })).toEqual({});
+});
+
+it("names the missing setting of a partly configured store", () => {
+  const settings = { apple, google: { ...google, packageName: "com.example" } };
+
+  expect(() => createStores(settings)).toThrow("missing serviceAccountPath");
+});
+
+it("refuses a root certificate other than Apple Root CA - G3", async () => {
+  const { rootCertificate, ...appSettings } = (await createAppleSigner()).storeSettings;
+  const rootCertificatePath = path.join(temporaryDirectory, "root.der");
+  await writeFile(rootCertificatePath, rootCertificate.raw);
+
+  const settings = { apple: { ...appSettings, rootCertificatePath }, google };
+
+  expect(() => createStores(settings)).toThrow("must be Apple Root CA - G3");
+});
