@@ -14,7 +14,9 @@ const CLOCK_TOLERANCE_MS = 60_000;
  */
 export function verifyAppleCertificateChain({ leaf, intermediate, root }, signedAt) {
   if (!isIssuedBy(intermediate, root) || !intermediate.ca) {
-    throw new InvalidReceiptError("The intermediate certificate is not a CA of the configured root");
+    throw new InvalidReceiptError(
+      "The intermediate certificate is not a CA of the configured root",
+    );
   }
   if (!isIssuedBy(leaf, intermediate)) {
     throw new InvalidReceiptError("The leaf certificate is not issued by the intermediate");

@@ -38,7 +38,9 @@ export function createAppleStore({ rootCertificate, bundleId, appAppleId }) {
     if (!data) return null;
     assertOwnApp(data);
     if (data.environment === "Production" && data.appAppleId !== appAppleId) {
-      throw new InvalidReceiptError(`appAppleId must be ${appAppleId}; received ${data.appAppleId}`);
+      throw new InvalidReceiptError(
+        `appAppleId must be ${appAppleId}; received ${data.appAppleId}`,
+      );
     }
     if (!data.signedTransactionInfo) return null;
 

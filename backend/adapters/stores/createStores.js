@@ -38,7 +38,10 @@ export function createStores({ apple, google }, clock) {
   }
   if (isConfigured("google", google)) {
     const serviceAccount = JSON.parse(readFileSync(google.serviceAccountPath, "utf8"));
-    const client = createGooglePlayClient({ packageName: google.packageName, serviceAccount }, clock);
+    const client = createGooglePlayClient(
+      { packageName: google.packageName, serviceAccount },
+      clock,
+    );
     stores.google = createGoogleStore(client, clock);
   }
   return stores;

@@ -17,7 +17,10 @@ const BAD_TOKEN_STATUSES = [400, 404, 410];
  *   the content of the service account's JSON key file
  * @param {string} [settings.apiUrl]
  */
-export function createGooglePlayClient({ packageName, serviceAccount, apiUrl = GOOGLE_API_URL }, clock) {
+export function createGooglePlayClient(
+  { packageName, serviceAccount, apiUrl = GOOGLE_API_URL },
+  clock,
+) {
   const purchasesUrl = `${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases`;
   const privateKey = createPrivateKey(serviceAccount.private_key);
   let accessToken = null;
@@ -70,7 +73,10 @@ export function createGooglePlayClient({ packageName, serviceAccount, apiUrl = G
 
 async function fetchJson(url, options) {
   try {
-    const response = await fetch(url, { ...options, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+    const response = await fetch(url, {
+      ...options,
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    });
     const text = await response.text();
     // Acknowledge and consume reply with an empty body.
     return { status: response.status, body: response.ok && text ? JSON.parse(text) : null };

@@ -18,7 +18,8 @@ export function convertSubscription(resource, { purchaseToken, observedAt }) {
   const [lineItem] = resource.lineItems;
   const state = SUBSCRIPTION_STATES[resource.subscriptionState] ?? "inactive";
   const expiresAt = lineItem.expiryTime ? new Date(lineItem.expiryTime) : undefined;
-  const isAutoRenewing = state === "purchased" && lineItem.autoRenewingPlan?.autoRenewEnabled === true;
+  const isAutoRenewing =
+    state === "purchased" && lineItem.autoRenewingPlan?.autoRenewEnabled === true;
   const identifiers =
     resource.externalAccountIdentifiers ??
     resource.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
@@ -34,7 +35,9 @@ export function convertSubscription(resource, { purchaseToken, observedAt }) {
     expiresAt,
     renewal: {
       isAutoRenewing,
-      graceExpiresAt: isAutoRenewing ? new Date(expiresAt.getTime() + RENEWAL_MARGIN_MS) : undefined,
+      graceExpiresAt: isAutoRenewing
+        ? new Date(expiresAt.getTime() + RENEWAL_MARGIN_MS)
+        : undefined,
       observedAt,
     },
     replacedPurchaseId: state === "purchased" ? resource.linkedPurchaseToken : undefined,

@@ -13,10 +13,16 @@ export function createGoogleStore(client, clock) {
     }
     const context = { productId, purchaseToken, observedAt: clock.now() };
     if (productId === PRODUCT_IDS.plus) {
-      return convertSubscription(await client.get(`/subscriptionsv2/tokens/${purchaseToken}`), context);
+      return convertSubscription(
+        await client.get(`/subscriptionsv2/tokens/${purchaseToken}`),
+        context,
+      );
     }
     if (productId === PRODUCT_IDS.diagnosis) {
-      return convertProduct(await client.get(`/products/${productId}/tokens/${purchaseToken}`), context);
+      return convertProduct(
+        await client.get(`/products/${productId}/tokens/${purchaseToken}`),
+        context,
+      );
     }
     throw new InvalidReceiptError(`productId ${productId} is not a product of this app`);
   }

@@ -49,7 +49,9 @@ describe("verifyReceipt", () => {
 
   it("rejects a payload that was changed after signing", async () => {
     const [header, , signature] = (await signer.signPayload(buildAppleTransaction())).split(".");
-    const [, payload] = (await signer.signPayload(buildAppleTransaction({ quantity: 9 }))).split(".");
+    const [, payload] = (await signer.signPayload(buildAppleTransaction({ quantity: 9 }))).split(
+      ".",
+    );
 
     const result = store.verifyReceipt({ signedTransaction: `${header}.${payload}.${signature}` });
 

@@ -15,12 +15,16 @@ function createPurchasesRouter(state) {
     if (request.headers.authorization !== `Bearer ${ACCESS_TOKEN}`) return response.sendStatus(401);
     return state.failureStatus ? response.sendStatus(state.failureStatus) : next();
   });
-  router.get(["/subscriptionsv2/tokens/:token", "/products/:id/tokens/:token"], (request, response) => {
-    const resource = state.purchases.get(request.params.token);
-    return resource ? response.json(resource) : response.sendStatus(404);
-  });
+  router.get(
+    ["/subscriptionsv2/tokens/:token", "/products/:id/tokens/:token"],
+    (request, response) => {
+      const resource = state.purchases.get(request.params.token);
+      return resource ? response.json(resource) : response.sendStatus(404);
+    },
+  );
   router.post("/subscriptions/:id/tokens/:token\\:acknowledge", (request, response) => {
-    state.purchases.get(request.params.token).acknowledgementState = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED";
+    state.purchases.get(request.params.token).acknowledgementState =
+      "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED";
     response.end();
   });
   router.post("/products/:id/tokens/:token\\:consume", (request, response) => {
@@ -45,7 +49,12 @@ export async function startFakeGooglePlay() {
   const { publicKey, privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
   const state = {};
   function reset() {
-    Object.assign(state, { purchases: new Map(), voidedTokens: [], assertions: [], failureStatus: null });
+    Object.assign(state, {
+      purchases: new Map(),
+      voidedTokens: [],
+      assertions: [],
+      failureStatus: null,
+    });
   }
   reset();
 
@@ -55,7 +64,10 @@ export async function startFakeGooglePlay() {
     state.assertions.push(decodeJwt(request.body.assertion));
     response.json({ access_token: ACCESS_TOKEN, expires_in: 3600 });
   });
-  app.use(`/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`, createPurchasesRouter(state));
+  app.use(
+    `/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`,
+    createPurchasesRouter(state),
+  );
   const { url, close } = await listenOnLoopback(app);
 
   const serviceAccount = {

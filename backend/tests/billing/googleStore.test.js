@@ -1,7 +1,11 @@
 import { PRODUCT_IDS } from "@homestamp/domain/plan";
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from "@jest/globals";
 import { InvalidReceiptError, StoreUnavailableError } from "../../adapters/stores/storeErrors.js";
-import { buildGoogleProduct, buildGoogleSubscription, startFakeGooglePlay } from "./fakeGooglePlay.js";
+import {
+  buildGoogleProduct,
+  buildGoogleSubscription,
+  startFakeGooglePlay,
+} from "./fakeGooglePlay.js";
 
 const expiresAt = new Date("2026-02-01T00:00:00Z");
 let googlePlay;
@@ -68,7 +72,9 @@ describe("verifyReceipt", () => {
     ["EXPIRED", "inactive"],
     ["UNSPECIFIED", "inactive"],
   ])("reports a subscription in state %s as %s", async (suffix, expectedState) => {
-    const purchase = await verifySubscription({ subscriptionState: `SUBSCRIPTION_STATE_${suffix}` });
+    const purchase = await verifySubscription({
+      subscriptionState: `SUBSCRIPTION_STATE_${suffix}`,
+    });
 
     expect(purchase).toMatchObject({ state: expectedState, expiresAt });
   });

@@ -65,7 +65,10 @@ describe("requestJson", () => {
   });
 
   it("retries while the model is loading", async () => {
-    fakeServer.setReplies(buildErrorReply(503, "unavailable_error"), buildJsonReply({ isValid: true }));
+    fakeServer.setReplies(
+      buildErrorReply(503, "unavailable_error"),
+      buildJsonReply({ isValid: true }),
+    );
 
     await expect(requestJson()).resolves.toEqual({ isValid: true });
   });

@@ -29,7 +29,11 @@ export async function startFakeModelServer() {
 }
 
 function buildCompletion(message, finishReason) {
-  const choice = { index: 0, message: { role: "assistant", ...message }, finish_reason: finishReason };
+  const choice = {
+    index: 0,
+    message: { role: "assistant", ...message },
+    finish_reason: finishReason,
+  };
   return { status: 200, body: { object: "chat.completion", choices: [choice] } };
 }
 
@@ -42,7 +46,11 @@ export function buildJsonReply(value) {
 }
 
 export function buildToolCallReply(name, input) {
-  const call = { id: "call_1", type: "function", function: { name, arguments: JSON.stringify(input) } };
+  const call = {
+    id: "call_1",
+    type: "function",
+    function: { name, arguments: JSON.stringify(input) },
+  };
   return buildCompletion({ content: null, tool_calls: [call] }, "tool_calls");
 }
 
