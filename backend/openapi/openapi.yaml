@@ -20,6 +20,10 @@ paths:
     $ref: "./account.yaml#/paths/~1me~1password"
   /me/deletion:
     $ref: "./account.yaml#/paths/~1me~1deletion"
+  /addresses:
+    $ref: "./addresses.yaml#/paths/~1addresses"
+  /lookup:
+    $ref: "./addresses.yaml#/paths/~1lookup"
   /auth/signup:
     $ref: "./auth.yaml#/paths/~1auth~1signup"
   /auth/login:
@@ -86,6 +90,12 @@ components:
   schemas:
     User:
       $ref: "./account.yaml#/schemas/User"
+    AddressSuggestion:
+      $ref: "./addresses.yaml#/schemas/AddressSuggestion"
+    PublicRecord:
+      $ref: "./addresses.yaml#/schemas/PublicRecord"
+    AddressNotFound:
+      $ref: "./addresses.yaml#/schemas/AddressNotFound"
     Role:
       $ref: "./auth.yaml#/schemas/Role"
     Password:

@@ -1,0 +1,29 @@
+import {
+  selectClaimedKeys,
+  selectRecordAddresses,
+} from "../../database/queries/publicRecordQueries.js";
+import { findRecordAddress, isSameRecord } from "./findRecordAddress.js";
+import { createAddressKey } from "./normalizer/createAddressKey.js";
+
+/** Each row's address as published, and as typed without its street type. */
+function listSpellings(rows) {
+  return rows.flatMap((row) => [row, { ...row, streetType: "" }]);
+}
+
+/**
+ * Chooses the one addressKey of a record that has several addresses. A home
+ * entered by hand before the import keeps its key, so its record stays unique.
+ * @param {object} matchedRow A row from `findRecordAddress`.
+ */
+export async function chooseRecordKey(database, matchedRow) {
+  const rows = await selectRecordAddresses(database, matchedRow);
+  const spellingsByKey = new Map(
+    listSpellings(rows).map((spelling) => [createAddressKey(spelling), spelling]),
+  );
+  for (const key of await selectClaimedKeys(database, [...spellingsByKey.keys()])) {
+    // The claimed spelling can belong to a neighbor, as "9" inside "7-13" does.
+    const row = await findRecordAddress(database, spellingsByKey.get(key));
+    if (row && isSameRecord(row, matchedRow)) return key;
+  }
+  return (rows[0] ?? matchedRow).addressKey;
+}

@@ -1,0 +1,51 @@
+import { findStreetType } from "./streetTypes.js";
+import { findDirectionCode } from "./streetWords.js";
+
+const ORDINAL_SUFFIXES = { one: "st", two: "nd", few: "rd", other: "th" };
+const ordinalRules = new Intl.PluralRules("en-US", { type: "ordinal" });
+
+function capitalizeWord(word) {
+  if (findDirectionCode(word) === word || word === "US") return word;
+  return word.toLowerCase().replace(/(?<=^|-|^mc|^[od]')\p{L}/gu, (letter) => letter.toUpperCase());
+}
+
+/** "FOND", "DU", "LAC" gives "Fond Du Lac". */
+export function formatWords(words) {
+  return words.map(capitalizeWord).join(" ");
+}
+
+function formatStreetName({ nameWords, streetType }) {
+  const [name] = nameWords;
+  const isBareNumber = nameWords.length === 1 && /^\d+$/.test(name);
+  if (!isBareNumber || !streetType) return formatWords(nameWords);
+  return name + ORDINAL_SUFFIXES[ordinalRules.select(Number(name))];
+}
+
+const formatHalves = (text) => text.replace(/\.5(?!\w)/g, " 1/2");
+
+/**
+ * @param {import("./parseAddress.js").ParsedAddress} address
+ * @returns {string} Such as "1794 Lanier Place NW, Unit 411".
+ */
+export function formatStreet(address) {
+  const street = [
+    formatHalves(address.houseNumber),
+    capitalizeWord(address.predirectionWord),
+    formatStreetName(address),
+    findStreetType(address.streetType)?.name,
+    address.postdirection,
+  ]
+    .filter(Boolean)
+    .join(" ");
+  return address.unit ? `${street}, Unit ${formatHalves(address.unit)}` : street;
+}
+
+/** @returns {string} Such as "Portland, OR 97214"; `zip` is optional. */
+export function formatLocality({ cityName, state, zip }) {
+  return zip ? `${cityName}, ${state} ${zip}` : `${cityName}, ${state}`;
+}
+
+/** Joins the results of `formatStreet` and `formatLocality`. */
+export function formatAddress(street, locality) {
+  return `${street}, ${locality}`;
+}

@@ -1,0 +1,79 @@
+import { cleanAddressText } from "./cleanAddressText.js";
+import { extractHouseNumber } from "./houseNumbers.js";
+import { parseLocality } from "./parseLocality.js";
+import { findStreetEndIndex, parseStreet } from "./parseStreet.js";
+import { normalizeCity } from "./streetWords.js";
+import { extractUnit, normalizeUnit } from "./units.js";
+
+const COUNTRY = /(?: ,)* (?:UNITED STATES(?: OF AMERICA)?|USA?)(?: ,)*$/;
+const ZIP = /(?<=\S \S+) (\d{5})(?:[ -]?\d{1,4}|-)?(?: ,)*$/;
+
+/**
+ * The normalized parts are "" when absent, so they compare with `===`.
+ * @typedef {object} ParsedAddress
+ * @property {string} houseNumber "418", "53R", "80.5" or "168-170".
+ * @property {string} predirection
+ * @property {string} streetName
+ * @property {string} streetType
+ * @property {string} postdirection
+ * @property {string} unit
+ * @property {string} city
+ * @property {string} state
+ * @property {string} zip
+ * @property {string[]} nameWords The street name as written, for display.
+ * @property {string} predirectionWord The predirection as written, for display.
+ * @property {string[]} cityWords The city as written, for display.
+ */
+
+function extractZip(text) {
+  const match = ZIP.exec(text);
+  return {
+    zip: match?.[1] ?? "",
+    remainingText: match ? text.slice(0, match.index) : text,
+  };
+}
+
+function keepAsStreet(words) {
+  const streetWords = words.filter((word) => word !== ",");
+  return { cityWords: [], state: "", streetWords };
+}
+
+function parseText(text, splitLocality) {
+  const withoutUnit = extractUnit(cleanAddressText(text).replace(/^(, )+/, ""));
+  const { zip, remainingText } = extractZip(withoutUnit.remainingText.replace(COUNTRY, ""));
+  const number = extractHouseNumber(remainingText.split(" "));
+  if (!number) return null;
+
+  const [firstWord, ...otherWords] = number.remainingWords;
+  const words = firstWord === "," ? otherWords : number.remainingWords;
+  const { cityWords, state, streetWords } = splitLocality(words, zip);
+  const streetEndIndex = findStreetEndIndex(streetWords);
+  const { numberSuffix, ...street } = parseStreet(streetWords.slice(0, streetEndIndex));
+  const bareUnitWords = streetWords.slice(streetEndIndex);
+  return {
+    houseNumber: number.houseNumber + numberSuffix,
+    ...street,
+    unit: normalizeUnit([...bareUnitWords, ...withoutUnit.unitWords]),
+    city: normalizeCity(cityWords),
+    cityWords,
+    state,
+    zip,
+  };
+}
+
+/**
+ * Parses a US address as people type it, with or without its locality.
+ * @returns {ParsedAddress | null} Null when `text` has no house number.
+ */
+export function parseAddress(text) {
+  return parseText(text, parseLocality);
+}
+
+/**
+ * Like `parseAddress`, for text that names no city or state, so that "41 Van
+ * Buren" cannot be read as Van Street in Buren.
+ * @returns {ParsedAddress | null}
+ */
+export function parseStreetLine(text) {
+  return parseText(text, keepAsStreet);
+}
