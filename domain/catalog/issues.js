@@ -1,10 +1,32 @@
 import { getTradeForSpecialist } from "../trades.js";
+import { cookingIssues } from "./appliances/cooking.js";
+import { dishwasherIssues } from "./appliances/dishwashers.js";
+import { dryerIssues } from "./appliances/dryers.js";
+import { refrigeratorIssues } from "./appliances/refrigerators.js";
+import { washerIssues } from "./appliances/washers.js";
+import { circuitIssues } from "./electrical/circuits.js";
+import { electricalDangerIssues } from "./electrical/dangers.js";
+import { fixtureIssues } from "./electrical/fixtures.js";
+import { doorIssues } from "./general/doors.js";
+import { floorIssues } from "./general/floors.js";
+import { wallIssues } from "./general/walls.js";
+import { airflowIssues } from "./hvac/airflow.js";
+import { coolingIssues } from "./hvac/cooling.js";
+import { gasAndFumeIssues } from "./hvac/gasAndFumes.js";
+import { heatingIssues } from "./hvac/heating.js";
+import { pestIssues } from "./pests/pests.js";
 import { drainIssues } from "./plumbing/drains.js";
 import { faucetIssues } from "./plumbing/faucets.js";
 import { pipeIssues } from "./plumbing/pipes.js";
 import { pumpIssues } from "./plumbing/pumps.js";
 import { toiletIssues } from "./plumbing/toilets.js";
 import { waterHeaterIssues } from "./plumbing/waterHeaters.js";
+import { gutterIssues } from "./roofing/gutters.js";
+import { roofIssues } from "./roofing/roof.js";
+import { concreteAndMoistureIssues } from "./structure/concreteAndMoisture.js";
+import { structuralDangerIssues } from "./structure/dangers.js";
+import { garageDoorIssues } from "./windowsAndGarage/garageDoors.js";
+import { windowIssues } from "./windowsAndGarage/windows.js";
 
 /**
  * @typedef {object} Issue
@@ -36,6 +58,28 @@ export const ISSUES = [
   ...pipeIssues,
   ...pumpIssues,
   ...waterHeaterIssues,
+  ...coolingIssues,
+  ...airflowIssues,
+  ...heatingIssues,
+  ...gasAndFumeIssues,
+  ...electricalDangerIssues,
+  ...circuitIssues,
+  ...fixtureIssues,
+  ...roofIssues,
+  ...gutterIssues,
+  ...refrigeratorIssues,
+  ...dishwasherIssues,
+  ...washerIssues,
+  ...dryerIssues,
+  ...cookingIssues,
+  ...wallIssues,
+  ...floorIssues,
+  ...doorIssues,
+  ...windowIssues,
+  ...garageDoorIssues,
+  ...structuralDangerIssues,
+  ...concreteAndMoistureIssues,
+  ...pestIssues,
 ].map((issue) => ({ ...issue, trade: getTradeForSpecialist(issue.specialist).code }));
 
 const ISSUES_BY_CODE = new Map(ISSUES.map((issue) => [issue.code, issue]));

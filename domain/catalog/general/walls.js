@@ -1,0 +1,187 @@
+export const wallIssues = [
+  {
+    code: "drywall_hole",
+    name: "Hole in drywall",
+    summary: "Hole in the wall",
+    systemKind: null,
+    specialist: "drywall contractor",
+    urgency: "low",
+    part: "Drywall patch and joint compound",
+    priceLowCents: 20000,
+    priceHighCents: 65000,
+    diyCostCents: 2000,
+    durationMinutes: 90,
+    isDiySafe: true,
+    disturbsSurfaces: true,
+    emergencyCall: null,
+    tools: ["Utility knife", "6-inch and 10-inch taping knives", "Sanding sponge", "Dust mask"],
+    safetyNote: "Look inside the hole for wires and pipes before you cut.",
+    steps: [
+      { title: "Trim the edges", detail: "Cut away loose paper and crumbled plaster." },
+      {
+        title: "Cover the hole",
+        detail:
+          "Spackle a small one. Use a mesh patch up to six inches, and new drywall on wood backing above that.",
+      },
+      {
+        title: "Spread three thin coats",
+        detail: "Make each wider than the last, and let each dry.",
+      },
+      { title: "Sand smooth", detail: "Shine a light along the wall to show ridges." },
+      {
+        title: "Prime, then paint",
+        detail: "Without primer the patch shows through as a dull spot.",
+      },
+    ],
+  },
+  {
+    code: "drywall_crack",
+    name: "Drywall cracks or nail pops",
+    summary: "Thin cracks or nail pops in a wall or ceiling",
+    systemKind: null,
+    specialist: "drywall contractor",
+    urgency: "low",
+    part: "Joint tape and compound",
+    priceLowCents: 10000,
+    priceHighCents: 30000,
+    diyCostCents: 1800,
+    durationMinutes: 90,
+    isDiySafe: true,
+    disturbsSurfaces: true,
+    emergencyCall: null,
+    tools: ["Utility knife", "Taping knife", "Screwdriver", "Sanding sponge"],
+    safetyNote:
+      "A crack wider than 1/8 inch, or one that grows while doors stick, needs a structural check first.",
+    steps: [
+      { title: "Open the crack", detail: "Cut a shallow V and pull off loose tape." },
+      {
+        title: "Fasten the board",
+        detail:
+          "Drive a drywall screw an inch above and below each popped nail, then sink the nail.",
+      },
+      { title: "Tape it", detail: "Bed paper tape in compound. Filler alone will crack again." },
+      {
+        title: "Feather two more coats",
+        detail: "Go about eight inches wide and sand lightly when dry.",
+      },
+      {
+        title: "Prime and paint",
+        detail: "Where wall meets ceiling, use paintable caulk so the joint can move.",
+      },
+    ],
+  },
+  {
+    code: "ceiling_water_stain",
+    name: "Ceiling water stain",
+    summary: "Water marks on the ceiling",
+    systemKind: null,
+    specialist: "drywall contractor",
+    urgency: "medium",
+    part: "Stain-blocking primer",
+    priceLowCents: 35000,
+    priceHighCents: 150000,
+    diyCostCents: 2500,
+    durationMinutes: 90,
+    isDiySafe: true,
+    disturbsSurfaces: true,
+    emergencyCall: null,
+    tools: ["Step ladder", "Pencil", "Roller", "Drop cloth", "Safety glasses"],
+    safetyNote:
+      "If the ceiling bulges or the stain touches a light, stay out from under it and call a pro.",
+    steps: [
+      {
+        title: "Outline the stain in pencil",
+        detail: "If it spreads past the line, the leak is still active.",
+      },
+      {
+        title: "Find the source",
+        detail: "Growth after rain is the roof. After a shower or flush, it is the bathroom above.",
+      },
+      {
+        title: "Fix the leak and let it dry",
+        detail: "Allow a week. Drywall that is soft or moldy has to be cut out.",
+      },
+      {
+        title: "Seal it",
+        detail: "Use shellac or oil primer with the windows open. Stains bleed through latex.",
+      },
+      {
+        title: "Repaint",
+        detail: "Use flat ceiling paint, wall to wall if the old paint has yellowed.",
+      },
+    ],
+  },
+  {
+    code: "paint_peeling",
+    name: "Peeling paint",
+    summary: "Paint is peeling",
+    systemKind: null,
+    specialist: "painter",
+    urgency: "low",
+    part: "Bonding primer and paint",
+    priceLowCents: 25000,
+    priceHighCents: 90000,
+    diyCostCents: 5000,
+    durationMinutes: 180,
+    isDiySafe: true,
+    disturbsSurfaces: true,
+    emergencyCall: null,
+    tools: ["Scraper", "Sanding sponge", "Brush and roller", "Drop cloth", "N95 mask"],
+    safetyNote:
+      "Test old paint for lead before you scrape or sand, and keep children away from the chips.",
+    steps: [
+      {
+        title: "Find out why",
+        detail: "Fix any leak or steam problem first, or the new coat will peel too.",
+      },
+      { title: "Scrape to a firm edge", detail: "Mist it with water to keep the dust down." },
+      {
+        title: "Fill and feather",
+        detail: "Skim the edges with filler, sand smooth, and wash off the dust.",
+      },
+      { title: "Prime", detail: "Use a bonding primer, above all over old gloss or oil paint." },
+      {
+        title: "Paint two coats",
+        detail: "In a bathroom, use satin and wait two days before showering.",
+      },
+    ],
+  },
+  {
+    code: "exterior_wood_rot",
+    name: "Rotted exterior trim",
+    summary: "Outside trim, soffit or siding is rotting",
+    systemKind: null,
+    specialist: "carpenter",
+    urgency: "medium",
+    part: "Trim board or epoxy wood filler",
+    priceLowCents: 25000,
+    priceHighCents: 120000,
+    diyCostCents: 4500,
+    durationMinutes: 180,
+    isDiySafe: true,
+    disturbsSurfaces: true,
+    emergencyCall: null,
+    tools: ["Screwdriver", "Pry bar", "Saw", "Caulk gun", "Paintbrush"],
+    safetyNote:
+      "If the rot reaches the framing behind, stop and call a carpenter. Keep ladders clear of power lines.",
+    steps: [
+      { title: "Probe it", detail: "Push a screwdriver in to find where the wood turns firm." },
+      {
+        title: "Stop the water",
+        detail: "Look above for a leaking gutter, missing flashing or open caulk.",
+      },
+      {
+        title: "Fill a small pocket",
+        detail: "Dig out the rot, let it dry, brush on hardener, and pack it with epoxy.",
+      },
+      {
+        title: "Replace a longer stretch",
+        detail: "Cut back to sound wood and fit PVC or primed board with galvanized nails.",
+      },
+      {
+        title: "Caulk and paint",
+        detail: "Seal the top and sides. Leave the bottom edge open to drain.",
+      },
+    ],
+  },
+];

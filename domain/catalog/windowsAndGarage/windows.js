@@ -1,0 +1,112 @@
+export const windowIssues = [
+  {
+    code: "window_glass_broken",
+    name: "Broken window glass",
+    summary: "Window glass is broken",
+    systemKind: null,
+    specialist: "glazier",
+    urgency: "medium",
+    part: "Glass pane",
+    priceLowCents: 20000,
+    priceHighCents: 80000,
+    diyCostCents: null,
+    durationMinutes: 30,
+    isDiySafe: false,
+    disturbsSurfaces: true,
+    emergencyCall: null,
+    tools: ["Cut-resistant gloves", "Safety glasses", "Packing tape", "Cardboard or plywood"],
+    safetyNote: "Wear shoes, gloves and eye protection. Never pull at a shard that is above you.",
+    steps: [
+      { title: "Clear the room", detail: "Keep children and pets out, and photograph the damage." },
+      {
+        title: "Tape a crack on both sides",
+        detail: "That holds the pane until it is replaced. Don't open the window.",
+      },
+      {
+        title: "Pick up loose glass",
+        detail: "Box the pieces, vacuum, then wipe the floor with a damp paper towel.",
+      },
+      {
+        title: "Cover the opening",
+        detail: "Use plastic and cardboard, or plywood on the ground floor.",
+      },
+      {
+        title: "Measure for the glazier",
+        detail: "Say whether it is double pane. Glass in or beside a door must be tempered.",
+      },
+    ],
+  },
+  {
+    code: "window_seal_failed",
+    name: "Failed window seal",
+    summary: "Window is foggy between the panes",
+    systemKind: null,
+    specialist: "glazier",
+    urgency: "low",
+    part: "Insulated glass unit",
+    priceLowCents: 20000,
+    priceHighCents: 60000,
+    diyCostCents: null,
+    durationMinutes: 20,
+    isDiySafe: false,
+    disturbsSurfaces: false,
+    emergencyCall: null,
+    tools: ["Tape measure", "Flashlight"],
+    safetyNote: "Don't drill the glass to clear it. Tempered panes shatter.",
+    steps: [
+      { title: "Wipe both sides", detail: "Fog that stays is between the panes." },
+      {
+        title: "Find the maker and date",
+        detail: "Look on the spacer between the panes or the top of the sash.",
+      },
+      { title: "Claim on the warranty", detail: "Many cover seals for 10 to 20 years." },
+      {
+        title: "Order only the glass",
+        detail: "If the frame is sound, a new unit costs far less than a new window.",
+      },
+      {
+        title: "Clear the weep holes",
+        detail: "Water that sits in the frame is what ruins seals.",
+      },
+    ],
+  },
+  {
+    code: "window_sash_faulty",
+    name: "Stuck or falling window",
+    summary: "Window won't open, close or stay up",
+    systemKind: null,
+    specialist: "window contractor",
+    urgency: "low",
+    part: "Sash balance",
+    priceLowCents: 12500,
+    priceHighCents: 35000,
+    diyCostCents: 2500,
+    durationMinutes: 60,
+    isDiySafe: true,
+    disturbsSurfaces: true,
+    emergencyCall: null,
+    tools: ["Utility knife", "Putty knife", "Screwdriver", "Silicone spray"],
+    safetyNote:
+      "Prop the sash so it can't drop on your fingers. A bedroom window is a fire exit, so fix it soon.",
+    steps: [
+      {
+        title: "Free a painted sash",
+        detail: "Score the paint line and work a putty knife around it.",
+      },
+      { title: "Clean the tracks", detail: "Vacuum them and wipe on silicone." },
+      {
+        title: "Reseat the pins",
+        detail:
+          "Tilt the sash in and check that each bottom pin sits in its shoe, at the same height.",
+      },
+      {
+        title: "Replace the balances in pairs",
+        detail: "Match the length and stamped number. Unhook them slowly, as they are sprung.",
+      },
+      {
+        title: "On a crank window, check the gear",
+        detail: "If the handle spins freely, unscrew the operator and fit a matching one.",
+      },
+    ],
+  },
+];
