@@ -1,0 +1,15 @@
+import { View } from "react-native";
+import { Text } from "./Text";
+
+export function Stat({ value, label, color, align, style }) {
+  return (
+    <View accessible style={style}>
+      <Text variant="heading" color={color} align={align}>
+        {value}
+      </Text>
+      <Text variant="secondary" color={color} align={align}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../../styles/tokens";
+import { Card } from "../Card";
+import { Icon } from "../Icon";
+import { Column, Row } from "../Layout";
+import { Text } from "../Text";
+import { FieldMessage } from "./FieldFrame";
+import { useField } from "./useField";
+
+const ICON_SIZE = 24;
+
+export function RadioCard({ label, description, selected, right, children, ...cardProps }) {
+  return (
+    <Card
+      role="radio"
+      aria-checked={selected}
+      selected={selected}
+      style={styles.card}
+      {...cardProps}
+    >
+      <Row>
+        <Icon
+          name={selected ? "radiobox-marked" : "radiobox-blank"}
+          size={ICON_SIZE}
+          color={selected ? "link" : "textSecondary"}
+        />
+        <Column fill gap={0}>
+          <Text variant="button">{label}</Text>
+          {Boolean(description) && <Text variant="secondary">{description}</Text>}
+        </Column>
+        {right}
+      </Row>
+      {Boolean(children) && (
+        <Column gap={spacing.xs} style={styles.details}>
+          {children}
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+/** @param {{value: any, label: string, description?: string}[]} props.options */
+export function RadioField({ label, options, hint, ...fieldOptions }) {
+  const { field, errorMessage } = useField(fieldOptions);
+  return (
+    <Column role="radiogroup" aria-label={label} gap={spacing.sm}>
+      {options.map(({ value, ...option }) => (
+        <RadioCard
+          key={option.label}
+          selected={value === field.value}
+          onPress={() => field.onChange(value)}
+          {...option}
+        />
+      ))}
+      <FieldMessage errorMessage={errorMessage} hint={hint} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  details: { paddingLeft: ICON_SIZE + spacing.gap },
+});

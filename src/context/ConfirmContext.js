@@ -1,0 +1,34 @@
+import { createContext, useCallback, useContext, useState } from "react";
+import { Keyboard } from "react-native";
+import { ConfirmDialog } from "../components/common/ConfirmDialog";
+
+const ConfirmContext = createContext(null);
+
+export function ConfirmProvider({ children }) {
+  const [request, setRequest] = useState(null);
+
+  const confirm = useCallback((options) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ options, resolve }));
+  }, []);
+
+  function handleAnswer(isConfirmed) {
+    setRequest(null);
+    request.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {request && <ConfirmDialog {...request.options} onAnswer={handleAnswer} />}
+    </ConfirmContext>
+  );
+}
+
+/**
+ * Returns `confirm({ title, message, confirmLabel, cancelLabel, isDestructive })`, which resolves
+ * to true when the user confirms.
+ */
+export function useConfirm() {
+  return useContext(ConfirmContext);
+}

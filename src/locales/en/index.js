@@ -1,0 +1,5 @@
+import commonText from "./common.json";
+
+export const en = {
+  common: commonText,
+};
