@@ -1,0 +1,35 @@
+import { createRequire } from "node:module";
+import path from "node:path";
+import { createWorker, OEM, PSM } from "tesseract.js";
+import { encodePgm, rotateHalfTurn } from "./grayImage.js";
+import { prepareImage } from "./prepareImage.js";
+
+// Upside-down text scores about 30 of 100.
+const UPRIGHT_CONFIDENCE = 50;
+
+const languagePackage = createRequire(import.meta.url).resolve("@tesseract.js-data/eng");
+// Without `langPath` and `cacheMethod`, tesseract.js downloads the model and writes it to disk.
+const tesseract = await createWorker("eng", OEM.LSTM_ONLY, {
+  langPath: path.join(path.dirname(languagePackage), "4.0.0_best_int"),
+  cacheMethod: "none",
+});
+await tesseract.setParameters({
+  tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
+  user_defined_dpi: "300",
+  preserve_interword_spaces: "1",
+});
+
+/** The Piscina task. `photo` is a GrayImage. */
+export async function recognizeText(photo) {
+  const image = prepareImage(photo);
+  if (!image) return "";
+  const reading = await recognizeImage(image);
+  if (reading.confidence >= UPRIGHT_CONFIDENCE) return reading.text;
+  const rotatedReading = await recognizeImage(rotateHalfTurn(image));
+  return rotatedReading.confidence > reading.confidence ? rotatedReading.text : reading.text;
+}
+
+async function recognizeImage(image) {
+  const { data } = await tesseract.recognize(encodePgm(image));
+  return data;
+}
