@@ -17,7 +17,7 @@ function hashParent(left, right) {
   return hash("sha256", Buffer.concat([PARENT_PREFIX, left, right]), "buffer");
 }
 
-function getNode(level, index) {
+export function getNode(level, index) {
   return level.subarray(index * HASH_BYTES, (index + 1) * HASH_BYTES);
 }
 

@@ -1,0 +1,3 @@
+import { createAnchorRoutes } from "./anchorRoutes.js";
+
+export const devRouteFactories = [createAnchorRoutes];

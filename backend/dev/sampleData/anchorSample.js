@@ -1,0 +1,3 @@
+import { anchorNow } from "../ledger/anchorNow.js";
+
+export const anchorSample = { name: "anchor", add: anchorNow };

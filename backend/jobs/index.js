@@ -1,0 +1,4 @@
+import { anchorJob } from "./anchorJob.js";
+import { anchorUpgradeJob } from "./anchorUpgradeJob.js";
+
+export const jobs = [anchorJob, anchorUpgradeJob];
