@@ -1,0 +1,7 @@
+import { createAction } from "@reduxjs/toolkit";
+
+/** The payload is `{settings, onboarding, user, token}`; a value that was never stored is absent. */
+export const deviceStateRestored = createAction("persistence/deviceStateRestored");
+
+/** The payload is `{userId, homes, items}`: the signed-in account's stored record and queue. */
+export const accountRestored = createAction("persistence/accountRestored");

@@ -1,0 +1,15 @@
+import { deviceReducer } from "./device/deviceSlice";
+import { onboardingReducer } from "./onboarding/onboardingSlice";
+import { recordReducer } from "./record/recordSlice";
+import { sessionReducer } from "./session/sessionSlice";
+import { settingsReducer } from "./settings/settingsSlice";
+import { syncQueueReducer } from "./syncQueue/syncQueueSlice";
+
+export const reducers = {
+  device: deviceReducer,
+  onboarding: onboardingReducer,
+  record: recordReducer,
+  session: sessionReducer,
+  settings: settingsReducer,
+  syncQueue: syncQueueReducer,
+};

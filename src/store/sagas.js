@@ -1,0 +1,6 @@
+import { deviceSaga } from "./device/deviceSaga";
+import { persistenceSaga } from "./persistence/persistenceSaga";
+import { sessionSaga } from "./session/sessionSaga";
+import { syncQueueSaga } from "./syncQueue/syncQueueSaga";
+
+export const sagas = [deviceSaga, persistenceSaga, sessionSaga, syncQueueSaga];

@@ -1,0 +1,30 @@
+import { eraseAccount } from "../persistence/accountDocuments";
+import { removePhotoFiles } from "../syncQueue/queuedPhotos";
+import { selectUser, sessionEnded, sessionStarted } from "./sessionSlice";
+
+/** @param {{token: string, user: object}} session The reply to a sign-up or sign-in. */
+export function startSession({ token, user }) {
+  return async (dispatch, getState, { services }) => {
+    await services.tokenStorage.setToken(token);
+    const previousUser = selectUser(getState());
+    if (previousUser && previousUser.id !== user.id) dispatch(sessionEnded({ isExpired: false }));
+    dispatch(sessionStarted({ token, user }));
+  };
+}
+
+/** Signs out and erases the account's record, queue and queued photos from this device. */
+export function signOut() {
+  return async (dispatch, getState, { api, documents, services }) => {
+    const { session, syncQueue } = getState();
+    if (!session.user) return;
+
+    // Not awaited: signing out must work offline, and the token is deleted from the device anyway.
+    api.session.revokeToken().catch((error) => {
+      if (error.status >= 500) console.warn("Revoking the token failed", error);
+    });
+    dispatch(sessionEnded({ isExpired: false }));
+    await services.tokenStorage.deleteToken();
+    await eraseAccount(documents, session.user.id);
+    await removePhotoFiles(services, syncQueue.items);
+  };
+}

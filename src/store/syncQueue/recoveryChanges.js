@@ -1,0 +1,105 @@
+// After a server is restored from a backup, the device's confirmed copy can be ahead of it.
+
+import { getFieldChanges, pickFields } from "../record/fieldChanges";
+import { getRow, listEntries } from "../record/homeRecord";
+
+const HOME_FIELDS = ["yearBuilt", "sqft", "beds", "baths", "heating"];
+
+const WRITABLE_FIELDS = {
+  home: HOME_FIELDS,
+  system: [
+    "kind",
+    "subtype",
+    "label",
+    "installYear",
+    "expectedLifeYears",
+    "nextServiceDue",
+    "brand",
+    "model",
+    "serialNumber",
+    "warrantyEndsOn",
+    "isArchived",
+  ],
+  task: [
+    "systemId",
+    "templateCode",
+    "title",
+    "notes",
+    "intervalCount",
+    "intervalUnit",
+    "dueOn",
+    "lastDoneOn",
+    "isArchived",
+  ],
+  entry: ["type", "date", "description", "vendor", "costCents", "systemId", "photoIds"],
+};
+
+// POST /homes takes at most this many systems; the queue sends any others.
+const MAX_SYSTEMS_IN_NEW_HOME = 50;
+
+function pickWritableFields(resource, row) {
+  return pickFields(row, WRITABLE_FIELDS[resource]);
+}
+
+function getUpdates(resource, row, serverRow) {
+  const changes = getFieldChanges(serverRow, pickWritableFields(resource, row));
+  const hasChanges = Object.keys(changes.values).length > 0;
+  return hasChanges ? [{ resource, operation: "update", row, ...changes }] : [];
+}
+
+function getRowChanges(resource, row, serverRecord) {
+  const serverRow = getRow(serverRecord, resource, row.id);
+  if (!serverRow) {
+    return [{ resource, operation: "create", row, values: pickWritableFields(resource, row) }];
+  }
+  return row.changeSequence > serverRow.changeSequence ? getUpdates(resource, row, serverRow) : [];
+}
+
+function getEntryChanges(row, serverRecord) {
+  const resource = "entry";
+  const serverRow = getRow(serverRecord, resource, row.id);
+  const deletions = row.deletedAt ? [{ resource, operation: "delete", row }] : [];
+  if (!serverRow) {
+    const values = {
+      ...pickWritableFields(resource, row),
+      parentEntryId: row.parentEntryId,
+      // Without capturedOn the entry would count toward the streak on the day of the recovery.
+      capturedOn: row.winDate ?? row.createdAt.slice(0, 10),
+    };
+    return [{ resource, operation: "create", row, values }, ...deletions];
+  }
+  if (row.updatedAt <= serverRow.updatedAt) return [];
+  const restorations = serverRow.deletedAt ? [{ resource, operation: "restore", row }] : [];
+  return [...restorations, ...getUpdates(resource, row, serverRow), ...deletions];
+}
+
+/** The writes that bring `serverRecord` up to `deviceRecord`, as arguments of `createItem`. */
+export function getRecoveryChanges(deviceRecord, serverRecord) {
+  const { home, systems, tasks } = deviceRecord.details;
+  const ownerEntries = listEntries(deviceRecord.entryChunks).filter(
+    (entry) => entry.source === "owner",
+  );
+  return [
+    ...getUpdates("home", home, serverRecord.details.home),
+    ...Object.values(systems).flatMap((system) => getRowChanges("system", system, serverRecord)),
+    ...Object.values(tasks).flatMap((task) => getRowChanges("task", task, serverRecord)),
+    ...ownerEntries.flatMap((entry) => getEntryChanges(entry, serverRecord)),
+  ];
+}
+
+/** Only the server can create a pro's entry, so one that it lost stays on the device alone. */
+export function findLostProEntries(deviceRecord, serverRecord) {
+  return listEntries(deviceRecord.entryChunks).filter(
+    (entry) => entry.source === "pro" && !getRow(serverRecord, "entry", entry.id),
+  );
+}
+
+/** The body of POST /homes that recreates a home under its own id. */
+export function toNewHome({ details: { home, systems } }) {
+  return {
+    ...pickFields(home, ["id", "address", ...HOME_FIELDS]),
+    systems: Object.values(systems)
+      .slice(0, MAX_SYSTEMS_IN_NEW_HOME)
+      .map((system) => ({ id: system.id, ...pickWritableFields("system", system) })),
+  };
+}

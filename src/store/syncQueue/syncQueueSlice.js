@@ -1,0 +1,140 @@
+import { createSlice, isAnyOf, original } from "@reduxjs/toolkit";
+
+import { isResumeAction } from "../device/deviceSlice";
+import { accountRestored } from "../persistence/persistenceActions";
+import { homeDownloaded, homeRemoved, itemAcknowledged } from "../record/recordSlice";
+import { sessionEnded } from "../session/sessionSlice";
+import { addItem, HOME_UNAVAILABLE, prependItems, REFERENCE_FIELDS } from "./queueItems";
+
+const initialState = {
+  items: [],
+  // "due", "running" or "done": the download of every home's changes.
+  refreshStatus: "due",
+  hasRefreshed: false,
+  // Why the latest sync attempt failed; null after a success.
+  error: null,
+};
+
+function findItem(state, itemId) {
+  return state.items.find((item) => item.id === itemId);
+}
+
+function unlinkRow(items, rowId) {
+  for (const item of items) {
+    for (const field of REFERENCE_FIELDS) {
+      if (item.values[field] === rowId) item.values[field] = null;
+    }
+  }
+}
+
+const syncQueueSlice = createSlice({
+  name: "syncQueue",
+  initialState,
+  reducers: {
+    itemQueued(state, { payload: item }) {
+      state.items = addItem(original(state.items), item);
+    },
+    /** Undoes an `itemQueued` that could not be stored. */
+    itemReverted(state, { payload: { itemId, replacedItems } }) {
+      const otherItems = state.items.filter((item) => item.id !== itemId);
+      state.items = [...otherItems, ...replacedItems].sort(
+        (first, second) => first.sequence - second.sequence,
+      );
+    },
+    photoUploaded(state, { payload: { itemId, photoId } }) {
+      const photo = findItem(state, itemId)?.photos.find(({ id }) => id === photoId);
+      if (photo) photo.isUploaded = true;
+    },
+    photoUploadsReset(state, { payload: itemId }) {
+      for (const photo of findItem(state, itemId)?.photos ?? []) photo.isUploaded = false;
+    },
+    itemRejected(state, { payload: { itemId, error } }) {
+      const item = findItem(state, itemId);
+      if (item) item.error = error;
+    },
+    rowRetried(state, { payload: rowId }) {
+      for (const item of state.items) {
+        if (item.subjectId === rowId) item.error = null;
+      }
+    },
+    /** Makes the server's values the base of a conflicting update, so that it overwrites them. */
+    conflictOverridden(state, { payload: { itemId, baseValues, restoreItems } }) {
+      Object.assign(findItem(state, itemId), { baseValues, error: null });
+      state.items = prependItems(state.items, restoreItems);
+    },
+    rowDiscarded(state, { payload: rowId }) {
+      const wasNeverCreated = state.items.some(
+        (item) => item.subjectId === rowId && item.operation === "create",
+      );
+      state.items = state.items.filter((item) => item.subjectId !== rowId);
+      if (wasNeverCreated) unlinkRow(state.items, rowId);
+    },
+    refreshRequested(state) {
+      state.refreshStatus = "due";
+    },
+    refreshStarted(state) {
+      state.refreshStatus = "running";
+    },
+    refreshFinished(state) {
+      state.hasRefreshed = true;
+      // A request that arrived during the refresh stays due.
+      if (state.refreshStatus === "running") state.refreshStatus = "done";
+    },
+    syncSucceeded(state) {
+      state.error = null;
+    },
+    syncFailed(state, { payload: error }) {
+      state.error = error;
+      state.refreshStatus = "due";
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(accountRestored, (state, { payload }) => {
+        state.items = payload.items;
+      })
+      .addCase(itemAcknowledged, (state, { payload }) => {
+        state.items = original(state.items).filter((item) => item.id !== payload.item.id);
+      })
+      .addCase(homeDownloaded, (state, { payload }) => {
+        state.items = prependItems(original(state.items), payload.recoveryItems);
+      })
+      .addCase(homeRemoved, (state, { payload: homeId }) => {
+        for (const item of state.items) {
+          if (item.homeId === homeId) item.error = { code: HOME_UNAVAILABLE };
+        }
+      })
+      .addCase(sessionEnded, () => initialState)
+      .addMatcher(isResumeAction, (state) => {
+        state.refreshStatus = "due";
+      });
+  },
+  selectors: {
+    selectItems: (state) => state.items,
+    selectRefreshStatus: (state) => state.refreshStatus,
+    selectHasRefreshed: (state) => state.hasRefreshed,
+    selectSyncError: (state) => state.error,
+  },
+});
+
+export const syncQueueReducer = syncQueueSlice.reducer;
+export const {
+  itemQueued,
+  itemReverted,
+  photoUploaded,
+  photoUploadsReset,
+  itemRejected,
+  rowRetried,
+  conflictOverridden,
+  rowDiscarded,
+  refreshRequested,
+  refreshStarted,
+  refreshFinished,
+  syncSucceeded,
+  syncFailed,
+} = syncQueueSlice.actions;
+export const { selectItems, selectRefreshStatus, selectHasRefreshed, selectSyncError } =
+  syncQueueSlice.selectors;
+
+/** Matches the actions after which another item may be ready to send. */
+export const isQueueEdit = isAnyOf(itemQueued, rowRetried, conflictOverridden, rowDiscarded);
