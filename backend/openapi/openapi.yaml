@@ -36,6 +36,16 @@ paths:
     $ref: "./auth.yaml#/paths/~1auth~1password~1reset"
   /auth/logout:
     $ref: "./auth.yaml#/paths/~1auth~1logout"
+  /billing/verify:
+    $ref: "./billing.yaml#/paths/~1billing~1verify"
+  /billing/apple/notifications:
+    $ref: "./billing.yaml#/paths/~1billing~1apple~1notifications"
+  /diagnoses:
+    $ref: "./diagnoses.yaml#/paths/~1diagnoses"
+  /diagnoses/{id}:
+    $ref: "./diagnoses.yaml#/paths/~1diagnoses~1{id}"
+  /diagnoses/{id}/answers:
+    $ref: "./diagnoses.yaml#/paths/~1diagnoses~1{id}~1answers"
   /entries:
     $ref: "./entries.yaml#/paths/~1entries"
   /entries/{id}:
@@ -106,6 +116,8 @@ components:
       $ref: "./auth.yaml#/schemas/EmailCode"
     Session:
       $ref: "./auth.yaml#/schemas/Session"
+    StoreReceipt:
+      $ref: "./billing.yaml#/schemas/StoreReceipt"
     Id:
       $ref: "./common.yaml#/schemas/Id"
     NullableId:
@@ -134,6 +146,12 @@ components:
       $ref: "./common.yaml#/schemas/EmailInput"
     Error:
       $ref: "./common.yaml#/schemas/Error"
+    Hazard:
+      $ref: "./diagnoses.yaml#/schemas/Hazard"
+    DiagnosisQuestion:
+      $ref: "./diagnoses.yaml#/schemas/DiagnosisQuestion"
+    Diagnosis:
+      $ref: "./diagnoses.yaml#/schemas/Diagnosis"
     EntryType:
       $ref: "./entries.yaml#/schemas/EntryType"
     EntryFields:
