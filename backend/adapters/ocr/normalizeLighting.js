@@ -1,9 +1,9 @@
 import { createGrayImage, samplePixel, WHITE } from "./grayImage.js";
 
 const BLOCKS_PER_LONG_EDGE = 200;
-const CLOSING_RADIUS = 2;
-// Keeps sensor noise in a black area from being amplified into ink.
-const MIN_BACKGROUND = 40;
+const CLOSING_RADIUS = 3;
+// Limits the gain in dark areas, where it would amplify a table's grain into ink.
+const MAX_GAIN = 2;
 
 /**
  * Divides each pixel by the local background, so that paper is white in light and in shadow.
@@ -13,29 +13,29 @@ const MIN_BACKGROUND = 40;
 export function normalizeLighting(image) {
   const blockSize = Math.ceil(Math.max(image.width, image.height) / BLOCKS_PER_LONG_EDGE);
   // A morphological closing erases strokes but keeps the edges of shadows and of the paper in place.
-  const dilated = filterNeighborhood(downsampleBrightest(image, blockSize), Math.max);
+  const dilated = filterNeighborhood(downsampleImage(image, blockSize), Math.max);
   const background = filterNeighborhood(dilated, Math.min);
+  const brightest = background.pixels.reduce((max, value) => Math.max(max, value), 1);
 
   return createGrayImage(image.width, image.height, (x, y) => {
     const brightness = samplePixel(background, x / blockSize - 0.5, y / blockSize - 0.5);
     const darkening = brightness - image.pixels[y * image.width + x];
-    return WHITE * (1 - darkening / Math.max(brightness, MIN_BACKGROUND));
+    return WHITE * (1 - darkening / Math.max(brightness, brightest / MAX_GAIN));
   });
 }
 
-function downsampleBrightest({ pixels, width, height }, blockSize) {
-  const blocks = createGrayImage(
-    Math.ceil(width / blockSize),
-    Math.ceil(height / blockSize),
-    () => 0,
-  );
-  for (let y = 0; y < height; y += 1) {
-    for (let x = 0; x < width; x += 1) {
-      const index = Math.floor(y / blockSize) * blocks.width + Math.floor(x / blockSize);
-      blocks.pixels[index] = Math.max(blocks.pixels[index], pixels[y * width + x]);
+function downsampleImage({ pixels, width, height }, blockSize) {
+  const columnCount = Math.ceil(width / blockSize);
+  const rowCount = Math.ceil(height / blockSize);
+  return createGrayImage(columnCount, rowCount, (column, row) => {
+    let sum = 0;
+    for (let y = row * blockSize; y < (row + 1) * blockSize; y += 1) {
+      for (let x = column * blockSize; x < (column + 1) * blockSize; x += 1) {
+        sum += pixels[Math.min(y, height - 1) * width + Math.min(x, width - 1)];
+      }
     }
-  }
-  return blocks;
+    return sum / blockSize ** 2;
+  });
 }
 
 function filterNeighborhood(image, combine) {

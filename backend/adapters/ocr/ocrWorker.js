@@ -6,6 +6,9 @@ import { prepareImage } from "./prepareImage.js";
 
 // Upside-down text scores about 30 of 100.
 const UPRIGHT_CONFIDENCE = 50;
+// Logos, barcodes and rows of asterisks are read as words with a low score. Lines with digits are
+// always kept, because serial numbers also score low.
+const MIN_WORDS_CONFIDENCE = 35;
 
 const languagePackage = createRequire(import.meta.url).resolve("@tesseract.js-data/eng");
 // Without `langPath` and `cacheMethod`, tesseract.js downloads the model and writes it to disk.
@@ -30,6 +33,12 @@ export async function recognizeText(photo) {
 }
 
 async function recognizeImage(image) {
-  const { data } = await tesseract.recognize(encodePgm(image));
-  return data;
+  const { data } = await tesseract.recognize(encodePgm(image), {}, { blocks: true });
+  const text = data.blocks
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .filter((line) => line.confidence >= MIN_WORDS_CONFIDENCE || /\d/.test(line.text))
+    .map((line) => line.text.trim())
+    .join("\n");
+  return { text, confidence: data.confidence };
 }

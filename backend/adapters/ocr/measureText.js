@@ -1,3 +1,10 @@
+import { findComponents } from "./findComponents.js";
+
+const INK_THRESHOLD = 200;
+const MIN_GLYPH_SIZE = 6;
+const MAX_GLYPH_SHARE = 1 / 8;
+const MAX_ASPECT_RATIO = 5;
+const MAX_DIRECTION_DEVIATION = 0.4;
 const MAX_GLYPH_COUNT = 3000;
 const MIN_GLYPH_COUNT = 4;
 const MAX_NEIGHBOR_DISTANCE = 1.5;
@@ -6,23 +13,21 @@ const FINE_SEARCH_RADIANS = 0.25;
 const FINE_STEP_RADIANS = 0.003;
 
 /**
- * Measures the text that the glyphs form. Glyphs without a similar neighbor, such as the grain of
- * a table, are left out.
+ * Measures the text in an image. Ink without a similar neighbor along the line is left out.
  *
+ * @param {import("./grayImage.js").GrayImage} image The result of `normalizeLighting`.
  * @returns {{glyphs: object[], angle: number, glyphSize: number, darkness: number, score: number} | null}
  *   `angle` is the direction of the lines in radians, modulo a half turn. `score` grows with the
  *   amount of aligned text.
  */
-export function findTextLayout(allGlyphs) {
-  const candidates = allGlyphs
-    .toSorted((first, second) => second.darkness - first.darkness)
-    .slice(0, MAX_GLYPH_COUNT);
+export function measureText(image) {
+  const candidates = findGlyphs(image);
   const linkedGlyphs = candidates
     .map((glyph) => ({ ...glyph, direction: findNeighborDirection(glyph, candidates) }))
     .filter(({ direction }) => direction !== null);
   const coarseAngle = averageDirections(linkedGlyphs);
   const glyphs = linkedGlyphs.filter(
-    ({ direction }) => Math.abs(Math.sin(direction - coarseAngle)) < 0.4,
+    ({ direction }) => Math.abs(Math.sin(direction - coarseAngle)) < MAX_DIRECTION_DEVIATION,
   );
   if (glyphs.length < MIN_GLYPH_COUNT) return null;
 
@@ -34,6 +39,24 @@ export function findTextLayout(allGlyphs) {
     darkness: findWeightedMedian(glyphs, "darkness"),
     score: glyphs.reduce((sum, glyph) => sum + getWeight(glyph), 0),
   };
+}
+
+function findGlyphs(image) {
+  const maxSize = Math.max(image.width, image.height) * MAX_GLYPH_SHARE;
+  return findComponents(image, INK_THRESHOLD)
+    .components.filter(({ width, height }) => {
+      const size = Math.max(width, height);
+      const isSlender = size > Math.min(width, height) * MAX_ASPECT_RATIO;
+      return size >= MIN_GLYPH_SIZE && size <= maxSize && !isSlender;
+    })
+    .sort((first, second) => second.darkness - first.darkness)
+    .slice(0, MAX_GLYPH_COUNT)
+    .map(({ x, y, width, height, darkness }) => ({
+      x,
+      y,
+      darkness,
+      size: Math.max(width, height),
+    }));
 }
 
 // Noise forms small, pale components, so it has little weight beside print.

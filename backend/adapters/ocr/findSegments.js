@@ -1,0 +1,74 @@
+import { GLYPH_SIZE } from "./levelText.js";
+import { createSegment, findQuantile } from "./segment.js";
+
+// Distances are in multiples of the glyphs' height.
+const MAX_GAP = 1.8;
+const MAX_VERTICAL_OFFSET = 0.45;
+const MAX_HEIGHT_RATIO = 2;
+const MAX_BASELINE_STEP = 0.15;
+const MIN_INK_WIDTH = 0.9;
+const MIN_SINGLE_COMPONENT_WIDTH = 1.8;
+
+const RECENT_GLYPH_COUNT = 3;
+const MIN_DARKNESS = 130;
+const MAX_GLYPH_COUNT = 6000;
+
+/**
+ * Chains the components of a leveled image into segments. `isPrint` is false for a chain that is
+ * too short, irregular or pale to be text by itself.
+ *
+ * @returns {(import("./segment.js").Segment & {isPrint: boolean})[]}
+ */
+export function findSegments(components) {
+  const glyphs = components
+    .filter(isGlyph)
+    .sort((first, second) => second.darkness - first.darkness)
+    .slice(0, MAX_GLYPH_COUNT)
+    .sort((first, second) => first.left - second.left);
+  const chains = [];
+  for (const glyph of glyphs) {
+    const chain = findChain(chains, glyph);
+    if (chain) chain.push(glyph);
+    else chains.push([glyph]);
+  }
+  return chains.map((chain) => ({ ...createSegment(chain), isPrint: isPrint(chain) }));
+}
+
+function isGlyph({ width, height, darkness }) {
+  const hasGlyphHeight = height >= GLYPH_SIZE * 0.4 && height <= GLYPH_SIZE * 4.5;
+  return hasGlyphHeight && width <= height * 10 && darkness >= MIN_DARKNESS;
+}
+
+function findChain(chains, glyph) {
+  let best = { chain: null, cost: Infinity };
+  for (const chain of chains) {
+    // Comparing with several glyphs lets a chain continue past one that is broken.
+    for (const previous of chain.slice(-RECENT_GLYPH_COUNT)) {
+      const cost = getLinkCost(previous, glyph);
+      if (cost < best.cost) best = { chain, cost };
+    }
+  }
+  return best.chain;
+}
+
+function getLinkCost(previous, glyph) {
+  const height = Math.max(previous.height, glyph.height);
+  const gap = (glyph.left - previous.left - previous.width) / height;
+  const offset = Math.abs(glyph.y - previous.y) / height;
+  const heightRatio = height / Math.min(previous.height, glyph.height);
+  const isLinkable =
+    gap <= MAX_GAP && offset <= MAX_VERTICAL_OFFSET && heightRatio <= MAX_HEIGHT_RATIO;
+  return isLinkable ? Math.abs(gap) + offset + heightRatio : Infinity;
+}
+
+// In print, most glyphs share a baseline with the next one.
+function isPrint(chain) {
+  const height = findQuantile(chain, (glyph) => glyph.height, 0.5);
+  const inkWidth = chain.reduce((sum, glyph) => sum + glyph.width, 0);
+  if (chain.length === 1) return inkWidth >= height * MIN_SINGLE_COMPONENT_WIDTH;
+
+  const getBottom = (glyph) => glyph.top + glyph.height;
+  const getStep = (glyph, index) => Math.abs(getBottom(glyph) - getBottom(chain[index]));
+  const baselineStep = findQuantile(chain.slice(1), getStep, 0.4);
+  return inkWidth >= height * MIN_INK_WIDTH && baselineStep <= height * MAX_BASELINE_STEP;
+}
