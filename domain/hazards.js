@@ -1,0 +1,38 @@
+import { describeHazard } from "./hazards/advice.js";
+import { findConcepts } from "./hazards/findConcepts.js";
+import { HAZARD_RULES } from "./hazards/rules.js";
+
+// In tokens: about one long sentence, so unrelated remarks in a long text do not combine.
+const DEFAULT_DISTANCE = 18;
+
+function findIndexes(indexesByConcept, term) {
+  return term.split(" ").flatMap((concept) => indexesByConcept.get(concept) ?? []);
+}
+
+function hasIndexWithin(indexes, anchorIndex, distance) {
+  return indexes.some((index) => Math.abs(index - anchorIndex) <= distance);
+}
+
+function matchesRule(indexesByConcept, { all, within = DEFAULT_DISTANCE, unless = "" }) {
+  const [anchorIndexes, ...requiredIndexLists] = all.map((term) =>
+    findIndexes(indexesByConcept, term),
+  );
+  const exceptionIndexes = findIndexes(indexesByConcept, unless);
+  return anchorIndexes.some(
+    (anchorIndex) =>
+      requiredIndexLists.every((indexes) => hasIndexWithin(indexes, anchorIndex, within)) &&
+      !hasIndexWithin(exceptionIndexes, anchorIndex, DEFAULT_DISTANCE),
+  );
+}
+
+/**
+ * Finds the dangers that an owner's description reports. The app calls it on each keystroke.
+ * @param {string} text
+ * @returns {import("./hazards/advice.js").Hazard[]} Most urgent first.
+ */
+export function detectHazards(text) {
+  const indexesByConcept = findConcepts(text);
+  return Object.entries(HAZARD_RULES)
+    .filter(([, rules]) => rules.some((rule) => matchesRule(indexesByConcept, rule)))
+    .map(([hazardCode]) => describeHazard(hazardCode));
+}
