@@ -1,5 +1,5 @@
 import { combineReducers, configureStore } from "@reduxjs/toolkit";
-import createSagaMiddleware from "redux-saga";
+import { createSagaMiddleware } from "redux-saga";
 
 import { createApi } from "../services/api/createApi";
 import { createDocumentStorage } from "../services/storage/documentStorage";

@@ -76,7 +76,7 @@ export function selectSystemById(state, systemId) {
   return selectAllSystems(state).find((system) => system.id === systemId);
 }
 
-const selectAllTasks = createSelector(
+export const selectAllTasks = createSelector(
   [(state) => selectCurrentRecord(state).details.tasks, createItemsSelector("task")],
   (tasks, items) => applyItems(Object.values(tasks), items).sort(compareByCreation),
 );

@@ -20,12 +20,12 @@ const ROW_SELECTORS = {
 };
 
 /** Resolves to the row's id. A repeated `id`, as from a double tap, creates no second row. */
-function createRow(resource, { id, ...values }, photos) {
+function createRow(resource, { id, homeId, ...values }, photos) {
   return async (dispatch, getState, { services }) => {
     const row = {
       ...values,
       id: id ?? services.createId(),
-      homeId: selectCurrentHomeId(getState()),
+      homeId: homeId ?? selectCurrentHomeId(getState()),
     };
     if (!ROW_SELECTORS[resource](getState(), row.id)) {
       await dispatch(enqueueChange({ resource, operation: "create", row, values, photos }));

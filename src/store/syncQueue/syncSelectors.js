@@ -2,6 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { getRow } from "../record/homeRecord";
 import { applyItem } from "../record/queuedRows";
+import { selectAnchors } from "../record/recordSelectors";
 import { selectHomeRecords } from "../record/recordSlice";
 import { findStoppedItems } from "./queueItems";
 import { selectItems } from "./syncQueueSlice";
@@ -55,4 +56,10 @@ export const selectUnsyncedRows = createSelector(
 export function selectQueuedPhotoPath(state, photoId) {
   const photos = selectItems(state).flatMap((item) => item.photos);
   return photos.find((photo) => photo.id === photoId)?.path;
+}
+
+/** The first anchor that covers the entry as it is now, or undefined. */
+export function selectEntryAnchor(state, entry) {
+  if (selectSyncStatus(state, entry.id)) return undefined;
+  return selectAnchors(state).find((anchor) => anchor.eventCount > entry.eventSequence);
 }

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { useStore } from "react-redux";
+
+import { useServices } from "../context/ServicesContext";
+import { useToast } from "../context/ToastContext";
+import { selectStreak } from "../store/record/scoreSelectors";
+
+/**
+ * Returns `saveWithFeedback(write, message)`. It awaits `write()`, then confirms with a haptic and
+ * a toast that names the streak if it grew. It resolves to false when the write was not stored.
+ */
+export function useSaveFeedback() {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const store = useStore();
+  const getStreakDays = () => selectStreak(store.getState()).streakDays;
+
+  return async function saveWithFeedback(write, message) {
+    const previousStreakDays = getStreakDays();
+    try {
+      await write();
+    } catch {
+      showToast(t("entries.storageFailed"));
+      return false;
+    }
+
+    const count = getStreakDays();
+    if (count > previousStreakDays) {
+      haptics.notifyStreak();
+      showToast(t("entries.savedWithStreak", { message, count }));
+    } else {
+      haptics.notifySuccess();
+      showToast(message);
+    }
+    return true;
+  };
+}

@@ -1,0 +1,3 @@
+import { recordRoutes } from "./recordRoutes";
+
+export const routeGroups = [recordRoutes];

@@ -1,0 +1,109 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import { Badge, Button, IconButton, Row, Screen, Text } from "../../../components/common";
+import { useDeleteEntry } from "../../../hooks/useDeleteEntry";
+import { selectEntryById } from "../../../store/record/recordSelectors";
+import { ENTRY_ICONS, getEntryTitle, getEntryTone, isEntryEditable } from "../../../utils/entries";
+import { EntryFacts } from "./EntryFacts";
+import { EntryNotes } from "./EntryNotes";
+import { EntryPhotos } from "./EntryPhotos";
+import { EntryStatus } from "./EntryStatus";
+import { MissingEntry } from "./MissingEntry";
+import { NoteComposer } from "./NoteComposer";
+
+const MAX_HEADING_LENGTH = 80;
+
+/** The first line is the heading unless it is long; the other lines are body text. */
+function EntryDescription({ entry }) {
+  const title = getEntryTitle(entry);
+  if (title.length > MAX_HEADING_LENGTH)
+    return <Text selectable>{entry.description || title}</Text>;
+
+  const body = entry.description.trim().slice(title.length).trim();
+  return (
+    <>
+      <Text selectable role="heading" variant="headline">
+        {title}
+      </Text>
+      {body !== "" && <Text selectable>{body}</Text>}
+    </>
+  );
+}
+
+export function EntryDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const deleteWithUndo = useDeleteEntry();
+  const entry = useSelector((state) => selectEntryById(state, route.params.entryId));
+  const [isWritingNote, setIsWritingNote] = useState(false);
+  // Keeps the entry on screen during the closing transition.
+  const [isClosing, setIsClosing] = useState(false);
+  if (!entry || (entry.deletedAt && !isClosing)) return <MissingEntry />;
+  const isEditable = isEntryEditable(entry);
+
+  function deleteAndClose() {
+    setIsClosing(true);
+    navigation.goBack();
+    deleteWithUndo(entry);
+  }
+
+  const deleteButton = isEditable && !isWritingNote && (
+    <IconButton
+      icon="trash-can-outline"
+      color="error"
+      label={t("entries.detail.deleteLabel")}
+      disabled={isClosing}
+      onPress={deleteAndClose}
+    />
+  );
+  const actions = (
+    <Row>
+      <Button
+        fill
+        variant="tonal"
+        label={t("entries.detail.addNote")}
+        onPress={() => setIsWritingNote(true)}
+      />
+      {isEditable && (
+        <Button
+          fill
+          icon="pencil-outline"
+          label={t("entries.edit")}
+          onPress={() => navigation.navigate("EntryForm", { entryId: entry.id })}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen
+      title={t(`entries.types.${entry.type}`)}
+      right={deleteButton}
+      offlineMessage={null}
+      footer={
+        isWritingNote ? (
+          <NoteComposer entry={entry} onClose={() => setIsWritingNote(false)} />
+        ) : (
+          actions
+        )
+      }
+    >
+      {entry.photoIds.length > 0 && <EntryPhotos photoIds={entry.photoIds} />}
+      {!isEditable && (
+        <Badge
+          icon={ENTRY_ICONS[entry.type]}
+          tone={getEntryTone(entry)}
+          label={t(`entries.detail.source.${entry.source}`)}
+        />
+      )}
+      <EntryDescription entry={entry} />
+      <EntryStatus entry={entry} />
+      <EntryFacts entry={entry} />
+      {!isEditable && (
+        <Text variant="secondary">{t(`entries.detail.readOnly.${entry.source}`)}</Text>
+      )}
+      <EntryNotes entryId={entry.id} />
+    </Screen>
+  );
+}

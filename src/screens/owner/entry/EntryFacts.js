@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+
+import { Icon, ListCard, Row, Text, Touchable } from "../../../components/common";
+import { selectEntryById, selectSystemById } from "../../../store/record/recordSelectors";
+import { spacing } from "../../../styles/tokens";
+import { getEntryTitle } from "../../../utils/entries";
+import { formatLongDate, formatMoney } from "../../../utils/format";
+
+function Fact({ label, value, onPress }) {
+  const row = (
+    <Row style={styles.fact}>
+      <Text color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="rowTitle" align="right" color={onPress && "link"} style={styles.value}>
+        {value}
+      </Text>
+      {onPress && <Icon name="chevron-right" size={20} color="link" />}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{row}</Touchable> : row;
+}
+
+export function EntryFacts({ entry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { date, costCents, quotedCents, vendor, systemId, parentEntryId } = entry;
+  const system = useSelector((state) => selectSystemById(state, systemId));
+  const parent = useSelector((state) => parentEntryId && selectEntryById(state, parentEntryId));
+  const isProJob = entry.type === "pro_job";
+
+  return (
+    <ListCard>
+      <Fact label={t("entries.detail.date")} value={formatLongDate(date)} />
+      {quotedCents !== null && (
+        <Fact label={t("entries.detail.quotedCost")} value={formatMoney(quotedCents)} />
+      )}
+      {costCents !== null && (
+        <Fact
+          label={t(isProJob ? "entries.detail.finalCost" : "entries.detail.cost")}
+          value={formatMoney(costCents)}
+        />
+      )}
+      {Boolean(vendor) && (
+        <Fact label={t(`entries.detail.vendor.${entry.source}`)} value={vendor} />
+      )}
+      {system && (
+        <Fact
+          label={t("entries.detail.system")}
+          value={system.label}
+          onPress={() => navigation.navigate("SystemDetail", { systemId })}
+        />
+      )}
+      {parent && !parent.deletedAt && (
+        <Fact
+          label={t("entries.detail.parent")}
+          value={getEntryTitle(parent)}
+          onPress={() => navigation.push("EntryDetail", { entryId: parent.id })}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { gap: spacing.xs, paddingVertical: spacing.gap },
+  label: { flexShrink: 1, marginRight: spacing.sm },
+  value: { flex: 1, minWidth: "40%" },
+});

@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { useDispatch, useSelector } from "react-redux";
+
+import { Button, Row, Text } from "../../../components/common";
+import { selectHomeRecord } from "../../../store/record/recordSlice";
+import { overrideConflict } from "../../../store/syncQueue/syncQueueThunks";
+import { radii, spacing } from "../../../styles/tokens";
+import { describeFields, getQueuedValues } from "./describeChanges";
+
+function Version({ label, lines }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[styles.version, { backgroundColor: colors.background, borderColor: colors.outline }]}
+    >
+      <Text variant="overline">{label}</Text>
+      <Text selectable>{lines.join("\n")}</Text>
+    </View>
+  );
+}
+
+/** Shows this phone's and the server's values of every field that the user edited. */
+export function ConflictChoice({ row, onKeepTheirs }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { localRow, serverRow, failedItem, homeId } = row;
+  const systems = useSelector((state) => selectHomeRecord(state, homeId).details.systems);
+  const fields = Object.keys(getQueuedValues(row));
+  const serverLines = serverRow.deletedAt
+    ? [t("sync.conflict.deleted")]
+    : describeFields(serverRow, fields, systems);
+
+  return (
+    <>
+      <Version label={t("sync.conflict.mine")} lines={describeFields(localRow, fields, systems)} />
+      <Version label={t("sync.conflict.theirs")} lines={serverLines} />
+      <Row gap={spacing.sm}>
+        <Button
+          compact
+          fill
+          variant="tonal"
+          label={t("sync.conflict.keepTheirs")}
+          onPress={onKeepTheirs}
+        />
+        <Button
+          compact
+          fill
+          label={t("sync.conflict.keepMine")}
+          onPress={() => dispatch(overrideConflict(failedItem))}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: { gap: 2, padding: spacing.gap, borderWidth: 1, borderRadius: radii.tile },
+});

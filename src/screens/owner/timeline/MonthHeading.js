@@ -1,0 +1,24 @@
+import { StyleSheet } from "react-native";
+
+import { Row, Text } from "../../../components/common";
+import { spacing } from "../../../styles/tokens";
+import { formatMoney, formatMonth } from "../../../utils/format";
+
+export function MonthHeading({ month, totalCents }) {
+  return (
+    <Row wrap justify="space-between" style={styles.heading}>
+      <Text role="heading" variant="rowTitle" color="textSecondary">
+        {formatMonth(month)}
+      </Text>
+      {totalCents > 0 && (
+        <Text variant="rowTitle" color="textSecondary">
+          {formatMoney(totalCents)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.gap, paddingBottom: 6 },
+});
