@@ -1,0 +1,31 @@
+import { deleteAccount } from "../services/accounts/deleteAccount.js";
+import { parseEmail } from "../services/accounts/emailAddress.js";
+import { extendToken } from "../services/accounts/tokens.js";
+import { changeEmail, changePassword, verifyEmail } from "../services/accounts/updateAccount.js";
+
+export function createAccountController(dependencies) {
+  return {
+    async getMe({ user, token }, response) {
+      await extendToken(dependencies, token);
+      response.json(user);
+    },
+
+    async changeEmail({ user, body }, response) {
+      const email = parseEmail(body.email);
+      response.json(await changeEmail(dependencies, user, { ...body, email }));
+    },
+
+    async verifyEmail({ user, body }, response) {
+      response.json(await verifyEmail(dependencies, user, body));
+    },
+
+    async changePassword({ user, token, body }, response) {
+      response.json(await changePassword(dependencies, user, { ...body, token }));
+    },
+
+    async deleteAccount({ user, body }, response) {
+      await deleteAccount(dependencies, user, body);
+      response.sendStatus(204);
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import pg from "pg";
+
+const UNDEFINED_DATABASE = "3D000";
+
+export function replaceDatabaseName(databaseUrl, name) {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+}
+
+function getQuotedName(databaseUrl) {
+  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+}
+
+async function runStatement(databaseUrl, sql) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    await client.query(sql);
+  } finally {
+    await client.end();
+  }
+}
+
+function runOnMaintenanceDatabase(databaseUrl, sql) {
+  return runStatement(replaceDatabaseName(databaseUrl, "postgres"), sql);
+}
+
+export async function createDatabaseIfMissing(databaseUrl) {
+  try {
+    await runStatement(databaseUrl, "SELECT 1");
+  } catch (error) {
+    if (error.code !== UNDEFINED_DATABASE) throw error;
+    await runOnMaintenanceDatabase(databaseUrl, `CREATE DATABASE ${getQuotedName(databaseUrl)}`);
+  }
+}
+
+export function copyDatabase(sourceUrl, targetUrl) {
+  const sql = `CREATE DATABASE ${getQuotedName(targetUrl)} TEMPLATE ${getQuotedName(sourceUrl)}`;
+  return runOnMaintenanceDatabase(targetUrl, sql);
+}
+
+export function dropDatabase(databaseUrl) {
+  const sql = `DROP DATABASE IF EXISTS ${getQuotedName(databaseUrl)}`;
+  return runOnMaintenanceDatabase(databaseUrl, sql);
+}

@@ -1,0 +1,6 @@
+const UNIQUE_VIOLATION = "23505";
+
+/** @param {string} constraintName For example `users_email_key`. */
+export function isUniqueViolation(error, constraintName) {
+  return error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
+}

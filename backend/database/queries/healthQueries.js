@@ -1,0 +1,3 @@
+export function pingDatabase(database) {
+  return database.query("SELECT 1");
+}

@@ -1,0 +1,16 @@
+import { sendCodeJob } from "../../jobs/sendCodeJob.js";
+
+// Each code allows 5 guesses, so these limits also bound guessing: 100 a day in a million.
+const CODE_LIMITS = [
+  { name: "codes-per-quarter-hour", count: 5, windowSeconds: 15 * 60 },
+  { name: "codes-per-day", count: 20, windowSeconds: 24 * 60 * 60 },
+];
+
+export async function consumeCodeAllowance({ rateLimiter }, email) {
+  for (const limit of CODE_LIMITS) await rateLimiter.consume(limit, email);
+}
+
+export async function requestEmailCode(dependencies, email) {
+  await consumeCodeAllowance(dependencies, email);
+  await dependencies.jobQueue.enqueue(sendCodeJob, { email });
+}

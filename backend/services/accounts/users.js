@@ -1,0 +1,16 @@
+import { ApiError } from "../../errors/ApiError.js";
+import { commonErrors } from "../../errors/commonErrors.js";
+
+/** Turns a row of `users` into the API's User. */
+export function presentUser({ plusExpiresAt, planRenewsAt, ...user }, now) {
+  const hasPlus = plusExpiresAt !== null && plusExpiresAt > now;
+  return { ...user, plan: hasPlus ? "plus" : "free", planRenewsAt: hasPlus ? planRenewsAt : null };
+}
+
+export function assertEmailVerified(user) {
+  if (!user.isEmailVerified) throw new ApiError(commonErrors.emailNotVerified);
+}
+
+export function assertOwnerRole(user) {
+  if (user.role !== "owner") throw new ApiError(commonErrors.ownerRoleRequired);
+}
