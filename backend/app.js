@@ -21,7 +21,9 @@ export function createApp(dependencies, { validateResponses = false } = {}) {
   app.set("trust proxy", dependencies.config.trustedProxyCount);
   app.set("etag", false);
 
-  app.use(createRequestLogger(dependencies), helmet(), disableCaching);
+  app.use(createRequestLogger(dependencies), disableCaching);
+  // A token or a share code guards each resource, and no cookie is used, so any origin may load it.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
   app.use(express.json({ limit: LIMITS.jsonBodyBytes }));
   app.use(createContractValidator(dependencies, { validateResponses }), rejectUnstorableInput);
   for (const createRoutes of routeFactories) app.use(createRoutes(dependencies));

@@ -1,12 +1,10 @@
 import path from "node:path";
 import { cleanEnv, num, str, url } from "envalid";
+import { ledgerDefaults } from "./adapters/ledger/ledgerDefaults.js";
+import { OperatorError } from "./errors/OperatorError.js";
 
-const PUBLIC_CALENDAR_URLS = [
-  "https://a.pool.opentimestamps.org",
-  "https://b.pool.opentimestamps.org",
-  "https://a.pool.eternitywall.com",
-  "https://ots.btc.catallaxy.com",
-];
+const DIAGNOSIS_TIMEOUT_MS = 25_000;
+const OPTIONAL = { default: undefined };
 
 const VARIABLES = {
   DATABASE_URL: url({ desc: "PostgreSQL's address: postgres://user:password@host:5432/database" }),
@@ -19,15 +17,25 @@ const VARIABLES = {
   RATE_LIMIT_MULTIPLIER: num({ default: 1 }),
   DATABASE_POOL_SIZE: num({ default: 10 }),
   PHOTO_DIRECTORY: str({ default: path.join(import.meta.dirname, "storage", "photos") }),
-  CALENDAR_URLS: str({ default: PUBLIC_CALENDAR_URLS.join(",") }),
-  HEADER_SOURCE_URL: url({ default: "https://blockstream.info/api" }),
+  LEDGER_CALENDAR_URLS: str({ default: ledgerDefaults.calendarUrls.join(",") }),
+  LEDGER_UPGRADE_URLS: str({ default: ledgerDefaults.upgradeUrls.join(",") }),
+  LEDGER_HEADER_SOURCE_URL: url({ default: ledgerDefaults.headerSourceUrl }),
+  MODEL_SERVER_URL: url(OPTIONAL),
+  MODEL_NAME: str(OPTIONAL),
+  MODEL_API_KEY: str(OPTIONAL),
+  APPLE_BUNDLE_ID: str(OPTIONAL),
+  APPLE_APP_ID: num(OPTIONAL),
+  APPLE_ROOT_CERTIFICATE_PATH: str(OPTIONAL),
+  GOOGLE_PACKAGE_NAME: str(OPTIONAL),
+  GOOGLE_SERVICE_ACCOUNT_PATH: str(OPTIONAL),
 };
 
-export class ConfigError extends Error {}
+/** The database that the README sets up, for development, tests and operator commands. */
+const LOCAL_DATABASE_URL = "postgres://homestamp:homestamp@127.0.0.1:5432/homestamp";
 
-function throwConfigError({ errors }) {
+function throwInvalidVariables({ errors }) {
   const lines = Object.entries(errors).map(([name, error]) => `${name}: ${error.message}`);
-  if (lines.length > 0) throw new ConfigError(lines.join("\n"));
+  if (lines.length > 0) throw new OperatorError(lines.join("\n"));
 }
 
 function splitList(text) {
@@ -36,7 +44,7 @@ function splitList(text) {
 
 /** @param {Record<string, string>} environment */
 export function parseConfig(environment) {
-  const env = cleanEnv(environment, VARIABLES, { reporter: throwConfigError });
+  const env = cleanEnv(environment, VARIABLES, { reporter: throwInvalidVariables });
   return {
     databaseUrl: env.DATABASE_URL,
     databasePoolSize: env.DATABASE_POOL_SIZE,
@@ -47,7 +55,24 @@ export function parseConfig(environment) {
     rateLimitMultiplier: env.RATE_LIMIT_MULTIPLIER,
     mail: { smtpUrl: env.SMTP_URL, from: env.MAIL_FROM },
     photos: { directory: env.PHOTO_DIRECTORY },
-    ledger: { calendarUrls: splitList(env.CALENDAR_URLS), headerSourceUrl: env.HEADER_SOURCE_URL },
+    ledger: {
+      calendarUrls: splitList(env.LEDGER_CALENDAR_URLS),
+      upgradeUrls: splitList(env.LEDGER_UPGRADE_URLS),
+      headerSourceUrl: env.LEDGER_HEADER_SOURCE_URL,
+    },
+    modelServer: { url: env.MODEL_SERVER_URL, name: env.MODEL_NAME, apiKey: env.MODEL_API_KEY },
+    diagnosisTimeoutMs: DIAGNOSIS_TIMEOUT_MS,
+    stores: {
+      apple: {
+        bundleId: env.APPLE_BUNDLE_ID,
+        appAppleId: env.APPLE_APP_ID,
+        rootCertificatePath: env.APPLE_ROOT_CERTIFICATE_PATH,
+      },
+      google: {
+        packageName: env.GOOGLE_PACKAGE_NAME,
+        serviceAccountPath: env.GOOGLE_SERVICE_ACCOUNT_PATH,
+      },
+    },
   };
 }
 
@@ -57,10 +82,10 @@ export function readConfig(defaults = {}) {
 }
 
 /** For commands that need the database but none of the other settings. */
-export function readDatabaseUrl(defaultUrl) {
+export function readDatabaseUrl() {
   const variables = { DATABASE_URL: VARIABLES.DATABASE_URL };
-  const environment = { DATABASE_URL: defaultUrl, ...process.env };
-  return cleanEnv(environment, variables, { reporter: throwConfigError }).DATABASE_URL;
+  const environment = { DATABASE_URL: LOCAL_DATABASE_URL, ...process.env };
+  return cleanEnv(environment, variables, { reporter: throwInvalidVariables }).DATABASE_URL;
 }
 
 /** Resolves a path argument against the directory in which the user typed the npm command. */

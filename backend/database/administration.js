@@ -1,4 +1,5 @@
 import pg from "pg";
+import { OperatorError } from "../errors/OperatorError.js";
 
 const UNDEFINED_DATABASE = "3D000";
 
@@ -14,7 +15,12 @@ function getQuotedName(databaseUrl) {
 
 async function runStatement(databaseUrl, sql) {
   const client = new pg.Client(databaseUrl);
-  await client.connect();
+  await client.connect().catch((error) => {
+    const { host, pathname } = new URL(databaseUrl);
+    const reason = error.message || error.code;
+    const message = `Cannot connect to PostgreSQL at ${host}${pathname} (${reason}). Start it, or set DATABASE_URL.`;
+    throw new OperatorError(message, { cause: error });
+  });
   try {
     await client.query(sql);
   } finally {
@@ -26,11 +32,15 @@ function runOnMaintenanceDatabase(databaseUrl, sql) {
   return runStatement(replaceDatabaseName(databaseUrl, "postgres"), sql);
 }
 
+export function assertDatabaseReachable(databaseUrl) {
+  return runStatement(databaseUrl, "SELECT 1");
+}
+
 export async function createDatabaseIfMissing(databaseUrl) {
   try {
-    await runStatement(databaseUrl, "SELECT 1");
+    await assertDatabaseReachable(databaseUrl);
   } catch (error) {
-    if (error.code !== UNDEFINED_DATABASE) throw error;
+    if (error.cause?.code !== UNDEFINED_DATABASE) throw error;
     await runOnMaintenanceDatabase(databaseUrl, `CREATE DATABASE ${getQuotedName(databaseUrl)}`);
   }
 }

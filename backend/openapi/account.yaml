@@ -113,7 +113,7 @@ schemas:
         hasPassword,
         role,
         plan,
-        planRenewsAt,
+        planRenewsAt, plusExpiresAt,
         freeDiagnosesUsed,
         diagnosisCredits,
         billingAccountId,
@@ -132,6 +132,7 @@ schemas:
         type: string
         enum: [free, plus]
       planRenewsAt: { $ref: "./common.yaml#/schemas/NullableTimestamp" }
+      plusExpiresAt: { $ref: "./common.yaml#/schemas/NullableTimestamp" }
       freeDiagnosesUsed:
         type: integer
       diagnosisCredits:

@@ -188,7 +188,7 @@ schemas:
       address:
         type: string
       zip:
-        type: string
+        type: [string, "null"]
       state:
         type: string
       lat:
@@ -232,7 +232,7 @@ schemas:
       address:
         type: string
       zip:
-        type: string
+        type: [string, "null"]
       state:
         type: string
       lat:

@@ -5,7 +5,7 @@ export function up(knex) {
       owner_id uuid NOT NULL REFERENCES users,
       address text NOT NULL,
       address_key text NOT NULL UNIQUE,
-      zip text NOT NULL,
+      zip text,
       state text NOT NULL,
       lat double precision NOT NULL,
       lng double precision NOT NULL,
@@ -38,6 +38,9 @@ export function up(knex) {
       head_hash text
     );
 
+    -- Keeps a second phone from uploading its copy of an erased home again.
+    CREATE TABLE erased_homes (id uuid PRIMARY KEY);
+
     CREATE TABLE home_events (
       home_id uuid NOT NULL REFERENCES homes ON DELETE CASCADE,
       sequence integer NOT NULL,
@@ -63,5 +66,5 @@ export function up(knex) {
 }
 
 export function down(knex) {
-  return knex.raw("DROP TABLE daily_scores, home_events, home_chains, leaf_counter, homes");
+  return knex.raw("DROP TABLE daily_scores, home_events, erased_homes, home_chains, leaf_counter, homes");
 }

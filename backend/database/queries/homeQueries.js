@@ -69,5 +69,13 @@ export function updateHomeFacts(transaction, home, { secret, changeSequence }) {
 }
 
 export function deleteHome(transaction, homeId) {
-  return transaction.query("DELETE FROM homes WHERE id = $1", [homeId]);
+  return transaction.query(
+    `WITH deleted AS (DELETE FROM homes WHERE id = $1 RETURNING id)
+     INSERT INTO erased_homes SELECT id FROM deleted`,
+    [homeId],
+  );
+}
+
+export async function isHomeErased(database, homeId) {
+  return (await database.queryOne("SELECT id FROM erased_homes WHERE id = $1", [homeId])) !== null;
 }

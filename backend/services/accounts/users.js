@@ -2,9 +2,9 @@ import { ApiError } from "../../errors/ApiError.js";
 import { commonErrors } from "../../errors/commonErrors.js";
 
 /** Turns a row of `users` into the API's User. */
-export function presentUser({ plusExpiresAt, planRenewsAt, ...user }, now) {
-  const hasPlus = plusExpiresAt !== null && plusExpiresAt > now;
-  return { ...user, plan: hasPlus ? "plus" : "free", planRenewsAt: hasPlus ? planRenewsAt : null };
+export function presentUser(user, now) {
+  const hasPlus = user.plusExpiresAt !== null && user.plusExpiresAt > now;
+  return { ...user, plan: hasPlus ? "plus" : "free", planRenewsAt: hasPlus ? user.planRenewsAt : null };
 }
 
 export function assertEmailVerified(user) {

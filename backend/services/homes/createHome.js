@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { getHomeParts } from "@homestamp/domain/hashedFields";
 import { createMajorSystems } from "@homestamp/domain/systemTypes";
 import { insertHomeChain } from "../../database/queries/chainQueries.js";
-import { findHome, findHomeByAddressKey, insertHome } from "../../database/queries/homeQueries.js";
+import { findHome, findHomeByAddressKey, insertHome, isHomeErased } from "../../database/queries/homeQueries.js";
 import { lockUser } from "../../database/queries/userQueries.js";
 import { createFieldError } from "../../errors/fieldError.js";
 import { recordErrors } from "../../errors/recordErrors.js";
@@ -25,7 +25,7 @@ const DRAFT_FACT_NAMES = [...FACT_NAMES, "roofYear", "hvacYear"];
 /** Resolves to the caller's own home with that id or address, or to null when both are free. */
 async function findExistingHome(transaction, user, { id, addressKey }) {
   const homeWithId = await findHome(transaction, id);
-  if (homeWithId) {
+  if (homeWithId || (await isHomeErased(transaction, id))) {
     assertHomeAccess(homeWithId, user);
     return homeWithId;
   }

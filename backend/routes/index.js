@@ -1,0 +1,19 @@
+import { createAccountRoutes } from "./accountRoutes.js";
+import { createAuthRoutes } from "./authRoutes.js";
+import { createEntryRoutes } from "./entryRoutes.js";
+import { createHealthRoutes } from "./healthRoutes.js";
+import { createHomeRoutes } from "./homeRoutes.js";
+import { createPhotoRoutes } from "./photoRoutes.js";
+import { createSystemRoutes } from "./systemRoutes.js";
+import { createTaskRoutes } from "./taskRoutes.js";
+
+export const routeFactories = [
+  createAccountRoutes,
+  createAuthRoutes,
+  createEntryRoutes,
+  createHealthRoutes,
+  createHomeRoutes,
+  createPhotoRoutes,
+  createSystemRoutes,
+  createTaskRoutes,
+];
