@@ -14,7 +14,10 @@ const SYSTEM_CLOCK = { now: () => new Date() };
 /** Builds the adapters that routes, services and jobs receive. None connects until it is used. */
 export function createDependencies(config, clock = SYSTEM_CLOCK) {
   const logger = createLogger(config.logLevel);
-  const database = createDatabase(config.databaseUrl, { poolSize: config.databasePoolSize, logger });
+  const database = createDatabase(config.databaseUrl, {
+    poolSize: config.databasePoolSize,
+    logger,
+  });
   return {
     config,
     clock,

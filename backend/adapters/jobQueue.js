@@ -55,7 +55,9 @@ export function createJobQueue({ databaseUrl, logger }) {
    * @param {{transaction?: object}} [options] With a transaction, the job exists only if it commits.
    */
   async function enqueue(job, data = {}, { transaction } = {}) {
-    const db = transaction && { executeSql: (sql, values) => transaction.client.query(sql, values) };
+    const db = transaction && {
+      executeSql: (sql, values) => transaction.client.query(sql, values),
+    };
     await boss.send(job.name, data, db ? { db } : {});
     if (workerIdsByName.has(job.name)) boss.notifyWorker(workerIdsByName.get(job.name));
   }

@@ -11,7 +11,11 @@ export function createPhotoController(dependencies) {
     async uploadPhoto(request, response) {
       const { id, homeId } = request.body;
       await getOwnedHome(database, request.user, homeId);
-      const photo = await storePhoto(dependencies, { id, homeId, upload: getUploadedFile(request) });
+      const photo = await storePhoto(dependencies, {
+        id,
+        homeId,
+        upload: getUploadedFile(request),
+      });
       response.json(presentPhoto(photo));
     },
 

@@ -2,7 +2,8 @@ import { ApiError } from "../errors/ApiError.js";
 import { commonErrors } from "../errors/commonErrors.js";
 
 // The validator reports these faults of a client's multipart body as 500.
-const MALFORMED_MULTIPART = /^(Unexpected end of form|Malformed (part header|content type)|Unsupported content type|Request (aborted|closed))/;
+const MALFORMED_MULTIPART =
+  /^(Unexpected end of form|Malformed (part header|content type)|Unsupported content type|Request (aborted|closed))/;
 
 function toFieldErrors(validationErrors = []) {
   // A path has the form /body/costCents or /query/homeId.

@@ -19,9 +19,16 @@ function createTokenHandler(dependencies) {
   };
 }
 
+/** Makes the validator see a response as the client does, with each Date as a string. */
+function serializeBeforeValidation(request, response, next) {
+  const validateAndSend = response.json.bind(response);
+  response.json = (body) => validateAndSend(JSON.parse(JSON.stringify(body)));
+  next();
+}
+
 /** Authenticates and validates each request as the OpenAPI file says, and parses uploads. */
 export function createContractValidator(dependencies, { validateResponses }) {
-  return OpenApiValidator.middleware({
+  const middleware = OpenApiValidator.middleware({
     apiSpec: OPENAPI_PATH,
     $refParser: { mode: "dereference" },
     ajvFormats: { mode: "full" },
@@ -30,4 +37,5 @@ export function createContractValidator(dependencies, { validateResponses }) {
     validateSecurity: { handlers: { bearerToken: createTokenHandler(dependencies) } },
     fileUploader: { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 20 } },
   });
+  return validateResponses ? [...middleware, serializeBeforeValidation] : middleware;
 }

@@ -2,7 +2,6 @@ import { Router } from "express";
 import { createHealthController } from "../controllers/healthController.js";
 
 export function createHealthRoutes(dependencies) {
-const controller = createHealthController(dependencies);
-return Router()
-.get("/health", controller.getHealth)
-;}
+  const controller = createHealthController(dependencies);
+  return Router().get("/health", controller.getHealth);
+}

@@ -66,5 +66,7 @@ export function up(knex) {
 }
 
 export function down(knex) {
-  return knex.raw("DROP TABLE daily_scores, home_events, erased_homes, home_chains, leaf_counter, homes");
+  return knex.raw(
+    "DROP TABLE daily_scores, home_events, erased_homes, home_chains, leaf_counter, homes",
+  );
 }

@@ -64,7 +64,16 @@ export function updateHomeFacts(transaction, home, { secret, changeSequence }) {
     `UPDATE homes SET year_built = $2, sqft = $3, beds = $4, baths = $5, heating = $6, secret = $7,
        facts_change_sequence = $8
      WHERE id = $1`,
-    [home.id, home.yearBuilt, home.sqft, home.beds, home.baths, home.heating, secret, changeSequence],
+    [
+      home.id,
+      home.yearBuilt,
+      home.sqft,
+      home.beds,
+      home.baths,
+      home.heating,
+      secret,
+      changeSequence,
+    ],
   );
 }
 

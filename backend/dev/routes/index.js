@@ -1,3 +1,4 @@
 import { createAnchorRoutes } from "./anchorRoutes.js";
+import { createMailRoutes } from "./mailRoutes.js";
 
-export const devRouteFactories = [createAnchorRoutes];
+export const devRouteFactories = [createAnchorRoutes, createMailRoutes];

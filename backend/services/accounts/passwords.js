@@ -15,7 +15,8 @@ export function hashPassword(password) {
 export async function checkPassword({ database, rateLimiter }, { email, password }) {
   await rateLimiter.consume(PASSWORD_FAILURE_LIMIT, email);
   const passwordHash = await findPasswordHash(database, email);
-  const isCorrect = passwordHash !== null && (await verify(passwordHash, normalizePassword(password)));
+  const isCorrect =
+    passwordHash !== null && (await verify(passwordHash, normalizePassword(password)));
   if (isCorrect) await rateLimiter.refund(PASSWORD_FAILURE_LIMIT, email);
   return isCorrect;
 }

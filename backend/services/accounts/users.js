@@ -4,7 +4,11 @@ import { commonErrors } from "../../errors/commonErrors.js";
 /** Turns a row of `users` into the API's User. */
 export function presentUser(user, now) {
   const hasPlus = user.plusExpiresAt !== null && user.plusExpiresAt > now;
-  return { ...user, plan: hasPlus ? "plus" : "free", planRenewsAt: hasPlus ? user.planRenewsAt : null };
+  return {
+    ...user,
+    plan: hasPlus ? "plus" : "free",
+    planRenewsAt: hasPlus ? user.planRenewsAt : null,
+  };
 }
 
 export function assertEmailVerified(user) {

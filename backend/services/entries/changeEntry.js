@@ -12,7 +12,15 @@ import { appendEntryRevision, assertBelowEntryLimit } from "./addEntries.js";
 import { assertAnnotationType } from "./createEntry.js";
 import { assertNotFutureDate } from "./dateRules.js";
 
-const EDITABLE_FIELD_NAMES = ["type", "date", "description", "vendor", "costCents", "systemId", "photoIds"];
+const EDITABLE_FIELD_NAMES = [
+  "type",
+  "date",
+  "description",
+  "vendor",
+  "costCents",
+  "systemId",
+  "photoIds",
+];
 
 function changeOwnEntry(dependencies, user, id, applyChange) {
   return changeOwnedRow(dependencies, { user, findRow: findEntry, id }, (change, entry) => {

@@ -39,7 +39,8 @@ export function createEntry(dependencies, user, input) {
     assertBelowEntryLimit(home, 1);
     assertNotFutureDate(change, input);
     await assertHomeSystem(change, input.systemId);
-    if (input.parentEntryId) requireHomeRow(await findEntry(transaction, input.parentEntryId), home);
+    if (input.parentEntryId)
+      requireHomeRow(await findEntry(transaction, input.parentEntryId), home);
     assertAnnotationType(input);
 
     const [entry] = await addEntries(change, [buildOwnerEntry(input, change.today)]);

@@ -2,7 +2,12 @@ import { randomUUID } from "node:crypto";
 import { getHomeParts } from "@homestamp/domain/hashedFields";
 import { createMajorSystems } from "@homestamp/domain/systemTypes";
 import { insertHomeChain } from "../../database/queries/chainQueries.js";
-import { findHome, findHomeByAddressKey, insertHome, isHomeErased } from "../../database/queries/homeQueries.js";
+import {
+  findHome,
+  findHomeByAddressKey,
+  insertHome,
+  isHomeErased,
+} from "../../database/queries/homeQueries.js";
 import { lockUser } from "../../database/queries/userQueries.js";
 import { createFieldError } from "../../errors/fieldError.js";
 import { recordErrors } from "../../errors/recordErrors.js";
@@ -43,7 +48,8 @@ async function startRecord(transaction, home, { contentHash, systems, publicReco
     change.takeChangeSequence();
     change.appendEvent({ kind: "home_created", subjectId: home.id, contentHash });
     for (const system of systems) await addSystem(change, system);
-    if (publicRecord) await addEntries(change, [createPublicRecordEntry(publicRecord, change.today)]);
+    if (publicRecord)
+      await addEntries(change, [createPublicRecordEntry(publicRecord, change.today)]);
     await storeDailyScore(transaction, home, change.today);
   });
 }

@@ -17,7 +17,13 @@ export const INITIAL_CURSOR = {
   scoreDate: LIMITS.earliestEntryDate,
 };
 
-export function formatCursor({ changeSequence, eventCount, headHash, anchoredEventCount, scoreDate }) {
+export function formatCursor({
+  changeSequence,
+  eventCount,
+  headHash,
+  anchoredEventCount,
+  scoreDate,
+}) {
   return [changeSequence, eventCount, headHash, anchoredEventCount, scoreDate].join(".");
 }
 

@@ -29,7 +29,11 @@ export async function readIntactPhoto({ database, photoStorage }, photo) {
 export async function readPhoto(dependencies, photo, size) {
   if (size === "thumbnail" && !photo.isDamaged) {
     const key = getThumbnailKey(photo);
-    const thumbnail = await readMatchingBytes(dependencies.photoStorage, key, photo.thumbnailSha256);
+    const thumbnail = await readMatchingBytes(
+      dependencies.photoStorage,
+      key,
+      photo.thumbnailSha256,
+    );
     if (thumbnail) return thumbnail;
   }
   const bytes = await readIntactPhoto(dependencies, photo);

@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { getBody } from "../support/apiClient.js";
-import { buildEntry, createEntry, createOwner, createPhoto, createSystem } from "../support/factories.js";
+import {
+  buildEntry,
+  createEntry,
+  createOwner,
+  createPhoto,
+  createSystem,
+} from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 
 const server = useTestServer();
@@ -28,7 +34,10 @@ describe("POST /entries", () => {
   test("stores one entry when the request is sent twice at once", async () => {
     const body = buildEntry(owner);
 
-    const responses = await Promise.all([owner.post("/entries", body), owner.post("/entries", body)]);
+    const responses = await Promise.all([
+      owner.post("/entries", body),
+      owner.post("/entries", body),
+    ]);
 
     expect(responses[1].body).toEqual(responses[0].body);
     expect((await listEntries()).items).toHaveLength(1);
@@ -76,7 +85,10 @@ describe("POST /entries", () => {
   ])("returns 404 when %s belongs to another home", async (fieldName, createValue) => {
     const value = await createValue(await createOwner(server));
 
-    const response = await owner.post("/entries", buildEntry(owner, { type: "note", [fieldName]: value }));
+    const response = await owner.post(
+      "/entries",
+      buildEntry(owner, { type: "note", [fieldName]: value }),
+    );
 
     expect(response.status).toBe(404);
   });
@@ -90,7 +102,9 @@ describe("POST /entries", () => {
   });
 
   test("returns 409 when the home has 10,000 entries", async () => {
-    await server.database.query("UPDATE homes SET entry_count = 9999 WHERE id = $1", [owner.home.id]);
+    await server.database.query("UPDATE homes SET entry_count = 9999 WHERE id = $1", [
+      owner.home.id,
+    ]);
     await createEntry(owner);
 
     const response = await owner.post("/entries", buildEntry(owner));
@@ -99,7 +113,10 @@ describe("POST /entries", () => {
   });
 
   test("returns 413 for a body over 256 KB", async () => {
-    const response = await owner.post("/entries", buildEntry(owner, { description: "a".repeat(300_000) }));
+    const response = await owner.post(
+      "/entries",
+      buildEntry(owner, { description: "a".repeat(300_000) }),
+    );
 
     expect([response.status, response.body.code]).toEqual([413, "body_too_large"]);
   });

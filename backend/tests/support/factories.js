@@ -16,8 +16,13 @@ export function createAddress() {
 }
 
 /** Signs up. Resolves to an API client that also has `user` and `token`. */
-export async function createUser(server, { email = createEmail(), role, isEmailVerified = true } = {}) {
-  const session = await getBody(server.guest.post("/auth/signup", { email, password: PASSWORD, role }));
+export async function createUser(
+  server,
+  { email = createEmail(), role, isEmailVerified = true } = {},
+) {
+  const session = await getBody(
+    server.guest.post("/auth/signup", { email, password: PASSWORD, role }),
+  );
   await server.database.query("UPDATE users SET is_email_verified = $2 WHERE id = $1", [
     session.user.id,
     isEmailVerified,

@@ -58,7 +58,9 @@ export function useTestServer(createOverrides = () => ({})) {
     const defaults = await createTestDependencies({ ...server, sentMail });
     server.dependencies = { ...defaults, ...(await createOverrides(defaults)) };
     server.database = server.dependencies.database;
-    listener = await listenOnLoopback(createDevApp(server.dependencies, { validateResponses: true }));
+    listener = await listenOnLoopback(
+      createDevApp(server.dependencies, { validateResponses: true }),
+    );
     server.url = listener.url;
     server.guest = createApiClient(server.url);
   });
