@@ -110,8 +110,11 @@ schemas:
   Hazard:
     type: object
     additionalProperties: false
-    required: [issueCode, title, advice, emergencyCall]
+    required: [kind, issueCode, title, advice, emergencyCall]
     properties:
+      kind:
+        type: string
+        enum: [gas, carbon_monoxide, fire, electrical, structure]
       issueCode:
         type: [string, "null"]
       title:

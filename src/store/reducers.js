@@ -1,3 +1,4 @@
+import { billingReducer } from "./billing/billingSlice";
 import { deviceReducer } from "./device/deviceSlice";
 import { onboardingReducer } from "./onboarding/onboardingSlice";
 import { recordReducer } from "./record/recordSlice";
@@ -6,6 +7,7 @@ import { settingsReducer } from "./settings/settingsSlice";
 import { syncQueueReducer } from "./syncQueue/syncQueueSlice";
 
 export const reducers = {
+  billing: billingReducer,
   device: deviceReducer,
   onboarding: onboardingReducer,
   record: recordReducer,

@@ -1,6 +1,7 @@
+import { billingSaga } from "./billing/billingSaga";
 import { deviceSaga } from "./device/deviceSaga";
 import { persistenceSaga } from "./persistence/persistenceSaga";
 import { sessionSaga } from "./session/sessionSaga";
 import { syncQueueSaga } from "./syncQueue/syncQueueSaga";
 
-export const sagas = [deviceSaga, persistenceSaga, sessionSaga, syncQueueSaga];
+export const sagas = [billingSaga, deviceSaga, persistenceSaga, sessionSaga, syncQueueSaga];

@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "../common";
+import { TRADE_ICONS } from "./tradeIcons";
+
+export function IssueRow({ issue, ...rowProps }) {
+  const { t } = useTranslation();
+  const isHazard = issue.urgency === "hazard";
+  return (
+    <ListRow
+      icon={TRADE_ICONS[issue.trade]}
+      tone={isHazard ? "error" : "primary"}
+      overline={isHazard && t("diagnosis.urgency.hazard")}
+      title={issue.name}
+      subtitle={issue.summary}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { EMERGENCY_CALLS } from "@homestamp/domain/catalog/emergencies";
+import { openURL } from "expo-linking";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
+
+import { useToast } from "../../context/ToastContext";
+import { radii, spacing } from "../../styles/tokens";
+import { Button, Column, Icon, Row, Text } from "../common";
+
+const { phoneNumber } = EMERGENCY_CALLS[911];
+
+/** A red panel that ends with "Call 911", after "Get a pro" when `onGetPro` is given. */
+export function StopPanel({ title, onGetPro, children }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const showToast = useToast();
+
+  function callEmergencyNumber() {
+    openURL(`tel:${phoneNumber}`).catch(() =>
+      showToast(t("guides.emergency.callFailed", { phoneNumber })),
+    );
+  }
+
+  return (
+    <Column role="alert" style={[styles.panel, { backgroundColor: colors.hazard }]}>
+      <Row gap={spacing.sm}>
+        <Icon name="hand-back-right" size={28} color="onPrimary" />
+        <Text variant="heading" color="onPrimary" style={styles.title}>
+          {title}
+        </Text>
+      </Row>
+      {children}
+      <Row>
+        {onGetPro && (
+          <Button compact fill variant="inverse" label={t("diagnosis.getPro")} onPress={onGetPro} />
+        )}
+        <Button
+          compact
+          fill
+          variant={onGetPro ? "inverseOutline" : "inverse"}
+          icon="phone"
+          label={t("diagnosis.hazard.call", { phoneNumber })}
+          onPress={callEmergencyNumber}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: spacing.gutter, borderRadius: radii.card },
+  title: { flex: 1 },
+});

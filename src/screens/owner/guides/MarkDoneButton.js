@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+
+import { Banner, Button } from "../../../components/common";
+import { useServices } from "../../../context/ServicesContext";
+import { useSaveFeedback } from "../../../hooks/useSaveFeedback";
+import { selectToday } from "../../../store/device/deviceSlice";
+import { selectEntryById, selectSystems } from "../../../store/record/recordSelectors";
+import { createEntry } from "../../../store/record/recordWrites";
+import { getGuideKind } from "./guideKind";
+
+/** Null unless exactly one system can be meant. A home's only tagged appliance may be another one. */
+function findRepairedSystemId(systems, { systemKind }) {
+  const matches = systems.filter((system) => system.kind === systemKind);
+  return matches.length === 1 && systemKind !== "appliance" ? matches[0].id : null;
+}
+
+/** @param {string[]} props.photoIds Uploaded photos of the problem, to attach to the entry. */
+export function MarkDoneButton({ issue, photoIds }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const saveWithFeedback = useSaveFeedback();
+  const { createId } = useServices();
+  const [entryId] = useState(createId);
+  const today = useSelector(selectToday);
+  const systems = useSelector(selectSystems);
+  const savedEntry = useSelector((state) => selectEntryById(state, entryId));
+
+  function saveRepair() {
+    const entry = {
+      id: entryId,
+      type: "repair",
+      date: today,
+      description: t(`guides.entry.${getGuideKind(issue)}`, { name: issue.name }),
+      systemId: findRepairedSystemId(systems, issue),
+      photos: photoIds.map((id) => ({ id })),
+    };
+    return saveWithFeedback(() => dispatch(createEntry(entry)), t("guides.markedDone"));
+  }
+
+  if (savedEntry) {
+    return (
+      <Banner
+        tone="success"
+        message={t("guides.saved")}
+        actionLabel={t("guides.editEntry")}
+        onAction={() => navigation.navigate("EntryForm", { entryId })}
+      />
+    );
+  }
+  return <Button variant="tonal" icon="check" label={t("guides.markDone")} onPress={saveRepair} />;
+}

@@ -1,0 +1,66 @@
+import { serializeError } from "../../services/api/client";
+import { baseApi } from "../baseApi";
+import { uploadPhoto } from "../record/uploadPhoto";
+import { userRefreshRequested } from "../session/sessionSlice";
+
+// The server stops at 25 s, so a request that times out here was not charged.
+const DIAGNOSIS_TIMEOUT_MS = 30_000;
+
+function buildCreateRequest(data) {
+  return { url: "/diagnoses", method: "post", data, timeout: DIAGNOSIS_TIMEOUT_MS };
+}
+
+/** @param {{id: string, homeId: string, text: string, photos: {id: string, uri: string}[]}} input */
+async function uploadAndDiagnose({ photos, ...fields }, { dispatch }, _options, sendRequest) {
+  try {
+    await Promise.all(photos.map((photo) => dispatch(uploadPhoto(photo))));
+  } catch (error) {
+    return { error: serializeError(error) };
+  }
+  return sendRequest(buildCreateRequest({ ...fields, photoIds: photos.map((photo) => photo.id) }));
+}
+
+/** Shows the reply without a second request, and reloads the user's quota after any outcome. */
+async function cacheReply({ id }, { dispatch, queryFulfilled }) {
+  const [reply] = await Promise.allSettled([queryFulfilled]);
+  if (reply.status === "fulfilled") {
+    const entry = { endpointName: "getDiagnosis", arg: id, value: reply.value.data };
+    dispatch(diagnosisApi.util.upsertQueryEntries([entry]));
+  }
+  dispatch(userRefreshRequested());
+}
+
+const WRITE_OPTIONS = { onQueryStarted: cacheReply, invalidatesTags: ["DiagnosisList"] };
+
+const diagnosisApi = baseApi.enhanceEndpoints({ addTagTypes: ["DiagnosisList"] }).injectEndpoints({
+  endpoints: (build) => ({
+    listDiagnoses: build.infiniteQuery({
+      query: ({ queryArg: homeId, pageParam: cursor }) => ({
+        url: "/diagnoses",
+        params: { homeId, cursor },
+      }),
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      providesTags: ["DiagnosisList"],
+    }),
+    getDiagnosis: build.query({ query: (id) => ({ url: `/diagnoses/${encodeURIComponent(id)}` }) }),
+    createDiagnosis: build.mutation({ queryFn: uploadAndDiagnose, ...WRITE_OPTIONS }),
+    retryDiagnosis: build.mutation({ query: buildCreateRequest, ...WRITE_OPTIONS }),
+    answerQuestion: build.mutation({
+      query: ({ id, ...data }) => ({ url: `/diagnoses/${id}/answers`, method: "post", data }),
+      ...WRITE_OPTIONS,
+    }),
+    switchIssue: build.mutation({
+      query: ({ id, ...data }) => ({ url: `/diagnoses/${id}`, method: "patch", data }),
+      ...WRITE_OPTIONS,
+    }),
+  }),
+});
+
+export const {
+  useListDiagnosesInfiniteQuery,
+  useGetDiagnosisQuery,
+  useCreateDiagnosisMutation,
+  useRetryDiagnosisMutation,
+  useAnswerQuestionMutation,
+  useSwitchIssueMutation,
+} = diagnosisApi;
