@@ -1,0 +1,49 @@
+import { LIMITS } from "@homestamp/domain/limits";
+import { unescapeFormula } from "../formulaEscaping.js";
+
+/**
+ * Converts one row. Each problem names a field, or null when the row as a whole is at fault.
+ *
+ * @param {{cells: string[], dates: Record<string, string | null>}} row `dates` is the result of
+ *   `readDateCell`.
+ * @returns {{values: object, problems: {field: string | null, code: string}[]}}
+ */
+export function parseRow(
+  { cells, dates },
+  { columns, dateOrder, parseCost, today, headerCount, maxCellCount },
+) {
+  const getText = (field) => unescapeFormula(cells[columns[field]] ?? "");
+  const date = dates[dateOrder];
+  const cost = parseCost(cells[columns.cost] ?? "");
+  const values = {
+    date,
+    description: [getText("description"), getText("notes")].filter(Boolean).join("\n"),
+    vendor: getText("vendor") || null,
+    costCents: cost.value,
+    typeName: getText("type").trim().slice(0, LIMITS.nameLength),
+    systemName: getText("system").trim().slice(0, LIMITS.nameLength),
+  };
+
+  // An unquoted separator inside a cell shifts the cells after it into the wrong columns.
+  if (cells.length > maxCellCount || cells.slice(headerCount).some(Boolean)) {
+    return { values, problems: [{ field: null, code: "extra_cells" }] };
+  }
+  const codeByField = {
+    date: findDateProblem(getText("date"), dates, date, today),
+    description: values.description.length > LIMITS.textLength && "description_too_long",
+    cost: cost.problem,
+    vendor: values.vendor?.length > LIMITS.nameLength && "vendor_too_long",
+  };
+  const problems = Object.entries(codeByField)
+    .filter(([, code]) => code)
+    .map(([field, code]) => ({ field, code }));
+  return { values, problems };
+}
+
+function findDateProblem(cell, dates, date, today) {
+  if (cell.trim() === "") return "missing_date";
+  if (date === null)
+    return Object.values(dates).some(Boolean) ? "other_date_order" : "invalid_date";
+  if (date > today) return "future_date";
+  return date < LIMITS.earliestEntryDate ? "date_too_early" : null;
+}
