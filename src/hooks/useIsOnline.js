@@ -1,3 +1,6 @@
+import { useSelector } from "react-redux";
+import { selectIsOnline } from "../store/device/deviceSlice";
+
 export function useIsOnline() {
-  return true;
+  return useSelector(selectIsOnline);
 }

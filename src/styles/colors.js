@@ -7,6 +7,7 @@ const brandColors = {
   heroAccent: "#BE185D",
   hazard: "#B91C1C",
   ink: "#1F1633",
+  raisedShadow: "rgba(91, 33, 182, 0.3)",
   scrim: "rgba(15, 13, 26, 0.6)",
 };
 

@@ -14,15 +14,16 @@ export function getErrorMessage(error) {
  * Shows an API error beside the form fields that caused it.
  * @param setError react-hook-form's `setError`
  * @param {Record<string, string>} [options.codeToField] field name for each error code
+ * @param {string[]} [options.fieldNames] the form's fields that `error.fieldErrors` may name
  * @returns {boolean} whether a field shows the error
  */
-export function setFieldErrors(setError, error, { codeToField = {} } = {}) {
+export function setFieldErrors(setError, error, { codeToField = {}, fieldNames = [] } = {}) {
   const fieldName = codeToField[error.code];
   if (fieldName) {
     setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
     return true;
   }
-  const invalidFieldNames = Object.keys(error.fieldErrors ?? {});
+  const invalidFieldNames = fieldNames.filter((name) => error.fieldErrors?.[name]);
   for (const name of invalidFieldNames) {
     setError(name, { message: i18n.t("common.field.invalid") });
   }

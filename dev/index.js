@@ -1,0 +1,34 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { createApp } from "../src/createApp";
+import { createDeviceServices } from "../src/services/device/createDeviceServices";
+import { createBrowserServices } from "./browser/createBrowserServices";
+import { DevMenu } from "./DevMenu";
+import { createFakeBilling } from "./fakeBilling";
+
+const isBrowser = Platform.OS === "web";
+
+/** The API runs on the computer that serves the bundle; a phone cannot reach it as localhost. */
+function getDefaultApiUrl() {
+  const { hostUri, extra } = Constants.expoConfig;
+  const hostname = isBrowser ? window.location.hostname : hostUri.split(":")[0];
+  return `http://${hostname}:${extra.apiPort}`;
+}
+
+// End-to-end tests set HOMESTAMP_API_URL, and control the stand-ins through devServices.
+const apiUrl = globalThis.HOMESTAMP_API_URL ?? getDefaultApiUrl();
+const services = {
+  ...createDeviceServices(apiUrl),
+  ...(isBrowser && createBrowserServices(apiUrl)),
+  storeBilling: createFakeBilling(),
+};
+globalThis.devServices = services;
+
+const { App } = createApp(services);
+
+function DevApp() {
+  return <App>{__DEV__ && <DevMenu />}</App>;
+}
+
+registerRootComponent(DevApp);

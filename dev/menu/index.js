@@ -1,0 +1,3 @@
+import { AccountsSection } from "./AccountsSection";
+
+export const menuSections = [AccountsSection];

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { selectUser } from "../../store/session/sessionSlice";
+import { joinDetails } from "../../utils/format";
+import { Banner, IconTile, ListCard, ListRow } from "../common";
+
+/** The signed-in address, with a prompt to verify it when needed. */
+export function IdentityCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { email, role, isEmailVerified } = useSelector(selectUser);
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          left={<IconTile icon="account" size={52} />}
+          title={email}
+          subtitle={joinDetails([t(`account.${role}`), isEmailVerified && t("account.verified")])}
+        />
+      </ListCard>
+      {!isEmailVerified && (
+        <Banner
+          tone="warning"
+          icon="email-alert-outline"
+          message={t("account.unverified")}
+          actionLabel={t("account.verify")}
+          onAction={() => navigation.navigate("VerifyEmail")}
+        />
+      )}
+    </>
+  );
+}

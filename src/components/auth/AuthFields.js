@@ -1,0 +1,55 @@
+import { LIMITS } from "@homestamp/domain/limits";
+import { useTranslation } from "react-i18next";
+import { PasswordField, TextField } from "../common";
+
+const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@.]+(\.[^\s@.]+)+\s*$/;
+// The server ignores spaces and hyphens, which a pasted code may have.
+const CODE_PATTERN = /^[\s-]*(\d[\s-]*){6}$/;
+
+export function EmailField(fieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      required
+      name="email"
+      label={t("auth.email")}
+      rules={{ pattern: { value: EMAIL_PATTERN, message: t("auth.invalidEmail") } }}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...fieldProps}
+    />
+  );
+}
+
+export function NewPasswordField(fieldProps) {
+  const { t } = useTranslation();
+  const count = LIMITS.minPasswordLength;
+  return (
+    <PasswordField
+      required
+      isNew
+      name="password"
+      label={t("auth.newPassword")}
+      hint={t("auth.passwordHint", { count })}
+      rules={{ minLength: { value: count, message: t("auth.passwordTooShort", { count }) } }}
+      {...fieldProps}
+    />
+  );
+}
+
+export function CodeField(fieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      required
+      name="code"
+      label={t("auth.code.label")}
+      rules={{ pattern: { value: CODE_PATTERN, message: t("auth.code.invalid") } }}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { Component } from "react";
+import { StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import { useTheme } from "react-native-paper";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { spacing } from "../../styles/tokens";
+import { EmptyState } from "./EmptyState";
+
+function CrashNotice({ onReopen }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
+      <EmptyState
+        icon="home-alert-outline"
+        tone="error"
+        title={t("common.crash.title")}
+        message={t("common.crash.message")}
+        actionLabel={t("common.crash.action")}
+        onAction={onReopen}
+      />
+    </SafeAreaView>
+  );
+}
+
+/** Remounts its children after a render error. The store is outside it and keeps syncing. */
+export class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (this.state.hasError) {
+      return <CrashNotice onReopen={() => this.setState({ hasError: false })} />;
+    }
+    return this.props.children;
+  }
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, padding: spacing.gutter },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { AccountSettings } from "../../components/account/AccountSettings";
+import { IdentityCard } from "../../components/account/IdentityCard";
+import { RouteRow } from "../../components/account/RouteRow";
+import { ListCard, Screen, SectionHeader } from "../../components/common";
+import { selectDraft, selectDraftError } from "../../store/onboarding/onboardingSlice";
+import { selectCurrentHome } from "../../store/record/recordSelectors";
+import { splitAddress } from "../../utils/format";
+
+function HomeSection({ home }) {
+  const { t } = useTranslation();
+  const draft = useSelector(selectDraft);
+  const isDraftRejected = useSelector(selectDraftError) !== null;
+  return (
+    <>
+      <SectionHeader title={t("account.sections.home")} />
+      <ListCard>
+        {isDraftRejected && (
+          <RouteRow
+            routeName="HomeSetup"
+            icon="home-alert-outline"
+            tone="warning"
+            title={splitAddress(draft.address).street}
+            subtitle={t("account.unsavedHome")}
+          />
+        )}
+        <RouteRow routeName="AddressEntry" icon="home-plus-outline" title={t("account.addHome")} />
+      </ListCard>
+    </>
+  );
+}
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const home = useSelector(selectCurrentHome);
+  return (
+    <Screen title={t("account.title")}>
+      <IdentityCard />
+      {home && <HomeSection home={home} />}
+      <AccountSettings />
+    </Screen>
+  );
+}
