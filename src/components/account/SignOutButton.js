@@ -27,6 +27,11 @@ export function SignOutButton() {
   }
 
   return (
-    <Button variant="tonal" icon="logout" label={t("account.signOut.action")} onPress={handlePress} />
+    <Button
+      variant="tonal"
+      icon="logout"
+      label={t("account.signOut.action")}
+      onPress={handlePress}
+    />
   );
 }

@@ -16,7 +16,12 @@ export function DraftScorePanel({ draft }) {
       <Row gap={spacing.md}>
         <ScoreDial score={score} size={108} />
         <Column fill gap={spacing.xs}>
-          <Text variant="heading" color="onPrimary" maxFontSizeMultiplier={1.3} style={styles.title}>
+          <Text
+            variant="heading"
+            color="onPrimary"
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
             {score > 0
               ? t("onboarding.prefill.earned", { count: score })
               : t("onboarding.prefill.noPoints")}

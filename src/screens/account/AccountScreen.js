@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 import { AccountSettings } from "../../components/account/AccountSettings";
 import { IdentityCard } from "../../components/account/IdentityCard";
 import { RouteRow } from "../../components/account/RouteRow";
+import { PlanRow } from "../../components/billing/PlanRow";
 import { ListCard, Screen, SectionHeader } from "../../components/common";
 import { selectDraft, selectDraftError } from "../../store/onboarding/onboardingSlice";
 import { selectCurrentHome } from "../../store/record/recordSelectors";
@@ -37,8 +38,13 @@ export function AccountScreen() {
   return (
     <Screen title={t("account.title")}>
       <IdentityCard />
+      <ListCard>
+        <PlanRow />
+      </ListCard>
       {home && <HomeSection home={home} />}
-      <AccountSettings />
+      <AccountSettings>
+        {home && <RouteRow routeName="SyncStatus" icon="sync" title={t("account.syncStatus")} />}
+      </AccountSettings>
     </Screen>
   );
 }

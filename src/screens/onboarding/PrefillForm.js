@@ -58,7 +58,9 @@ export function PrefillForm({ draft, note, onContinue }) {
       <DraftScorePanel draft={draft} />
       {!hasPublicRecord && <Banner message={t("onboarding.prefill.noRecord")} />}
       <SectionHeader
-        title={t(hasPublicRecord ? "onboarding.prefill.publicRecords" : "onboarding.prefill.manual")}
+        title={t(
+          hasPublicRecord ? "onboarding.prefill.publicRecords" : "onboarding.prefill.manual",
+        )}
       />
       <HomeFactsFields control={control} hasRoofYear checkedNames={listUnchangedFacts(draft)} />
       {hasPublicRecord && (
