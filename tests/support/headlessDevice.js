@@ -1,0 +1,138 @@
+import { randomUUID } from "node:crypto";
+
+import { createStore } from "../../src/store/createStore";
+import { selectIsAccountRestored } from "../../src/store/record/recordSlice";
+import { selectSessionStatus } from "../../src/store/session/sessionSlice";
+import { startSession } from "../../src/store/session/sessionThunks";
+import { findNextItem } from "../../src/store/syncQueue/queueItems";
+import {
+  refreshRequested,
+  selectItems,
+  selectRefreshStatus,
+  selectSyncError,
+} from "../../src/store/syncQueue/syncQueueSlice";
+
+function createMemoryStorage() {
+  const values = new Map();
+  return {
+    values,
+    getAllKeys: async () => [...values.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key)]),
+    multiSet: async (pairs) => pairs.forEach(([key, value]) => values.set(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  };
+}
+
+/** `cache` maps a URI to its bytes, and `documents` maps a relative path to its bytes. */
+function createMemoryPhotoFiles() {
+  const cache = new Map();
+  const documents = new Map();
+  return {
+    cache,
+    documents,
+    async save(uri, photoId) {
+      documents.set(`photos/${photoId}.jpg`, cache.get(uri));
+      return `photos/${photoId}.jpg`;
+    },
+    exists: (path) => documents.has(path),
+    getUploadPart: async (path) => new File([documents.get(path)], path, { type: "image/jpeg" }),
+    remove: async (path) => documents.delete(path),
+  };
+}
+
+function createEventSource(initialValue) {
+  let value = initialValue;
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(value);
+      return () => listeners.delete(listener);
+    },
+    emit(nextValue) {
+      value = nextValue;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
+
+function isIdle(state) {
+  return selectRefreshStatus(state) === "done" && !findNextItem(selectItems(state));
+}
+
+/** A phone without screens: the real store over in-memory storage that survives `restart`. */
+export function createHeadlessDevice({ apiUrl = "http://api.test", httpAdapter }) {
+  let token = null;
+  const services = {
+    apiUrl,
+    httpAdapter,
+    createId: randomUUID,
+    storage: createMemoryStorage(),
+    photoFiles: createMemoryPhotoFiles(),
+    connectivity: createEventSource(true),
+    appState: createEventSource(true),
+    tokenStorage: {
+      getToken: async () => token,
+      setToken: async (value) => (token = value),
+      deleteToken: async () => (token = null),
+    },
+  };
+  let store = createStore(services);
+
+  /** Resolves once `predicate(state)` holds. */
+  function waitUntil(predicate) {
+    return new Promise((resolve) => {
+      const unsubscribe = store.subscribe(checkState);
+      function checkState() {
+        if (!predicate(store.getState())) return;
+        unsubscribe();
+        resolve();
+      }
+      checkState();
+    });
+  }
+
+  const waitUntilStarted = () => waitUntil((state) => selectSessionStatus(state) !== "restoring");
+
+  /** Starts a sync attempt without waiting for the backoff, and resolves when it ends or fails. */
+  function sync() {
+    const previousError = selectSyncError(store.getState());
+    const hasFailed = (state) => ![null, previousError].includes(selectSyncError(state));
+    store.dispatch(refreshRequested());
+    return waitUntil((state) => isIdle(state) || hasFailed(state));
+  }
+
+  return {
+    services,
+    sync,
+    waitUntil,
+    dispatch: (action) => store.dispatch(action),
+    select: (selector, ...parameters) => selector(store.getState(), ...parameters),
+    setOnline: services.connectivity.emit,
+    close: () => store.close(),
+
+    async signIn(session) {
+      await waitUntilStarted();
+      await store.dispatch(startSession(session));
+      await waitUntil(selectIsAccountRestored);
+    },
+
+    /** Stops the app at once and starts it again from storage. */
+    async restart() {
+      store.close();
+      // Storage calls that the stopped app had issued finish first, as native calls would.
+      await new Promise(process.nextTick);
+      store = createStore(services);
+      await waitUntil(
+        (state) => selectSessionStatus(state) === "signedOut" || selectIsAccountRestored(state),
+      );
+    },
+
+    /** Puts a photo in the cache directory and returns it as PhotoField would. */
+    capturePhoto(bytes = "jpeg") {
+      const id = randomUUID();
+      services.photoFiles.cache.set(`cache://${id}`, bytes);
+      return { id, uri: `cache://${id}` };
+    },
+  };
+}
