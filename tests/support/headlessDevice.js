@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 
 import { createStore } from "../../src/store/createStore";
 import { selectIsAccountRestored } from "../../src/store/record/recordSlice";
@@ -71,6 +72,10 @@ export function createHeadlessDevice({ apiUrl = "http://api.test", httpAdapter }
     photoFiles: createMemoryPhotoFiles(),
     connectivity: createEventSource(true),
     appState: createEventSource(true),
+    storeBilling: {
+      addListener: () => ({ remove() {} }),
+      getUnfinishedPurchases: async () => [],
+    },
     tokenStorage: {
       getToken: async () => token,
       setToken: async (value) => (token = value),
@@ -121,7 +126,7 @@ export function createHeadlessDevice({ apiUrl = "http://api.test", httpAdapter }
     async restart() {
       store.close();
       // Storage calls that the stopped app had issued finish first, as native calls would.
-      await new Promise(process.nextTick);
+      await setImmediate();
       store = createStore(services);
       await waitUntil(
         (state) => selectSessionStatus(state) === "signedOut" || selectIsAccountRestored(state),

@@ -1,7 +1,15 @@
 import { updateEntry } from "../../../src/store/record/recordWrites";
 import { overrideConflict } from "../../../src/store/syncQueue/syncQueueThunks";
-import { selectUnsyncedCount, selectUnsyncedRows } from "../../../src/store/syncQueue/syncSelectors";
-import { createOwnerSetup, getFailedItem, listServerDescriptions, loseResponses } from "./support/syncHarness";
+import {
+  selectUnsyncedCount,
+  selectUnsyncedRows,
+} from "../../../src/store/syncQueue/syncSelectors";
+import {
+  createOwnerSetup,
+  getFailedItem,
+  listServerDescriptions,
+  loseResponses,
+} from "./support/syncHarness";
 
 /** Another device applies `theirChanges`; this one, unaware, then edits the description. */
 async function createSetupWithConcurrentEdit(theirChanges) {
@@ -41,7 +49,10 @@ test("detects the conflict when the other edit was downloaded while the form was
 test("merges edits of different fields", async () => {
   const { server, entry } = await createSetupWithConcurrentEdit({ costCents: 9900 });
 
-  expect(server.database.find("entries", entry.id)).toMatchObject({ description: "Mine", costCents: 9900 });
+  expect(server.database.find("entries", entry.id)).toMatchObject({
+    description: "Mine",
+    costCents: 9900,
+  });
 });
 
 test("overwrites the other edit when the user keeps their own", async () => {
@@ -54,7 +65,9 @@ test("overwrites the other edit when the user keeps their own", async () => {
 });
 
 test("restores an entry deleted elsewhere when the user keeps their edit", async () => {
-  const { device, server } = await createSetupWithConcurrentEdit({ deletedAt: "2027-01-01T00:00:00.000Z" });
+  const { device, server } = await createSetupWithConcurrentEdit({
+    deletedAt: "2027-01-01T00:00:00.000Z",
+  });
   expect(getFailedItem(device).error.code).toBe("deleted_elsewhere");
 
   await device.dispatch(overrideConflict(getFailedItem(device)));

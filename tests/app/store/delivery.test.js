@@ -1,9 +1,32 @@
 import { randomUUID } from "node:crypto";
 
-import { selectCurrentHome, selectEntryById, selectSystems, selectTasks } from "../../../src/store/record/recordSelectors";
-import { archiveTask, createEntry, createSystem, createTask, deleteEntry, restoreEntry, updateEntry, updateHome, updateSystem } from "../../../src/store/record/recordWrites";
+import {
+  selectCurrentHome,
+  selectEntryById,
+  selectSystems,
+  selectTasks,
+} from "../../../src/store/record/recordSelectors";
+import {
+  archiveTask,
+  createEntry,
+  createSystem,
+  createTask,
+  deleteEntry,
+  restoreEntry,
+  updateEntry,
+  updateHome,
+  updateSystem,
+} from "../../../src/store/record/recordWrites";
 import { selectSyncStatus, selectUnsyncedCount } from "../../../src/store/syncQueue/syncSelectors";
-import { buildEntry, createOwnerSetup, createSyncedDevice, failRoute, listDescriptions, listServerDescriptions, loseResponses } from "./support/syncHarness";
+import {
+  buildEntry,
+  createOwnerSetup,
+  createSyncedDevice,
+  failRoute,
+  listDescriptions,
+  listServerDescriptions,
+  loseResponses,
+} from "./support/syncHarness";
 
 test("shows an offline entry at once as pending", async () => {
   const { device } = await createOwnerSetup();
@@ -30,14 +53,18 @@ test("sends writes in the order in which they were made, also after a restart", 
   const { device, server } = await createOwnerSetup();
   device.setOnline(false);
   const descriptions = Array.from({ length: 12 }, (_, index) => `Entry ${index}`);
-  for (const description of descriptions) await device.dispatch(createEntry(buildEntry({ description })));
-  device.services.storage.getAllKeys = async () => [...device.services.storage.values.keys()].sort();
+  for (const description of descriptions)
+    await device.dispatch(createEntry(buildEntry({ description })));
+  device.services.storage.getAllKeys = async () =>
+    [...device.services.storage.values.keys()].sort();
 
   await device.restart();
   device.setOnline(true);
   await device.sync();
 
-  expect(server.listRequests("POST /entries").map(({ body }) => body.description)).toEqual(descriptions);
+  expect(server.listRequests("POST /entries").map(({ body }) => body.description)).toEqual(
+    descriptions,
+  );
 });
 
 test("creates one entry when the response is lost and the app retries", async () => {

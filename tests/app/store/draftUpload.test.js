@@ -1,5 +1,14 @@
-import { draftSaved, selectDraft, selectDraftError, submitDraft } from "../../../src/store/onboarding/onboardingSlice";
-import { selectCurrentHome, selectHomes, selectSystems } from "../../../src/store/record/recordSelectors";
+import {
+  draftSaved,
+  selectDraft,
+  selectDraftError,
+  submitDraft,
+} from "../../../src/store/onboarding/onboardingSlice";
+import {
+  selectCurrentHome,
+  selectHomes,
+  selectSystems,
+} from "../../../src/store/record/recordSelectors";
 import { createFakeServer } from "../../support/fakeServer";
 import { createDevice, createOwnerSetup, loseResponses } from "./support/syncHarness";
 
@@ -21,7 +30,10 @@ test("uploads a draft that survived a restart, with its five systems", async () 
   await device.signIn(server.addUser());
   await device.sync();
 
-  expect(device.select(selectCurrentHome)).toMatchObject({ address: DRAFT.address, yearBuilt: 1990 });
+  expect(device.select(selectCurrentHome)).toMatchObject({
+    address: DRAFT.address,
+    yearBuilt: 1990,
+  });
   expect(device.select(selectSystems)).toHaveLength(5);
   expect(device.select(selectDraft)).toBeNull();
 });

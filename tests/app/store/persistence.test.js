@@ -48,7 +48,10 @@ test("rewrites under 2% of a 5,000-entry record for one edit", async () => {
 test("downloads the record again when a stored chunk is damaged", async () => {
   const { device } = await createOwnerSetup();
   const { values } = device.services.storage;
-  values.set([...values.keys()].find((key) => key.includes("/entries/")), '{"trunc');
+  values.set(
+    [...values.keys()].find((key) => key.includes("/entries/")),
+    '{"trunc',
+  );
 
   await device.restart();
   await device.sync();

@@ -22,7 +22,10 @@ test("uploads a photo before its entry", async () => {
 
   await reconnect(device);
 
-  expect(server.listRoutes().filter((route) => route.startsWith("POST"))).toEqual(["POST /photos", "POST /entries"]);
+  expect(server.listRoutes().filter((route) => route.startsWith("POST"))).toEqual([
+    "POST /photos",
+    "POST /entries",
+  ]);
 });
 
 test("uploads a photo after the cache is cleared and the app restarts", async () => {

@@ -1,7 +1,17 @@
 import { selectHomes } from "../../../src/store/record/recordSelectors";
-import { createEntry, createSystem, deleteEntry, updateEntry } from "../../../src/store/record/recordWrites";
+import {
+  createEntry,
+  createSystem,
+  deleteEntry,
+  updateEntry,
+} from "../../../src/store/record/recordWrites";
 import { selectUnsyncedRows } from "../../../src/store/syncQueue/syncSelectors";
-import { buildEntry, createOwnerSetup, listDescriptions, listServerDescriptions } from "./support/syncHarness";
+import {
+  buildEntry,
+  createOwnerSetup,
+  listDescriptions,
+  listServerDescriptions,
+} from "./support/syncHarness";
 
 /** Runs `write` and syncs, then restores the server to its state before `write` and syncs again. */
 async function loseOnServer({ device, server }, write) {
@@ -33,7 +43,9 @@ describe("a server restored from a backup", () => {
   test("gets back a lost edit", async () => {
     const setup = await createOwnerSetup();
 
-    await loseOnServer(setup, () => setup.device.dispatch(updateEntry(setup.entry, { description: "Edited" })));
+    await loseOnServer(setup, () =>
+      setup.device.dispatch(updateEntry(setup.entry, { description: "Edited" })),
+    );
 
     expect(listServerDescriptions(setup.server)).toEqual(["Edited"]);
   });
@@ -95,7 +107,10 @@ describe("a home transferred to a buyer", () => {
     await device.restart();
 
     expect(device.select(selectUnsyncedRows)).toMatchObject([
-      { localRow: { description: "New flapper" }, failedItem: { error: { code: "home_unavailable" } } },
+      {
+        localRow: { description: "New flapper" },
+        failedItem: { error: { code: "home_unavailable" } },
+      },
     ]);
   });
 });

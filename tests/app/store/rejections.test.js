@@ -1,9 +1,21 @@
 import { selectEntryById } from "../../../src/store/record/recordSelectors";
-import { createEntry, createSystem, updateEntry, updateSystem } from "../../../src/store/record/recordWrites";
+import {
+  createEntry,
+  createSystem,
+  updateEntry,
+  updateSystem,
+} from "../../../src/store/record/recordWrites";
 import { discardRow, retryRow } from "../../../src/store/syncQueue/syncQueueThunks";
 import { selectSyncStatus, selectUnsyncedCount } from "../../../src/store/syncQueue/syncSelectors";
 import { FakeApiError } from "../../support/fakeServer";
-import { buildEntry, createOwnerSetup, failRoute, getFailedItem, listDescriptions, listServerDescriptions } from "./support/syncHarness";
+import {
+  buildEntry,
+  createOwnerSetup,
+  failRoute,
+  getFailedItem,
+  listDescriptions,
+  listServerDescriptions,
+} from "./support/syncHarness";
 
 const FUTURE_DATE = "2999-01-01";
 
@@ -49,10 +61,15 @@ test("sends later items past a rejected one", async () => {
 test("sends a rejected entry once the user corrects it", async () => {
   const { device, server, entryId } = await createSetupWithRejectedEntry();
 
-  await device.dispatch(updateEntry(device.select(selectEntryById, entryId), { date: "2020-01-01" }));
+  await device.dispatch(
+    updateEntry(device.select(selectEntryById, entryId), { date: "2020-01-01" }),
+  );
   await device.sync();
 
-  expect(server.database.find("entries", entryId)).toMatchObject({ date: "2020-01-01", description: "New flapper" });
+  expect(server.database.find("entries", entryId)).toMatchObject({
+    date: "2020-01-01",
+    description: "New flapper",
+  });
   expect(device.select(selectUnsyncedCount)).toBe(0);
 });
 

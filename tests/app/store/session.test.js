@@ -1,10 +1,21 @@
 import { selectRecordStatus } from "../../../src/store/record/recordSelectors";
 import { createEntry } from "../../../src/store/record/recordWrites";
-import { selectIsSessionExpired, selectSessionStatus, selectUser } from "../../../src/store/session/sessionSlice";
+import {
+  selectIsSessionExpired,
+  selectSessionStatus,
+  selectUser,
+} from "../../../src/store/session/sessionSlice";
 import { signOut } from "../../../src/store/session/sessionThunks";
 import { selectUnsyncedCount } from "../../../src/store/syncQueue/syncSelectors";
 import { createFakeServer } from "../../support/fakeServer";
-import { buildEntry, createDevice, createOwnerSetup, failRoute, listDescriptions, listServerDescriptions } from "./support/syncHarness";
+import {
+  buildEntry,
+  createDevice,
+  createOwnerSetup,
+  failRoute,
+  listDescriptions,
+  listServerDescriptions,
+} from "./support/syncHarness";
 
 async function createSetupWithExpiredSession() {
   const setup = await createOwnerSetup();

@@ -34,7 +34,10 @@ export function buildEntry(values) {
 }
 
 export function listDescriptions(device) {
-  return device.select(selectEntries).map((entry) => entry.description).sort();
+  return device
+    .select(selectEntries)
+    .map((entry) => entry.description)
+    .sort();
 }
 
 export function listServerDescriptions(server) {
