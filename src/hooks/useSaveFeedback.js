@@ -6,8 +6,9 @@ import { useToast } from "../context/ToastContext";
 import { selectStreak } from "../store/record/scoreSelectors";
 
 /**
- * Returns `saveWithFeedback(write, message)`. It awaits `write()`, then confirms with a haptic and
- * a toast that names the streak if it grew. It resolves to false when the write was not stored.
+ * Returns `saveWithFeedback(write, message, toastOptions)`. It awaits `write()`, then confirms
+ * with a haptic and a toast that names the streak if it grew. It resolves to false when the write
+ * was not stored.
  */
 export function useSaveFeedback() {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function useSaveFeedback() {
   const store = useStore();
   const getStreakDays = () => selectStreak(store.getState()).streakDays;
 
-  return async function saveWithFeedback(write, message) {
+  return async function saveWithFeedback(write, message, toastOptions) {
     const previousStreakDays = getStreakDays();
     try {
       await write();
@@ -28,10 +29,10 @@ export function useSaveFeedback() {
     const count = getStreakDays();
     if (count > previousStreakDays) {
       haptics.notifyStreak();
-      showToast(t("entries.savedWithStreak", { message, count }));
+      showToast(t("entries.savedWithStreak", { message, count }), toastOptions);
     } else {
       haptics.notifySuccess();
-      showToast(message);
+      showToast(message, toastOptions);
     }
     return true;
   };

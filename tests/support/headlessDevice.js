@@ -122,11 +122,11 @@ export function createHeadlessDevice({ apiUrl = "http://api.test", httpAdapter }
       await waitUntil(selectIsAccountRestored);
     },
 
-    /** Stops the app at once and starts it again from storage. */
+    /** Stops the app and starts it again from storage. */
     async restart() {
-      store.close();
-      // Storage calls that the stopped app had issued finish first, as native calls would.
+      // Lets storage calls finish. Requests that are in flight lose their responses.
       await setImmediate();
+      store.close();
       store = createStore(services);
       await waitUntil(
         (state) => selectSessionStatus(state) === "signedOut" || selectIsAccountRestored(state),

@@ -1,5 +1,7 @@
 // After a server is restored from a backup, the device's confirmed copy can be ahead of it.
 
+import { LIMITS } from "@homestamp/domain/limits";
+
 import { getFieldChanges, pickFields } from "../record/fieldChanges";
 import { getRow, listEntries } from "../record/homeRecord";
 
@@ -63,8 +65,8 @@ function getEntryChanges(row, serverRecord) {
     const values = {
       ...pickWritableFields(resource, row),
       parentEntryId: row.parentEntryId,
-      // Without capturedOn the entry would count toward the streak on the day of the recovery.
-      capturedOn: row.winDate ?? row.createdAt.slice(0, 10),
+      // An entry that won no day, such as an imported one, must not win the day of the recovery.
+      capturedOn: row.winDate ?? LIMITS.earliestEntryDate,
     };
     return [{ resource, operation: "create", row, values }, ...deletions];
   }

@@ -7,10 +7,10 @@ import { itemAcknowledged, selectHomeRecord } from "../record/recordSlice";
 import { downloadHomeChanges } from "./downloadChanges";
 import { removePhotoFiles } from "./queuedPhotos";
 import { DELETED_ELSEWHERE, EDIT_CONFLICT, PHOTO_FILE_MISSING } from "./queueItems";
+import { sendRequest } from "./sendRequest";
 import { storeAccount } from "./storeAccount";
 import { itemRejected, photoUploaded, photoUploadsReset } from "./syncQueueSlice";
 
-const SERVICE_NAMES = { home: "homes", system: "systems", task: "tasks", entry: "entries" };
 const STALE_ENTRY_CODES = ["version_conflict", "entry_deleted"];
 
 function selectServerRow(state, { homeId, resource, subjectId }) {
@@ -19,15 +19,6 @@ function selectServerRow(state, { homeId, resource, subjectId }) {
 
 function isEntryUpdate(item) {
   return item.resource === "entry" && item.operation === "update";
-}
-
-function sendRequest(api, item, serverRow) {
-  const { id, resource, operation, subjectId, homeId, values } = item;
-  const service = api[SERVICE_NAMES[resource]];
-  if (operation === "create") return service.create({ ...values, id: subjectId, homeId });
-  if (operation !== "update") return service[operation](subjectId);
-  const precondition = resource === "entry" ? { version: serverRow.version, mutationId: id } : {};
-  return service.update(subjectId, { ...values, ...precondition });
 }
 
 /** The code of the reason why an entry update must not be sent, or null. */

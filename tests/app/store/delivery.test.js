@@ -123,6 +123,7 @@ test("sends only the fields that changed", async () => {
 
   expect(server.listRequests("PATCH /entries/:id")[0].body).toEqual({
     description: "Edited",
+    capturedOn: expect.any(String),
     version: 1,
     mutationId: expect.any(String),
   });

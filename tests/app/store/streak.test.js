@@ -73,3 +73,16 @@ test("does not count an edit that adds a cost", async () => {
 
   expect(device.select(selectStreak).streakDays).toBe(3);
 });
+
+test("sends an entry captured under a wrong clock with today's date", async () => {
+  const { device, server } = await createOwnerSetup();
+  device.setOnline(false);
+  jest.setSystemTime(new Date(2031, 5, 1));
+  const entryId = await device.dispatch(createEntry(buildEntry({ costCents: 100 })));
+  jest.setSystemTime(new Date(2027, 0, 4, 13));
+
+  device.setOnline(true);
+  await device.sync();
+
+  expect(server.database.find("entries", entryId).winDate).toBe("2027-01-04");
+});

@@ -55,7 +55,7 @@ export function createRecordRoutes(database) {
 
   function updateEntry(request) {
     const entry = getRow("entries", request);
-    const { version, ...changes } = request.body;
+    const { version, capturedOn, ...changes } = request.body;
     if (changes.mutationId && changes.mutationId === entry.mutationId) return entry;
     if (entry.deletedAt) throw new FakeApiError(409, "entry_deleted");
     if (version !== entry.version) throw new FakeApiError(409, "version_conflict");

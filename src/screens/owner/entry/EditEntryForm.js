@@ -44,7 +44,7 @@ export function EditEntryForm({ entry }) {
       }
     >
       <PhotoField control={control} name="photos" maxCount={LIMITS.photosPerEntry} />
-      <EntryFields control={control} />
+      <EntryFields control={control} isAnnotation={baseEntry.parentEntryId !== null} />
     </Screen>
   );
 }

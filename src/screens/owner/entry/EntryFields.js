@@ -15,7 +15,8 @@ import { selectAllSystems } from "../../../store/record/recordSelectors";
 
 const OWNER_ENTRY_TYPES = ["repair", "receipt", "appliance", "inspection", "note"];
 
-export function EntryFields({ control }) {
+/** @param props.isAnnotation hides the type, since an annotation is always a note */
+export function EntryFields({ control, isAnnotation }) {
   const { t } = useTranslation();
   const today = useSelector(selectToday);
   const systems = useSelector(selectAllSystems);
@@ -37,12 +38,14 @@ export function EntryFields({ control }) {
 
   return (
     <>
-      <PickerField
-        control={control}
-        name="type"
-        label={t("entries.form.type")}
-        options={typeOptions}
-      />
+      {!isAnnotation && (
+        <PickerField
+          control={control}
+          name="type"
+          label={t("entries.form.type")}
+          options={typeOptions}
+        />
+      )}
       <FieldRow>
         <MoneyField control={control} name="costCents" label={t("entries.form.cost")} />
         <DateField
