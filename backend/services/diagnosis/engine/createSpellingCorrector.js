@@ -1,0 +1,32 @@
+// A shorter unknown word is too often a correct word that is one edit from a known one.
+const MIN_WORD_LENGTH = 6;
+const MAX_WORD_LENGTH = 20;
+
+/** The word itself and each form with one letter deleted. The first letter is rarely mistyped. */
+function listVariants(word) {
+  const deletions = Array.from(
+    { length: word.length - 1 },
+    (_, index) => word.slice(0, index + 1) + word.slice(index + 2),
+  );
+  return [word, ...deletions];
+}
+
+/**
+ * Symmetric-delete correction: two words one edit apart share a variant.
+ * @param {string[]} knownWords
+ * @returns {(word: string) => string} Gives a known word one edit away, or else its argument.
+ */
+export function createSpellingCorrector(knownWords) {
+  const dictionary = new Set(knownWords);
+  const wordsByVariant = new Map(
+    [...dictionary].flatMap((word) => listVariants(word).map((variant) => [variant, word])),
+  );
+
+  return function correctSpelling(word) {
+    if (dictionary.has(word) || word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH) {
+      return word;
+    }
+    const sharedVariant = listVariants(word).find((variant) => wordsByVariant.has(variant));
+    return wordsByVariant.get(sharedVariant) ?? word;
+  };
+}
