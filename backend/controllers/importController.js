@@ -1,0 +1,28 @@
+import { getUploadedFile } from "../middleware/uploadedFile.js";
+import { FIELDS } from "../services/import/headerNames.js";
+import { importEntries } from "../services/import/importEntries.js";
+
+const NO_COLUMN = -1;
+
+function getChosenColumns(body) {
+  const pairs = FIELDS.map((field) => [field, body[`${field}Column`]])
+    .filter(([, index]) => index !== undefined)
+    .map(([field, index]) => [field, index === NO_COLUMN ? null : index]);
+  return Object.fromEntries(pairs);
+}
+
+export function createImportController(dependencies) {
+  return {
+    async importEntries(request, response) {
+      const { user, params, body } = request;
+      const result = await importEntries(dependencies, user, {
+        homeId: params.id,
+        file: getUploadedFile(request),
+        chosenColumns: getChosenColumns(body),
+        dateOrder: body.dateOrder,
+        isDryRun: body.dryRun === true,
+      });
+      response.json(result);
+    },
+  };
+}
