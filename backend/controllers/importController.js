@@ -2,12 +2,10 @@ import { getUploadedFile } from "../middleware/uploadedFile.js";
 import { FIELDS } from "../services/import/headerNames.js";
 import { importEntries } from "../services/import/importEntries.js";
 
-const NO_COLUMN = -1;
-
 function getChosenColumns(body) {
   const pairs = FIELDS.map((field) => [field, body[`${field}Column`]])
     .filter(([, index]) => index !== undefined)
-    .map(([field, index]) => [field, index === NO_COLUMN ? null : index]);
+    .map(([field, index]) => [field, index === "none" ? null : Number(index)]);
   return Object.fromEntries(pairs);
 }
 
@@ -20,7 +18,7 @@ export function createImportController(dependencies) {
         file: getUploadedFile(request),
         chosenColumns: getChosenColumns(body),
         dateOrder: body.dateOrder,
-        isDryRun: body.dryRun === true,
+        isDryRun: body.dryRun === "true",
       });
       response.json(result);
     },

@@ -23,8 +23,9 @@ paths:
                   type: string
                   format: binary
                 dryRun:
-                  type: boolean
-                  description: Returns the result without storing it
+                  type: string
+                  enum: ["true", "false"]
+                  description: When true, returns the result without storing it
                 dateOrder:
                   type: string
                   enum: [month_first, day_first, year_first]
@@ -44,9 +45,9 @@ paths:
         default: { $ref: "./common.yaml#/responses/Error" }
 schemas:
   ChosenColumn:
-    type: integer
-    description: A zero-based column index, or -1 for none. The column is detected when this is absent.
-    minimum: -1
+    type: string
+    description: A zero-based column index, or "none". The column is detected when this is absent.
+    pattern: ^([0-9]{1,3}|none)$
   ImportLayout:
     type: object
     additionalProperties: false

@@ -62,10 +62,16 @@ paths:
     $ref: "./homes.yaml#/paths/~1homes~1{id}"
   /homes/{id}/changes:
     $ref: "./homes.yaml#/paths/~1homes~1{id}~1changes"
+  /homes/{id}/imports:
+    $ref: "./imports.yaml#/paths/~1homes~1{id}~1imports"
   /photos:
     $ref: "./photos.yaml#/paths/~1photos"
   /photos/{id}:
     $ref: "./photos.yaml#/paths/~1photos~1{id}"
+  /readings/receipt:
+    $ref: "./readings.yaml#/paths/~1readings~1receipt"
+  /readings/label:
+    $ref: "./readings.yaml#/paths/~1readings~1label"
   /share-links:
     $ref: "./shareLinks.yaml#/paths/~1share-links"
   /share-links/{id}:
@@ -172,8 +178,22 @@ components:
       $ref: "./homes.yaml#/schemas/Home"
     ChangePage:
       $ref: "./homes.yaml#/schemas/ChangePage"
+    ChosenColumn:
+      $ref: "./imports.yaml#/schemas/ChosenColumn"
+    ImportLayout:
+      $ref: "./imports.yaml#/schemas/ImportLayout"
+    ImportedEntry:
+      $ref: "./imports.yaml#/schemas/ImportedEntry"
+    ImportResult:
+      $ref: "./imports.yaml#/schemas/ImportResult"
     Photo:
       $ref: "./photos.yaml#/schemas/Photo"
+    ReadingInput:
+      $ref: "./readings.yaml#/schemas/ReadingInput"
+    ReceiptReading:
+      $ref: "./readings.yaml#/schemas/ReceiptReading"
+    LabelReading:
+      $ref: "./readings.yaml#/schemas/LabelReading"
     ShareLink:
       $ref: "./shareLinks.yaml#/schemas/ShareLink"
     SystemKind:

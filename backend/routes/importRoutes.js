@@ -7,5 +7,9 @@ const IMPORT_LIMIT = { name: "imports", count: 300, windowSeconds: 60 * 60 };
 
 export function createImportRoutes(dependencies) {
   const controller = createImportController(dependencies);
-  return Router().post("/homes/:id/imports", limitRate(dependencies, IMPORT_LIMIT), controller.importEntries);
+  return Router().post(
+    "/homes/:id/imports",
+    limitRate(dependencies, IMPORT_LIMIT),
+    controller.importEntries,
+  );
 }

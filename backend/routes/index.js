@@ -3,7 +3,9 @@ import { createAuthRoutes } from "./authRoutes.js";
 import { createEntryRoutes } from "./entryRoutes.js";
 import { createHealthRoutes } from "./healthRoutes.js";
 import { createHomeRoutes } from "./homeRoutes.js";
+import { createImportRoutes } from "./importRoutes.js";
 import { createPhotoRoutes } from "./photoRoutes.js";
+import { createReadingRoutes } from "./readingRoutes.js";
 import { createSystemRoutes } from "./systemRoutes.js";
 import { createTaskRoutes } from "./taskRoutes.js";
 
@@ -13,7 +15,9 @@ export const routeFactories = [
   createEntryRoutes,
   createHealthRoutes,
   createHomeRoutes,
+  createImportRoutes,
   createPhotoRoutes,
+  createReadingRoutes,
   createSystemRoutes,
   createTaskRoutes,
 ];

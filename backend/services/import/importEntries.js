@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { insertImportFingerprints, listEntriesForImport } from "../../database/queries/importQueries.js";
+import {
+  insertImportFingerprints,
+  listEntriesForImport,
+} from "../../database/queries/importQueries.js";
 import { listSystems } from "../../database/queries/systemQueries.js";
 import { changeOwnedRecord } from "../chain/changeRecord.js";
 import { addEntries, assertBelowEntryLimit } from "../entries/addEntries.js";
@@ -21,7 +24,11 @@ const MAX_UNKNOWN_NAME_COUNT = 10;
 export function importEntries(dependencies, user, { homeId, file, isDryRun, ...parseOptions }) {
   return changeOwnedRecord(dependencies, { user, homeId }, async (change) => {
     const today = getLatestAllowedDate(change);
-    const { layout, rows: parsedRows, skippedRows } = parseImportFile(file, { today, ...parseOptions });
+    const {
+      layout,
+      rows: parsedRows,
+      skippedRows,
+    } = parseImportFile(file, { today, ...parseOptions });
     const rows = await resolveRows(change, parsedRows);
     const newRows = rows.filter((row) => !row.isDuplicate);
 
@@ -29,13 +36,23 @@ export function importEntries(dependencies, user, { homeId, file, isDryRun, ...p
     if (!isDryRun) await storeRows(change, newRows);
 
     return {
-      items: rows.map((row) => ({ row: row.row, ...toEntryFields(row), isDuplicate: row.isDuplicate })),
+      items: rows.map((row) => ({
+        row: row.row,
+        ...toEntryFields(row),
+        isDuplicate: row.isDuplicate,
+      })),
       newCount: newRows.length,
       duplicateCount: rows.length - newRows.length,
       layout,
       skippedRows,
-      unknownTypes: listNames(newRows.filter((row) => !row.type), "typeName"),
-      unknownSystems: listNames(newRows.filter((row) => !row.systemId), "systemName"),
+      unknownTypes: listNames(
+        newRows.filter((row) => !row.type),
+        "typeName",
+      ),
+      unknownSystems: listNames(
+        newRows.filter((row) => !row.systemId),
+        "systemName",
+      ),
     };
   });
 }
@@ -52,7 +69,10 @@ async function resolveRows({ transaction, home }, rows) {
 
 async function storeRows(change, rows) {
   const identifiedRows = rows.map((row) => ({ ...row, id: randomUUID() }));
-  await addEntries(change, identifiedRows.map((row) => ({ id: row.id, ...toEntryFields(row) })));
+  await addEntries(
+    change,
+    identifiedRows.map((row) => ({ id: row.id, ...toEntryFields(row) })),
+  );
   await insertImportFingerprints(change.transaction, identifiedRows);
 }
 

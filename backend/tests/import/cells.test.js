@@ -31,9 +31,12 @@ describe("date cells", () => {
     expect(readDateCell("5/20/64").month_first).toBe("1964-05-20");
   });
 
-  test.each(["2019", "Mar-19", "3/2019", "43525", "2019-02-30", "spring 1 2019"])("does not take %s for a date", (cell) => {
-    expect(isDateCell(cell)).toBe(false);
-  });
+  test.each(["2019", "Mar-19", "3/2019", "43525", "2019-02-30", "spring 1 2019"])(
+    "does not take %s for a date",
+    (cell) => {
+      expect(isDateCell(cell)).toBe(false);
+    },
+  );
 });
 
 describe("cost cells", () => {

@@ -4,5 +4,8 @@ export function createCsv(...lines) {
 
 /** Resolves to the response of the import, whatever its status. */
 export function postImport(owner, file, fields = {}) {
-  return owner.post(`/homes/${owner.home.id}/imports`).field(fields).attach("file", file, "history.csv");
+  return owner
+    .post(`/homes/${owner.home.id}/imports`)
+    .field(fields)
+    .attach("file", file, "history.csv");
 }

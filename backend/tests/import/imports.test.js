@@ -29,7 +29,13 @@ describe("storing", () => {
     await importFile(createCsv(HEADER, FAUCET_ROW));
 
     expect(await listEntries()).toMatchObject([
-      { date: "2018-03-25", description: "Faucet", costCents: 6120, type: "repair", source: "owner" },
+      {
+        date: "2018-03-25",
+        description: "Faucet",
+        costCents: 6120,
+        type: "repair",
+        source: "owner",
+      },
     ]);
   });
 
@@ -47,7 +53,10 @@ describe("storing", () => {
   });
 
   test("stores nothing and names the row and column when one row is invalid", async () => {
-    const response = await postImport(owner, createCsv(HEADER, FAUCET_ROW, GUTTER_ROW, "2020-13-40,Roof,900"));
+    const response = await postImport(
+      owner,
+      createCsv(HEADER, FAUCET_ROW, GUTTER_ROW, "2020-13-40,Roof,900"),
+    );
 
     expect(response.status).toBe(400);
     expect(response.body.message).toContain('Row 4, column date: "2020-13-40"');
@@ -84,7 +93,10 @@ describe("storing", () => {
   test("returns 404 for another owner's home", async () => {
     const otherOwner = await createOwner(server);
 
-    const response = await postImport({ ...otherOwner, home: owner.home }, createCsv(HEADER, FAUCET_ROW));
+    const response = await postImport(
+      { ...otherOwner, home: owner.home },
+      createCsv(HEADER, FAUCET_ROW),
+    );
 
     expect(response.status).toBe(404);
   });
@@ -94,13 +106,19 @@ describe("options", () => {
   test("reads the chosen columns instead of the detected ones", async () => {
     const file = createCsv("date,cost,quote,vendor", "2018-03-25,10,20,Ace");
 
-    const result = await importFile(file, { costColumn: 2, vendorColumn: -1, descriptionColumn: -1 });
+    const result = await importFile(file, {
+      costColumn: 2,
+      vendorColumn: "none",
+      descriptionColumn: "none",
+    });
 
     expect(result.items).toMatchObject([{ costCents: 2000, vendor: null, description: "" }]);
   });
 
   test("reads dates in the chosen order", async () => {
-    const result = await importFile(createCsv(HEADER, "03/04/2018,Faucet,5"), { dateOrder: "day_first" });
+    const result = await importFile(createCsv(HEADER, "03/04/2018,Faucet,5"), {
+      dateOrder: "day_first",
+    });
 
     expect(result.items).toMatchObject([{ date: "2018-04-03" }]);
   });
@@ -168,7 +186,9 @@ describe("duplicates", () => {
   test("recognizes a row whose entry was edited after the import", async () => {
     await importFile(createCsv(HEADER, FAUCET_ROW));
     const [entry] = await listEntries();
-    await getBody(owner.patch(`/entries/${entry.id}`, { version: 1, description: "Kitchen faucet" }));
+    await getBody(
+      owner.patch(`/entries/${entry.id}`, { version: 1, description: "Kitchen faucet" }),
+    );
 
     const result = await importFile(createCsv(HEADER, FAUCET_ROW));
 

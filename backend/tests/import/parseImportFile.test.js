@@ -21,11 +21,17 @@ describe("file layout", () => {
   test.each([
     ["semicolons and a decimal comma", "date;description;cost\n25.03.2018;Café faucet;1284,50"],
     ["tabs", "date\tdescription\tcost\n2018-03-25\tCafé faucet\t1,284.50"],
-    ["a byte order mark, CRLF and a title", `\uFEFFRepairs\r\n\r\n${HEADER}\r\n2018-03-25,Café faucet,1284.50\r\n`],
+    [
+      "a byte order mark, CRLF and a title",
+      `\uFEFFRepairs\r\n\r\n${HEADER}\r\n2018-03-25,Café faucet,1284.50\r\n`,
+    ],
     ["a dated title", `Saved on,2024-05-01\n${HEADER}\n2018-03-25,Café faucet,1284.50`],
     ["an Excel separator line", "sep=;\ndate;description;cost\n2018-03-25;Café faucet;1284.50"],
     ["empty rows", `${HEADER}\n,,\n\n2018-03-25,Café faucet,1284.50\n,,\n`],
-    ["other header names and order", " AMOUNT ($) ,Work Done,service_date\n1284.50,Café faucet,2018-03-25"],
+    [
+      "other header names and order",
+      " AMOUNT ($) ,Work Done,service_date\n1284.50,Café faucet,2018-03-25",
+    ],
     ["unknown header names", "Datum,Arbeit,Betrag\n2018-03-25,Café faucet,1284.50"],
     ["no header", "2018-03-25,Café faucet,1284.50"],
     ["a total row", `${HEADER}\n2018-03-25,Café faucet,1284.50\nTotal,,1284.50`],
@@ -48,7 +54,9 @@ describe("file layout", () => {
   });
 
   test("adds the notes below the description", () => {
-    const { rows } = parseFile(createCsv("date,description,notes", "2018-03-25,Faucet,Under warranty"));
+    const { rows } = parseFile(
+      createCsv("date,description,notes", "2018-03-25,Faucet,Under warranty"),
+    );
 
     expect(rows[0].description).toBe("Faucet\nUnder warranty");
   });
@@ -78,7 +86,11 @@ describe("refused files", () => {
     ["no date column", createCsv("description,cost", "Faucet,5"), "import_columns_required"],
     ["two cost columns", createCsv("date,cost,cost", "2018-03-25,5,6"), "import_columns_required"],
     ["too many bytes", Buffer.alloc(LIMITS.importBytes + 1, "a"), "import_file_too_large"],
-    ["too many rows", createCsv(text, "2018-03-25,Roof,5\n".repeat(LIMITS.importRows)), "import_too_many_rows"],
+    [
+      "too many rows",
+      createCsv(text, "2018-03-25,Roof,5\n".repeat(LIMITS.importRows)),
+      "import_too_many_rows",
+    ],
   ])("refuses %s", (_name, file, code) => {
     expect(getError(file).code).toBe(code);
   });
@@ -113,7 +125,11 @@ describe("invalid rows", () => {
   });
 
   test("does not take a first entry with an invalid date for the header", () => {
-    const file = createCsv("2020-13-40,Roof,900.00", "2018-03-25,Faucet,5.00", "2018-03-26,Sink,5.00");
+    const file = createCsv(
+      "2020-13-40,Roof,900.00",
+      "2018-03-25,Faucet,5.00",
+      "2018-03-26,Sink,5.00",
+    );
 
     expect(getError(file).details.problems).toMatchObject([{ row: 1, code: "invalid_date" }]);
   });

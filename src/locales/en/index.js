@@ -8,6 +8,7 @@ import guidesText from "./guides.json";
 import homeFactsText from "./homeFacts.json";
 import onboardingText from "./onboarding.json";
 import photosText from "./photos.json";
+import readingText from "./reading.json";
 import syncText from "./sync.json";
 import timelineText from "./timeline.json";
 
@@ -22,6 +23,7 @@ export const en = {
   homeFacts: homeFactsText,
   onboarding: onboardingText,
   photos: photosText,
+  reading: readingText,
   sync: syncText,
   timeline: timelineText,
 };
