@@ -1,8 +1,10 @@
 // Maps the record and the sync queue to stored documents and back:
-//   queue/<itemId>               one queue item
-//   entries/<homeId>/<chunkKey>  one chunk of entries
-//   homes/<homeId>               the rest of that home's record, without its cursor
-//   cursors/<homeId>             the position in the change feed
+//   queue/<itemId>                         one queue item
+//   chunks/<homeId>/<resource>/<chunkKey>  one chunk of systems, tasks or entries
+//   homes/<homeId>                         the home's facts, anchors and daily scores
+//   cursors/<homeId>                       the position in the change feed
+
+import { createHomeRecord } from "../record/homeRecord";
 
 function getCollection(userId) {
   return `accounts/${userId}`;
@@ -12,9 +14,11 @@ function getCollection(userId) {
 function toDocuments({ record, syncQueue }) {
   const documents = {};
   for (const item of syncQueue.items) documents[`queue/${item.id}`] = item;
-  for (const [homeId, { entryChunks, details, cursor }] of Object.entries(record.homes)) {
-    for (const [chunkKey, chunk] of Object.entries(entryChunks)) {
-      documents[`entries/${homeId}/${chunkKey}`] = chunk;
+  for (const [homeId, { chunks, details, cursor }] of Object.entries(record.homes)) {
+    for (const [resource, resourceChunks] of Object.entries(chunks)) {
+      for (const [chunkKey, chunk] of Object.entries(resourceChunks)) {
+        documents[`chunks/${homeId}/${resource}/${chunkKey}`] = chunk;
+      }
     }
     documents[`homes/${homeId}`] = details;
     if (cursor) documents[`cursors/${homeId}`] = cursor;
@@ -34,11 +38,13 @@ function fromDocuments(documents) {
   const isDamaged = Object.values(documents).includes(null);
   const homes = {};
   for (const [homeId, details] of listDocuments(documents, "homes/")) {
-    homes[homeId] = {
-      details,
-      entryChunks: Object.fromEntries(listDocuments(documents, `entries/${homeId}/`)),
-      cursor: isDamaged ? null : (documents[`cursors/${homeId}`] ?? null),
-    };
+    const { chunks } = createHomeRecord();
+    for (const [name, chunk] of listDocuments(documents, `chunks/${homeId}/`)) {
+      const [resource, chunkKey] = name.split("/");
+      chunks[resource][chunkKey] = chunk;
+    }
+    const cursor = isDamaged ? null : (documents[`cursors/${homeId}`] ?? null);
+    homes[homeId] = { details, chunks, cursor };
   }
   const items = listDocuments(documents, "queue/").map(([, item]) => item);
   return { homes, items: items.sort((first, second) => first.sequence - second.sequence) };

@@ -1,47 +1,40 @@
 // A home record is the server's confirmed copy of one home:
-//   {details: {home, systems, tasks, anchors, dailyScores}, entryChunks, cursor}
-// Systems, tasks and each entry chunk map ids to rows. Anchors and daily scores are keyed by date.
+//   {details: {home, anchors, dailyScores}, chunks: {system, task, entry}, cursor}
+// A chunk maps ids to rows. Anchors and daily scores are keyed by date.
 
 export function createHomeRecord() {
   return {
-    details: { home: null, systems: {}, tasks: {}, anchors: {}, dailyScores: {} },
-    entryChunks: {},
+    details: { home: null, anchors: {}, dailyScores: {} },
+    chunks: { system: {}, task: {}, entry: {} },
     cursor: null,
   };
 }
 
 /** Random UUIDs spread evenly over 256 chunks, so one change copies and stores about 0.4%. */
-function getChunkKey(entryId) {
-  return entryId.slice(0, 2);
+function getChunkKey(rowId) {
+  return rowId.slice(0, 2);
 }
 
-export function listEntries(entryChunks) {
-  return Object.values(entryChunks).flatMap((chunk) => Object.values(chunk));
+/** @param {object} resourceChunks One value of a home record's `chunks`. */
+export function listRows(resourceChunks) {
+  return Object.values(resourceChunks).flatMap((chunk) => Object.values(chunk));
 }
 
 /** @param {"home" | "system" | "task" | "entry"} resource */
 export function getRow(homeRecord, resource, id) {
-  if (!homeRecord) return undefined;
-  const { details, entryChunks } = homeRecord;
-  if (resource === "home") return details.home;
-  if (resource === "system") return details.systems[id];
-  if (resource === "task") return details.tasks[id];
-  return entryChunks[getChunkKey(id)]?.[id];
+  if (resource === "home") return homeRecord?.details.home;
+  return homeRecord?.chunks[resource][getChunkKey(id)]?.[id];
 }
 
 /** Mutates `homeRecord`, which is an Immer draft or a record under construction. */
-export function setRow({ details, entryChunks }, resource, row) {
+export function setRow({ details, chunks }, resource, row) {
   if (resource === "home") {
     details.home = row;
-  } else if (resource === "system") {
-    details.systems[row.id] = row;
-  } else if (resource === "task") {
-    details.tasks[row.id] = row;
-  } else {
-    const chunkKey = getChunkKey(row.id);
-    entryChunks[chunkKey] ??= {};
-    entryChunks[chunkKey][row.id] = row;
+    return;
   }
+  const chunkKey = getChunkKey(row.id);
+  chunks[resource][chunkKey] ??= {};
+  chunks[resource][chunkKey][row.id] = row;
 }
 
 /** Mutates `homeRecord` with one page of the change feed. */

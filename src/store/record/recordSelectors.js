@@ -3,7 +3,7 @@ import { shallowEqual } from "react-redux";
 
 import { selectIsOnline } from "../device/deviceSlice";
 import { selectHasRefreshed, selectItems, selectSyncError } from "../syncQueue/syncQueueSlice";
-import { createHomeRecord, listEntries } from "./homeRecord";
+import { createHomeRecord, listRows } from "./homeRecord";
 import { applyItems } from "./queuedRows";
 import { selectHomeRecord, selectHomeRecords, selectIsAccountRestored } from "./recordSlice";
 
@@ -66,8 +66,8 @@ function omitArchived(rows) {
 }
 
 export const selectAllSystems = createSelector(
-  [(state) => selectCurrentRecord(state).details.systems, createItemsSelector("system")],
-  (systems, items) => applyItems(Object.values(systems), items).sort(compareByCreation),
+  [(state) => selectCurrentRecord(state).chunks.system, createItemsSelector("system")],
+  (chunks, items) => applyItems(listRows(chunks), items).sort(compareByCreation),
 );
 
 export const selectSystems = createSelector([selectAllSystems], omitArchived);
@@ -77,8 +77,8 @@ export function selectSystemById(state, systemId) {
 }
 
 export const selectAllTasks = createSelector(
-  [(state) => selectCurrentRecord(state).details.tasks, createItemsSelector("task")],
-  (tasks, items) => applyItems(Object.values(tasks), items).sort(compareByCreation),
+  [(state) => selectCurrentRecord(state).chunks.task, createItemsSelector("task")],
+  (chunks, items) => applyItems(listRows(chunks), items).sort(compareByCreation),
 );
 
 export const selectTasks = createSelector([selectAllTasks], omitArchived);
@@ -88,8 +88,8 @@ export function selectTaskById(state, taskId) {
 }
 
 const selectConfirmedEntries = createSelector(
-  [(state) => selectCurrentRecord(state).entryChunks],
-  (entryChunks) => listEntries(entryChunks).sort(compareNewestFirst),
+  [(state) => selectCurrentRecord(state).chunks.entry],
+  (chunks) => listRows(chunks).sort(compareNewestFirst),
 );
 
 const selectAllEntries = createSelector(

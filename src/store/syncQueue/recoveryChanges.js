@@ -3,7 +3,7 @@
 import { LIMITS } from "@homestamp/domain/limits";
 
 import { getFieldChanges, pickFields } from "../record/fieldChanges";
-import { getRow, listEntries } from "../record/homeRecord";
+import { getRow, listRows } from "../record/homeRecord";
 
 const HOME_FIELDS = ["yearBuilt", "sqft", "beds", "baths", "heating"];
 
@@ -77,30 +77,28 @@ function getEntryChanges(row, serverRecord) {
 
 /** The writes that bring `serverRecord` up to `deviceRecord`, as arguments of `createItem`. */
 export function getRecoveryChanges(deviceRecord, serverRecord) {
-  const { home, systems, tasks } = deviceRecord.details;
-  const ownerEntries = listEntries(deviceRecord.entryChunks).filter(
-    (entry) => entry.source === "owner",
-  );
+  const { details, chunks } = deviceRecord;
+  const ownerEntries = listRows(chunks.entry).filter((entry) => entry.source === "owner");
   return [
-    ...getUpdates("home", home, serverRecord.details.home),
-    ...Object.values(systems).flatMap((system) => getRowChanges("system", system, serverRecord)),
-    ...Object.values(tasks).flatMap((task) => getRowChanges("task", task, serverRecord)),
+    ...getUpdates("home", details.home, serverRecord.details.home),
+    ...listRows(chunks.system).flatMap((system) => getRowChanges("system", system, serverRecord)),
+    ...listRows(chunks.task).flatMap((task) => getRowChanges("task", task, serverRecord)),
     ...ownerEntries.flatMap((entry) => getEntryChanges(entry, serverRecord)),
   ];
 }
 
 /** Only the server can create a pro's entry, so one that it lost stays on the device alone. */
 export function findLostProEntries(deviceRecord, serverRecord) {
-  return listEntries(deviceRecord.entryChunks).filter(
+  return listRows(deviceRecord.chunks.entry).filter(
     (entry) => entry.source === "pro" && !getRow(serverRecord, "entry", entry.id),
   );
 }
 
 /** The body of POST /homes that recreates a home under its own id. */
-export function toNewHome({ details: { home, systems } }) {
+export function toNewHome({ details, chunks }) {
   return {
-    ...pickFields(home, ["id", "address", ...HOME_FIELDS]),
-    systems: Object.values(systems)
+    ...pickFields(details.home, ["id", "address", ...HOME_FIELDS]),
+    systems: listRows(chunks.system)
       .slice(0, MAX_SYSTEMS_IN_NEW_HOME)
       .map((system) => ({ id: system.id, ...pickWritableFields("system", system) })),
   };

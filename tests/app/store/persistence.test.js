@@ -49,7 +49,7 @@ test("downloads the record again when a stored chunk is damaged", async () => {
   const { device } = await createOwnerSetup();
   const { values } = device.services.storage;
   values.set(
-    [...values.keys()].find((key) => key.includes("/entries/")),
+    [...values.keys()].find((key) => key.includes("/chunks/")),
     '{"trunc',
   );
 

@@ -4,7 +4,7 @@ import { useTheme } from "react-native-paper";
 import { useDispatch, useSelector } from "react-redux";
 
 import { Button, Row, Text } from "../../../components/common";
-import { selectHomeRecord } from "../../../store/record/recordSlice";
+import { selectAccountSystems } from "../../../store/record/accountSelectors";
 import { overrideConflict } from "../../../store/syncQueue/syncQueueThunks";
 import { radii, spacing } from "../../../styles/tokens";
 import { describeFields, getQueuedValues } from "./describeChanges";
@@ -25,8 +25,8 @@ function Version({ label, lines }) {
 export function ConflictChoice({ row, onKeepTheirs }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { localRow, serverRow, failedItem, homeId } = row;
-  const systems = useSelector((state) => selectHomeRecord(state, homeId).details.systems);
+  const { localRow, serverRow, failedItem } = row;
+  const systems = useSelector(selectAccountSystems);
   const fields = Object.keys(getQueuedValues(row));
   const serverLines = serverRow.deletedAt
     ? [t("sync.conflict.deleted")]

@@ -7,7 +7,7 @@ const FIELD_FORMATTERS = {
   date: formatDate,
   costCents: formatMoney,
   photoIds: (photoIds) => i18n.t("sync.photoCount", { count: photoIds.length }),
-  systemId: (systemId, systems) => systems[systemId]?.label,
+  systemId: (systemId, systems) => systems.find((system) => system.id === systemId)?.label,
   dueOn: formatDate,
   lastDoneOn: formatDate,
   warrantyEndsOn: formatDate,
@@ -16,9 +16,9 @@ const FIELD_FORMATTERS = {
 
 /**
  * One line for each of `fields` that the locale has wording for.
- * @param {Record<string, {label: string}>} systems The home's systems by id.
+ * @param {{id: string, label: string}[]} systems Names the value of `systemId`.
  */
-export function describeFields(row, fields, systems = {}) {
+export function describeFields(row, fields, systems = []) {
   const labelledFields = fields.filter((field) => i18n.exists(`sync.fields.${field}`));
   return labelledFields.map((field) => {
     const format = FIELD_FORMATTERS[field] ?? String;
