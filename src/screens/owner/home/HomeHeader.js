@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+
+import { Column, Icon, IconButton, Row, Text, Touchable } from "../../../components/common";
+import { selectIsForeground } from "../../../store/device/deviceSlice";
+import { selectCurrentHome } from "../../../store/record/recordSelectors";
+import { spacing } from "../../../styles/tokens";
+import { splitAddress } from "../../../utils/format";
+import { HomeSwitcher } from "./HomeSwitcher";
+
+function getDayPeriod(hour) {
+  if (hour >= 4 && hour < 12) return "morning";
+  if (hour >= 12 && hour < 17) return "afternoon";
+  return "evening";
+}
+
+function Greeting() {
+  const { t } = useTranslation();
+  // Subscribing renders the greeting again when the app returns to the foreground.
+  useSelector(selectIsForeground);
+  return <Text variant="secondary">{t(`home.greetings.${getDayPeriod(new Date().getHours())}`)}</Text>;
+}
+
+export function HomeHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const home = useSelector(selectCurrentHome);
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const street = home && splitAddress(home.address).street;
+
+  return (
+    <Row gap={spacing.sm}>
+      {home ? (
+        <Touchable
+          aria-label={t("home.switcher.open", { street })}
+          onPress={() => setIsSwitcherOpen(true)}
+          style={styles.switcherButton}
+        >
+          <Greeting />
+          <Row gap={2}>
+            <Text
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={styles.street}
+            >
+              {street}
+            </Text>
+            <Icon name="chevron-down" color="textSecondary" />
+          </Row>
+        </Touchable>
+      ) : (
+        <Column fill gap={0}>
+          <Greeting />
+          <Text role="heading" variant="heading">
+            {t("common.appName")}
+          </Text>
+        </Column>
+      )}
+      <IconButton
+        icon="account-outline"
+        label={t("home.account")}
+        onPress={() => navigation.navigate("Account")}
+      />
+      <HomeSwitcher visible={isSwitcherOpen} onClose={() => setIsSwitcherOpen(false)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcherButton: { flex: 1 },
+  street: { flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import { ListCard, ListRow, SectionHeader } from "../../../components/common";
+import { selectSpendingByYear } from "../../../store/dashboard/dashboardSelectors";
+import { formatMoney } from "../../../utils/format";
+
+function SpendingRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const latestYear = useSelector(selectSpendingByYear).findLast(({ costCents }) => costCents > 0);
+  const subtitle = latestYear
+    ? t("home.more.spendingTotal", {
+        amount: formatMoney(latestYear.costCents),
+        year: latestYear.year,
+      })
+    : t("home.more.spendingEmpty");
+  return (
+    <ListRow
+      icon="chart-bar"
+      title={t("home.more.spending")}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate("Spending")}
+    />
+  );
+}
+
+export function HomeLinks() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t("home.more.title")} />
+      <ListCard>
+        <SpendingRow />
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import { ChipRow, EmptyState, Screen } from "../../../components/common";
+import { RecordState } from "../../../components/record/RecordState";
+import { selectSpendingByYear } from "../../../store/dashboard/dashboardSelectors";
+import { SpendingBySystem } from "./SpendingBySystem";
+import { SpendingByYear } from "./SpendingByYear";
+
+export function SpendingScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const years = useSelector(selectSpendingByYear);
+  const [selectedYear, setSelectedYear] = useState(null);
+
+  const yearOptions = years.map(({ year }) => ({ value: year, label: String(year) })).reverse();
+
+  function openEntries(systemId) {
+    const params = { year: selectedYear ?? undefined, systemId };
+    navigation.popTo("Tabs", { screen: "Timeline", params });
+  }
+
+  function snapReceipt() {
+    navigation.navigate("EntryForm", { initialValues: { type: "receipt" }, startWithCamera: true });
+  }
+
+  return (
+    <Screen title={t("spending.title")}>
+      <RecordState>
+        {years.length === 0 ? (
+          <EmptyState
+            icon="chart-bar"
+            title={t("spending.emptyTitle")}
+            message={t("spending.emptyMessage")}
+            actionLabel={t("spending.emptyAction")}
+            actionIcon="camera-outline"
+            onAction={snapReceipt}
+          />
+        ) : (
+          <>
+            <ChipRow
+              label={t("spending.period")}
+              options={[{ value: null, label: t("spending.allYears") }, ...yearOptions]}
+              value={selectedYear}
+              onChange={setSelectedYear}
+            />
+            <SpendingByYear
+              years={years}
+              selectedYear={selectedYear}
+              onSelectYear={setSelectedYear}
+              onOpenEntries={() => openEntries()}
+            />
+            <SpendingBySystem year={selectedYear} onOpenEntries={openEntries} />
+          </>
+        )}
+      </RecordState>
+    </Screen>
+  );
+}

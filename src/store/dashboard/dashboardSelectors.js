@@ -1,0 +1,37 @@
+import { getScoreActions } from "@homestamp/domain/scoreActions";
+import { getScoreTrend } from "@homestamp/domain/scoreTrend";
+import { getSpendingByYear } from "@homestamp/domain/spending";
+import { getTodaysWin } from "@homestamp/domain/todaysWin";
+import { createSelector } from "@reduxjs/toolkit";
+
+import { selectToday } from "../device/deviceSlice";
+import {
+  selectCurrentHome,
+  selectDailyScores,
+  selectEntries,
+  selectSystems,
+  selectTasks,
+} from "../record/recordSelectors";
+import { selectEntrySummary, selectHomeScore } from "../record/scoreSelectors";
+
+const selectScoreInput = createSelector(
+  [selectCurrentHome, selectSystems, selectEntrySummary, selectToday],
+  (home, systems, entrySummary, today) => ({ home: home ?? {}, systems, entrySummary, today }),
+);
+
+export const selectScoreActions = createSelector([selectScoreInput], getScoreActions);
+
+export const selectTodaysWin = createSelector([selectScoreInput, selectTasks], (input, tasks) =>
+  getTodaysWin({ ...input, tasks }),
+);
+
+export const selectScoreTrend = createSelector(
+  [selectDailyScores, (state) => selectHomeScore(state).score, selectToday],
+  getScoreTrend,
+);
+
+export const selectSpendingByYear = createSelector([selectEntries, selectToday], getSpendingByYear);
+
+export function selectIsDayWon(state) {
+  return selectEntrySummary(state).winDates.includes(selectToday(state));
+}

@@ -1,0 +1,20 @@
+import { getDaysBetween } from "@homestamp/domain/dates";
+import { isRecurringTask } from "@homestamp/domain/tasks";
+
+import { i18n } from "../locales/i18n";
+import { formatDate } from "./format";
+
+const MAX_RELATIVE_DAYS = 30;
+
+export function formatDueDate(dueOn, today) {
+  const dayCount = getDaysBetween(today, dueOn);
+  if (dayCount < 0) return i18n.t("tasks.due.overdue", { count: -dayCount });
+  if (dayCount === 0) return i18n.t("tasks.due.today");
+  if (dayCount <= MAX_RELATIVE_DAYS) return i18n.t("tasks.due.inDays", { count: dayCount });
+  return i18n.t("tasks.due.onDate", { date: formatDate(dueOn) });
+}
+
+export function formatInterval(task) {
+  if (!isRecurringTask(task)) return i18n.t("tasks.intervals.once");
+  return i18n.t(`tasks.intervals.${task.intervalUnit}`, { count: task.intervalCount });
+}
