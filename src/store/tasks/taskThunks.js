@@ -10,6 +10,7 @@ import {
   updateSystem,
   updateTask,
 } from "../record/recordWrites";
+import { selectTaskSuggestions } from "./taskSelectors";
 
 function updateNextServiceDue(systemIds) {
   return async (dispatch, getState) => {
@@ -20,10 +21,23 @@ function updateNextServiceDue(systemIds) {
   };
 }
 
-export function addTasks(tasks) {
+export function addTask(values) {
   return async (dispatch) => {
-    for (const task of tasks) await dispatch(createTask(task));
-    await dispatch(updateNextServiceDue(tasks.map((task) => task.systemId)));
+    await dispatch(createTask(values));
+    await dispatch(updateNextServiceDue([values.systemId]));
+  };
+}
+
+/** Skips any of `suggestions` that is no longer suggested, as after a double tap. */
+export function addSuggestedTasks(suggestions) {
+  return async (dispatch, getState) => {
+    for (const suggestion of suggestions) {
+      const isStillSuggested = selectTaskSuggestions(getState()).some(
+        ({ templateCode, systemId }) =>
+          templateCode === suggestion.templateCode && systemId === suggestion.systemId,
+      );
+      if (isStillSuggested) await dispatch(addTask(suggestion));
+    }
   };
 }
 

@@ -1,9 +1,8 @@
-import { useTranslation } from "react-i18next";
-
 import { Screen } from "../../../components/common";
 import { RecordState } from "../../../components/record/RecordState";
-import { ReminderOffer } from "../reminders/ReminderOffer";
+import { SyncBanner } from "../../../components/sync/SyncBanner";
 import { useRecordRefresh } from "../../../hooks/useRecordRefresh";
+import { ReminderOffer } from "../reminders/ReminderOffer";
 import { ComingUp } from "./ComingUp";
 import { HomeHeader } from "./HomeHeader";
 import { HomeLinks } from "./HomeLinks";
@@ -12,16 +11,16 @@ import { ScoreHero } from "./ScoreHero";
 import { TodaysWinCard } from "./TodaysWinCard";
 
 export function HomeScreen() {
-  const { t } = useTranslation();
   const { isRefreshing, refresh } = useRecordRefresh();
   return (
     <Screen
       header={<HomeHeader />}
-      offlineMessage={t("home.offline")}
+      offlineMessage={null}
       onRefresh={refresh}
       isRefreshing={isRefreshing}
     >
       <RecordState>
+        <SyncBanner />
         <ScoreHero />
         <ReminderOffer />
         <TodaysWinCard />

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import { Button, ListCard, ListRow, Screen, SectionHeader } from "../../../components/common";
+import { HomeFactsFields } from "../../../components/home/HomeFactsFields";
+import { useRecordForm } from "../../../hooks/useRecordForm";
+import { pickFields } from "../../../store/record/fieldChanges";
+import { selectCurrentHome } from "../../../store/record/recordSelectors";
+import { updateHome } from "../../../store/record/recordWrites";
+import { splitAddress } from "../../../utils/format";
+import { DeleteHomeButton } from "./DeleteHomeButton";
+
+const FACT_FIELDS = ["yearBuilt", "sqft", "beds", "baths", "heating"];
+
+export function HomeDetailsScreen() {
+  const { t } = useTranslation();
+  const home = useSelector(selectCurrentHome);
+  const form = useRecordForm(pickFields(home ?? {}, FACT_FIELDS));
+  if (!home) return <Screen title={t("home.details.title")} />;
+
+  const { street, locality } = splitAddress(home.address);
+  const save = (facts) => form.saveAndClose(updateHome(facts), { message: t("home.details.saved") });
+
+  return (
+    <Screen
+      title={t("home.details.title")}
+      offlineMessage={t("entries.form.offline")}
+      footer={
+        <Button
+          label={t("home.details.save")}
+          loading={form.formState.isSubmitting}
+          onPress={form.handleSubmit(save)}
+        />
+      }
+    >
+      <ListCard>
+        <ListRow icon="map-marker-outline" title={street} subtitle={locality} />
+      </ListCard>
+      <SectionHeader title={t("home.details.facts")} />
+      <HomeFactsFields control={form.control} />
+      <DeleteHomeButton home={home} onDeleted={form.close} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+
+import { IconButton, Row } from "../../../components/common";
+import { TaskRow } from "../../../components/tasks/TaskRow";
+import { useServices } from "../../../context/ServicesContext";
+import { useRecordWrite } from "../../../hooks/useRecordWrite";
+import { selectToday } from "../../../store/device/deviceSlice";
+import { spacing } from "../../../styles/tokens";
+import { formatInterval } from "../../../utils/taskDisplay";
+import { useTaskActions } from "./useTaskActions";
+
+/** A task with a button that marks it done today. */
+export function CheckableTaskRow({ task }) {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const today = useSelector(selectToday);
+  const { markDone } = useTaskActions(task, useRecordWrite());
+  const [isSaving, setIsSaving] = useState(false);
+  const isDoneToday = task.lastDoneOn === today;
+
+  async function markDoneToday() {
+    setIsSaving(true);
+    await markDone({ id: createId(), date: today });
+    setIsSaving(false);
+  }
+
+  return (
+    <Row gap={spacing.xs}>
+      <TaskRow task={task} detail={formatInterval(task)} right={null} style={styles.task} />
+      <IconButton
+        variant="plain"
+        icon={isDoneToday ? "check-circle" : "check-circle-outline"}
+        color={isDoneToday ? "success" : "link"}
+        label={t(isDoneToday ? "tasks.doneToday" : "tasks.markDone", { title: task.title })}
+        disabled={isSaving || isDoneToday}
+        onPress={markDoneToday}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  task: { flex: 1 },
+  button: { marginRight: -spacing.sm },
+});
