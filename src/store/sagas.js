@@ -1,7 +1,15 @@
 import { billingSaga } from "./billing/billingSaga";
 import { deviceSaga } from "./device/deviceSaga";
 import { persistenceSaga } from "./persistence/persistenceSaga";
+import { remindersSaga } from "./reminders/remindersSaga";
 import { sessionSaga } from "./session/sessionSaga";
 import { syncQueueSaga } from "./syncQueue/syncQueueSaga";
 
-export const sagas = [billingSaga, deviceSaga, persistenceSaga, sessionSaga, syncQueueSaga];
+export const sagas = [
+  billingSaga,
+  deviceSaga,
+  persistenceSaga,
+  remindersSaga,
+  sessionSaga,
+  syncQueueSaga,
+];

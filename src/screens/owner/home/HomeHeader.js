@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import { Column, Icon, IconButton, Row, Text, Touchable } from "../../../components/common";
+import { Icon, IconButton, Row, Text, Touchable } from "../../../components/common";
 import { selectIsForeground } from "../../../store/device/deviceSlice";
 import { selectCurrentHome } from "../../../store/record/recordSelectors";
 import { spacing } from "../../../styles/tokens";
@@ -29,12 +29,12 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const home = useSelector(selectCurrentHome);
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
-  const street = home && splitAddress(home.address).street;
+  if (!home) return null;
+  const { street } = splitAddress(home.address);
 
   return (
     <Row gap={spacing.sm}>
-      {home ? (
-        <Touchable
+              <Touchable
           aria-label={t("home.switcher.open", { street })}
           onPress={() => setIsSwitcherOpen(true)}
           style={styles.switcherButton}
@@ -52,14 +52,6 @@ export function HomeHeader() {
             <Icon name="chevron-down" color="textSecondary" />
           </Row>
         </Touchable>
-      ) : (
-        <Column fill gap={0}>
-          <Greeting />
-          <Text role="heading" variant="heading">
-            {t("common.appName")}
-          </Text>
-        </Column>
-      )}
       <IconButton
         icon="account-outline"
         label={t("home.account")}

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { ListCard, ListRow, SectionHeader } from "../../../components/common";
+import { ListRow, SectionHeader } from "../../../components/common";
+import { FreeHelpCard } from "../../../components/diagnosis/FreeHelpCard";
 import { selectSpendingByYear } from "../../../store/dashboard/dashboardSelectors";
 import { formatMoney } from "../../../utils/format";
 
@@ -31,9 +32,9 @@ export function HomeLinks() {
   return (
     <>
       <SectionHeader title={t("home.more.title")} />
-      <ListCard>
+      <FreeHelpCard>
         <SpendingRow />
-      </ListCard>
+      </FreeHelpCard>
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { Screen } from "../../../components/common";
-import { RecordState } from "../../../components/record/RecordState";
 import { SyncBanner } from "../../../components/sync/SyncBanner";
 import { useRecordRefresh } from "../../../hooks/useRecordRefresh";
 import { ReminderOffer } from "../reminders/ReminderOffer";
@@ -19,7 +18,6 @@ export function HomeScreen() {
       onRefresh={refresh}
       isRefreshing={isRefreshing}
     >
-      <RecordState>
         <SyncBanner />
         <ScoreHero />
         <ReminderOffer />
@@ -27,7 +25,6 @@ export function HomeScreen() {
         <QuickActions />
         <ComingUp />
         <HomeLinks />
-      </RecordState>
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { Banner, Screen, Text } from "../../../components/common";
-import { RecordState } from "../../../components/record/RecordState";
 import { ScorePanel } from "../../../components/score/ScorePanel";
 import { selectScoreActions } from "../../../store/dashboard/dashboardSelectors";
 import { selectHomeScore } from "../../../store/record/scoreSelectors";
@@ -25,7 +24,6 @@ export function ScoreBreakdownScreen() {
 
   return (
     <Screen title={t("score.title")}>
-      <RecordState>
         <ScorePanel score={score}>
           <Text variant="heading" color="onPrimary">
             {t(getHeadlineKey(score))}
@@ -43,7 +41,6 @@ export function ScoreBreakdownScreen() {
             action={actions.find(({ raisedParts }) => raisedParts.includes(name))}
           />
         ))}
-      </RecordState>
     </Screen>
   );
 }

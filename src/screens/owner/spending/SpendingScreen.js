@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { ChipRow, EmptyState, Screen } from "../../../components/common";
-import { RecordState } from "../../../components/record/RecordState";
 import { selectSpendingByYear } from "../../../store/dashboard/dashboardSelectors";
 import { SpendingBySystem } from "./SpendingBySystem";
 import { SpendingByYear } from "./SpendingByYear";
@@ -28,7 +27,6 @@ export function SpendingScreen() {
 
   return (
     <Screen title={t("spending.title")}>
-      <RecordState>
         {years.length === 0 ? (
           <EmptyState
             icon="chart-bar"
@@ -55,7 +53,6 @@ export function SpendingScreen() {
             <SpendingBySystem year={selectedYear} onOpenEntries={openEntries} />
           </>
         )}
-      </RecordState>
     </Screen>
   );
 }

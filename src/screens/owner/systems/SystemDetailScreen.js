@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { Banner, Button, EmptyState, FieldRow, IconButton, Screen } from "../../../components/common";
-import { RecordState } from "../../../components/record/RecordState";
 import { useConfirm } from "../../../context/ConfirmContext";
 import { useRecordWrite } from "../../../hooks/useRecordWrite";
 import { selectSystemById } from "../../../store/record/recordSelectors";
@@ -22,9 +21,7 @@ export function SystemDetailScreen({ navigation, route }) {
   if (!system) {
     return (
       <Screen title={t("systems.title")}>
-        <RecordState>
           <EmptyState icon="hvac-off" title={t("systems.detail.missing")} />
-        </RecordState>
       </Screen>
     );
   }

@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { EmptyState, IconButton, Screen, SectionHeader } from "../../../components/common";
-import { RecordState } from "../../../components/record/RecordState";
 import { SyncBanner } from "../../../components/sync/SyncBanner";
 import { useRecordRefresh } from "../../../hooks/useRecordRefresh";
 import { selectToday } from "../../../store/device/deviceSlice";
@@ -43,7 +42,7 @@ export function SystemsScreen() {
       large
       title={t("systems.title")}
       right={
-        homeId && (
+        (
           <IconButton icon="plus" label={t("systems.add")} onPress={() => setIsAdding(true)} />
         )
       }
@@ -51,7 +50,6 @@ export function SystemsScreen() {
       onRefresh={refresh}
       isRefreshing={isRefreshing}
     >
-      <RecordState>
         <SyncBanner />
         {systems.length === 0 ? (
           <EmptyState
@@ -67,7 +65,6 @@ export function SystemsScreen() {
         {majorSystems.map(renderCard)}
         {appliances.length > 0 && <SectionHeader title={t("systems.appliances")} />}
         {appliances.map(renderCard)}
-      </RecordState>
       <AddSystemSheet visible={isAdding} onClose={() => setIsAdding(false)} />
     </Screen>
   );

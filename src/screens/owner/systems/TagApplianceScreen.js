@@ -1,13 +1,15 @@
 import { LIMITS } from "@homestamp/domain/limits";
 import { getDefaultLifeYears } from "@homestamp/domain/systemTypes";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
+import { StreakHint } from "../../../components/cards/StreakHint";
 import { Button, Screen, YearField } from "../../../components/common";
 import { PhotoField } from "../../../components/photos/PhotoField";
 import { NameField } from "../../../components/record/NameField";
-import { useRecordForm } from "../../../hooks/useRecordForm";
 import { useServices } from "../../../context/ServicesContext";
+import { useRecordForm } from "../../../hooks/useRecordForm";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { selectSystemById } from "../../../store/record/recordSelectors";
 import { saveSystemWithEntry } from "../../../store/systems/systemThunks";
@@ -15,7 +17,6 @@ import { formatLabelInSentence, getDefaultLabel } from "../../../utils/systemDis
 import { SubtypeField } from "./SubtypeField";
 import { getTypeDefaults, getUnitValues, toUnitChanges } from "./systemFormValues";
 import { UnitFields } from "./UnitFields";
-import { useState } from "react";
 
 function getFormValues(system, suggestedSubtype) {
   return {
@@ -79,6 +80,7 @@ export function TagApplianceScreen({ route }) {
       <NameField control={control} name="label" label={t("systems.form.label")} />
       <YearField control={control} name="installYear" label={t("systems.form.installYear")} />
       <UnitFields control={control} />
+<StreakHint qualifies />
     </Screen>
   );
 }

@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { EmptyState, IconButton, ListCard, Screen, SectionHeader } from "../../../components/common";
-import { RecordState } from "../../../components/record/RecordState";
 import { SyncBanner } from "../../../components/sync/SyncBanner";
 import { useRecordRefresh } from "../../../hooks/useRecordRefresh";
-import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
 import { selectTaskGroups, selectTaskSuggestions } from "../../../store/tasks/taskSelectors";
 import { CheckableTaskRow } from "./CheckableTaskRow";
 import { TaskSuggestions } from "./TaskSuggestions";
@@ -14,7 +12,6 @@ import { TaskSuggestions } from "./TaskSuggestions";
 export function TasksScreen({ navigation }) {
   const { t } = useTranslation();
   const { isRefreshing, refresh } = useRecordRefresh();
-  const homeId = useSelector(selectCurrentHomeId);
   const suggestions = useSelector(selectTaskSuggestions);
   const groups = Object.entries(useSelector(selectTaskGroups)).filter(([, tasks]) => tasks.length > 0);
   const openForm = () => navigation.navigate("TaskForm");
@@ -23,13 +20,12 @@ export function TasksScreen({ navigation }) {
     <Screen
       title={t("tasks.title")}
       right={
-        homeId && <IconButton variant="filled" icon="plus" label={t("tasks.add")} onPress={openForm} />
+        <IconButton variant="filled" icon="plus" label={t("tasks.add")} onPress={openForm} />
       }
       offlineMessage={null}
       onRefresh={refresh}
       isRefreshing={isRefreshing}
     >
-      <RecordState>
         <SyncBanner />
         {groups.map(([name, tasks]) => (
           <Fragment key={name}>
@@ -54,7 +50,6 @@ export function TasksScreen({ navigation }) {
             onAction={openForm}
           />
         )}
-      </RecordState>
     </Screen>
   );
 }

@@ -26,12 +26,12 @@ export function useTaskActions(task, write) {
 
   function applyChanges(action, changes) {
     const message = describeResult(action, changes);
-    return write(changeTask(task.id, changes), { message, undo: revertTask(task) });
+    return write(changeTask(task.id, changes), { message, undoThunk: revertTask(task) });
   }
 
   function markDone(entry) {
     const message = describeResult("done", getDoneChanges(task, entry.date));
-    return write(completeTask(task, entry), { message, undo: revertTaskCompletion(task, entry.id) });
+    return write(completeTask(task, entry), { message, undoThunk: revertTaskCompletion(task, entry.id) });
   }
 
   return {
