@@ -1,4 +1,5 @@
 import { anchorSample } from "./anchorSample.js";
+import { ownerSample } from "./ownerSample.js";
 
 /** In insertion order: a sample may use the rows of an earlier one. */
-export const samples = [anchorSample];
+export const samples = [ownerSample, anchorSample];

@@ -1,17 +1,23 @@
 import { accountRoutes } from "./accountRoutes";
 import { authRoutes } from "./authRoutes";
 import { billingRoutes } from "./billingRoutes";
+import { dashboardRoutes } from "./dashboardRoutes";
 import { diagnosisRoutes } from "./diagnosisRoutes";
 import { guideRoutes } from "./guideRoutes";
 import { onboardingRoutes } from "./onboardingRoutes";
 import { recordRoutes } from "./recordRoutes";
+import { systemRoutes } from "./systemRoutes";
+import { taskRoutes } from "./taskRoutes";
 
 export const routeGroups = [
   accountRoutes,
   authRoutes,
   billingRoutes,
+  dashboardRoutes,
   diagnosisRoutes,
   guideRoutes,
   onboardingRoutes,
   recordRoutes,
+  systemRoutes,
+  taskRoutes,
 ];
