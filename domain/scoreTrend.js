@@ -14,7 +14,10 @@ export function getScoreTrend(dailyScores, currentScore, today) {
   const scores = [...pastScores, { date: today, score: currentScore }];
   const [first] = scores;
   return {
-    points: scores.map(({ date, score }) => ({ dayIndex: getDaysBetween(first.date, date), score })),
+    points: scores.map(({ date, score }) => ({
+      dayIndex: getDaysBetween(first.date, date),
+      score,
+    })),
     dayCount: getDaysBetween(first.date, today),
     change: currentScore - first.score,
   };

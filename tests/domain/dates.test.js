@@ -5,7 +5,7 @@ import {
   getLocalDate,
   isCalendarDate,
 } from "@homestamp/domain/dates";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { dateArbitrary, PROPERTY_OPTIONS } from "./support/recordFactories";
 
 describe("isCalendarDate", () => {

@@ -1,5 +1,5 @@
 import { createTenYearPlan, getForecasts, getSystemForecast } from "@homestamp/domain/forecast";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createSystem, PROPERTY_OPTIONS, TODAY } from "./support/recordFactories";
 
 function getReplacementYears(system) {

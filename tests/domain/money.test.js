@@ -4,7 +4,7 @@ import {
   formatWholeDollars,
   parseCents,
 } from "@homestamp/domain/money";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PROPERTY_OPTIONS } from "./support/recordFactories";
 
 describe("parseCents", () => {

@@ -1,6 +1,6 @@
 import { addDays } from "@homestamp/domain/dates";
 import { planReminders } from "@homestamp/domain/reminders";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createSystem, createTask, PROPERTY_OPTIONS, TODAY } from "./support/recordFactories";
 
 function createPlan(overrides) {

@@ -1,5 +1,5 @@
 import { calculateDraftScore, calculateHomeScore, summarizeEntries } from "@homestamp/domain/score";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import {
   createEntry,
   createScoreInput,

@@ -1,5 +1,5 @@
 import { getSpendingBySystem, getSpendingByYear, sumSpending } from "@homestamp/domain/spending";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createEntry, dateArbitrary, PROPERTY_OPTIONS, TODAY } from "./support/recordFactories";
 
 test("getSpendingByYear fills the years without costs up to the current year", () => {

@@ -1,6 +1,6 @@
 import { addDays, getLocalDate } from "@homestamp/domain/dates";
 import { calculateStreak, qualifiesForStreak } from "@homestamp/domain/streak";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import {
   createEntry,
   dateArbitrary,

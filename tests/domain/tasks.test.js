@@ -5,7 +5,7 @@ import {
   groupTasks,
   INTERVAL_UNITS,
 } from "@homestamp/domain/tasks";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import {
   createTask,
   dateArbitrary,

@@ -14,14 +14,14 @@ export function WorkFields({ control, dateLabel, photoHint }) {
     <>
       <FieldRow>
         <MoneyField control={control} name="costCents" label={t("entries.form.cost")} />
-        <DateField
-          control={control}
-          name="date"
-          label={dateLabel}
-          maximumDate={today}
-        />
+        <DateField control={control} name="date" label={dateLabel} maximumDate={today} />
       </FieldRow>
-      <PhotoField control={control} name="photos" maxCount={LIMITS.photosPerEntry} hint={photoHint} />
+      <PhotoField
+        control={control}
+        name="photos"
+        maxCount={LIMITS.photosPerEntry}
+        hint={photoHint}
+      />
     </>
   );
 }

@@ -5,11 +5,17 @@ import commonText from "./common.json";
 import diagnosisText from "./diagnosis.json";
 import entriesText from "./entries.json";
 import guidesText from "./guides.json";
+import homeText from "./home.json";
 import homeFactsText from "./homeFacts.json";
 import onboardingText from "./onboarding.json";
 import photosText from "./photos.json";
 import readingText from "./reading.json";
+import remindersText from "./reminders.json";
+import scoreText from "./score.json";
+import spendingText from "./spending.json";
 import syncText from "./sync.json";
+import systemsText from "./systems.json";
+import tasksText from "./tasks.json";
 import timelineText from "./timeline.json";
 
 export const en = {
@@ -20,10 +26,16 @@ export const en = {
   diagnosis: diagnosisText,
   entries: entriesText,
   guides: guidesText,
+  home: homeText,
   homeFacts: homeFactsText,
   onboarding: onboardingText,
   photos: photosText,
   reading: readingText,
+  reminders: remindersText,
+  score: scoreText,
+  spending: spendingText,
   sync: syncText,
+  systems: systemsText,
+  tasks: tasksText,
   timeline: timelineText,
 };

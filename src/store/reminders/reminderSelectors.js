@@ -1,30 +1,19 @@
 import { planReminders } from "@homestamp/domain/reminders";
+import { summarizeEntries } from "@homestamp/domain/score";
 import { createSelector } from "@reduxjs/toolkit";
 
 import { i18n } from "../../locales/i18n";
 import { selectToday } from "../device/deviceSlice";
-import { listEntries } from "../record/homeRecord";
-import { applyItems } from "../record/queuedRows";
-import { selectHomeRecords } from "../record/recordSlice";
+import {
+  selectAccountEntries,
+  selectAccountSystems,
+  selectAccountTasks,
+} from "../record/accountSelectors";
+import { selectHomes } from "../record/recordSelectors";
 import { selectReminders } from "../settings/settingsSlice";
-import { selectItems } from "../syncQueue/syncQueueSlice";
 
+const NO_NOTIFICATIONS = [];
 const PATHS_BY_TYPE = { warranty: "systems", task_due: "tasks", task_overdue: "tasks" };
-
-/** The input of `planReminders` for all of the account's homes, queued writes included. */
-function collectRows(homeRecords, items) {
-  function listRows(resource, getConfirmedRows) {
-    const resourceItems = items.filter((item) => item.resource === resource);
-    return applyItems(homeRecords.flatMap(getConfirmedRows), resourceItems);
-  }
-  const entries = listRows("entry", ({ entryChunks }) => listEntries(entryChunks));
-  const winningEntries = entries.filter((entry) => entry.winDate && !entry.deletedAt);
-  return {
-    tasks: listRows("task", ({ details }) => Object.values(details.tasks)),
-    systems: listRows("system", ({ details }) => Object.values(details.systems)),
-    winDates: [...new Set(winningEntries.map((entry) => entry.winDate))],
-  };
-}
 
 function createNotification(reminder, { hour, minute }) {
   const { date, type, task, system, remainingDays, streakDays } = reminder;
@@ -39,16 +28,20 @@ function createNotification(reminder, { hour, minute }) {
   };
 }
 
-/** Includes today's notification even when its time has passed. */
-export const selectNotifications = createSelector(
-  [selectReminders, selectHomeRecords, selectItems, selectToday],
-  (settings, homeRecordsById, items, today) => {
-    const homeRecords = Object.values(homeRecordsById);
-    if (!settings.isEnabled || homeRecords.length === 0) return [];
-    const reminders = planReminders({ ...collectRows(homeRecords, items), today });
+const selectPlannedNotifications = createSelector(
+  [selectReminders, selectAccountTasks, selectAccountSystems, selectAccountEntries, selectToday],
+  (settings, tasks, systems, entries, today) => {
+    const { winDates } = summarizeEntries(entries, today);
+    const reminders = planReminders({ tasks, systems, winDates, today });
     return reminders.map((reminder) => createNotification(reminder, settings));
   },
 );
+
+/** For all of the account's homes. Includes today's notification even when its time has passed. */
+export function selectNotifications(state) {
+  const isActive = selectReminders(state).isEnabled && selectHomes(state).length > 0;
+  return isActive ? selectPlannedNotifications(state) : NO_NOTIFICATIONS;
+}
 
 /** A notification dated in the past would be delivered at once. */
 export function omitPastNotifications(notifications) {

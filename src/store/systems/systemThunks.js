@@ -11,7 +11,9 @@ import {
 export function saveSystem(systemId, values) {
   return (dispatch, getState) => {
     const isNew = !selectSystemById(getState(), systemId);
-    return dispatch(isNew ? createSystem({ id: systemId, ...values }) : updateSystem(systemId, values));
+    return dispatch(
+      isNew ? createSystem({ id: systemId, ...values }) : updateSystem(systemId, values),
+    );
   };
 }
 

@@ -1,5 +1,5 @@
 import { addDays } from "@homestamp/domain/dates";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 export const TODAY = "2027-01-10";
 export const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 200 };

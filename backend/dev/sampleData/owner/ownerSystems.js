@@ -22,8 +22,18 @@ export const OWNER_SYSTEMS = {
     model: "59SC5A060",
     serialNumber: "SAMPLE-4012A1732",
   },
-  waterHeater: { kind: "water_heater", subtype: "electric_tank", label: "Water heater", ageYears: 10 },
-  electrical: { kind: "electrical", subtype: "service_panel", label: "Electrical panel", ageYears: 21 },
+  waterHeater: {
+    kind: "water_heater",
+    subtype: "electric_tank",
+    label: "Water heater",
+    ageYears: 10,
+  },
+  electrical: {
+    kind: "electrical",
+    subtype: "service_panel",
+    label: "Electrical panel",
+    ageYears: 21,
+  },
   plumbing: { kind: "plumbing", subtype: "copper_pipe", label: "Plumbing", ageYears: 38 },
   refrigerator: {
     kind: "appliance",

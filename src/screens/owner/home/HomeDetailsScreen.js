@@ -19,7 +19,8 @@ export function HomeDetailsScreen() {
   if (!home) return <Screen title={t("home.details.title")} />;
 
   const { street, locality } = splitAddress(home.address);
-  const save = (facts) => form.saveAndClose(updateHome(facts), { message: t("home.details.saved") });
+  const save = (facts) =>
+    form.saveAndClose(updateHome(facts), { message: t("home.details.saved") });
 
   return (
     <Screen

@@ -21,7 +21,9 @@ function Greeting() {
   const { t } = useTranslation();
   // Subscribing renders the greeting again when the app returns to the foreground.
   useSelector(selectIsForeground);
-  return <Text variant="secondary">{t(`home.greetings.${getDayPeriod(new Date().getHours())}`)}</Text>;
+  return (
+    <Text variant="secondary">{t(`home.greetings.${getDayPeriod(new Date().getHours())}`)}</Text>
+  );
 }
 
 export function HomeHeader() {
@@ -34,24 +36,24 @@ export function HomeHeader() {
 
   return (
     <Row gap={spacing.sm}>
-              <Touchable
-          aria-label={t("home.switcher.open", { street })}
-          onPress={() => setIsSwitcherOpen(true)}
-          style={styles.switcherButton}
-        >
-          <Greeting />
-          <Row gap={2}>
-            <Text
-              variant="heading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
-              style={styles.street}
-            >
-              {street}
-            </Text>
-            <Icon name="chevron-down" color="textSecondary" />
-          </Row>
-        </Touchable>
+      <Touchable
+        aria-label={t("home.switcher.open", { street })}
+        onPress={() => setIsSwitcherOpen(true)}
+        style={styles.switcherButton}
+      >
+        <Greeting />
+        <Row gap={2}>
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.street}
+          >
+            {street}
+          </Text>
+          <Icon name="chevron-down" color="textSecondary" />
+        </Row>
+      </Touchable>
       <IconButton
         icon="account-outline"
         label={t("home.account")}

@@ -18,13 +18,13 @@ export function HomeScreen() {
       onRefresh={refresh}
       isRefreshing={isRefreshing}
     >
-        <SyncBanner />
-        <ScoreHero />
-        <ReminderOffer />
-        <TodaysWinCard />
-        <QuickActions />
-        <ComingUp />
-        <HomeLinks />
+      <SyncBanner />
+      <ScoreHero />
+      <ReminderOffer />
+      <TodaysWinCard />
+      <QuickActions />
+      <ComingUp />
+      <HomeLinks />
     </Screen>
   );
 }

@@ -21,7 +21,10 @@ export function ScoreHero() {
   const { streakDays } = useSelector(selectStreak);
   const trend = useSelector(selectScoreTrend);
 
-  const trendText = t(getTrendKey(trend), { count: trend.dayCount, points: Math.abs(trend.change) });
+  const trendText = t(getTrendKey(trend), {
+    count: trend.dayCount,
+    points: Math.abs(trend.change),
+  });
   const streakText = t("home.hero.streak", { count: streakDays });
 
   return (

@@ -35,7 +35,10 @@ export function TrendLine({ trend }) {
       style={styles.chart}
     >
       <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
-        <Polygon points={`${line} ${lastX},${HEIGHT} ${firstX},${HEIGHT}`} fill={colors.heroTrack} />
+        <Polygon
+          points={`${line} ${lastX},${HEIGHT} ${firstX},${HEIGHT}`}
+          fill={colors.heroTrack}
+        />
         <Polyline
           points={line}
           fill="none"

@@ -24,23 +24,23 @@ export function ScoreBreakdownScreen() {
 
   return (
     <Screen title={t("score.title")}>
-        <ScorePanel score={score}>
-          <Text variant="heading" color="onPrimary">
-            {t(getHeadlineKey(score))}
-          </Text>
-          <Text variant="secondary" color="onPrimary">
-            {t("score.remaining", { count: MAX_SCORE - score })}
-          </Text>
-        </ScorePanel>
-        {isRaisedToMinimum && <Banner message={t("score.minimum")} />}
-        {Object.entries(parts).map(([name, part]) => (
-          <ScorePartCard
-            key={name}
-            name={name}
-            part={part}
-            action={actions.find(({ raisedParts }) => raisedParts.includes(name))}
-          />
-        ))}
+      <ScorePanel score={score}>
+        <Text variant="heading" color="onPrimary">
+          {t(getHeadlineKey(score))}
+        </Text>
+        <Text variant="secondary" color="onPrimary">
+          {t("score.remaining", { count: MAX_SCORE - score })}
+        </Text>
+      </ScorePanel>
+      {isRaisedToMinimum && <Banner message={t("score.minimum")} />}
+      {Object.entries(parts).map(([name, part]) => (
+        <ScorePartCard
+          key={name}
+          name={name}
+          part={part}
+          action={actions.find(({ raisedParts }) => raisedParts.includes(name))}
+        />
+      ))}
     </Screen>
   );
 }

@@ -40,7 +40,12 @@ export function ScorePartCard({ name, part, action }) {
       {action && (
         <>
           <Divider />
-          <ScoreActionRow action={action} icon="arrow-top-right" tone="neutral" style={styles.action} />
+          <ScoreActionRow
+            action={action}
+            icon="arrow-top-right"
+            tone="neutral"
+            style={styles.action}
+          />
         </>
       )}
     </Card>

@@ -27,32 +27,32 @@ export function SpendingScreen() {
 
   return (
     <Screen title={t("spending.title")}>
-        {years.length === 0 ? (
-          <EmptyState
-            icon="chart-bar"
-            title={t("spending.emptyTitle")}
-            message={t("spending.emptyMessage")}
-            actionLabel={t("spending.emptyAction")}
-            actionIcon="camera-outline"
-            onAction={snapReceipt}
+      {years.length === 0 ? (
+        <EmptyState
+          icon="chart-bar"
+          title={t("spending.emptyTitle")}
+          message={t("spending.emptyMessage")}
+          actionLabel={t("spending.emptyAction")}
+          actionIcon="camera-outline"
+          onAction={snapReceipt}
+        />
+      ) : (
+        <>
+          <ChipRow
+            label={t("spending.period")}
+            options={[{ value: null, label: t("spending.allYears") }, ...yearOptions]}
+            value={selectedYear}
+            onChange={setSelectedYear}
           />
-        ) : (
-          <>
-            <ChipRow
-              label={t("spending.period")}
-              options={[{ value: null, label: t("spending.allYears") }, ...yearOptions]}
-              value={selectedYear}
-              onChange={setSelectedYear}
-            />
-            <SpendingByYear
-              years={years}
-              selectedYear={selectedYear}
-              onSelectYear={setSelectedYear}
-              onOpenEntries={() => openEntries()}
-            />
-            <SpendingBySystem year={selectedYear} onOpenEntries={openEntries} />
-          </>
-        )}
+          <SpendingByYear
+            years={years}
+            selectedYear={selectedYear}
+            onSelectYear={setSelectedYear}
+            onOpenEntries={() => openEntries()}
+          />
+          <SpendingBySystem year={selectedYear} onOpenEntries={openEntries} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -11,6 +11,11 @@ export function SubtypeField({ kind, ...fieldProps }) {
     { value: null, label: t("systems.form.subtypeUnknown") },
   ];
   return (
-    <PickerField name="subtype" label={t("systems.form.subtype")} options={options} {...fieldProps} />
+    <PickerField
+      name="subtype"
+      label={t("systems.form.subtype")}
+      options={options}
+      {...fieldProps}
+    />
   );
 }

@@ -1,7 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { Banner, Button, EmptyState, FieldRow, IconButton, Screen } from "../../../components/common";
+import {
+  Banner,
+  Button,
+  EmptyState,
+  FieldRow,
+  IconButton,
+  Screen,
+} from "../../../components/common";
 import { useConfirm } from "../../../context/ConfirmContext";
 import { useRecordWrite } from "../../../hooks/useRecordWrite";
 import { selectSystemById } from "../../../store/record/recordSelectors";
@@ -21,7 +28,7 @@ export function SystemDetailScreen({ navigation, route }) {
   if (!system) {
     return (
       <Screen title={t("systems.title")}>
-          <EmptyState icon="hvac-off" title={t("systems.detail.missing")} />
+        <EmptyState icon="hvac-off" title={t("systems.detail.missing")} />
       </Screen>
     );
   }
@@ -43,7 +50,8 @@ export function SystemDetailScreen({ navigation, route }) {
       isDestructive: true,
     });
     const message = t("systems.detail.removed", { label: system.label });
-    if (isConfirmed && (await writeRecord(removeSystem(systemId), { message }))) navigation.goBack();
+    if (isConfirmed && (await writeRecord(removeSystem(systemId), { message })))
+      navigation.goBack();
   }
 
   return (

@@ -22,10 +22,18 @@ export function SystemLabelCard({ system }) {
   return (
     <ListCard>
       {Boolean(makeAndModel) && (
-        <ListRow icon="tag-outline" title={makeAndModel} subtitle={t("systems.detail.makeAndModel")} />
+        <ListRow
+          icon="tag-outline"
+          title={makeAndModel}
+          subtitle={t("systems.detail.makeAndModel")}
+        />
       )}
       {Boolean(system.serialNumber) && (
-        <ListRow icon="barcode" title={system.serialNumber} subtitle={t("systems.form.serialNumber")} />
+        <ListRow
+          icon="barcode"
+          title={system.serialNumber}
+          subtitle={t("systems.form.serialNumber")}
+        />
       )}
       {warrantyStatus && (
         <ListRow

@@ -41,30 +41,26 @@ export function SystemsScreen() {
     <Screen
       large
       title={t("systems.title")}
-      right={
-        (
-          <IconButton icon="plus" label={t("systems.add")} onPress={() => setIsAdding(true)} />
-        )
-      }
+      right={<IconButton icon="plus" label={t("systems.add")} onPress={() => setIsAdding(true)} />}
       offlineMessage={null}
       onRefresh={refresh}
       isRefreshing={isRefreshing}
     >
-        <SyncBanner />
-        {systems.length === 0 ? (
-          <EmptyState
-            title={t("systems.emptyTitle")}
-            message={t("systems.emptyMessage")}
-            actionLabel={t("systems.addSystem")}
-            actionIcon="plus"
-            onAction={() => navigation.navigate("SystemForm")}
-          />
-        ) : (
-          <TenYearPlanCard key={homeId} systems={systems} />
-        )}
-        {majorSystems.map(renderCard)}
-        {appliances.length > 0 && <SectionHeader title={t("systems.appliances")} />}
-        {appliances.map(renderCard)}
+      <SyncBanner />
+      {systems.length === 0 ? (
+        <EmptyState
+          title={t("systems.emptyTitle")}
+          message={t("systems.emptyMessage")}
+          actionLabel={t("systems.addSystem")}
+          actionIcon="plus"
+          onAction={() => navigation.navigate("SystemForm")}
+        />
+      ) : (
+        <TenYearPlanCard key={homeId} systems={systems} />
+      )}
+      {majorSystems.map(renderCard)}
+      {appliances.length > 0 && <SectionHeader title={t("systems.appliances")} />}
+      {appliances.map(renderCard)}
       <AddSystemSheet visible={isAdding} onClose={() => setIsAdding(false)} />
     </Screen>
   );

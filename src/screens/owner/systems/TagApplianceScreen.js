@@ -22,7 +22,8 @@ function getFormValues(system, suggestedSubtype) {
   return {
     photos: [],
     subtype: system?.subtype ?? suggestedSubtype,
-    label: system?.label ?? (suggestedSubtype ? getDefaultLabel("appliance", suggestedSubtype) : ""),
+    label:
+      system?.label ?? (suggestedSubtype ? getDefaultLabel("appliance", suggestedSubtype) : ""),
     installYear: system?.installYear ?? null,
     ...getUnitValues(system),
   };
@@ -52,7 +53,9 @@ export function TagApplianceScreen({ route }) {
       expectedLifeYears: isSameType ? system.expectedLifeYears : getDefaultLifeYears(kind, subtype),
       ...toUnitChanges(unitValues),
     };
-    const description = t("systems.tag.description", { name: formatLabelInSentence(changes.label) });
+    const description = t("systems.tag.description", {
+      name: formatLabelInSentence(changes.label),
+    });
     const entry = { id: entryId, type: "appliance", date: today, description, photos };
     const thunk = saveSystemWithEntry(system?.id ?? form.newRowId, changes, entry);
     return form.saveAndClose(thunk, { message: t("systems.tag.saved", { label: changes.label }) });
@@ -80,7 +83,7 @@ export function TagApplianceScreen({ route }) {
       <NameField control={control} name="label" label={t("systems.form.label")} />
       <YearField control={control} name="installYear" label={t("systems.form.installYear")} />
       <UnitFields control={control} />
-<StreakHint qualifies />
+      <StreakHint qualifies />
     </Screen>
   );
 }

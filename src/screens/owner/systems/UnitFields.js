@@ -21,7 +21,12 @@ export function UnitFields({ control }) {
           autoCapitalize="words"
           rules={NAME_RULES}
         />
-        <TextField control={control} name="model" label={t("systems.form.model")} {...CODE_INPUT_PROPS} />
+        <TextField
+          control={control}
+          name="model"
+          label={t("systems.form.model")}
+          {...CODE_INPUT_PROPS}
+        />
       </FieldRow>
       <TextField
         control={control}

@@ -2,7 +2,13 @@ import { INTERVAL_UNITS } from "@homestamp/domain/tasks";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FieldRow, ListCard, NumberField, PickerField, SwitchField } from "../../../components/common";
+import {
+  FieldRow,
+  ListCard,
+  NumberField,
+  PickerField,
+  SwitchField,
+} from "../../../components/common";
 
 const MAX_INTERVAL_COUNT = 365;
 
@@ -28,7 +34,10 @@ export function IntervalFields({ control }) {
             control={control}
             name="intervalUnit"
             label={t("tasks.form.intervalUnit")}
-            options={INTERVAL_UNITS.map((value) => ({ value, label: t(`tasks.form.units.${value}`) }))}
+            options={INTERVAL_UNITS.map((value) => ({
+              value,
+              label: t(`tasks.form.units.${value}`),
+            }))}
           />
         </FieldRow>
       )}

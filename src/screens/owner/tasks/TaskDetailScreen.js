@@ -65,7 +65,11 @@ export function TaskDetailScreen({ navigation, route }) {
       />
       <Button variant="dangerText" label={t("tasks.detail.remove")} onPress={actions.remove} />
       {isRescheduling && (
-        <RescheduleSheet task={task} onSelect={reschedule} onClose={() => setIsRescheduling(false)} />
+        <RescheduleSheet
+          task={task}
+          onSelect={reschedule}
+          onClose={() => setIsRescheduling(false)}
+        />
       )}
     </Screen>
   );

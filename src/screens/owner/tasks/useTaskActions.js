@@ -31,7 +31,10 @@ export function useTaskActions(task, write) {
 
   function markDone(entry) {
     const message = describeResult("done", getDoneChanges(task, entry.date));
-    return write(completeTask(task, entry), { message, undoThunk: revertTaskCompletion(task, entry.id) });
+    return write(completeTask(task, entry), {
+      message,
+      undoThunk: revertTaskCompletion(task, entry.id),
+    });
   }
 
   return {
