@@ -17,7 +17,7 @@ export async function up(knex) {
       -- True when the row is derived from the published address, as 170 from 168-170.
       is_alias boolean NOT NULL,
 
-      -- Normalized parts; '' when absent. "C" collation lets LIKE use the index.
+      -- Normalized parts; '' when absent. In "C" collation a prefix is an index range.
       base_number text COLLATE "C" NOT NULL,
       house_number text COLLATE "C" NOT NULL,
       predirection text COLLATE "C" NOT NULL,

@@ -4,6 +4,12 @@ import {
 } from "../../database/queries/publicRecordQueries.js";
 import { findRecordAddress, isSameRecord } from "./findRecordAddress.js";
 import { createAddressKey } from "./normalizer/createAddressKey.js";
+import { findZip } from "./zipTable.js";
+
+/** Uses the ZIP's postal city, as the key of an address entered by hand does. */
+export function createRecordKey(row) {
+  return createAddressKey({ ...row, city: findZip(row.zip)?.city ?? row.city });
+}
 
 /** Each row's address as published, and as typed without its street type. */
 function listSpellings(rows) {
@@ -18,7 +24,7 @@ function listSpellings(rows) {
 export async function chooseRecordKey(database, matchedRow) {
   const rows = await selectRecordAddresses(database, matchedRow);
   const spellingsByKey = new Map(
-    listSpellings(rows).map((spelling) => [createAddressKey(spelling), spelling]),
+    listSpellings(rows).map((spelling) => [createRecordKey(spelling), spelling]),
   );
   for (const key of await selectClaimedKeys(database, [...spellingsByKey.keys()])) {
     // The claimed spelling can belong to a neighbor, as "9" inside "7-13" does.

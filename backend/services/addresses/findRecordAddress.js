@@ -2,16 +2,22 @@ import { selectAddressCandidates } from "../../database/queries/publicRecordQuer
 import { getBaseNumber } from "./normalizer/houseNumbers.js";
 import { findCityZips, findZip } from "./zipTable.js";
 
+function isCityZip(zipEntry, { city, state }) {
+  return zipEntry?.city === city && zipEntry.state === state;
+}
+
+/** A city's edge can lie in a suburb's ZIP, which shares its first three digits. */
+function isNearCity(zip, { city, state }) {
+  return findCityZips(city, state).some((entry) => entry.zip.startsWith(zip.slice(0, 3)));
+}
+
 /** A city that the ZIP table lacks is a neighborhood or a typing error. */
 function isSameLocality(row, typed) {
   const zipEntry = findZip(typed.zip);
   const isSameCity = typed.city === row.city;
   if (typed.state && typed.state !== row.state) return false;
   if (!typed.zip) return !typed.city || isSameCity;
-  if (!row.zip) {
-    const hasCity = typed.city ? isSameCity : zipEntry?.city === row.city;
-    return hasCity && zipEntry?.state === row.state;
-  }
+  if (!row.zip) return typed.city ? isSameCity && isNearCity(typed.zip, row) : isCityZip(zipEntry, row);
   const isOtherCity =
     !isSameCity && typed.city !== zipEntry?.city && findCityZips(typed.city, row.state).length > 0;
   return typed.zip === row.zip && !isOtherCity;

@@ -10,7 +10,7 @@ import {
   formatStreet,
   formatWords,
 } from "./normalizer/formatAddress.js";
-import { parseAddress, parseStreetLine } from "./normalizer/parseAddress.js";
+import { listReadings } from "./normalizer/parseAddress.js";
 
 /**
  * @typedef {object} ResolvedAddress
@@ -69,15 +69,13 @@ function describeUnrecordedAddress(typed) {
 
 /** @returns {Promise<ResolvedAddress | null>} Null when it cannot be located. */
 export async function findAddress(database, addressText) {
-  const typed = parseAddress(addressText);
-  if (!typed) return null;
-  // What looks like a city can be the end of a street name typed without its type.
-  const readings = typed.city ? [typed, parseStreetLine(addressText)] : [typed];
+  const readings = listReadings(addressText);
+  if (readings.length === 0) return null;
   for (const reading of readings) {
     const row = await findRecordAddress(database, reading);
     if (row) return describeRecord(database, row, reading);
   }
-  return describeUnrecordedAddress(typed);
+  return describeUnrecordedAddress(readings[0]);
 }
 
 /**

@@ -5,6 +5,9 @@ import { findStreetEndIndex, parseStreet } from "./parseStreet.js";
 import { normalizeCity } from "./streetWords.js";
 import { extractUnit, normalizeUnit } from "./units.js";
 
+/** PostgreSQL's levenshtein refuses longer text; no real address is near it. */
+const MAX_PART_LENGTH = 255;
+
 const COUNTRY = /(?: ,)* (?:UNITED STATES(?: OF AMERICA)?|USA?)(?: ,)*$/;
 const ZIP = /(?<=\S \S+) (\d{5})(?:[ -]?\d{1,4}|-)?(?: ,)*$/;
 
@@ -49,12 +52,15 @@ function parseText(text, splitLocality) {
   const { cityWords, state, streetWords } = splitLocality(words, zip);
   const streetEndIndex = findStreetEndIndex(streetWords);
   const { numberSuffix, ...street } = parseStreet(streetWords.slice(0, streetEndIndex));
+  const city = normalizeCity(cityWords);
+  if (Math.max(street.streetName.length, city.length) > MAX_PART_LENGTH) return null;
+
   const bareUnitWords = streetWords.slice(streetEndIndex);
   return {
     houseNumber: number.houseNumber + numberSuffix,
     ...street,
     unit: normalizeUnit([...bareUnitWords, ...withoutUnit.unitWords]),
-    city: normalizeCity(cityWords),
+    city,
     cityWords,
     state,
     zip,
@@ -76,4 +82,16 @@ export function parseAddress(text) {
  */
 export function parseStreetLine(text) {
   return parseText(text, keepAsStreet);
+}
+
+/**
+ * The ways to read `text`, likeliest first: what looks like a city can be the
+ * end of a street name that was typed without its type.
+ * @returns {ParsedAddress[]}
+ */
+export function listReadings(text) {
+  const address = parseAddress(text);
+  if (!address) return [];
+  const mayLackCity = address.city && !address.state && !text.includes(",");
+  return mayLackCity ? [address, parseStreetLine(text)].filter(Boolean) : [address];
 }

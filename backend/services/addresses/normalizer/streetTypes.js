@@ -51,3 +51,7 @@ const STREET_TYPES = new Map(
 export function findStreetType(word) {
   return STREET_TYPES.get(word);
 }
+
+export function isStreetTypePrefix(prefix) {
+  return [...STREET_TYPES.keys()].some((spelling) => spelling.startsWith(prefix));
+}

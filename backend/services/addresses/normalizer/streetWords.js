@@ -72,7 +72,7 @@ export function findDirectionCode(word) {
 }
 
 /** Removes accents and punctuation from an uppercase word. */
-export function stripMarks(word) {
+function stripMarks(word) {
   return word.normalize("NFD").replace(/[^\p{L}\p{N}]/gu, "");
 }
 
@@ -105,7 +105,7 @@ export function listNameCompletions(prefix) {
     .map(([, normalizedWord]) => normalizedWord);
 }
 
-/** The codes of the directions that start with `prefix`. */
-export function listDirectionCompletions(prefix) {
-  return [...DIRECTION_CODES].filter(([word]) => word.startsWith(prefix)).map(([, code]) => code);
+/** The code of the first direction that starts with `prefix`: "N" for "NOR". */
+export function findDirectionByPrefix(prefix) {
+  return [...DIRECTION_CODES].find(([word]) => word.startsWith(prefix))?.[1];
 }

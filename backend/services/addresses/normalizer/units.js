@@ -1,12 +1,23 @@
-const DESIGNATOR = String.raw`(?:(?:APARTMENT|APT|UNIT|SUITE|CONDO)(?: |-|(?=\d))|(?:STE|NO) (?=\S*\d|[A-Z]\b)|# )`;
-const DESIGNATORS = String.raw`${DESIGNATOR}+`;
+const DESIGNATOR_WORDS = ["APARTMENT", "APT", "UNIT", "SUITE", "CONDO", "#"];
+const DESIGNATOR_WORD = `(?:${DESIGNATOR_WORDS.join("|")})`;
+
+/** "STE" and "NO" also occur in names, so they count only before a number or a letter. */
+const DESIGNATORS = String.raw`(?:${DESIGNATOR_WORD}(?: |-|(?=\d))|(?:STE|NO) (?=\S*\d|[A-Z]\b))+`;
 
 /** One word, or two as in "PH 1", "C- 3B" and "3 B". */
 const UNIT_VALUE = String.raw`[A-Z]{1,3}-? \d{1,4}[A-Z]?(?= |$)|[^ ,]+(?: [A-Z](?= |$))?`;
 
 const LEADING_UNIT = new RegExp(`^${DESIGNATORS}([^ ,]+)(?: ,)? (?=\\d)`);
 const INNER_UNIT = new RegExp(`(?<=\\S \\S+) ${DESIGNATORS}(${UNIT_VALUE})`);
-const DANGLING_DESIGNATOR = / (APARTMENT|APT|UNIT|SUITE|#)(?= ,|$)/g;
+const DANGLING_DESIGNATOR = new RegExp(` ${DESIGNATOR_WORD}(?= ,|$)`, "g");
+
+export function isUnitDesignator(word) {
+  return DESIGNATOR_WORDS.includes(word);
+}
+
+export function isUnitDesignatorPrefix(prefix) {
+  return DESIGNATOR_WORDS.some((word) => word.startsWith(prefix));
+}
 
 /**
  * Takes a unit introduced by a designator ("APT 5", "# 5") out of cleaned text.

@@ -1,0 +1,88 @@
+import { createReadStream } from "node:fs";
+import path from "node:path";
+import { parse } from "csv-parse";
+import { RecordImportError } from "./RecordImportError.js";
+
+/** A title or notes may precede the header, in at most this many rows. */
+const MAX_TITLE_ROW_COUNT = 10;
+const MISSING_VALUE = /^(null|n\/?a|none|nan|-)$/i;
+
+const CSV_OPTIONS = {
+  bom: true,
+  delimiter_auto: true,
+  info: true,
+  record_delimiter: ["\r\n", "\n", "\r"],
+  relax_column_count: true,
+  skip_records_with_empty_values: true,
+  skip_empty_lines: true,
+  trim: true,
+};
+
+/** Yields `{cells, lineNumber}`; the number is that of the row's last line. */
+async function* readCells(filePath) {
+  const file = createReadStream(filePath);
+  const parser = file.pipe(parse(CSV_OPTIONS));
+  file.on("error", (error) => parser.destroy(error));
+  try {
+    for await (const { record, info } of parser) {
+      yield { cells: record, lineNumber: info.lines };
+    }
+  } catch (error) {
+    throw new RecordImportError(`${path.basename(filePath)}: ${error.message}`);
+  } finally {
+    file.destroy();
+  }
+}
+
+function findColumnIndex(cells, column) {
+  return cells.findIndex((cell) => cell.toLowerCase() === column.toLowerCase());
+}
+
+/** Consumes `rows` up to the first one that names all `columns`. */
+async function readHeader(rows, columns, fileName) {
+  let missingColumns = columns;
+  for (let rowCount = 0; rowCount <= MAX_TITLE_ROW_COUNT; rowCount += 1) {
+    const { value: row, done } = await rows.next();
+    if (done) break;
+    const absentColumns = columns.filter((column) => findColumnIndex(row.cells, column) === -1);
+    if (absentColumns.length === 0) return row.cells;
+    if (absentColumns.length < missingColumns.length) missingColumns = absentColumns;
+  }
+  throw new RecordImportError(`${fileName}: the header lacks ${missingColumns.join(", ")}`);
+}
+
+function readCell(text, column, position) {
+  if (text.includes("\uFFFD") || text.includes("\0")) {
+    throw new RecordImportError(`${position}: ${column} is not UTF-8 text; save the file as UTF-8`);
+  }
+  return MISSING_VALUE.test(text) ? "" : text;
+}
+
+/**
+ * Streams the given columns of a CSV file. A missing value is "".
+ * @returns {AsyncGenerator<{values: Record<string, string>, position: string}>}
+ * @throws {RecordImportError} Naming the file and line that cannot be read.
+ */
+export async function* readCsvRows(filePath, columns) {
+  const fileName = path.basename(filePath);
+  const rows = readCells(filePath);
+  try {
+    const header = await readHeader(rows, columns, fileName);
+    const columnIndexes = columns.map((column) => [column, findColumnIndex(header, column)]);
+    for await (const { cells, lineNumber } of rows) {
+      const position = `${fileName} line ${lineNumber}`;
+      if (cells.length !== header.length) {
+        throw new RecordImportError(
+          `${position}: expected ${header.length} columns; received ${cells.length}`,
+        );
+      }
+      const entries = columnIndexes.map(([column, index]) => [
+        column,
+        readCell(cells[index], column, position),
+      ]);
+      yield { values: Object.fromEntries(entries), position };
+    }
+  } finally {
+    await rows.return();
+  }
+}
