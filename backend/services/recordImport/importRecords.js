@@ -23,9 +23,9 @@ async function storeRecords(transaction, sourceId, records) {
 }
 
 async function importTable(transaction, table, options, counts) {
-  const { mapping, directory, reporter, currentYear } = options;
+  const { mapping, reporter, currentYear } = options;
   let storedCount = 0;
-  for await (const rows of readTable(transaction, table, directory, reporter.onProgress)) {
+  for await (const rows of readTable(transaction, table, options)) {
     const includedRows = rows.filter((row) => row.joinedValues.length > 0);
     const records = [];
     for (const row of includedRows) {

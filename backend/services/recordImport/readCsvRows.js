@@ -1,6 +1,6 @@
 import { createReadStream } from "node:fs";
 import path from "node:path";
-import { parse } from "csv-parse";
+import { CsvError, parse } from "csv-parse";
 import { RecordImportError } from "./RecordImportError.js";
 
 /** A title or notes may precede the header, in at most this many rows. */
@@ -9,26 +9,30 @@ const MISSING_VALUE = /^(null|n\/?a|none|nan|-)$/i;
 
 const CSV_OPTIONS = {
   bom: true,
-  delimiter_auto: true,
-  info: true,
+  max_record_size: 1024 * 1024,
   record_delimiter: ["\r\n", "\n", "\r"],
   relax_column_count: true,
   skip_records_with_empty_values: true,
-  skip_empty_lines: true,
   trim: true,
 };
 
 /** Yields `{cells, lineNumber}`; the number is that of the row's last line. */
-async function* readCells(filePath) {
+async function* readCells(filePath, delimiter) {
   const file = createReadStream(filePath);
-  const parser = file.pipe(parse(CSV_OPTIONS));
+  // An unclosed quote fails at the end of the file; the last complete row locates it.
+  let lastLineNumber = 0;
+  const addLineNumber = (cells, { lines }) => {
+    lastLineNumber = lines;
+    return { cells, lineNumber: lines };
+  };
+  const parser = file.pipe(parse({ ...CSV_OPTIONS, delimiter, on_record: addLineNumber }));
   file.on("error", (error) => parser.destroy(error));
   try {
-    for await (const { record, info } of parser) {
-      yield { cells: record, lineNumber: info.lines };
-    }
+    yield* parser;
   } catch (error) {
-    throw new RecordImportError(`${path.basename(filePath)}: ${error.message}`);
+    if (!(error instanceof CsvError)) throw new RecordImportError(error.message);
+    const position = `${path.basename(filePath)} line ${lastLineNumber + 1}`;
+    throw new RecordImportError(`${position}: ${error.message}`);
   } finally {
     file.destroy();
   }
@@ -48,7 +52,7 @@ async function readHeader(rows, columns, fileName) {
     if (absentColumns.length === 0) return row.cells;
     if (absentColumns.length < missingColumns.length) missingColumns = absentColumns;
   }
-  throw new RecordImportError(`${fileName}: the header lacks ${missingColumns.join(", ")}`);
+  throw new RecordImportError(`${fileName}: the header lacks ${missingColumns.join(", ")}; ` + "check the mapping's column names and delimiter");
 }
 
 function readCell(text, column, position) {
@@ -63,9 +67,9 @@ function readCell(text, column, position) {
  * @returns {AsyncGenerator<{values: Record<string, string>, position: string}>}
  * @throws {RecordImportError} Naming the file and line that cannot be read.
  */
-export async function* readCsvRows(filePath, columns) {
+export async function* readCsvRows(filePath, columns, delimiter = ",") {
   const fileName = path.basename(filePath);
-  const rows = readCells(filePath);
+  const rows = readCells(filePath, delimiter);
   try {
     const header = await readHeader(rows, columns, fileName);
     const columnIndexes = columns.map((column) => [column, findColumnIndex(header, column)]);

@@ -34,8 +34,8 @@ function listColumns({ fields, include = {}, joins = [] }, alias) {
 }
 
 /** Joined files go to a temporary table, so that no file is held in memory. */
-async function stageJoin(transaction, table, join, directory, onProgress) {
-  const rows = readCsvRows(path.resolve(directory, join.file), listColumns(table, join.as));
+async function stageJoin(transaction, table, join, { mapping, directory, reporter }) {
+  const rows = readCsvRows(path.resolve(directory, join.file), listColumns(table, join.as), mapping.delimiter);
   for await (const batch of groupIntoBatches(rows)) {
     const joinRows = batch
       .filter(({ values }) => values[join.column] !== "")
@@ -44,7 +44,7 @@ async function stageJoin(transaction, table, join, directory, onProgress) {
         entries: Object.entries(values).map(([column, value]) => [`${join.as}.${column}`, value]),
       }));
     await insertJoinRows(transaction, join.as, joinRows);
-    onProgress(batch.at(-1).position);
+    reporter.onProgress(batch.at(-1).position);
   }
 }
 
@@ -74,12 +74,13 @@ function isIncluded(values, include = {}) {
  * reference ("SSL", "points.ADDRESS").
  * @returns {AsyncGenerator<Array<{position: string, joinedValues: object[]}>>}
  */
-export async function* readTable(transaction, table, directory, onProgress) {
+export async function* readTable(transaction, table, options) {
+const { mapping, directory, reporter } = options;
   const joins = table.joins ?? [];
   await resetJoinRows(transaction);
-  for (const join of joins) await stageJoin(transaction, table, join, directory, onProgress);
+  for (const join of joins) await stageJoin(transaction, table, join, options);
 
-  const fileRows = readCsvRows(path.resolve(directory, table.file), listColumns(table));
+  const fileRows = readCsvRows(path.resolve(directory, table.file), listColumns(table), mapping.delimiter);
   for await (const batch of groupIntoBatches(fileRows)) {
     let rows = batch.map(({ values, position }) => ({ position, joinedValues: [values] }));
     for (const join of joins) rows = await applyJoin(transaction, join, rows);
@@ -87,6 +88,6 @@ export async function* readTable(transaction, table, directory, onProgress) {
       position,
       joinedValues: joinedValues.filter((values) => isIncluded(values, table.include)),
     }));
-    onProgress(batch.at(-1).position);
+    reporter.onProgress(batch.at(-1).position);
   }
 }

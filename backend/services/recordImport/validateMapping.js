@@ -22,6 +22,7 @@ const MAPPING_RULES = {
   name: TEXT,
   city: TEXT,
   state: createRule("a two-letter state code", (value) => isText(value) && findStateCode(value) === value),
+  delimiter: makeOptional(createRule("one character", (value) => typeof value === "string" && value.length === 1)),
   hasNumberRanges: makeOptional(createRule("a boolean", (value) => typeof value === "boolean")),
   streetTypes: makeOptional(createRule("an object of street types such as PKWY", isObjectOf(findStreetType))),
   heatingTypes: makeOptional(
