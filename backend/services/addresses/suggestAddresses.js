@@ -12,7 +12,7 @@ import {
   normalizeStreetName,
 } from "./normalizer/streetWords.js";
 import { isUnitDesignatorPrefix } from "./normalizer/units.js";
-import { findZip } from "./zipTable.js";
+import { findStateCode, findZip } from "./zipTable.js";
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -36,7 +36,8 @@ function parseWithoutUnfinishedWord(query) {
   const direction = findDirectionByPrefix(prefix);
   if (!typed.streetName) return direction ? { ...typed, predirection: direction } : null;
   const isKeyword = direction || isStreetTypePrefix(prefix) || isUnitDesignatorPrefix(prefix);
-  return isKeyword ? typed : null;
+  // "ca" can be the start of Cambridge as well as California.
+  return isKeyword || findStateCode(prefix) ? typed : null;
 }
 
 /** "24" and "25", or "T" and "U", are different streets and not typing errors. */

@@ -5,7 +5,7 @@ const ORDINAL_SUFFIXES = { one: "st", two: "nd", few: "rd", other: "th" };
 const ordinalRules = new Intl.PluralRules("en-US", { type: "ordinal" });
 
 function capitalizeWord(word) {
-  if (findDirectionCode(word) === word || word === "US") return word;
+  if (findDirectionCode(word) === word || /^US(-|$)/.test(word)) return word;
   return word.toLowerCase().replace(/(?<=^|-|^mc|^[od]')\p{L}/gu, (letter) => letter.toUpperCase());
 }
 

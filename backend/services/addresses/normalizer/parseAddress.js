@@ -3,7 +3,7 @@ import { extractHouseNumber } from "./houseNumbers.js";
 import { parseLocality } from "./parseLocality.js";
 import { findStreetEndIndex, parseStreet } from "./parseStreet.js";
 import { normalizeCity } from "./streetWords.js";
-import { extractUnit, normalizeUnit } from "./units.js";
+import { extractUnit, isBareUnit, normalizeUnit } from "./units.js";
 
 /** PostgreSQL's levenshtein refuses longer text; no real address is near it. */
 const MAX_PART_LENGTH = 255;
@@ -41,6 +41,12 @@ function keepAsStreet(words) {
   return { cityWords: [], state: "", streetWords };
 }
 
+/** Other words after a street type continue the name, as in "VIA DE LA VALLE". */
+function findBareUnitIndex(streetWords) {
+  const streetEndIndex = findStreetEndIndex(streetWords);
+  return streetWords.slice(streetEndIndex).some(isBareUnit) ? streetEndIndex : streetWords.length;
+}
+
 function parseText(text, splitLocality) {
   const withoutUnit = extractUnit(cleanAddressText(text).replace(/^(, )+/, ""));
   const { zip, remainingText } = extractZip(withoutUnit.remainingText.replace(COUNTRY, ""));
@@ -50,12 +56,12 @@ function parseText(text, splitLocality) {
   const [firstWord, ...otherWords] = number.remainingWords;
   const words = firstWord === "," ? otherWords : number.remainingWords;
   const { cityWords, state, streetWords } = splitLocality(words, zip);
-  const streetEndIndex = findStreetEndIndex(streetWords);
-  const { numberSuffix, ...street } = parseStreet(streetWords.slice(0, streetEndIndex));
+  const unitIndex = findBareUnitIndex(streetWords);
+  const { numberSuffix, ...street } = parseStreet(streetWords.slice(0, unitIndex));
   const city = normalizeCity(cityWords);
   if (Math.max(street.streetName.length, city.length) > MAX_PART_LENGTH) return null;
 
-  const bareUnitWords = streetWords.slice(streetEndIndex);
+  const bareUnitWords = streetWords.slice(unitIndex);
   return {
     houseNumber: number.houseNumber + numberSuffix,
     ...street,
@@ -92,6 +98,6 @@ export function parseStreetLine(text) {
 export function listReadings(text) {
   const address = parseAddress(text);
   if (!address) return [];
-  const mayLackCity = address.city && !address.state && !text.includes(",");
+  const mayLackCity = address.city && !address.state;
   return mayLackCity ? [address, parseStreetLine(text)].filter(Boolean) : [address];
 }

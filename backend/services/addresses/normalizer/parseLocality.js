@@ -8,23 +8,29 @@ const MAX_CITY_WORD_COUNT = 4;
 const MAX_STATE_WORD_COUNT = 3;
 
 const removeCommas = (words) => words.filter((word) => word !== ",");
+const hasStreetType = (words) => words.slice(1).some(findStreetType);
 
 function trimTrailingCommas(words) {
   return words.slice(0, words.findLastIndex((word) => word !== ",") + 1);
 }
 
-/** Start indexes of the suffixes of `words`, longest first, never index 0. */
+/** Start indexes of the suffixes of `words`, longest first; none spans a comma or is whole. */
 function listSuffixIndexes(words, maxWordCount) {
   const firstIndex = Math.max(1, words.length - maxWordCount, words.lastIndexOf(",") + 1);
   return [...words.keys()].slice(firstIndex);
 }
 
+function isKnownCity(cityWords, state) {
+  const city = normalizeCity(cityWords);
+  return state ? findCityZips(city, state).length > 0 : isCityName(city);
+}
+
+/** The index at which a postal city starts that ends `words`, or undefined. */
 function findKnownCityIndex(words, state) {
   return listSuffixIndexes(words, MAX_CITY_WORD_COUNT).find((index) => {
-    const cityWords = words.slice(index);
-    if (cityWords.length === 1 && findStreetType(cityWords[0])) return false;
-    const city = normalizeCity(cityWords);
-    return state ? findCityZips(city, state).length > 0 : isCityName(city);
+    const isStreetType = index === words.length - 1 && findStreetType(words[index]);
+    const isStreetName = index === 1 && findDirectionCode(words[0]);
+    return !isStreetType && !isStreetName && isKnownCity(words.slice(index), state);
   });
 }
 
@@ -32,16 +38,14 @@ function findKnownCityIndex(words, state) {
  * "CT", "NE" and "WASHINGTON" are also a street type, a direction and a city,
  * so they count as a state only with a city or ZIP of that state beside them.
  */
-function isStateReading(precedingWords, stateWords, state, zip) {
-  const hasKnownCity = findKnownCityIndex(trimTrailingCommas(precedingWords), state) !== undefined;
-  const isConfirmed = hasKnownCity || findZip(zip)?.state === state;
-  const [word] = stateWords;
+function isStateReading(precedingWords, [word], state, zip) {
+  const followsStreet = precedingWords.includes(",") || hasStreetType(precedingWords);
+  const followsCity = findKnownCityIndex(trimTrailingCommas(precedingWords), state) !== undefined;
+  const agreesWithZip = findZip(zip)?.state === state;
   if (findStreetType(word) || findDirectionCode(word)) {
-    const followsStreet =
-      precedingWords.includes(",") || precedingWords.slice(1).some(findStreetType);
-    return isConfirmed && followsStreet;
+    return followsStreet && (followsCity || agreesWithZip);
   }
-  return isConfirmed || word === state;
+  return followsCity || (followsStreet && (agreesWithZip || word === state));
 }
 
 function extractState(words, zip) {
@@ -55,25 +59,35 @@ function extractState(words, zip) {
   return { state: "", remainingWords: words };
 }
 
-/** Skips a quadrant or unit that was typed after a comma: "PLACE, SE, WASHINGTON". */
-function findCityIndexAfterComma(words) {
-  const isStreetPart = (word, index) =>
-    word === "," ||
-    isBareUnit(word) ||
-    (findDirectionCode(word) && (word.length === 2 || (words[index + 1] ?? ",") === ","));
+/** Skips a direction or unit that was typed after a comma: "PLACE, SE, WASHINGTON". */
+function findCityIndexAfterComma(words, state) {
   const commaIndex = words.indexOf(",");
-  return words.findIndex((word, index) => index > commaIndex && !isStreetPart(word, index));
+  const knownCityIndex = findKnownCityIndex(words, state);
+  const isStreetPart = (word, index) => {
+    const direction = findDirectionCode(word);
+    const endsSegment = (words[index + 1] ?? ",") === ",";
+    return word === "," || isBareUnit(word) || direction?.length === 2 || (direction && endsSegment);
+  };
+  return words.findIndex(
+    (word, index) => index === knownCityIndex || (index > commaIndex && !isStreetPart(word, index)),
+  );
 }
 
 function findCityIndexWithoutComma(words, state) {
   const knownCityIndex = findKnownCityIndex(words, state);
-  if (knownCityIndex !== undefined) {
-    const streetWords = words.slice(0, knownCityIndex);
-    const hasStreetType = words.slice(1).some(findStreetType);
-    if (isWholeStreet(streetWords) || !hasStreetType) return knownCityIndex;
-  }
+  const isKnownCityAfterStreet =
+    knownCityIndex !== undefined &&
+    (isWholeStreet(words.slice(0, knownCityIndex)) || !hasStreetType(words));
+  if (isKnownCityAfterStreet) return knownCityIndex;
   const streetEndIndex = findStreetEndIndex(words);
   return words.findIndex((word, index) => index >= streetEndIndex && !isBareUnit(word));
+}
+
+/** Drops a neighborhood or county that map apps put beside the city. */
+function chooseCityWords(localityWords, state) {
+  const segments = localityWords.join(" ").split(" , ").map((segment) => segment.split(" "));
+  const knownSegment = state && segments.findLast((segment) => isKnownCity(segment, state));
+  return removeCommas(knownSegment || localityWords);
 }
 
 /**
@@ -83,14 +97,13 @@ function findCityIndexWithoutComma(words, state) {
  */
 export function parseLocality(words, zip) {
   const { state, remainingWords } = extractState(trimTrailingCommas(words), zip);
+  const impliedState = state || findZip(zip)?.state;
   const cityIndex = remainingWords.includes(",")
-    ? findCityIndexAfterComma(remainingWords)
-    : findCityIndexWithoutComma(remainingWords, state || findZip(zip)?.state);
-  if (cityIndex === -1) {
-    return { cityWords: [], state, streetWords: removeCommas(remainingWords) };
-  }
+    ? findCityIndexAfterComma(remainingWords, impliedState)
+    : findCityIndexWithoutComma(remainingWords, impliedState);
+  if (cityIndex === -1) return { cityWords: [], state, streetWords: removeCommas(remainingWords) };
   return {
-    cityWords: removeCommas(remainingWords.slice(cityIndex)),
+    cityWords: chooseCityWords(remainingWords.slice(cityIndex), impliedState),
     state,
     streetWords: removeCommas(remainingWords.slice(0, cityIndex)),
   };

@@ -1,8 +1,8 @@
 const DESIGNATOR_WORDS = ["APARTMENT", "APT", "UNIT", "SUITE", "CONDO", "#"];
 const DESIGNATOR_WORD = `(?:${DESIGNATOR_WORDS.join("|")})`;
 
-/** "STE" and "NO" also occur in names, so they count only before a number or a letter. */
-const DESIGNATORS = String.raw`(?:${DESIGNATOR_WORD}(?: |-|(?=\d))|(?:STE|NO) (?=\S*\d|[A-Z]\b))+`;
+/** "STE" and "NO" also occur in names, so they count only before a number or up to three letters. */
+const DESIGNATORS = String.raw`(?:${DESIGNATOR_WORD}(?: |-|(?=\d))|(?:STE|NO) (?=\S*\d|[A-Z]{1,3}\b))+`;
 
 /** One word, or two as in "PH 1", "C- 3B" and "3 B". */
 const UNIT_VALUE = String.raw`[A-Z]{1,3}-? \d{1,4}[A-Z]?(?= |$)|[^ ,]+(?: [A-Z](?= |$))?`;
@@ -33,9 +33,11 @@ export function extractUnit(cleanText) {
   };
 }
 
+const UNIT_WORD = /^(PH[A-Z]?|REAR|FRONT|UPPER|LOWER|BASEMENT|FL|FLOOR|BLDG|BUILDING|LOT)$/;
+
 /** Whether a word with no designator before it can only be a unit. */
 export function isBareUnit(word) {
-  return /\d|^[A-Z]$|^(PH[A-Z]?|REAR|FRONT|UPPER|LOWER|FLOOR|BLDG)$/.test(word);
+  return /\d|^[A-Z]$/.test(word) || UNIT_WORD.test(word);
 }
 
 /**
@@ -45,6 +47,9 @@ export function isBareUnit(word) {
 export function normalizeUnit(words) {
   return words
     .join("-")
+    .replace(/(\d+)(?:ST|ND|RD|TH)-FL(?:OOR)?\b/, "FL$1")
+    .replace("FLOOR", "FL")
+    .replace("BUILDING", "BLDG")
     .replace(/[^\p{L}\p{N}.]+/gu, "-")
     .replace(/(?<!\d)-|-(?!\d)/g, "");
 }
