@@ -4,7 +4,7 @@ import {
 } from "../../database/queries/addressSuggestionQueries.js";
 import { formatAddress, formatLocality } from "./normalizer/formatAddress.js";
 import { getBaseNumber } from "./normalizer/houseNumbers.js";
-import { listReadings, parseAddress } from "./normalizer/parseAddress.js";
+import { listReadings, parseAddress, parseStreetLine } from "./normalizer/parseAddress.js";
 import { isStreetTypePrefix } from "./normalizer/streetTypes.js";
 import {
   findDirectionByPrefix,
@@ -19,12 +19,23 @@ const MAX_SUGGESTION_COUNT = 8;
 /** A range can match by two of its rows, so twice as many are read as are returned. */
 const ROW_LIMIT = MAX_SUGGESTION_COUNT * 2;
 
+const UNFINISHED_ORDINAL = /^(\d+)[SNRT]$/;
+
 function createSearch(typed) {
   return {
     ...typed,
     baseNumber: getBaseNumber(typed.houseNumber),
     state: typed.state || (findZip(typed.zip)?.state ?? ""),
   };
+}
+
+/** Reads "26 w bl" as the start of W Blue Mound Road, where it would be W Boulevard. */
+function parseAsUnfinishedName(query) {
+  // With one more letter, the last word is no abbreviation and stays in the name.
+  const typed = parseStreetLine(`${query.trimEnd()}X`);
+  if (!typed?.streetName.endsWith("X")) return null;
+  const streetName = typed.streetName.slice(0, -1).replace(UNFINISHED_ORDINAL, "$1");
+  return { ...typed, streetName };
 }
 
 /** Reads "418 alder stre" as "418 alder", and "6615 nor" as any northern 6615. */
@@ -53,10 +64,18 @@ function listOtherNames({ nameWords }) {
   return [leadingName, ...completions.map((completion) => leadingName + completion)];
 }
 
+/** Lazy, because the first reading nearly always has rows. */
+function* generatePrefixReadings(query, readings) {
+  yield* readings;
+  yield parseAsUnfinishedName(query);
+  yield parseWithoutUnfinishedWord(query);
+}
+
 async function findRows(database, query) {
   const readings = listReadings(query);
   if (readings.length === 0) return [];
-  for (const typed of [...readings, parseWithoutUnfinishedWord(query)].filter(Boolean)) {
+  for (const typed of generatePrefixReadings(query, readings)) {
+    if (!typed) continue;
     const rows = await selectAddressesByPrefix(database, createSearch(typed), ROW_LIMIT);
     if (rows.length > 0) return rows;
   }

@@ -45,14 +45,19 @@ export function getBaseNumber(houseNumber) {
   return /\d+/.exec(houseNumber)[0];
 }
 
+/** "1234-36" abbreviates "1234-1236". */
+function expandRangeEnd(houseNumber) {
+  return houseNumber.replace(/^(\d+)(\d\d)-(\d\d)$/, "$1$2-$1$3");
+}
+
 /** "8-12" gives "8", "12" and "10". A single number gives no items. */
 export function listRangeNumbers(houseNumber) {
   if (!houseNumber.includes("-")) return [];
-  const numbers = houseNumber.split("-").filter((part) => /^\d/.test(part));
+  const numbers = expandRangeEnd(houseNumber).split("-").filter((part) => /^\d/.test(part));
   const first = parseInt(numbers[0], 10);
   const last = parseInt(numbers.at(-1), 10);
-  // "1234-36" abbreviates its end, which is then no house number as written.
-  if (last < first) return [numbers[0]];
+  // "36-1" is a number with a unit, and "36" alone would be another home.
+  if (last < first) return [];
   if (last - first <= MAX_RANGE_SPAN && (last - first) % 2 === 0) {
     for (let number = first + 2; number < last; number += 2) {
       numbers.push(String(number));
