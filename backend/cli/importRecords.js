@@ -3,9 +3,10 @@ import { createDatabaseIfMissing } from "../database/administration.js";
 import { createDatabase } from "../database/connection.js";
 import { migrateDatabase } from "../database/migrate.js";
 import { vacuumRecordAddresses } from "../database/queries/recordImportQueries.js";
+import { OperatorError } from "../errors/OperatorError.js";
+import { exitWithStartupError } from "../lifecycle.js";
 import { importRecords } from "../services/recordImport/importRecords.js";
 import { loadMapping } from "../services/recordImport/loadMapping.js";
-import { RecordImportError } from "../services/recordImport/RecordImportError.js";
 
 const USAGE = "Usage: npm --prefix backend run import:records -- <mapping> <directory>";
 
@@ -19,15 +20,15 @@ function printSummary(mapping, counts) {
   const repeatedCount =
     counts.rowCount - counts.excludedCount - counts.skippedCount - counts.recordCount;
   console.log(
-    `Imported ${counts.recordCount} homes as ${mapping.id}, ` +
-      `in place of ${counts.previousRecordCount}. Of ${counts.rowCount} rows, ` +
+    `Imported ${counts.recordCount} homes as ${mapping.id} ` +
+      `(${counts.previousRecordCount} before). Of ${counts.rowCount} rows, ` +
       `${counts.skippedCount} were skipped, ${counts.excludedCount} are not homes ` +
       `and ${repeatedCount} repeat an id.`,
   );
 }
 
 async function runImport([mappingArgument, directoryArgument, ...extraArguments]) {
-  if (!directoryArgument || extraArguments.length > 0) throw new RecordImportError(USAGE);
+  if (!directoryArgument || extraArguments.length > 0) throw new OperatorError(USAGE);
   const mapping = await loadMapping(mappingArgument, resolveArgumentPath("."));
   const directory = resolveArgumentPath(directoryArgument);
 
@@ -37,16 +38,14 @@ async function runImport([mappingArgument, directoryArgument, ...extraArguments]
   const database = createDatabase(databaseUrl);
   try {
     const clock = { now: () => new Date() };
-    printSummary(mapping, await importRecords({ database, clock }, { mapping, directory, reporter }));
+    printSummary(
+      mapping,
+      await importRecords({ database, clock }, { mapping, directory, reporter }),
+    );
     await vacuumRecordAddresses(database);
   } finally {
     await database.close();
   }
 }
 
-try {
-  await runImport(process.argv.slice(2));
-} catch (error) {
-  console.error(error instanceof RecordImportError ? `${error.message}\nNothing was changed.` : error);
-  process.exitCode = 1;
-}
+await runImport(process.argv.slice(2)).catch(exitWithStartupError);

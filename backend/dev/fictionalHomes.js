@@ -8,8 +8,16 @@ const LOCALITIES = [
 
 /** Invented names, so that no sample holds the address of a real home. */
 const STREETS = [
-  "Alderwisp Street", "Aspenmere Lane", "Birchwhistle Avenue", "Cedarbrim Court", "Dovetail Hollow Road",
-  "Elmquill Drive", "Fernlatch Way", "Gablewren Street", "Hearthmoss Place", "Junipergate Terrace",
+  "Alderwisp Street",
+  "Aspenmere Lane",
+  "Birchwhistle Avenue",
+  "Cedarbrim Court",
+  "Dovetail Hollow Road",
+  "Elmquill Drive",
+  "Fernlatch Way",
+  "Gablewren Street",
+  "Hearthmoss Place",
+  "Junipergate Terrace",
 ];
 
 const HOUSE_NUMBERS = [112, 205, 327, 431, 540, 663, 718, 829, 934, 1046];
@@ -17,12 +25,24 @@ const HEATING_TYPES = ["forced_air", "heat_pump", "forced_air", "hot_water", "el
 
 const FEATURED_HOMES = [
   {
-    address: "418 Alder Street", ...LOCALITIES[0],
-    yearBuilt: 1964, sqft: 1840, beds: 3, baths: 2.5, heating: "forced_air", roofYear: 2011,
+    address: "418 Alder Street",
+    ...LOCALITIES[0],
+    yearBuilt: 1964,
+    sqft: 1840,
+    beds: 3,
+    baths: 2.5,
+    heating: "forced_air",
+    roofYear: 2011,
   },
   {
-    address: "418 Alden Court", ...LOCALITIES[2],
-    yearBuilt: 1988, sqft: 1520, beds: 3, baths: 2, heating: "heat_pump", roofYear: 2016,
+    address: "418 Alden Court",
+    ...LOCALITIES[2],
+    yearBuilt: 1988,
+    sqft: 1520,
+    beds: 3,
+    baths: 2,
+    heating: "heat_pump",
+    roofYear: 2016,
   },
 ];
 

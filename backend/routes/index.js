@@ -1,4 +1,5 @@
 import { createAccountRoutes } from "./accountRoutes.js";
+import { createAddressRoutes } from "./addressRoutes.js";
 import { createAuthRoutes } from "./authRoutes.js";
 import { createEntryRoutes } from "./entryRoutes.js";
 import { createHealthRoutes } from "./healthRoutes.js";
@@ -11,6 +12,7 @@ import { createTaskRoutes } from "./taskRoutes.js";
 
 export const routeFactories = [
   createAccountRoutes,
+  createAddressRoutes,
   createAuthRoutes,
   createEntryRoutes,
   createHealthRoutes,

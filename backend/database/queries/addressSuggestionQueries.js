@@ -16,8 +16,17 @@ export function selectAddressesByPrefix(database, typed, limit) {
      ORDER BY street_name, unit, house_number
      LIMIT $11`,
     [
-      typed.baseNumber, typed.houseNumber, typed.streetName, typed.unit, typed.predirection,
-      typed.streetType, typed.postdirection, typed.city, typed.state, typed.zip, limit,
+      typed.baseNumber,
+      typed.houseNumber,
+      typed.streetName,
+      typed.unit,
+      typed.predirection,
+      typed.streetType,
+      typed.postdirection,
+      typed.city,
+      typed.state,
+      typed.zip,
+      limit,
     ],
   );
 }
@@ -48,9 +57,19 @@ export function selectSimilarAddresses(database, typed, { otherNames, maxDistanc
        street
      LIMIT $13`,
     [
-      typed.baseNumber, typed.houseNumber, typed.streetName, typed.unit, typed.predirection,
-      typed.streetType, typed.postdirection, typed.city, typed.state, typed.zip,
-      otherNames, maxDistance, limit,
+      typed.baseNumber,
+      typed.houseNumber,
+      typed.streetName,
+      typed.unit,
+      typed.predirection,
+      typed.streetType,
+      typed.postdirection,
+      typed.city,
+      typed.state,
+      typed.zip,
+      otherNames,
+      maxDistance,
+      limit,
     ],
   );
 }

@@ -1,5 +1,6 @@
+import { addressSample } from "./addressSample.js";
 import { anchorSample } from "./anchorSample.js";
 import { ownerSample } from "./ownerSample.js";
 
 /** In insertion order: a sample may use the rows of an earlier one. */
-export const samples = [ownerSample, anchorSample];
+export const samples = [addressSample, ownerSample, anchorSample];

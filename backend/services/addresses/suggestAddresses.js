@@ -48,7 +48,7 @@ function parseWithoutUnfinishedWord(query) {
   if (!typed.streetName) return direction ? { ...typed, predirection: direction } : null;
   const isKeyword = direction || isStreetTypePrefix(prefix) || isUnitDesignatorPrefix(prefix);
   // "ca" can be the start of Cambridge as well as California.
-  return isKeyword || findStateCode(prefix) ? typed : null;
+  return isKeyword || (!typed.city && findStateCode(prefix)) ? typed : null;
 }
 
 /** "24" and "25", or "T" and "U", are different streets and not typing errors. */

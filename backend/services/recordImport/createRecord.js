@@ -21,7 +21,8 @@ function mergeAddressRows(rows) {
   for (const row of rows.toSorted((a, b) => a.isAlias - b.isAlias)) {
     const earlierRow = rowsByKey.get(row.addressKey);
     if (!earlierRow) rowsByKey.set(row.addressKey, row);
-    else if (earlierRow.zip !== row.zip && findCityZips(row.city, row.state).length > 0) earlierRow.zip = null;
+    else if (earlierRow.zip !== row.zip && findCityZips(row.city, row.state).length > 0)
+      earlierRow.zip = null;
   }
   return [...rowsByKey.values()];
 }

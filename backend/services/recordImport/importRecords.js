@@ -4,9 +4,9 @@ import {
   insertRecordAddresses,
   resetRecordSource,
 } from "../../database/queries/recordImportQueries.js";
+import { OperatorError } from "../../errors/OperatorError.js";
 import { createRecord } from "./createRecord.js";
 import { readTable } from "./readTable.js";
-import { RecordImportError } from "./RecordImportError.js";
 
 /**
  * @typedef {object} ImportReporter
@@ -41,7 +41,7 @@ async function importTable(transaction, table, options, counts) {
     counts.skippedCount += includedRows.length - records.length;
   }
   if (storedCount === 0) {
-    throw new RecordImportError(`${table.file}: no row is a home with an address`);
+    throw new OperatorError(`${table.file}: no row is a home with an address`);
   }
 }
 
@@ -51,7 +51,7 @@ async function importTable(transaction, table, options, counts) {
  * @param {{mapping: object, directory: string, reporter: ImportReporter}} options
  * @returns {Promise<{rowCount: number, excludedCount: number, skippedCount: number,
  *   recordCount: number, previousRecordCount: number}>}
- * @throws {RecordImportError} When a file is broken or holds no home; nothing is changed.
+ * @throws {OperatorError} When a file is broken or holds no home; nothing is changed.
  */
 export function importRecords({ database, clock }, { mapping, directory, reporter }) {
   const options = { mapping, directory, reporter, currentYear: clock.now().getUTCFullYear() };

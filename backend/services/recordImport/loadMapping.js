@@ -1,7 +1,7 @@
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
-import { RecordImportError } from "./RecordImportError.js";
+import { OperatorError } from "../../errors/OperatorError.js";
 import { validateMapping } from "./validateMapping.js";
 
 const BUNDLED_DIRECTORY = fileURLToPath(new URL("mappings", import.meta.url));
@@ -20,7 +20,7 @@ export async function loadMapping(nameOrPath, baseDirectory) {
   try {
     mapping = JSON.parse(new TextDecoder().decode(await readFile(filePath)));
   } catch (error) {
-    throw new RecordImportError(
+    throw new OperatorError(
       `mapping must be ${bundledNames.join(", ")} or the path of a JSON file; ` +
         `${filePath}: ${error.message}`,
     );

@@ -1,7 +1,7 @@
 import { createReadStream } from "node:fs";
 import path from "node:path";
 import { CsvError, parse } from "csv-parse";
-import { RecordImportError } from "./RecordImportError.js";
+import { OperatorError } from "../../errors/OperatorError.js";
 
 /** A title or notes may precede the header, in at most this many rows. */
 const MAX_TITLE_ROW_COUNT = 10;
@@ -30,9 +30,9 @@ async function* readCells(filePath, delimiter) {
   try {
     yield* parser;
   } catch (error) {
-    if (!(error instanceof CsvError)) throw new RecordImportError(error.message);
+    if (!(error instanceof CsvError)) throw new OperatorError(error.message);
     const position = `${path.basename(filePath)} line ${lastLineNumber + 1}`;
-    throw new RecordImportError(`${position}: ${error.message}`);
+    throw new OperatorError(`${position}: ${error.message}`);
   } finally {
     file.destroy();
   }
@@ -52,12 +52,15 @@ async function readHeader(rows, columns, fileName) {
     if (absentColumns.length === 0) return row.cells;
     if (absentColumns.length < missingColumns.length) missingColumns = absentColumns;
   }
-  throw new RecordImportError(`${fileName}: the header lacks ${missingColumns.join(", ")}; ` + "check the mapping's column names and delimiter");
+  throw new OperatorError(
+    `${fileName}: the header lacks ${missingColumns.join(", ")}; ` +
+      "check the mapping's column names and delimiter",
+  );
 }
 
 function readCell(text, column, position) {
   if (text.includes("\uFFFD") || text.includes("\0")) {
-    throw new RecordImportError(`${position}: ${column} is not UTF-8 text; save the file as UTF-8`);
+    throw new OperatorError(`${position}: ${column} is not UTF-8 text; save the file as UTF-8`);
   }
   return MISSING_VALUE.test(text) ? "" : text;
 }
@@ -65,7 +68,7 @@ function readCell(text, column, position) {
 /**
  * Streams the given columns of a CSV file. A missing value is "".
  * @returns {AsyncGenerator<{values: Record<string, string>, position: string}>}
- * @throws {RecordImportError} Naming the file and line that cannot be read.
+ * @throws {OperatorError} Naming the file and line that cannot be read.
  */
 export async function* readCsvRows(filePath, columns, delimiter = ",") {
   const fileName = path.basename(filePath);
@@ -76,7 +79,7 @@ export async function* readCsvRows(filePath, columns, delimiter = ",") {
     for await (const { cells, lineNumber } of rows) {
       const position = `${fileName} line ${lineNumber}`;
       if (cells.length !== header.length) {
-        throw new RecordImportError(
+        throw new OperatorError(
           `${position}: expected ${header.length} columns; received ${cells.length}`,
         );
       }

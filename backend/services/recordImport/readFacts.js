@@ -1,5 +1,5 @@
 import { LIMITS } from "@homestamp/domain/limits";
-import { RecordImportError } from "./RecordImportError.js";
+import { OperatorError } from "../../errors/OperatorError.js";
 
 /** "1840", "1,840", "2.5" and "-71.1". A decimal comma is refused, not guessed. */
 const NUMBER = /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/;
@@ -17,14 +17,14 @@ function findHeatingType(text, heatingTypes = {}) {
  * Converts one row's cells to facts. Assessors write 0 for an unknown value.
  * @param {Record<string, string>} cells By field name; "" or undefined when missing.
  * @param {object} context `position`, `heatingTypes`, `currentYear` and `onWarning(message)`.
- * @throws {RecordImportError} When a numeric cell holds no number.
+ * @throws {OperatorError} When a numeric cell holds no number.
  */
 export function readFacts(cells, { position, heatingTypes, currentYear, onWarning }) {
   function readNumber(field, minimum, maximum) {
     const text = cells[field];
     if (!text) return null;
     if (!NUMBER.test(text)) {
-      throw new RecordImportError(
+      throw new OperatorError(
         `${position}: ${field} must be a number such as 1840 or 2.5; received "${text}"`,
       );
     }

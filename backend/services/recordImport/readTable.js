@@ -35,7 +35,11 @@ function listColumns({ fields, include = {}, joins = [] }, alias) {
 
 /** Joined files go to a temporary table, so that no file is held in memory. */
 async function stageJoin(transaction, table, join, { mapping, directory, reporter }) {
-  const rows = readCsvRows(path.resolve(directory, join.file), listColumns(table, join.as), mapping.delimiter);
+  const rows = readCsvRows(
+    path.resolve(directory, join.file),
+    listColumns(table, join.as),
+    mapping.delimiter,
+  );
   for await (const batch of groupIntoBatches(rows)) {
     const joinRows = batch
       .filter(({ values }) => values[join.column] !== "")
@@ -75,12 +79,16 @@ function isIncluded(values, include = {}) {
  * @returns {AsyncGenerator<Array<{position: string, joinedValues: object[]}>>}
  */
 export async function* readTable(transaction, table, options) {
-const { mapping, directory, reporter } = options;
+  const { mapping, directory, reporter } = options;
   const joins = table.joins ?? [];
   await resetJoinRows(transaction);
   for (const join of joins) await stageJoin(transaction, table, join, options);
 
-  const fileRows = readCsvRows(path.resolve(directory, table.file), listColumns(table), mapping.delimiter);
+  const fileRows = readCsvRows(
+    path.resolve(directory, table.file),
+    listColumns(table),
+    mapping.delimiter,
+  );
   for await (const batch of groupIntoBatches(fileRows)) {
     let rows = batch.map(({ values, position }) => ({ position, joinedValues: [values] }));
     for (const join of joins) rows = await applyJoin(transaction, join, rows);

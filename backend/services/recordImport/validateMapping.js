@@ -1,7 +1,7 @@
 import { HEATING_TYPES } from "@homestamp/domain/homeFacts";
+import { OperatorError } from "../../errors/OperatorError.js";
 import { findStreetType } from "../addresses/normalizer/streetTypes.js";
 import { findStateCode } from "../addresses/zipTable.js";
-import { RecordImportError } from "./RecordImportError.js";
 
 const createRule = (expected, test) => ({ expected, test, isOptional: false });
 const makeOptional = (rule) => ({ ...rule, isOptional: true });
@@ -21,10 +21,17 @@ const MAPPING_RULES = {
   id: TEXT,
   name: TEXT,
   city: TEXT,
-  state: createRule("a two-letter state code", (value) => isText(value) && findStateCode(value) === value),
-  delimiter: makeOptional(createRule("one character", (value) => typeof value === "string" && value.length === 1)),
+  state: createRule(
+    "a two-letter state code",
+    (value) => isText(value) && findStateCode(value) === value,
+  ),
+  delimiter: makeOptional(
+    createRule("one character", (value) => typeof value === "string" && value.length === 1),
+  ),
   hasNumberRanges: makeOptional(createRule("a boolean", (value) => typeof value === "boolean")),
-  streetTypes: makeOptional(createRule("an object of street types such as PKWY", isObjectOf(findStreetType))),
+  streetTypes: makeOptional(
+    createRule("an object of street types such as PKWY", isObjectOf(findStreetType)),
+  ),
   heatingTypes: makeOptional(
     createRule(
       `an object whose values are null or one of ${HEATING_TYPES.join(", ")}`,
@@ -55,22 +62,22 @@ const FIELD_RULES = {
 function validateObject(object, rules, objectPath) {
   const unknownKey = Object.keys(object).find((key) => !Object.hasOwn(rules, key));
   if (unknownKey) {
-    throw new RecordImportError(
+    throw new OperatorError(
       `${objectPath}.${unknownKey} is unknown; expected one of ${Object.keys(rules).join(", ")}`,
     );
   }
   for (const [key, rule] of Object.entries(rules)) {
     const value = object[key];
     if (value === undefined ? rule.isOptional : rule.test(value)) continue;
-    throw new RecordImportError(
+    throw new OperatorError(
       `${objectPath}.${key} must be ${rule.expected}; received ${JSON.stringify(value)}`,
     );
   }
 }
 
-/** @throws {RecordImportError} Naming the first key of `mapping` that is invalid. */
+/** @throws {OperatorError} Naming the first key of `mapping` that is invalid. */
 export function validateMapping(mapping) {
-  if (!isObject(mapping)) throw new RecordImportError("mapping must be a JSON object");
+  if (!isObject(mapping)) throw new OperatorError("mapping must be a JSON object");
   validateObject(mapping, MAPPING_RULES, "mapping");
   mapping.tables.forEach((table, tableIndex) => {
     const tablePath = `mapping.tables[${tableIndex}]`;

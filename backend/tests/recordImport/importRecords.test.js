@@ -119,7 +119,13 @@ describe("joins", () => {
         { as: "units", file: "units.csv", column: "Lot", equals: "Id" },
         { as: "points", file: "points.csv", column: "Id", equals: "units.Point" },
       ],
-      fields: { id: "Id", address: "points.Address", unit: "units.Unit", zip: "points.Zip", yearBuilt: "Year" },
+      fields: {
+        id: "Id",
+        address: "points.Address",
+        unit: "units.Unit",
+        zip: "points.Zip",
+        yearBuilt: "Year",
+      },
     },
     { city: "Cambridge", state: "MA" },
   );
@@ -148,9 +154,17 @@ describe("joins", () => {
 
 describe.each([
   ["a short row", `${CLEAN_FILE}3,16 Oak St`, "line 4: expected 4 columns; received 2"],
-  ["an unclosed quote", `${CLEAN_FILE}3,"16 Oak St,1,1\n4,18 Oak St,1,1`, "line 4: Quote Not Closed"],
+  [
+    "an unclosed quote",
+    `${CLEAN_FILE}3,"16 Oak St,1,1\n4,18 Oak St,1,1`,
+    "line 4: Quote Not Closed",
+  ],
   ["text as a number", `${CLEAN_FILE}3,16 Oak St,old,1`, "line 4: yearBuilt must be a number"],
-  ["Latin-1 text", Buffer.from(`${CLEAN_FILE}3,16 Peña St,1,1`, "latin1"), "line 4: Address is not UTF-8"],
+  [
+    "Latin-1 text",
+    Buffer.from(`${CLEAN_FILE}3,16 Peña St,1,1`, "latin1"),
+    "line 4: Address is not UTF-8",
+  ],
   ["a missing column", "Id,Address,Year\n1,12 Oak St,1950", "the header lacks Area"],
   ["no rows", HEADER, "no row is a home"],
 ])("a file with %s", (_, content, expectedMessage) => {

@@ -53,7 +53,9 @@ function expandRangeEnd(houseNumber) {
 /** "8-12" gives "8", "12" and "10". A single number gives no items. */
 export function listRangeNumbers(houseNumber) {
   if (!houseNumber.includes("-")) return [];
-  const numbers = expandRangeEnd(houseNumber).split("-").filter((part) => /^\d/.test(part));
+  const numbers = expandRangeEnd(houseNumber)
+    .split("-")
+    .filter((part) => /^\d/.test(part));
   const first = parseInt(numbers[0], 10);
   const last = parseInt(numbers.at(-1), 10);
   // "36-1" is a number with a unit, and "36" alone would be another home.

@@ -66,7 +66,9 @@ function findCityIndexAfterComma(words, state) {
   const isStreetPart = (word, index) => {
     const direction = findDirectionCode(word);
     const endsSegment = (words[index + 1] ?? ",") === ",";
-    return word === "," || isBareUnit(word) || direction?.length === 2 || (direction && endsSegment);
+    return (
+      word === "," || isBareUnit(word) || direction?.length === 2 || (direction && endsSegment)
+    );
   };
   return words.findIndex(
     (word, index) => index === knownCityIndex || (index > commaIndex && !isStreetPart(word, index)),
@@ -77,7 +79,8 @@ function findCityIndexWithoutComma(words, state) {
   const knownCityIndex = findKnownCityIndex(words, state);
   const isKnownCityAfterStreet =
     knownCityIndex !== undefined &&
-    (isWholeStreet(words.slice(0, knownCityIndex)) || !hasStreetType(words));
+    (isWholeStreet(words.slice(0, knownCityIndex)) ||
+      !words.slice(knownCityIndex).some(findStreetType));
   if (isKnownCityAfterStreet) return knownCityIndex;
   const streetEndIndex = findStreetEndIndex(words);
   return words.findIndex((word, index) => index >= streetEndIndex && !isBareUnit(word));
@@ -85,7 +88,10 @@ function findCityIndexWithoutComma(words, state) {
 
 /** Drops a neighborhood or county that map apps put beside the city. */
 function chooseCityWords(localityWords, state) {
-  const segments = localityWords.join(" ").split(" , ").map((segment) => segment.split(" "));
+  const segments = localityWords
+    .join(" ")
+    .split(" , ")
+    .map((segment) => segment.split(" "));
   const knownSegment = state && segments.findLast((segment) => isKnownCity(segment, state));
   return removeCommas(knownSegment || localityWords);
 }

@@ -27,7 +27,10 @@ function isNumberedRoute(words, typeIndex) {
 
 /** The first word is never the type: it is the name in "PARK" and "ST PAUL". */
 function findTypeIndex(words) {
-  const typeIndex = words.findLastIndex(findStreetType);
+  // "LA" abbreviates Lane, except as the article in "VIA DE LA VALLE".
+  const typeIndex = words.findLastIndex(
+    (word, index) => findStreetType(word) && !(word === "LA" && words[index - 1] === "DE"),
+  );
   return typeIndex > 0 && !isNumberedRoute(words, typeIndex) ? typeIndex : -1;
 }
 

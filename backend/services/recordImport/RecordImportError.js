@@ -1,4 +1,0 @@
-/** A fault in the operator's mapping or files. The message says where it is. */
-export class RecordImportError extends Error {
-  name = "RecordImportError";
-}
