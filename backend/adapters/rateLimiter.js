@@ -29,6 +29,19 @@ export function createRateLimiter({ database, multiplier }) {
   // A key can be an e-mail or client address, which the table has no need to hold.
   const hashKey = (key) => hash("sha256", String(key));
 
+  function createLimitError({ name, count, windowSeconds }, { msBeforeNext }) {
+    return new ApiError(commonErrors.rateLimited, {
+      message: `${name} allows ${count * multiplier} requests in ${windowSeconds} s`,
+      details: { retryAfterSeconds: Math.ceil(msBeforeNext / 1000) },
+    });
+  }
+
+  /** Throws 429 when `key` has used up `limit`, without counting a use. */
+  async function assertAvailable(limit, key) {
+    const state = await getLimiter(limit).get(hashKey(key));
+    if (state?.remainingPoints === 0) throw createLimitError(limit, state);
+  }
+
   /**
    * Counts one use of `limit` by `key`, and throws 429 past it.
    * @param {RateLimit} limit
@@ -38,10 +51,7 @@ export function createRateLimiter({ database, multiplier }) {
       await getLimiter(limit).consume(hashKey(key));
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
-      throw new ApiError(commonErrors.rateLimited, {
-        message: `${limit.name} allows ${limit.count * multiplier} requests in ${limit.windowSeconds} s`,
-        details: { retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000) },
-      });
+      throw createLimitError(limit, error);
     }
   }
 
@@ -50,5 +60,5 @@ export function createRateLimiter({ database, multiplier }) {
     return getLimiter(limit).reward(hashKey(key));
   }
 
-  return { consume, refund };
+  return { assertAvailable, consume, refund };
 }
