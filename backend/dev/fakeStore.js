@@ -1,7 +1,7 @@
 import { PRODUCT_IDS } from "@homestamp/domain/plan";
 import { InvalidReceiptError } from "../adapters/stores/storeErrors.js";
 
-const SUBSCRIPTION_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+export const SUBSCRIPTION_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 const TOKEN_PATTERN = /^(?<state>purchased|pending):(?<purchasedAtMs>\d{1,14}):(?<id>[\w-]+)$/;
 
 /** Accepts the receipts of the app's dev/fakeBilling.js: `state:purchasedAtMs:id` tokens. */

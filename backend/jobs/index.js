@@ -1,14 +1,18 @@
+import { acknowledgePurchaseJob } from "./acknowledgePurchaseJob.js";
 import { anchorJob } from "./anchorJob.js";
 import { anchorUpgradeJob } from "./anchorUpgradeJob.js";
 import { deleteHomePhotosJob } from "./deleteHomePhotosJob.js";
+import { pollGooglePurchasesJob } from "./pollGooglePurchasesJob.js";
 import { sendCodeJob } from "./sendCodeJob.js";
 import { sendMailJob } from "./sendMailJob.js";
 import { storeDailyScoresJob } from "./storeDailyScoresJob.js";
 
 export const jobs = [
+  acknowledgePurchaseJob,
   anchorJob,
   anchorUpgradeJob,
   deleteHomePhotosJob,
+  pollGooglePurchasesJob,
   sendCodeJob,
   sendMailJob,
   storeDailyScoresJob,

@@ -19,7 +19,6 @@ export function up(knex) {
       is_auto_renewing boolean,
       grace_expires_at timestamptz,
       renewal_observed_at timestamptz,
-      needs_acknowledgement boolean NOT NULL,
       PRIMARY KEY (store, purchase_id)
     );
     CREATE INDEX ON purchases (billing_account_id);

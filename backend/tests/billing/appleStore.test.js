@@ -1,4 +1,3 @@
-import { beforeAll, describe, expect, it } from "@jest/globals";
 import fc from "fast-check";
 import { createAppleStore } from "../../adapters/stores/appleStore.js";
 import { InvalidReceiptError } from "../../adapters/stores/storeErrors.js";
@@ -18,7 +17,7 @@ async function verifyTransaction(overrides) {
 }
 
 describe("verifyReceipt", () => {
-  it("returns the purchase of a signed transaction", async () => {
+  test("returns the purchase of a signed transaction", async () => {
     const purchase = await verifyTransaction({ transactionId: "7", appAccountToken: "account" });
 
     expect(purchase).toMatchObject({
@@ -29,15 +28,15 @@ describe("verifyReceipt", () => {
     });
   });
 
-  it("marks a Sandbox purchase as a test", async () => {
+  test("marks a Sandbox purchase as a test", async () => {
     expect(await verifyTransaction({ environment: "Sandbox" })).toMatchObject({ isTest: true });
   });
 
-  it("reports a refunded transaction as inactive", async () => {
+  test("reports a refunded transaction as inactive", async () => {
     expect(await verifyTransaction({ revocationDate: 1 })).toMatchObject({ state: "inactive" });
   });
 
-  it.each([
+  test.each([
     ["another bundle id", { bundleId: "com.example.other" }],
     ["the Xcode environment", { environment: "Xcode" }],
     ["no transaction id", { transactionId: undefined }],
@@ -47,7 +46,7 @@ describe("verifyReceipt", () => {
     await expect(verifyTransaction(overrides)).rejects.toThrow(InvalidReceiptError);
   });
 
-  it("rejects a payload that was changed after signing", async () => {
+  test("rejects a payload that was changed after signing", async () => {
     const [header, , signature] = (await signer.signPayload(buildAppleTransaction())).split(".");
     const [, payload] = (await signer.signPayload(buildAppleTransaction({ quantity: 9 }))).split(
       ".",
@@ -58,14 +57,14 @@ describe("verifyReceipt", () => {
     await expect(result).rejects.toThrow("signature verification failed");
   });
 
-  it("rejects a complete chain under another root", async () => {
+  test("rejects a complete chain under another root", async () => {
     const otherSigner = await createAppleSigner();
     const signedTransaction = await otherSigner.signPayload(buildAppleTransaction());
 
     await expect(store.verifyReceipt({ signedTransaction })).rejects.toThrow("configured root");
   });
 
-  it("rejects a foreign leaf attached to the trusted intermediate", async () => {
+  test("rejects a foreign leaf attached to the trusted intermediate", async () => {
     const otherSigner = await createAppleSigner();
     const x5c = [otherSigner.x5c[0], ...signer.x5c.slice(1)];
     const signedTransaction = await otherSigner.signPayload(buildAppleTransaction(), { x5c });
@@ -73,7 +72,7 @@ describe("verifyReceipt", () => {
     await expect(store.verifyReceipt({ signedTransaction })).rejects.toThrow("not issued by");
   });
 
-  it.each([
+  test.each([
     [{ leafOid: "1.2.3.4" }, "leaf certificate lacks extension"],
     [{ intermediateOid: "1.2.3.4" }, "intermediate certificate lacks extension"],
     [{ isIntermediateCa: false }, "not a CA"],
@@ -86,7 +85,7 @@ describe("verifyReceipt", () => {
     await expect(result).rejects.toThrow(expectedMessage);
   });
 
-  it("rejects arbitrary three-part strings as invalid receipts", async () => {
+  test("rejects arbitrary three-part strings as invalid receipts", async () => {
     const part = fc.json().map((json) => Buffer.from(json).toString("base64url"));
     const property = fc.asyncProperty(fc.tuple(part, part, part), async (parts) => {
       const result = store.verifyReceipt({ signedTransaction: parts.join(".") });
@@ -98,7 +97,7 @@ describe("verifyReceipt", () => {
 });
 
 describe("verifyNotification", () => {
-  it("adds the renewal info to the purchase", async () => {
+  test("adds the renewal info to the purchase", async () => {
     const signedPayload = await signer.signNotification({
       transaction: buildAppleTransaction(),
       renewalInfo: { autoRenewStatus: 0, gracePeriodExpiresDate: 5000 },
@@ -109,7 +108,7 @@ describe("verifyNotification", () => {
     expect(renewal).toMatchObject({ isAutoRenewing: false, graceExpiresAt: new Date(5000) });
   });
 
-  it("returns null for a notification without a transaction", async () => {
+  test("returns null for a notification without a transaction", async () => {
     const signedPayload = await signer.signNotification({
       transaction: buildAppleTransaction(),
       data: { signedTransactionInfo: undefined },
@@ -118,7 +117,7 @@ describe("verifyNotification", () => {
     await expect(store.verifyNotification(signedPayload)).resolves.toBeNull();
   });
 
-  it("rejects a Production notification for another appAppleId", async () => {
+  test("rejects a Production notification for another appAppleId", async () => {
     const signedPayload = await signer.signNotification({
       transaction: buildAppleTransaction(),
       data: { appAppleId: 9 },
@@ -127,7 +126,7 @@ describe("verifyNotification", () => {
     await expect(store.verifyNotification(signedPayload)).rejects.toThrow("appAppleId");
   });
 
-  it("rejects a notification whose nested transaction has another signer", async () => {
+  test("rejects a notification whose nested transaction has another signer", async () => {
     const otherSigner = await createAppleSigner();
     const transaction = buildAppleTransaction();
     const signedPayload = await signer.signNotification({

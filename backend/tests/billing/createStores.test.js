@@ -1,7 +1,6 @@
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { afterAll, beforeAll, expect, it } from "@jest/globals";
 import { createStores } from "../../adapters/stores/createStores.js";
 import { createAppleSigner } from "./appleSigner.js";
 
@@ -14,17 +13,17 @@ beforeAll(async () => {
 });
 afterAll(() => rm(temporaryDirectory, { recursive: true }));
 
-it("creates no store without settings", () => {
+test("creates no store without settings", () => {
   expect(createStores({ apple, google })).toEqual({});
 });
 
-it("names the missing setting of a partly configured store", () => {
+test("names the missing setting of a partly configured store", () => {
   const settings = { apple, google: { ...google, packageName: "com.example" } };
 
   expect(() => createStores(settings)).toThrow("missing serviceAccountPath");
 });
 
-it("refuses a root certificate other than Apple Root CA - G3", async () => {
+test("refuses a root certificate other than Apple Root CA - G3", async () => {
   const { rootCertificate, ...appSettings } = (await createAppleSigner()).storeSettings;
   const rootCertificatePath = path.join(temporaryDirectory, "root.der");
   await writeFile(rootCertificatePath, rootCertificate.raw);

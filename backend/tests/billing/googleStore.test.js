@@ -1,5 +1,4 @@
 import { PRODUCT_IDS } from "@homestamp/domain/plan";
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "@jest/globals";
 import { InvalidReceiptError, StoreUnavailableError } from "../../adapters/stores/storeErrors.js";
 import {
   buildGoogleProduct,
@@ -33,7 +32,7 @@ function verifySubscription(overrides) {
 }
 
 describe("authentication", () => {
-  it("signs an assertion for the androidpublisher scope", async () => {
+  test("signs an assertion for the androidpublisher scope", async () => {
     await verifyProduct();
 
     expect(googlePlay.state.assertions[0]).toEqual({
@@ -45,14 +44,14 @@ describe("authentication", () => {
     });
   });
 
-  it("reuses the access token", async () => {
+  test("reuses the access token", async () => {
     await verifyProduct();
     await verifyProduct();
 
     expect(googlePlay.state.assertions).toHaveLength(1);
   });
 
-  it("requests a new access token after an hour", async () => {
+  test("requests a new access token after an hour", async () => {
     await verifyProduct();
     now = new Date("2026-01-01T01:00:00Z");
     await verifyProduct();
@@ -62,7 +61,7 @@ describe("authentication", () => {
 });
 
 describe("verifyReceipt", () => {
-  it.each([
+  test.each([
     ["ACTIVE", "purchased"],
     ["IN_GRACE_PERIOD", "purchased"],
     ["CANCELED", "purchased"],
@@ -79,7 +78,7 @@ describe("verifyReceipt", () => {
     expect(purchase).toMatchObject({ state: expectedState, expiresAt });
   });
 
-  it.each([
+  test.each([
     [0, "purchased"],
     [1, "inactive"],
     [2, "pending"],
@@ -87,7 +86,7 @@ describe("verifyReceipt", () => {
     expect(await verifyProduct({ purchaseState })).toMatchObject({ state: expectedState });
   });
 
-  it("reads the account of a resubscription made in the Play Store", async () => {
+  test("reads the account of a resubscription made in the Play Store", async () => {
     const expiredExternalAccountIdentifiers = { obfuscatedExternalAccountId: "account" };
 
     const purchase = await verifySubscription({
@@ -97,19 +96,19 @@ describe("verifyReceipt", () => {
     expect(purchase.billingAccountId).toBe("account");
   });
 
-  it.each([400, 404, 410])("treats status %i as an invalid receipt", async (status) => {
+  test.each([400, 404, 410])("treats status %i as an invalid receipt", async (status) => {
     googlePlay.state.failureStatus = status;
 
     await expect(verifyProduct()).rejects.toThrow(InvalidReceiptError);
   });
 
-  it.each([401, 403, 429, 500])("treats status %i as an unavailable store", async (status) => {
+  test.each([401, 403, 429, 500])("treats status %i as an unavailable store", async (status) => {
     googlePlay.state.failureStatus = status;
 
     await expect(verifyProduct()).rejects.toThrow(StoreUnavailableError);
   });
 
-  it.each(["..", "a/b", "a?b", undefined])("rejects the token %s", async (purchaseToken) => {
+  test.each(["..", "a/b", "a?b", undefined])("rejects the token %s", async (purchaseToken) => {
     const result = store.verifyReceipt({ productId: PRODUCT_IDS.diagnosis, purchaseToken });
 
     await expect(result).rejects.toThrow("purchaseToken must match");
@@ -117,7 +116,7 @@ describe("verifyReceipt", () => {
 });
 
 describe("listVoidedPurchaseIds", () => {
-  it("reads every page", async () => {
+  test("reads every page", async () => {
     googlePlay.state.voidedTokens = ["first", "second", "third"];
 
     await expect(store.listVoidedPurchaseIds()).resolves.toEqual(["first", "second", "third"]);

@@ -1,4 +1,3 @@
-import { afterAll, beforeAll, describe, expect, it } from "@jest/globals";
 import { createModelServer, ModelServerError } from "../../adapters/modelServer.js";
 import {
   buildErrorReply,
@@ -26,15 +25,15 @@ function requestJson({ client = createClient(), signal } = {}) {
 }
 
 describe("createModelServer", () => {
-  it("returns null without a URL", () => {
+  test("returns null without a URL", () => {
     expect(createModelServer({})).toBeNull();
   });
 
-  it("throws when the URL is set without a model name", () => {
+  test("throws when the URL is set without a model name", () => {
     expect(() => createClient({ name: undefined })).toThrow("MODEL_NAME");
   });
 
-  it.each(["/", "/v1", "/v1/"])("accepts a URL that ends in %s", async (suffix) => {
+  test.each(["/", "/v1", "/v1/"])("accepts a URL that ends in %s", async (suffix) => {
     fakeServer.setReplies(buildJsonReply({ isValid: true }));
     const client = createClient({ url: fakeServer.url + suffix });
 
@@ -43,7 +42,7 @@ describe("createModelServer", () => {
 });
 
 describe("requestJson", () => {
-  it("sends the model name, messages and schema without streaming", async () => {
+  test("sends the model name, messages and schema without streaming", async () => {
     fakeServer.setReplies(buildJsonReply({}));
 
     await requestJson();
@@ -56,7 +55,7 @@ describe("requestJson", () => {
     });
   });
 
-  it("sends the API key as a bearer token", async () => {
+  test("sends the API key as a bearer token", async () => {
     fakeServer.setReplies(buildJsonReply({}));
 
     await requestJson({ client: createClient({ apiKey: "test-key" }) });
@@ -64,7 +63,7 @@ describe("requestJson", () => {
     expect(fakeServer.requests[0].headers.authorization).toBe("Bearer test-key");
   });
 
-  it("retries while the model is loading", async () => {
+  test("retries while the model is loading", async () => {
     fakeServer.setReplies(
       buildErrorReply(503, "unavailable_error"),
       buildJsonReply({ isValid: true }),
@@ -73,7 +72,7 @@ describe("requestJson", () => {
     await expect(requestJson()).resolves.toEqual({ isValid: true });
   });
 
-  it.each([
+  test.each([
     ["an exceeded context", buildErrorReply(400, "exceed_context_size_error")],
     ["a wrong API key", buildErrorReply(401, "authentication_error")],
     ["an unknown model", buildErrorReply(404, "not_found_error")],
@@ -89,7 +88,7 @@ describe("requestJson", () => {
     expect(fakeServer.requests).toHaveLength(1);
   });
 
-  it.each([
+  test.each([
     ["never replies", withholdReply],
     ["stays busy", buildErrorReply(503, "unavailable_error")],
   ])("rejects at the signal's timeout when the server %s", async (_description, reply) => {
@@ -104,7 +103,7 @@ describe("requestJson", () => {
 describe("requestToolCalls", () => {
   const tool = { name: "sum_costs", description: "Adds costs", parameters: { type: "object" } };
 
-  it("declares each tool as a function", async () => {
+  test("declares each tool as a function", async () => {
     fakeServer.setReplies(buildTextReply("Hello"));
 
     await createClient().requestToolCalls({ messages, tools: [tool] });
@@ -112,7 +111,7 @@ describe("requestToolCalls", () => {
     expect(fakeServer.requests[0].body.tools).toEqual([{ type: "function", function: tool }]);
   });
 
-  it("parses the arguments of a tool call", async () => {
+  test("parses the arguments of a tool call", async () => {
     fakeServer.setReplies(buildToolCallReply("sum_costs", { year: 2026 }));
 
     const { toolCalls } = await createClient().requestToolCalls({ messages, tools: [tool] });
@@ -120,7 +119,7 @@ describe("requestToolCalls", () => {
     expect(toolCalls).toEqual([{ id: "call_1", name: "sum_costs", input: { year: 2026 } }]);
   });
 
-  it("returns no tool calls for a text reply", async () => {
+  test("returns no tool calls for a text reply", async () => {
     fakeServer.setReplies(buildTextReply("Hello"));
 
     const reply = await createClient().requestToolCalls({ messages, tools: [tool] });
