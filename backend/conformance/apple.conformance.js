@@ -35,7 +35,11 @@ describe("certificate chains", () => {
 
   test.each([
     [["chain-leaf", "chain-intermediate", "testCA"], EXPIRED_TIME, "not valid at"],
-    [["chain-leaf-wrong-oid", "chain-intermediate", "testCA"], VALID_TIME, "leaf certificate lacks"],
+    [
+      ["chain-leaf-wrong-oid", "chain-intermediate", "testCA"],
+      VALID_TIME,
+      "leaf certificate lacks",
+    ],
     [
       ["chain-leaf-of-wrong-oid-intermediate", "chain-intermediate-wrong-oid", "testCA"],
       VALID_TIME,
@@ -68,14 +72,18 @@ describe("signed payloads", () => {
   });
 
   test("reports no purchase for the TEST notification", async () => {
-    await expect(createTestStore().verifyNotification(readJws("testNotification"))).resolves.toBeNull();
+    await expect(
+      createTestStore().verifyNotification(readJws("testNotification")),
+    ).resolves.toBeNull();
   });
 
   test.each([
     ["wrongBundleId", "bundleId must be com.example"],
     ["missingX5CHeaderClaim", "x5c must hold 3 certificates"],
   ])("rejects %s", async (name, expectedMessage) => {
-    await expect(createTestStore().verifyNotification(readJws(name))).rejects.toThrow(expectedMessage);
+    await expect(createTestStore().verifyNotification(readJws(name))).rejects.toThrow(
+      expectedMessage,
+    );
   });
 });
 

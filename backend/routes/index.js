@@ -1,6 +1,8 @@
 import { createAccountRoutes } from "./accountRoutes.js";
 import { createAddressRoutes } from "./addressRoutes.js";
 import { createAuthRoutes } from "./authRoutes.js";
+import { createBillingRoutes } from "./billingRoutes.js";
+import { createDiagnosisRoutes } from "./diagnosisRoutes.js";
 import { createEntryRoutes } from "./entryRoutes.js";
 import { createHealthRoutes } from "./healthRoutes.js";
 import { createHomeRoutes } from "./homeRoutes.js";
@@ -14,6 +16,8 @@ export const routeFactories = [
   createAccountRoutes,
   createAddressRoutes,
   createAuthRoutes,
+  createBillingRoutes,
+  createDiagnosisRoutes,
   createEntryRoutes,
   createHealthRoutes,
   createHomeRoutes,

@@ -31,7 +31,10 @@ export function claimPurchase(transaction, purchase, billingAccountId) {
 }
 
 /** Resolves to null, with no change, when the row is voided or holds a newer observation. */
-export function updatePurchaseState(transaction, { store, purchaseId, state, observedAt, expiresAt }) {
+export function updatePurchaseState(
+  transaction,
+  { store, purchaseId, state, observedAt, expiresAt },
+) {
   return transaction.queryOne(
     `UPDATE purchases SET state = $3, observed_at = $4, expires_at = coalesce($5, expires_at)
      WHERE store = $1 AND purchase_id = $2 AND observed_at <= $4 AND state <> 'voided'

@@ -9,7 +9,8 @@ import { SUBSCRIPTION_PERIOD_MS } from "../fakeStore.js";
 
 function assertValidBody({ plan, freeDiagnosesUsed = 0, diagnosisCredits = 0 }) {
   const isCount = (value) => Number.isInteger(value) && value >= 0 && value <= 1000;
-  if (["free", "plus"].includes(plan) && [freeDiagnosesUsed, diagnosisCredits].every(isCount)) return;
+  if (["free", "plus"].includes(plan) && [freeDiagnosesUsed, diagnosisCredits].every(isCount))
+    return;
   const message = "plan must be free or plus; freeDiagnosesUsed and diagnosisCredits, 0 to 1000";
   throw new ApiError(commonErrors.invalidRequest, { message });
 }
@@ -22,7 +23,8 @@ export function createPlanRoutes(dependencies) {
     const { user, body = {} } = request;
     assertValidBody(body);
 
-    const endsAt = body.plan === "plus" ? new Date(clock.now().getTime() + SUBSCRIPTION_PERIOD_MS) : null;
+    const endsAt =
+      body.plan === "plus" ? new Date(clock.now().getTime() + SUBSCRIPTION_PERIOD_MS) : null;
     await updatePlusPeriod(database, user.id, { plusExpiresAt: endsAt, planRenewsAt: endsAt });
     await database.query(
       `UPDATE users SET free_diagnoses_used = coalesce($2, free_diagnoses_used),

@@ -21,8 +21,10 @@ function getStore(stores, storeName) {
 
 function throwApiError(error) {
   const { message } = error;
-  if (error instanceof InvalidReceiptError) throw new ApiError(billingErrors.receiptInvalid, { message });
-  if (error instanceof StoreUnavailableError) throw new ApiError(billingErrors.storeUnavailable, { message });
+  if (error instanceof InvalidReceiptError)
+    throw new ApiError(billingErrors.receiptInvalid, { message });
+  if (error instanceof StoreUnavailableError)
+    throw new ApiError(billingErrors.storeUnavailable, { message });
   throw error;
 }
 
@@ -33,7 +35,9 @@ function isKnownProduct({ productId }) {
 /** Verifies a receipt that the app sent. Resolves to the purchase's state and the updated user. */
 export async function receiveReceipt(dependencies, user, receipt) {
   const { stores, database, clock } = dependencies;
-  const purchase = await getStore(stores, receipt.store).verifyReceipt(receipt).catch(throwApiError);
+  const purchase = await getStore(stores, receipt.store)
+    .verifyReceipt(receipt)
+    .catch(throwApiError);
   if (!isKnownProduct(purchase)) {
     const message = `productId ${purchase.productId} is not a product of this app`;
     throw new ApiError(billingErrors.receiptInvalid, { message });

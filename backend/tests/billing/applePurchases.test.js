@@ -41,7 +41,11 @@ function buildRefund(transaction) {
 }
 
 function buildNextPeriod({ originalTransactionId, productId, expiresDate }) {
-  return buildAppleTransaction({ originalTransactionId, productId, expiresDate: expiresDate + 30 * DAY_MS });
+  return buildAppleTransaction({
+    originalTransactionId,
+    productId,
+    expiresDate: expiresDate + 30 * DAY_MS,
+  });
 }
 
 describe("an Apple receipt", () => {
@@ -103,7 +107,10 @@ describe("an Apple notification about Plus", () => {
   });
 
   test("ignores renewal settings that are older than the stored ones", async () => {
-    await sendNotification({ ...period, signedDate: period.signedDate + 2 }, { autoRenewStatus: 0 });
+    await sendNotification(
+      { ...period, signedDate: period.signedDate + 2 },
+      { autoRenewStatus: 0 },
+    );
     await sendNotification(period, { autoRenewStatus: 1 });
 
     expect((await getUser(buyer)).planRenewsAt).toBeNull();

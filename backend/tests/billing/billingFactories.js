@@ -2,7 +2,11 @@ import { randomUUID } from "node:crypto";
 import { getBody } from "../support/apiClient.js";
 import { DAY_MS } from "../support/fakeClock.js";
 
-export function buildFakeReceipt(server, productId, { state = "purchased", id = randomUUID() } = {}) {
+export function buildFakeReceipt(
+  server,
+  productId,
+  { state = "purchased", id = randomUUID() } = {},
+) {
   const purchaseToken = `${state}:${server.clock.now().getTime()}:${id}`;
   return { store: "fake", productId, purchaseToken };
 }

@@ -5,7 +5,11 @@ import { createUser } from "../support/factories.js";
 import { DAY_MS } from "../support/fakeClock.js";
 import { useTestServer } from "../support/testServer.js";
 import { getTimeInDays, getUser } from "./billingFactories.js";
-import { buildGoogleProduct, buildGoogleSubscription, startFakeGooglePlay } from "./fakeGooglePlay.js";
+import {
+  buildGoogleProduct,
+  buildGoogleSubscription,
+  startFakeGooglePlay,
+} from "./fakeGooglePlay.js";
 
 let googlePlay;
 let buyer;

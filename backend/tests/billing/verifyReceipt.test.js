@@ -22,13 +22,19 @@ describe("POST /billing/verify", () => {
   test("adds one credit for a single diagnosis", async () => {
     const reply = await getBody(verifyReceipt(creditReceipt));
 
-    expect(reply).toMatchObject({ state: "purchased", user: { plan: "free", diagnosisCredits: 1 } });
+    expect(reply).toMatchObject({
+      state: "purchased",
+      user: { plan: "free", diagnosisCredits: 1 },
+    });
   });
 
   test("starts Plus with its renewal date", async () => {
     const { user } = await getBody(verifyReceipt(buildFakeReceipt(server, PRODUCT_IDS.plus)));
 
-    expect(user).toMatchObject({ plan: "plus", planRenewsAt: getTimeInDays(server, 30).toISOString() });
+    expect(user).toMatchObject({
+      plan: "plus",
+      planRenewsAt: getTimeInDays(server, 30).toISOString(),
+    });
   });
 
   test("keeps credits after Plus expires", async () => {
@@ -49,7 +55,10 @@ describe("POST /billing/verify", () => {
   test("grants a receipt to only one of two accounts that send it at once", async () => {
     const otherUser = await createUser(server);
 
-    const responses = await Promise.all([verifyReceipt(creditReceipt), verifyReceipt(creditReceipt, otherUser)]);
+    const responses = await Promise.all([
+      verifyReceipt(creditReceipt),
+      verifyReceipt(creditReceipt, otherUser),
+    ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
@@ -66,7 +75,10 @@ describe("POST /billing/verify", () => {
   test("grants nothing for a pending purchase", async () => {
     const receipt = buildFakeReceipt(server, PRODUCT_IDS.plus, { state: "pending" });
 
-    expect(await getBody(verifyReceipt(receipt))).toMatchObject({ state: "pending", user: { plan: "free" } });
+    expect(await getBody(verifyReceipt(receipt))).toMatchObject({
+      state: "pending",
+      user: { plan: "free" },
+    });
   });
 
   test.each([
