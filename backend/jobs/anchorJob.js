@@ -4,6 +4,7 @@ import { stampPendingAnchors } from "../services/anchoring/publishAnchors.js";
 export const anchorJob = {
   name: "anchor-records",
   schedule: "0 0 * * *",
+  runsAtStartup: true,
   options: { retryLimit: 5, retryDelay: 60, retryBackoff: true },
   async run(dependencies) {
     await createDailyAnchor(dependencies);

@@ -4,11 +4,13 @@ import { anchorJob } from "./anchorJob.js";
 export const anchorUpgradeJob = {
   name: "upgrade-anchors",
   schedule: "30 * * * *",
+  // The next hourly run is the retry.
+  options: { retryLimit: 0 },
   async run(dependencies) {
     try {
       await confirmPendingAnchors(dependencies);
     } finally {
-      // Catches up when no server ran at midnight, or when that job ran out of retries.
+      // Catches up when the midnight job was missed or ran out of retries.
       await anchorJob.run(dependencies);
     }
   },

@@ -1,6 +1,7 @@
 import { acknowledgePurchaseJob } from "./acknowledgePurchaseJob.js";
 import { anchorJob } from "./anchorJob.js";
 import { anchorUpgradeJob } from "./anchorUpgradeJob.js";
+import { auditPhotosJob } from "./auditPhotosJob.js";
 import { deleteHomePhotosJob } from "./deleteHomePhotosJob.js";
 import { pollGooglePurchasesJob } from "./pollGooglePurchasesJob.js";
 import { sendCodeJob } from "./sendCodeJob.js";
@@ -11,6 +12,7 @@ export const jobs = [
   acknowledgePurchaseJob,
   anchorJob,
   anchorUpgradeJob,
+  auditPhotosJob,
   deleteHomePhotosJob,
   pollGooglePurchasesJob,
   sendCodeJob,

@@ -24,6 +24,8 @@ paths:
     $ref: "./addresses.yaml#/paths/~1addresses"
   /lookup:
     $ref: "./addresses.yaml#/paths/~1lookup"
+  /anchors:
+    $ref: "./anchors.yaml#/paths/~1anchors"
   /auth/signup:
     $ref: "./auth.yaml#/paths/~1auth~1signup"
   /auth/login:
@@ -98,6 +100,8 @@ paths:
     $ref: "./verify.yaml#/paths/~1passport"
   /passport/{code}:
     $ref: "./verify.yaml#/paths/~1passport~1{code}"
+  /passport/assets/{fileName}:
+    $ref: "./verify.yaml#/paths/~1passport~1assets~1{fileName}"
 components:
   securitySchemes:
     bearerToken:
@@ -112,6 +116,8 @@ components:
       $ref: "./addresses.yaml#/schemas/PublicRecord"
     AddressNotFound:
       $ref: "./addresses.yaml#/schemas/AddressNotFound"
+    Anchor:
+      $ref: "./anchors.yaml#/schemas/Anchor"
     Role:
       $ref: "./auth.yaml#/schemas/Role"
     Password:

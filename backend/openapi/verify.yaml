@@ -70,14 +70,9 @@ paths:
       parameters:
         - $ref: "#/parameters/ShareCode"
         - $ref: ./common.yaml#/parameters/Id
-        - name: size
-          in: query
-          schema: { type: string, enum: [full, thumbnail], default: full }
+        - $ref: ./photos.yaml#/parameters/Size
       responses:
-        "200":
-          description: OK
-          content:
-            image/jpeg: {}
+        "200": { $ref: "./photos.yaml#/responses/Jpeg" }
         default: { $ref: "./common.yaml#/responses/Error" }
   /passport:
     get:
@@ -109,6 +104,20 @@ paths:
           description: The passport, or a page that explains the 404, 410 or 429
           content:
             text/html: {}
+  /passport/assets/{fileName}:
+    get:
+      operationId: getPageAsset
+      summary: Returns a stylesheet or font of the web pages
+      security: []
+      parameters:
+        - name: fileName
+          in: path
+          required: true
+          schema: { type: string }
+      responses:
+        "200":
+          description: The file
+        default: { $ref: "./common.yaml#/responses/Error" }
 schemas:
   PassportVerdict:
     type: object

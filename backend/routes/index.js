@@ -1,5 +1,6 @@
 import { createAccountRoutes } from "./accountRoutes.js";
 import { createAddressRoutes } from "./addressRoutes.js";
+import { createAnchorRoutes } from "./anchorRoutes.js";
 import { createAuthRoutes } from "./authRoutes.js";
 import { createBillingRoutes } from "./billingRoutes.js";
 import { createDiagnosisRoutes } from "./diagnosisRoutes.js";
@@ -7,14 +8,17 @@ import { createEntryRoutes } from "./entryRoutes.js";
 import { createHealthRoutes } from "./healthRoutes.js";
 import { createHomeRoutes } from "./homeRoutes.js";
 import { createImportRoutes } from "./importRoutes.js";
+import { createPassportRoutes } from "./passportRoutes.js";
 import { createPhotoRoutes } from "./photoRoutes.js";
 import { createReadingRoutes } from "./readingRoutes.js";
+import { createShareLinkRoutes } from "./shareLinkRoutes.js";
 import { createSystemRoutes } from "./systemRoutes.js";
 import { createTaskRoutes } from "./taskRoutes.js";
 
 export const routeFactories = [
   createAccountRoutes,
   createAddressRoutes,
+  createAnchorRoutes,
   createAuthRoutes,
   createBillingRoutes,
   createDiagnosisRoutes,
@@ -22,8 +26,10 @@ export const routeFactories = [
   createHealthRoutes,
   createHomeRoutes,
   createImportRoutes,
+  createPassportRoutes,
   createPhotoRoutes,
   createReadingRoutes,
+  createShareLinkRoutes,
   createSystemRoutes,
   createTaskRoutes,
 ];

@@ -10,6 +10,8 @@ export async function requestBytes(url, { timeoutMs, headers, ...options }) {
     headers: { "User-Agent": "homestamp", ...headers },
     redirect: "error",
     signal: AbortSignal.timeout(timeoutMs),
+  }).catch((cause) => {
+    throw new Error(`request to ${url} failed: ${(cause.cause ?? cause).message}`, { cause });
   });
   if (response.status !== 200) {
     await response.body?.cancel();

@@ -35,7 +35,9 @@ export function listPendingAnchors(database) {
 }
 
 export function listAnchorProofs(database, anchorIds) {
-  return database.query("SELECT id, ledger_proof FROM anchors WHERE id = ANY($1)", [anchorIds]);
+  return database.query("SELECT id, ledger_proof FROM anchors WHERE id = ANY($1) ORDER BY id", [
+    anchorIds,
+  ]);
 }
 
 /** Lists confirmed and pending anchors from `firstId` on, in chain order. */

@@ -11,7 +11,6 @@ import {
   listNewHeads,
   readChainHeads,
 } from "../../database/queries/anchorTreeQueries.js";
-import { withSnapshot } from "../../database/queries/snapshotQueries.js";
 import { calculateCheckpointDigest } from "./checkpoint.js";
 import { HASH_BYTES, buildMerkleTree, getInclusionPath, getNode } from "./merkleTree.js";
 
@@ -33,11 +32,12 @@ export function createDailyAnchor(dependencies) {
 }
 
 function withAnchorLock({ database }, action) {
-  return withSnapshot(database, async (transaction) => {
-    // The snapshot starts at the first SELECT, so it includes the lock's previous holder's anchor.
+  async function lockAndRun(transaction) {
+    // The snapshot starts at the first SELECT, so it includes the anchor of the previous lock holder.
     await lockAnchors(transaction);
     return action(transaction, await findLatestAnchor(transaction));
-  });
+  }
+  return database.withTransaction(lockAndRun, { isSnapshot: true });
 }
 
 async function appendAnchor({ clock, ledger }, transaction, previousAnchor) {

@@ -1,4 +1,3 @@
-import { afterEach, beforeEach, describe, expect, test } from "@jest/globals";
 import { isAllowedCalendar } from "../../adapters/ledger/calendarClient.js";
 import { createLedger } from "../../adapters/ledger/createLedger.js";
 import { parseProof, serializeProof } from "../../adapters/ledger/proofCodec.js";

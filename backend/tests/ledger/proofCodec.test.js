@@ -1,4 +1,3 @@
-import { describe, expect, test } from "@jest/globals";
 import fc from "fast-check";
 import { ProofFormatError } from "../../adapters/ledger/byteEncoding.js";
 import { parseProof, serializeProof } from "../../adapters/ledger/proofCodec.js";

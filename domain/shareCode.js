@@ -1,0 +1,17 @@
+export const SHARE_CODE_LENGTH = 8;
+
+/** Leaves out the look-alike characters 0, O, 1, I and L. */
+export const SHARE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+
+/** Reads a typed code or a pasted link, ignoring case, spaces and punctuation. */
+export function normalizeShareCode(text) {
+  const [path] = text.trim().split(/[?#]/);
+  const lastSegment = path.split("/").filter(Boolean).at(-1) ?? "";
+  return lastSegment.toUpperCase().replace(/[^A-Z0-9]/g, "");
+}
+
+/** "K7QM4XPD" gives "K7QM 4XPD". */
+export function formatShareCode(code) {
+  const groupLength = SHARE_CODE_LENGTH / 2;
+  return `${code.slice(0, groupLength)} ${code.slice(groupLength)}`;
+}
