@@ -9,6 +9,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { StreakHint } from "../../../components/cards/StreakHint";
 import { Button, Screen } from "../../../components/common";
 import { PhotoField } from "../../../components/photos/PhotoField";
+import { ReceiptReader } from "../../../components/reading/ReceiptReader";
 import { useServices } from "../../../context/ServicesContext";
 import { useSaveFeedback } from "../../../hooks/useSaveFeedback";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
@@ -72,6 +73,7 @@ export function NewEntryForm({ initialValues, startWithCamera, onAddAnother }) {
         maxCount={LIMITS.photosPerEntry}
         startWithCamera={startWithCamera}
       />
+      <ReceiptReader form={form} />
       <EntryFields control={control} />
       <FormStreakHint control={control} />
       <Button
