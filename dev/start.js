@@ -1,4 +1,5 @@
 const { existsSync } = require("node:fs");
+const { networkInterfaces } = require("node:os");
 const path = require("node:path");
 const { concurrently } = require("concurrently");
 
@@ -11,6 +12,13 @@ if (!existsSync(path.join(ROOT_DIRECTORY, "backend/node_modules"))) {
   process.exit(1);
 }
 
+/** Share links name this address, so that a phone on the same network can open them. */
+function getLanAddress() {
+  const addresses = Object.values(networkInterfaces()).flat();
+  const lanAddress = addresses.find(({ family, internal }) => family === "IPv4" && !internal);
+  return lanAddress?.address ?? "localhost";
+}
+
 console.log(`
   App in a browser:  http://localhost:${APP_PORT}
   App on a phone:    scan the QR code below with Expo Go, on the same network
@@ -19,7 +27,10 @@ console.log(`
   Sample accounts:   dev/testAccounts.json, or the dev menu at the app's right edge
 `);
 
-const env = { PORT: API_PORT };
+const env = {
+  PORT: API_PORT,
+  PUBLIC_URL: process.env.PUBLIC_URL ?? `http://${getLanAddress()}:${API_PORT}`,
+};
 const { result } = concurrently(
   [
     { name: "api", command: "npm --silent --prefix backend run dev", env },

@@ -1,0 +1,46 @@
+import { getButton, getField, getText } from "../support/actions";
+import { test } from "../support/fixtures";
+import { captureScreen } from "../support/screenshots";
+
+const GUEST_SCREENS = [
+  { name: "sign-in", path: "/sign-in", text: "Welcome back" },
+  { name: "sign-up-pro", path: "/sign-up?role=pro", text: "Get jobs near you" },
+  { name: "code-sign-in", path: "/sign-in/code", text: "No password needed" },
+  { name: "password-reset", path: "/sign-in/reset", text: "Forgot your password?" },
+];
+
+const ACCOUNT_SCREENS = [
+  { name: "account", path: "/account", text: "Sign out" },
+  { name: "appearance", path: "/account/appearance", text: "Match my phone" },
+  { name: "verify-email", path: "/account/verify-email", text: "Check your e-mail" },
+  { name: "change-email", path: "/account/email", text: "Use another address" },
+  { name: "change-password", path: "/account/password", text: "Choose a new password" },
+  { name: "delete-account", path: "/account/delete", text: "This can't be undone" },
+];
+
+async function captureScreens(page, screens) {
+  for (const { name, path, text } of screens) {
+    await page.goto(path);
+    await getText(page, text).waitFor();
+    await captureScreen(page, name);
+  }
+}
+
+test("sign-in screens", async ({ page }) => {
+  await captureScreens(page, GUEST_SCREENS);
+
+  await getField(page, "E-mail").fill("dana@example.com");
+  await getButton(page, "Send code").click();
+  await getField(page, "New password").waitFor();
+  await captureScreen(page, "password-reset-code");
+});
+
+test("account screens", async ({ page, context, owner }) => {
+  await captureScreens(page, ACCOUNT_SCREENS);
+
+  await context.setOffline(true);
+  await getField(page, "Current password").fill(owner.password);
+  await getButton(page, "Delete my account").click();
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "delete-account-offline");
+});

@@ -1,0 +1,45 @@
+import path from "node:path";
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+
+const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
+const SERIOUS_IMPACTS = ["serious", "critical"];
+
+function waitForPaint(page) {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // Scrolling with a hardware keyboard concerns only the browser.
+    .disableRules(["scrollable-region-focusable"])
+    .analyze();
+  return violations
+    .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/**
+ * Saves the current state as screenshots/<name>-<scheme>-<width>.png, light and dark at both
+ * widths, and fails the test on a serious accessibility violation.
+ */
+export async function captureScreen(page, name) {
+  for (const colorScheme of ["dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of [SMALL_PHONE, PHONE]) {
+      await page.setViewportSize(viewport);
+      await waitForPaint(page);
+      const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, fileName),
+        animations: "disabled",
+      });
+    }
+    expect.soft(await listSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
+  }
+}

@@ -1,0 +1,101 @@
+import { randomUUID } from "node:crypto";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { useEffect, useImperativeHandle } from "react";
+import { createFakeBilling } from "../../dev/fakeBilling";
+import { datePicker } from "../../src/services/device/datePicker";
+
+export const FAKE_PHOTO = { uri: "file:///cache/photo.jpg", width: 1536, height: 2048 };
+
+/** A subscribable value. `emit(value)` notifies the subscribers. */
+function createFakeSignal(initialValue) {
+  const listeners = new Set();
+  let currentValue = initialValue;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      if (currentValue !== undefined) {
+        listener(currentValue);
+      }
+      return () => listeners.delete(listener);
+    },
+    emit(value) {
+      currentValue = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
+
+function createFakeTokenStorage() {
+  let storedToken = null;
+  return {
+    getToken: async () => storedToken,
+    async setToken(token) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
+
+function createFakePhotoFiles() {
+  const paths = new Set();
+  return {
+    async save(_sourceUri, photoId) {
+      const relativePath = `photos/${photoId}.jpg`;
+      paths.add(relativePath);
+      return relativePath;
+    },
+    exists: (relativePath) => paths.has(relativePath),
+    getUri: (relativePath) => `file:///documents/${relativePath}`,
+    getUploadPart: async (relativePath) => relativePath,
+    remove: async (relativePath) => paths.delete(relativePath),
+  };
+}
+
+function FakeCameraPreview({ ref, onCameraReady }) {
+  useImperativeHandle(ref, () => ({ takePictureAsync: async () => FAKE_PHOTO }));
+  useEffect(() => {
+    onCameraReady();
+  }, [onCameraReady]);
+  return null;
+}
+
+const mockResolved = (value) => jest.fn(async () => value);
+
+/** Device services for tests. Permissions are granted, and each call is a Jest mock. */
+export function createFakeServices(server) {
+  const openedReminders = createFakeSignal();
+  return {
+    apiUrl: "https://api.test",
+    httpAdapter: server.httpAdapter,
+    storage: AsyncStorage,
+    createId: randomUUID,
+    tokenStorage: createFakeTokenStorage(),
+    photoFiles: createFakePhotoFiles(),
+    connectivity: createFakeSignal(true),
+    appState: createFakeSignal(),
+    storeBilling: createFakeBilling(),
+    datePicker,
+    camera: { Preview: FakeCameraPreview, requestPermission: mockResolved(true) },
+    photoPicker: { pickFromLibrary: mockResolved([FAKE_PHOTO]) },
+    photoResizer: { resize: jest.fn(async (photo) => photo) },
+    documentPicker: { pickFile: mockResolved(null) },
+    location: { getPosition: mockResolved(null) },
+    settings: { open: mockResolved() },
+    haptics: { notifySuccess: mockResolved(), notifyStreak: mockResolved() },
+    sharing: {
+      shareText: mockResolved(),
+      shareFile: mockResolved(),
+      shareDownload: mockResolved(),
+    },
+    reminders: {
+      hasPermission: mockResolved(true),
+      requestPermission: mockResolved(true),
+      replaceAll: mockResolved(),
+      takeLaunchPath: jest.fn(() => null),
+      subscribeToOpen: openedReminders.subscribe,
+      open: openedReminders.emit,
+    },
+  };
+}
