@@ -9,6 +9,14 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// The real createURL reads the scheme from the native build's manifest.
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `homestamp://${path.replace(/^\//, "")}`,
+  getInitialURL: jest.fn(async () => null),
+  openURL: jest.fn(async () => true),
+}));
+
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => AsyncStorage.clear());
