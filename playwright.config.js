@@ -38,6 +38,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.js" },
+    { name: "benchmark", testMatch: "*.benchmark.js", timeout: 900_000 },
     {
       name: "screenshots",
       testMatch: "*.screens.js",

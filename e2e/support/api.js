@@ -68,10 +68,10 @@ export async function waitForCode(email, options) {
   return /\b\d{6}\b/.exec(text)[0];
 }
 
-/** Returns `{email, password, user, api}` for existing credentials. */
+/** Returns `{email, password, token, user, api}` for existing credentials. */
 export async function openAccount({ email, password }) {
   const { token, user } = await createApiClient().post("/auth/login", { email, password });
-  return { email, password, user, api: createApiClient(token) };
+  return { email, password, token, user, api: createApiClient(token) };
 }
 
 /** Signs up through the API, which leaves one message in the account's inbox. */
@@ -82,7 +82,7 @@ export async function createAccount({ role = "owner", isVerified = false } = {})
   const user = isVerified
     ? await api.post("/me/email/verification", { code: await waitForCode(credentials.email) })
     : session.user;
-  return { ...credentials, user, api };
+  return { ...credentials, token: session.token, user, api };
 }
 
 /** An account with a `home` in Portland, Oregon. */

@@ -42,7 +42,8 @@ function waitForApiUrl(apiProcess) {
 /** Starts the preview and a dev API with a database of its own. Returns the teardown. */
 export default async function setUpServers() {
   const { readDatabaseUrl } = await import("../../backend/config.js");
-  const { dropDatabase, replaceDatabaseName } = await import("../../backend/database/administration.js");
+  const { dropDatabase, replaceDatabaseName } =
+    await import("../../backend/database/administration.js");
   const databaseName = `homestamp_e2e_${randomBytes(6).toString("hex")}`;
   const databaseUrl = replaceDatabaseName(readDatabaseUrl(), databaseName);
 

@@ -81,6 +81,7 @@ export function createFakeServices(server) {
     photoPicker: { pickFromLibrary: mockResolved([FAKE_PHOTO]) },
     photoResizer: { resize: jest.fn(async (photo) => photo) },
     documentPicker: { pickFile: mockResolved(null) },
+    imageCache: { clear: mockResolved() },
     location: { getPosition: mockResolved(null) },
     settings: { open: mockResolved() },
     haptics: { notifySuccess: mockResolved(), notifyStreak: mockResolved() },

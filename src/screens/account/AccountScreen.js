@@ -17,6 +17,12 @@ function HomeSection({ home }) {
     <>
       <SectionHeader title={t("account.sections.home")} />
       <ListCard>
+        <RouteRow
+          routeName="HomeDetails"
+          icon="home-outline"
+          title={t("account.homeDetails")}
+          subtitle={splitAddress(home.address).street}
+        />
         {isDraftRejected && (
           <RouteRow
             routeName="HomeSetup"
@@ -43,7 +49,10 @@ export function AccountScreen() {
       </ListCard>
       {home && <HomeSection home={home} />}
       <AccountSettings>
-        {home && <RouteRow routeName="SyncStatus" icon="sync" title={t("account.syncStatus")} />}
+        {home && (
+          <RouteRow routeName="Reminders" icon="bell-outline" title={t("account.reminders")} />
+        )}
+        <RouteRow routeName="SyncStatus" icon="sync" title={t("account.syncStatus")} />
       </AccountSettings>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 import { Banner, Column, HeroPanel, LinkRow, SearchInput } from "../../components/common";
+import { SyncBanner } from "../../components/sync/SyncBanner";
 import { selectIsSessionExpired, selectUser } from "../../store/session/sessionSlice";
 import { radii, spacing } from "../../styles/tokens";
 import { AddressChoices } from "./AddressChoices";
@@ -51,6 +52,7 @@ export function AddressEntryScreen({ navigation }) {
           <AddressHero isSignedIn={isSignedIn} />
           <Column style={[styles.sheet, styles.grow, sheetStyle]}>
             {isSessionExpired && <Banner tone="warning" message={t("auth.sessionExpired")} />}
+            {isSignedIn && <SyncBanner />}
             <SearchInput
               label={t("onboarding.address.label")}
               icon="map-marker-outline"

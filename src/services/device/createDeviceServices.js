@@ -7,6 +7,7 @@ import { connectivity } from "./connectivity";
 import { datePicker } from "./datePicker";
 import { documentPicker } from "./documentPicker";
 import { haptics } from "./haptics";
+import { imageCache } from "./imageCache";
 import { location } from "./location";
 import { photoFiles } from "./photoFiles";
 import { photoPicker } from "./photoPicker";
@@ -31,6 +32,7 @@ export function createDeviceServices(apiUrl) {
     datePicker,
     documentPicker,
     haptics,
+    imageCache,
     location,
     photoFiles,
     photoPicker,
