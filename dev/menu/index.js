@@ -1,3 +1,4 @@
 import { AccountsSection } from "./AccountsSection";
+import { BillingSection } from "./BillingSection";
 
-export const menuSections = [AccountsSection];
+export const menuSections = [AccountsSection, BillingSection];

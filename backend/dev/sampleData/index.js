@@ -1,6 +1,7 @@
 import { addressSample } from "./addressSample.js";
 import { anchorSample } from "./anchorSample.js";
+import { diagnosisSample } from "./diagnosisSample.js";
 import { ownerSample } from "./ownerSample.js";
 
 /** In insertion order: a sample may use the rows of an earlier one. */
-export const samples = [addressSample, ownerSample, anchorSample];
+export const samples = [addressSample, ownerSample, diagnosisSample, anchorSample];
