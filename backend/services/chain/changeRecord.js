@@ -1,7 +1,7 @@
 import { getLocalDate } from "@homestamp/domain/dates";
 import { saveHomeEvents } from "../../database/queries/chainQueries.js";
 import { lockHome } from "../../database/queries/homeQueries.js";
-import { assertHomeAccess } from "../homes/homeAccess.js";
+import { assertHomeAccess, requireRow } from "../homes/homeAccess.js";
 import { hashEvent } from "./hashes.js";
 
 const ENTRY_COUNT_CHANGE_BY_KIND = { entry_created: 1, entry_restored: 1, entry_deleted: -1 };
@@ -70,7 +70,7 @@ async function applyToLockedHome(transaction, home, now, applyChange) {
  * @returns {Promise<T>}
  */
 export async function changeRecord(transaction, { homeId, now }, applyChange) {
-  const home = await lockHome(transaction, homeId);
+  const home = requireRow(await lockHome(transaction, homeId));
   return applyToLockedHome(transaction, home, now, applyChange);
 }
 

@@ -1,10 +1,12 @@
 import { deleteHome, lockHome } from "../../database/queries/homeQueries.js";
 import { deleteHomePhotosJob } from "../../jobs/deleteHomePhotosJob.js";
+import { withdrawHomeTransfer } from "../transfers/endTransfers.js";
 import { assertHomeAccess } from "./homeAccess.js";
 
 /** Erases the record. Only the head hash stays, as the home's leaf in later anchors. */
-export async function eraseHome({ jobQueue }, transaction, { user, homeId }) {
+export async function eraseHome(dependencies, transaction, { user, homeId }) {
   assertHomeAccess(await lockHome(transaction, homeId), user);
+  await withdrawHomeTransfer(dependencies, transaction, homeId);
   await deleteHome(transaction, homeId);
-  await jobQueue.enqueue(deleteHomePhotosJob, { homeId }, { transaction });
+  await dependencies.jobQueue.enqueue(deleteHomePhotosJob, { homeId }, { transaction });
 }
