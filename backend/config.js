@@ -1,5 +1,5 @@
 import path from "node:path";
-import { cleanEnv, num, str, url } from "envalid";
+import { cleanEnv, EnvMissingError, num, str, url } from "envalid";
 import { ledgerDefaults } from "./adapters/ledger/ledgerDefaults.js";
 import { OperatorError } from "./errors/OperatorError.js";
 
@@ -17,6 +17,7 @@ const VARIABLES = {
   RATE_LIMIT_MULTIPLIER: num({ default: 1 }),
   DATABASE_POOL_SIZE: num({ default: 10 }),
   PHOTO_DIRECTORY: str({ default: path.join(import.meta.dirname, "storage", "photos") }),
+  S3_ENDPOINT: url(OPTIONAL),
   LEDGER_CALENDAR_URLS: str({ default: ledgerDefaults.calendarUrls.join(",") }),
   LEDGER_UPGRADE_URLS: str({ default: ledgerDefaults.upgradeUrls.join(",") }),
   LEDGER_HEADER_SOURCE_URL: url({ default: ledgerDefaults.headerSourceUrl }),
@@ -30,11 +31,24 @@ const VARIABLES = {
   GOOGLE_SERVICE_ACCOUNT_PATH: str(OPTIONAL),
 };
 
+const S3_VARIABLES = {
+  S3_BUCKET: str({ desc: "The bucket for photos; required with S3_ENDPOINT" }),
+  S3_ACCESS_KEY_ID: str({ desc: "The bucket's access key; required with S3_ENDPOINT" }),
+  S3_SECRET_ACCESS_KEY: str({ desc: "The bucket's secret key; required with S3_ENDPOINT" }),
+  S3_REGION: str({ default: "us-east-1" }),
+};
+
 /** The database that the README sets up, for development, tests and operator commands. */
 const LOCAL_DATABASE_URL = "postgres://homestamp:homestamp@127.0.0.1:5432/homestamp";
 
+function describeError([name, error]) {
+  if (error instanceof EnvMissingError) return `${name} is missing. ${error.message}`;
+  // envalid's own message repeats the value, which can hold a password.
+  return `${name} is invalid. See .env.example for its form.`;
+}
+
 function throwInvalidVariables({ errors }) {
-  const lines = Object.entries(errors).map(([name, error]) => `${name}: ${error.message}`);
+  const lines = Object.entries(errors).map(describeError);
   if (lines.length > 0) throw new OperatorError(lines.join("\n"));
 }
 
@@ -42,9 +56,26 @@ function splitList(text) {
   return text.split(/[\s,]+/).filter(Boolean);
 }
 
+/** A variable that is set but empty, as in a copy of .env.example, counts as missing. */
+function parseVariables(environment, variables) {
+  const givenEntries = Object.entries(environment).filter(([, value]) => value !== "");
+  return cleanEnv(Object.fromEntries(givenEntries), variables, { reporter: throwInvalidVariables });
+}
+
+function parseS3Settings(environment, endpoint) {
+  const env = parseVariables(environment, S3_VARIABLES);
+  return {
+    endpoint,
+    bucket: env.S3_BUCKET,
+    region: env.S3_REGION,
+    accessKeyId: env.S3_ACCESS_KEY_ID,
+    secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+  };
+}
+
 /** @param {Record<string, string>} environment */
 export function parseConfig(environment) {
-  const env = cleanEnv(environment, VARIABLES, { reporter: throwInvalidVariables });
+  const env = parseVariables(environment, VARIABLES);
   return {
     databaseUrl: env.DATABASE_URL,
     databasePoolSize: env.DATABASE_POOL_SIZE,
@@ -54,7 +85,10 @@ export function parseConfig(environment) {
     trustedProxyCount: env.TRUSTED_PROXY_COUNT,
     rateLimitMultiplier: env.RATE_LIMIT_MULTIPLIER,
     mail: { smtpUrl: env.SMTP_URL, from: env.MAIL_FROM },
-    photos: { directory: env.PHOTO_DIRECTORY },
+    photos: {
+      directory: env.PHOTO_DIRECTORY,
+      s3: env.S3_ENDPOINT && parseS3Settings(environment, env.S3_ENDPOINT),
+    },
     ledger: {
       calendarUrls: splitList(env.LEDGER_CALENDAR_URLS),
       upgradeUrls: splitList(env.LEDGER_UPGRADE_URLS),
@@ -85,7 +119,7 @@ export function readConfig(defaults = {}) {
 export function readDatabaseUrl() {
   const variables = { DATABASE_URL: VARIABLES.DATABASE_URL };
   const environment = { DATABASE_URL: LOCAL_DATABASE_URL, ...process.env };
-  return cleanEnv(environment, variables, { reporter: throwInvalidVariables }).DATABASE_URL;
+  return parseVariables(environment, variables).DATABASE_URL;
 }
 
 /** Resolves a path argument against the directory in which the user typed the npm command. */

@@ -6,6 +6,7 @@ import { createMailer } from "./adapters/mailer.js";
 import { createModelServer } from "./adapters/modelServer.js";
 import { createOcr } from "./adapters/ocr/createOcr.js";
 import { createRateLimiter } from "./adapters/rateLimiter.js";
+import { createS3PhotoStorage } from "./adapters/s3PhotoStorage.js";
 import { createStores } from "./adapters/stores/createStores.js";
 import { createDatabase } from "./database/connection.js";
 
@@ -26,7 +27,9 @@ export function createDependencies(config, clock = SYSTEM_CLOCK) {
     jobQueue: createJobQueue({ databaseUrl: config.databaseUrl, logger }),
     rateLimiter: createRateLimiter({ database, multiplier: config.rateLimitMultiplier }),
     mailer: createMailer(config.mail),
-    photoStorage: createDiskPhotoStorage(config.photos),
+    photoStorage: config.photos.s3
+      ? createS3PhotoStorage(config.photos.s3)
+      : createDiskPhotoStorage(config.photos),
     ledger: createLedger(config.ledger),
     modelServer: createModelServer(config.modelServer),
     stores: createStores(config.stores, clock),

@@ -1,6 +1,10 @@
 import { parseArgs } from "node:util";
 import { OperatorError } from "../errors/OperatorError.js";
-import { eraseDisputedHome, findDisputedHome, reassignDisputedHome } from "../services/transfers/settleDispute.js";
+import {
+  eraseDisputedHome,
+  findDisputedHome,
+  reassignDisputedHome,
+} from "../services/transfers/settleDispute.js";
 import { runOperatorCommand } from "./runOperatorCommand.js";
 
 const USAGE = 'Usage: npm run settle:dispute -- "<address>" [--transfer-to <e-mail> | --erase]';

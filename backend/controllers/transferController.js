@@ -1,12 +1,20 @@
 import { listUserTransfers } from "../database/queries/transferQueries.js";
 import { createTransfer } from "../services/transfers/createTransfer.js";
 import { getVerifiedEmail, presentTransfer } from "../services/transfers/transferAccess.js";
-import { acceptTransfer, cancelTransfer, changeClosingDate } from "../services/transfers/updateTransfer.js";
+import {
+  acceptTransfer,
+  cancelTransfer,
+  changeClosingDate,
+} from "../services/transfers/updateTransfer.js";
 
 export function createTransferController(dependencies) {
   return {
     async listTransfers({ user }, response) {
-      const transfers = await listUserTransfers(dependencies.database, user.id, getVerifiedEmail(user));
+      const transfers = await listUserTransfers(
+        dependencies.database,
+        user.id,
+        getVerifiedEmail(user),
+      );
       const items = transfers.map((transfer) => presentTransfer(transfer, user));
       response.json({ items, nextCursor: null });
     },

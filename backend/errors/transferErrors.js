@@ -8,7 +8,11 @@ export const transferErrors = {
   sellerRequired: { status: 403, code: "seller_required", message: "Only the seller can do this" },
   buyerRequired: { status: 403, code: "buyer_required", message: "Only the buyer can do this" },
   exists: { status: 409, code: "transfer_exists", message: "The home already has a live transfer" },
-  closed: { status: 409, code: "transfer_closed", message: "The transfer is cancelled or completed" },
+  closed: {
+    status: 409,
+    code: "transfer_closed",
+    message: "The transfer is cancelled or completed",
+  },
   accepted: {
     status: 409,
     code: "transfer_accepted",

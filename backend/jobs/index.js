@@ -2,7 +2,10 @@ import { acknowledgePurchaseJob } from "./acknowledgePurchaseJob.js";
 import { anchorJob } from "./anchorJob.js";
 import { anchorUpgradeJob } from "./anchorUpgradeJob.js";
 import { auditPhotosJob } from "./auditPhotosJob.js";
+import { cleanUpJob } from "./cleanUpJob.js";
+import { completeTransfersJob } from "./completeTransfersJob.js";
 import { deleteHomePhotosJob } from "./deleteHomePhotosJob.js";
+import { deletePhotoFilesJob } from "./deletePhotoFilesJob.js";
 import { pollGooglePurchasesJob } from "./pollGooglePurchasesJob.js";
 import { sendCodeJob } from "./sendCodeJob.js";
 import { sendMailJob } from "./sendMailJob.js";
@@ -13,7 +16,10 @@ export const jobs = [
   anchorJob,
   anchorUpgradeJob,
   auditPhotosJob,
+  cleanUpJob,
+  completeTransfersJob,
   deleteHomePhotosJob,
+  deletePhotoFilesJob,
   pollGooglePurchasesJob,
   sendCodeJob,
   sendMailJob,

@@ -86,6 +86,14 @@ paths:
     $ref: "./tasks.yaml#/paths/~1tasks"
   /tasks/{id}:
     $ref: "./tasks.yaml#/paths/~1tasks~1{id}"
+  /transfers:
+    $ref: "./transfers.yaml#/paths/~1transfers"
+  /transfers/{id}:
+    $ref: "./transfers.yaml#/paths/~1transfers~1{id}"
+  /transfers/{id}/accept:
+    $ref: "./transfers.yaml#/paths/~1transfers~1{id}~1accept"
+  /transfers/{id}/cancel:
+    $ref: "./transfers.yaml#/paths/~1transfers~1{id}~1cancel"
   /homes/{id}/passport:
     $ref: "./verify.yaml#/paths/~1homes~1{id}~1passport"
   /verify/{code}:
@@ -214,6 +222,8 @@ components:
       $ref: "./tasks.yaml#/schemas/TaskFields"
     Task:
       $ref: "./tasks.yaml#/schemas/Task"
+    Transfer:
+      $ref: "./transfers.yaml#/schemas/Transfer"
     PassportVerdict:
       $ref: "./verify.yaml#/schemas/PassportVerdict"
     Passport:

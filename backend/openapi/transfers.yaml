@@ -93,7 +93,19 @@ schemas:
   Transfer:
     type: object
     additionalProperties: false
-    required: [id, homeId, address, entryCount, side, sellerEmail, buyerEmail, closingDate, status, createdAt]
+    required:
+      [
+        id,
+        homeId,
+        address,
+        entryCount,
+        side,
+        sellerEmail,
+        buyerEmail,
+        closingDate,
+        status,
+        createdAt,
+      ]
     properties:
       id: { $ref: "./common.yaml#/schemas/Id" }
       homeId: { $ref: "./common.yaml#/schemas/Id" }

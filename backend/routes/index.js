@@ -14,6 +14,7 @@ import { createReadingRoutes } from "./readingRoutes.js";
 import { createShareLinkRoutes } from "./shareLinkRoutes.js";
 import { createSystemRoutes } from "./systemRoutes.js";
 import { createTaskRoutes } from "./taskRoutes.js";
+import { createTransferRoutes } from "./transferRoutes.js";
 
 export const routeFactories = [
   createAccountRoutes,
@@ -32,4 +33,5 @@ export const routeFactories = [
   createShareLinkRoutes,
   createSystemRoutes,
   createTaskRoutes,
+  createTransferRoutes,
 ];

@@ -30,7 +30,9 @@ export function listUserTransfers(database, userId, verifiedEmail) {
 }
 
 export function listAcceptedPurchases(database, buyerId) {
-  return database.query(`${SELECT_TRANSFERS} WHERE buyer_id = $1 AND status = 'accepted'`, [buyerId]);
+  return database.query(`${SELECT_TRANSFERS} WHERE buyer_id = $1 AND status = 'accepted'`, [
+    buyerId,
+  ]);
 }
 
 export function listDueTransfers(database, now) {
@@ -41,7 +43,10 @@ export function listDueTransfers(database, now) {
   );
 }
 
-export function insertTransfer(transaction, { id, homeId, sellerId, buyerEmail, closingDate, createdAt }) {
+export function insertTransfer(
+  transaction,
+  { id, homeId, sellerId, buyerEmail, closingDate, createdAt },
+) {
   return transaction.query(
     `INSERT INTO transfers (id, home_id, seller_id, buyer_email, closing_date, status, created_at)
      VALUES ($1, $2, $3, $4, $5, 'pending', $6)`,

@@ -1,5 +1,9 @@
 import { addMonths } from "@homestamp/domain/dates";
-import { findLiveTransfer, findTransfer, insertTransfer } from "../../database/queries/transferQueries.js";
+import {
+  findLiveTransfer,
+  findTransfer,
+  insertTransfer,
+} from "../../database/queries/transferQueries.js";
 import { ApiError } from "../../errors/ApiError.js";
 import { createFieldError } from "../../errors/fieldError.js";
 import { transferErrors } from "../../errors/transferErrors.js";
@@ -27,7 +31,14 @@ export function createTransfer(dependencies, user, input) {
     assertClosingDate(closingDate, today);
     if (await findLiveTransfer(transaction, homeId)) throw new ApiError(transferErrors.exists);
 
-    await insertTransfer(transaction, { id, homeId, sellerId: user.id, buyerEmail, closingDate, createdAt: now });
+    await insertTransfer(transaction, {
+      id,
+      homeId,
+      sellerId: user.id,
+      buyerEmail,
+      closingDate,
+      createdAt: now,
+    });
     const transfer = await findTransfer(transaction, id);
     await notifyTransfer(dependencies, transaction, transfer, { event: "offered", side: "buyer" });
     return transfer;

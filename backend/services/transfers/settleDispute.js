@@ -35,7 +35,11 @@ function settle(dependencies, { home, holder }, { isErased }, applyOutcome) {
 /** Gives the record to the account of `email`. */
 export async function reassignDisputedHome(dependencies, dispute, email) {
   const claimant = await findUserByEmail(dependencies.database, normalizeEmail(email));
-  if (!claimant?.isEmailVerified || claimant.role !== "owner" || claimant.id === dispute.holder.id) {
+  if (
+    !claimant?.isEmailVerified ||
+    claimant.role !== "owner" ||
+    claimant.id === dispute.holder.id
+  ) {
     throw new OperatorError(`${email} must be another owner account with a verified address`);
   }
   await settle(dependencies, dispute, { isErased: false }, async (change) => {

@@ -57,7 +57,10 @@ export function changeClosingDate(dependencies, user, transferId, closingDate) {
 /** Cancels a live transfer of a locked home and tells `notifiedSide`. */
 export async function markTransferCancelled(dependencies, transaction, transfer, notifiedSide) {
   await updateTransfer(transaction, { ...transfer, status: "cancelled" });
-  await notifyTransfer(dependencies, transaction, transfer, { event: "cancelled", side: notifiedSide });
+  await notifyTransfer(dependencies, transaction, transfer, {
+    event: "cancelled",
+    side: notifiedSide,
+  });
 }
 
 export function cancelTransfer(dependencies, user, transferId) {

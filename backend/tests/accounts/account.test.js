@@ -1,5 +1,14 @@
 import { createApiClient, getBody } from "../support/apiClient.js";
-import { createEmail, createEntry, createHome, createOwner, createPhoto, createUser, PASSWORD, readMailedCode } from "../support/factories.js";
+import {
+  createEmail,
+  createEntry,
+  createHome,
+  createOwner,
+  createPhoto,
+  createUser,
+  PASSWORD,
+  readMailedCode,
+} from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 
 const server = useTestServer();
@@ -42,7 +51,9 @@ describe("e-mail address", () => {
   test("a changed one is unverified", async () => {
     const client = await createUser(server);
 
-    const user = await getBody(client.put("/me/email", { email: createEmail(), password: PASSWORD }));
+    const user = await getBody(
+      client.put("/me/email", { email: createEmail(), password: PASSWORD }),
+    );
 
     expect(user.isEmailVerified).toBe(false);
   });
@@ -59,7 +70,10 @@ describe("password change", () => {
   test("returns 403 for a wrong current password", async () => {
     const client = await createUser(server);
 
-    const response = await client.put("/me/password", { password: "wrong", newPassword: "a new password" });
+    const response = await client.put("/me/password", {
+      password: "wrong",
+      newPassword: "a new password",
+    });
 
     expect([response.status, response.body.code]).toEqual([403, "wrong_password"]);
   });
@@ -115,11 +129,15 @@ describe("account deletion", () => {
 
   test("keeps the chain head as a leaf with no home", async () => {
     const owner = await createOwner(server);
-    const chain = await server.database.queryOne("SELECT * FROM home_chains WHERE home_id = $1", [owner.home.id]);
+    const chain = await server.database.queryOne("SELECT * FROM home_chains WHERE home_id = $1", [
+      owner.home.id,
+    ]);
 
     await deleteAccount(owner);
 
-    const leaf = await server.database.queryOne("SELECT * FROM home_chains WHERE leaf_index = $1", [chain.leafIndex]);
+    const leaf = await server.database.queryOne("SELECT * FROM home_chains WHERE leaf_index = $1", [
+      chain.leafIndex,
+    ]);
     expect(leaf).toEqual({ ...chain, homeId: null });
   });
 });

@@ -55,7 +55,9 @@ describe("sign-up", () => {
   test("does not store the token itself", async () => {
     const { token } = await createUser(server);
 
-    expect(JSON.stringify(await server.database.query("SELECT * FROM tokens"))).not.toContain(token);
+    expect(JSON.stringify(await server.database.query("SELECT * FROM tokens"))).not.toContain(
+      token,
+    );
   });
 });
 
@@ -131,13 +133,16 @@ describe("code sign-in", () => {
   test.each([
     [4, 200],
     [5, 401],
-  ])("after %i wrong attempts responds to the right code with %i", async (count, expectedStatus) => {
-    const email = createEmail();
-    const code = await requestCode(email);
-    for (let index = 0; index < count; index += 1) await logInWithCode(email, getOtherCode(code));
+  ])(
+    "after %i wrong attempts responds to the right code with %i",
+    async (count, expectedStatus) => {
+      const email = createEmail();
+      const code = await requestCode(email);
+      for (let index = 0; index < count; index += 1) await logInWithCode(email, getOtherCode(code));
 
-    expect((await logInWithCode(email, code)).status).toBe(expectedStatus);
-  });
+      expect((await logInWithCode(email, code)).status).toBe(expectedStatus);
+    },
+  );
 
   test("returns 429 for a sixth code request in a row", async () => {
     const email = createEmail();

@@ -1,5 +1,11 @@
 import { hashEvent } from "../../services/chain/hashes.js";
-import { buildEntry, createEntry, createOwner, createSystem, createTask } from "../support/factories.js";
+import {
+  buildEntry,
+  createEntry,
+  createOwner,
+  createSystem,
+  createTask,
+} from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 
 const server = useTestServer();
@@ -27,7 +33,13 @@ test("each change to an entry appends one event", async () => {
   await owner.delete(`/entries/${id}`);
   await owner.post(`/entries/${id}/restore`);
 
-  expect(await listEventKinds()).toEqual(["home_created", "entry_created", "entry_updated", "entry_deleted", "entry_restored"]);
+  expect(await listEventKinds()).toEqual([
+    "home_created",
+    "entry_created",
+    "entry_updated",
+    "entry_deleted",
+    "entry_restored",
+  ]);
 });
 
 test("a system appends an event only when a hashed field changes", async () => {
@@ -55,7 +67,12 @@ test("concurrent writes form one unbroken chain", async () => {
   await Promise.all(Array.from({ length: 20 }, () => createEntry(owner)));
 
   const events = await listEvents();
-  const hashes = events.map((event) => hashEvent({ ...event, recordedAt: event.recordedAt.toISOString() }));
+  const hashes = events.map((event) =>
+    hashEvent({ ...event, recordedAt: event.recordedAt.toISOString() }),
+  );
   expect(events).toHaveLength(21);
-  expect([...events.map(({ previousHash }) => previousHash), events[0].headHash]).toEqual([null, ...hashes]);
+  expect([...events.map(({ previousHash }) => previousHash), events[0].headHash]).toEqual([
+    null,
+    ...hashes,
+  ]);
 });

@@ -4,7 +4,14 @@ import { createEntry, createOwner, createSystem, createTask } from "../support/f
 import { useTestServer } from "../support/testServer.js";
 
 const server = useTestServer();
-const NO_CHANGES = { home: null, systems: [], entries: [], tasks: [], anchors: [], dailyScores: [] };
+const NO_CHANGES = {
+  home: null,
+  systems: [],
+  entries: [],
+  tasks: [],
+  anchors: [],
+  dailyScores: [],
+};
 
 function readFeed(owner, cursor) {
   return getBody(owner.get(`/homes/${owner.home.id}/changes`).query({ cursor }));
@@ -56,7 +63,9 @@ test("returns a deleted entry", async () => {
 
   await owner.delete(`/entries/${entry.id}`);
 
-  expect((await readFeed(owner, cursor)).entries).toMatchObject([{ deletedAt: expect.any(String) }]);
+  expect((await readFeed(owner, cursor)).entries).toMatchObject([
+    { deletedAt: expect.any(String) },
+  ]);
 });
 
 test("returns a new anchor that covers the entry", async () => {
@@ -64,7 +73,9 @@ test("returns a new anchor that covers the entry", async () => {
 
   await getBody(server.guest.post("/dev/anchor"));
 
-  expect((await readFeed(owner, cursor)).anchors).toMatchObject([{ eventCount: entry.eventSequence + 1 }]);
+  expect((await readFeed(owner, cursor)).anchors).toMatchObject([
+    { eventCount: entry.eventSequence + 1 },
+  ]);
 });
 
 test("delivers a large record in pages", async () => {
@@ -74,7 +85,9 @@ test("delivers a large record in pages", async () => {
   const secondPage = await readFeed(owner, firstPage.cursor);
 
   expect([firstPage.hasMore, secondPage.hasMore]).toEqual([true, false]);
-  expect([...firstPage.entries, ...secondPage.entries].map(({ id }) => id)).toEqual(owner.entries.map(({ id }) => id));
+  expect([...firstPage.entries, ...secondPage.entries].map(({ id }) => id)).toEqual(
+    owner.entries.map(({ id }) => id),
+  );
 });
 
 test("resets a cursor that is ahead of the server", async () => {

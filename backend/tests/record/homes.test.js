@@ -7,7 +7,14 @@ import { TODAY } from "../support/fakeClock.js";
 import { useTestServer } from "../support/testServer.js";
 
 const server = useTestServer();
-const PUBLIC_FACTS = { yearBuilt: 1964, sqft: 1840, beds: 3, baths: 2.5, heating: "forced_air", roofYear: 2011 };
+const PUBLIC_FACTS = {
+  yearBuilt: 1964,
+  sqft: 1840,
+  beds: 3,
+  baths: 2.5,
+  heating: "forced_air",
+  roofYear: 2011,
+};
 
 function postHome(client, fields) {
   return client.post("/homes", { id: randomUUID(), address: createAddress(), ...fields });
@@ -15,7 +22,12 @@ function postHome(client, fields) {
 
 async function createRecordedOwner(fields) {
   const address = createAddress();
-  const location = { address: address.split(",")[0], cityName: "Portland", state: "OR", zip: "97214" };
+  const location = {
+    address: address.split(",")[0],
+    cityName: "Portland",
+    state: "OR",
+    zip: "97214",
+  };
   await addPublicRecord(server.database, { ...location, ...PUBLIC_FACTS });
   return createOwner(server, { address, ...fields });
 }
@@ -28,7 +40,13 @@ describe("creating a home", () => {
   test("adds the five major systems", async () => {
     const systems = await listItems(await createOwner(server), "systems");
 
-    expect(systems.map(({ kind }) => kind).sort()).toEqual(["electrical", "hvac", "plumbing", "roof", "water_heater"]);
+    expect(systems.map(({ kind }) => kind).sort()).toEqual([
+      "electrical",
+      "hvac",
+      "plumbing",
+      "roof",
+      "water_heater",
+    ]);
   });
 
   test("keeps the ids of the draft's systems", async () => {
@@ -42,7 +60,9 @@ describe("creating a home", () => {
   test("gives the score that the draft showed", async () => {
     const { home } = await createRecordedOwner();
 
-    expect(home.score).toBe(calculateDraftScore({ ...PUBLIC_FACTS, hasPublicRecord: true }, TODAY).score);
+    expect(home.score).toBe(
+      calculateDraftScore({ ...PUBLIC_FACTS, hasPublicRecord: true }, TODAY).score,
+    );
   });
 
   test("keeps the source's values in the public record entry when the owner corrects one", async () => {
@@ -51,7 +71,10 @@ describe("creating a home", () => {
     const [entry] = await listItems(owner, "entries");
 
     expect(owner.home.yearBuilt).toBe(1970);
-    expect(entry).toMatchObject({ type: "public_record", description: expect.stringContaining("built 1964") });
+    expect(entry).toMatchObject({
+      type: "public_record",
+      description: expect.stringContaining("built 1964"),
+    });
   });
 
   test("does not let the owner edit or delete the public record entry", async () => {
@@ -71,7 +94,10 @@ describe("creating a home", () => {
   test("returns the stored home when the owner uploads another draft of it", async () => {
     const owner = await createOwner(server, { yearBuilt: 1964 });
 
-    const home = await createHome(owner, { address: owner.home.address.toUpperCase(), yearBuilt: 2000 });
+    const home = await createHome(owner, {
+      address: owner.home.address.toUpperCase(),
+      yearBuilt: 2000,
+    });
 
     expect(home).toEqual(owner.home);
   });
@@ -129,7 +155,9 @@ describe("PATCH /homes/:id", () => {
   test("ignores an owner and a score from the client", async () => {
     const owner = await createOwner(server);
 
-    const home = await getBody(owner.patch(`/homes/${owner.home.id}`, { ownerId: randomUUID(), score: 100 }));
+    const home = await getBody(
+      owner.patch(`/homes/${owner.home.id}`, { ownerId: randomUUID(), score: 100 }),
+    );
 
     expect(home).toEqual(owner.home);
   });
@@ -150,6 +178,8 @@ describe("claiming a held address", () => {
     const holder = await createOwner(server);
     const claimant = await createUser(server, { isEmailVerified: false });
 
-    expect((await claimant.post("/homes/claims", { address: holder.home.address })).status).toBe(403);
+    expect((await claimant.post("/homes/claims", { address: holder.home.address })).status).toBe(
+      403,
+    );
   });
 });

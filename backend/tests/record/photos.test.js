@@ -2,7 +2,13 @@ import { randomUUID } from "node:crypto";
 import { jest } from "@jest/globals";
 import sharp from "sharp";
 import { getBody } from "../support/apiClient.js";
-import { buildEntry, createJpeg, createOwner, createPhoto, postPhoto } from "../support/factories.js";
+import {
+  buildEntry,
+  createJpeg,
+  createOwner,
+  createPhoto,
+  postPhoto,
+} from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 
 const server = useTestServer();
@@ -43,9 +49,18 @@ test("keeps the first file when an id is uploaded again", async () => {
 });
 
 test.each([
-  ["a PNG", async () => sharp(await createJpeg()).png().toBuffer()],
+  [
+    "a PNG",
+    async () =>
+      sharp(await createJpeg())
+        .png()
+        .toBuffer(),
+  ],
   ["text", async () => Buffer.from("not an image")],
-  ["a truncated JPEG", async () => (await createJpeg({ width: 900, height: 900 })).subarray(0, 2000)],
+  [
+    "a truncated JPEG",
+    async () => (await createJpeg({ width: 900, height: 900 })).subarray(0, 2000),
+  ],
 ])("returns 400 for %s", async (_, createBytes) => {
   const response = await postPhoto(owner, await createBytes());
 
@@ -67,7 +82,10 @@ test("returns 413 for more than 50 megapixels", async () => {
 test("does not serve a file that differs from its digest", async () => {
   const photo = await createPhoto(owner);
 
-  await server.dependencies.photoStorage.write(photo.storageKey, await createJpeg({ color: "red" }));
+  await server.dependencies.photoStorage.write(
+    photo.storageKey,
+    await createJpeg({ color: "red" }),
+  );
 
   expect((await owner.get(`/photos/${photo.id}`)).body.code).toBe("photo_damaged");
 });

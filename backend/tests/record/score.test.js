@@ -15,7 +15,11 @@ const readFeed = (owner) => getBody(owner.get(`/homes/${owner.home.id}/changes`)
 async function createOwnerWithWins(dayOffsets) {
   const owner = await createOwner(server);
   for (const offset of dayOffsets) {
-    await createEntry(owner, { date: "2026-01-01", costCents: 100, capturedOn: addDays(TODAY, offset) });
+    await createEntry(owner, {
+      date: "2026-01-01",
+      costCents: 100,
+      capturedOn: addDays(TODAY, offset),
+    });
   }
   return owner;
 }

@@ -1,4 +1,8 @@
-import { eraseDisputedHome, findDisputedHome, reassignDisputedHome } from "../../services/transfers/settleDispute.js";
+import {
+  eraseDisputedHome,
+  findDisputedHome,
+  reassignDisputedHome,
+} from "../../services/transfers/settleDispute.js";
 import { createHome, createOwner, createUser } from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 import { createSale, listHomeIds } from "./transferFactories.js";
@@ -35,7 +39,12 @@ test("a reassignment refuses an unverified claimant", async () => {
 test("an erasure frees the address", async () => {
   const { home } = await createOwner(server);
 
-  await eraseDisputedHome(server.dependencies, await findDisputedHome(server.database, home.address));
+  await eraseDisputedHome(
+    server.dependencies,
+    await findDisputedHome(server.database, home.address),
+  );
 
-  expect((await createHome(await createUser(server), { address: home.address })).id).not.toBe(home.id);
+  expect((await createHome(await createUser(server), { address: home.address })).id).not.toBe(
+    home.id,
+  );
 });

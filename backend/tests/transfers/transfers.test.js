@@ -1,7 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { completeTransfersJob } from "../../jobs/completeTransfersJob.js";
 import { getBody } from "../support/apiClient.js";
-import { createEmail, createEntry, createOwner, createPhoto, createUser, PASSWORD } from "../support/factories.js";
+import {
+  createEmail,
+  createEntry,
+  createOwner,
+  createPhoto,
+  createUser,
+  PASSWORD,
+} from "../support/factories.js";
 import { TODAY } from "../support/fakeClock.js";
 import { useTestServer } from "../support/testServer.js";
 import { createSale, listHomeIds, postTransfer } from "./transferFactories.js";
@@ -40,13 +47,17 @@ describe("an offer", () => {
   test("is refused while another is live", async () => {
     const { seller } = await createSale(server);
 
-    expect((await postTransfer(seller, { buyerEmail: createEmail() })).body.code).toBe("transfer_exists");
+    expect((await postTransfer(seller, { buyerEmail: createEmail() })).body.code).toBe(
+      "transfer_exists",
+    );
   });
 
   test("is refused for the seller's own address", async () => {
     const seller = await createOwner(server);
 
-    expect((await postTransfer(seller, { buyerEmail: seller.user.email })).body.code).toBe("transfer_to_self");
+    expect((await postTransfer(seller, { buyerEmail: seller.user.email })).body.code).toBe(
+      "transfer_to_self",
+    );
   });
 
   test("cannot be accepted by the seller", async () => {
@@ -64,7 +75,9 @@ describe("acceptance on the closing date", () => {
 
     await getBody(accept());
 
-    expect((await getBody(buyer.get(`/entries?homeId=${seller.home.id}`))).items).toMatchObject([{ id, hash }]);
+    expect((await getBody(buyer.get(`/entries?homeId=${seller.home.id}`))).items).toMatchObject([
+      { id, hash },
+    ]);
     expect((await buyer.get(`/photos/${photo.id}`)).status).toBe(200);
   });
 
@@ -88,7 +101,9 @@ describe("acceptance on the closing date", () => {
 
   test("revokes the seller's share links", async () => {
     const { seller, accept } = await createSale(server);
-    const link = await getBody(seller.post("/share-links", { id: randomUUID(), homeId: seller.home.id, expiresInDays: 30 }));
+    const link = await getBody(
+      seller.post("/share-links", { id: randomUUID(), homeId: seller.home.id, expiresInDays: 30 }),
+    );
 
     await getBody(accept());
 
@@ -102,7 +117,9 @@ describe("acceptance on the closing date", () => {
 
     await getBody(accept());
 
-    const link = await getBody(buyer.post("/share-links", { id: randomUUID(), homeId: seller.home.id, expiresInDays: 30 }));
+    const link = await getBody(
+      buyer.post("/share-links", { id: randomUUID(), homeId: seller.home.id, expiresInDays: 30 }),
+    );
     expect((await getBody(server.guest.get(`/verify/${link.code}`))).status).toBe("authentic");
   });
 
