@@ -26,7 +26,7 @@ module.exports = defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ["--font-render-hinting=none"] },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: "en-US",

@@ -47,8 +47,11 @@ export async function takeEmail() {
 /** Returns an unclaimed sample home: its public facts, `street` and full `address`. */
 export async function takeSampleHome() {
   const { listFictionalHomes } = await import("../../backend/dev/fictionalHomes.js");
-  const portlandHomes = listFictionalHomes().filter(({ city }) => city === "Portland");
-  const home = portlandHomes.at(-(await takeSequenceNumber("home")));
+  const { OWNER_HOME } = await import("../../backend/dev/sampleData/owner/ownerSystems.js");
+  const availableHomes = listFictionalHomes().filter(
+    ({ address, city }) => city === "Portland" && !OWNER_HOME.address.startsWith(address),
+  );
+  const home = availableHomes.at(-(await takeSequenceNumber("home")));
   const { address: street, city, state, zip } = home;
   return { ...home, street, address: `${street}, ${city}, ${state} ${zip}` };
 }

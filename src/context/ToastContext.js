@@ -1,12 +1,5 @@
 import { createContext, useCallback, useContext, useState } from "react";
-import { StyleSheet } from "react-native";
-import { Portal, Snackbar } from "react-native-paper";
-import { Text } from "../components/common/Text";
-import { radii, sizes, spacing } from "../styles/tokens";
-import { typography } from "../styles/typography";
-
-const MESSAGE_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 8000;
+import { Toast } from "../components/common/Toast";
 
 const ToastContext = createContext(null);
 
@@ -14,32 +7,16 @@ export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
 
   const showToast = useCallback((message, options) => {
-    setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message, ...options }));
+    setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, ...options }));
   }, []);
+
+  // The action of a toast may already have shown the next one, which must stay.
+  const dismissToast = () => setToast((current) => (current === toast ? null : current));
 
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <Portal key={toast.key}>
-          <Snackbar
-            visible
-            onDismiss={() => setToast((current) => (current === toast ? null : current))}
-            duration={toast.onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-            action={
-              toast.onAction && {
-                label: toast.actionLabel,
-                labelStyle: typography.rowTitle,
-                onPress: () => toast.onAction(),
-              }
-            }
-            style={styles.snackbar}
-            wrapperStyle={styles.wrapper}
-          >
-            <Text color="inverseOnSurface">{toast.message}</Text>
-          </Snackbar>
-        </Portal>
-      )}
+      {toast && <Toast key={toast.id} {...toast} onDismiss={dismissToast} />}
     </ToastContext>
   );
 }
@@ -48,9 +25,3 @@ export function ToastProvider({ children }) {
 export function useToast() {
   return useContext(ToastContext);
 }
-
-const styles = StyleSheet.create({
-  snackbar: { borderRadius: radii.control, marginHorizontal: spacing.gutter },
-  // Clears the tab bar and a screen's pinned footer.
-  wrapper: { bottom: sizes.button + spacing.lg },
-});

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { useTheme } from "react-native-paper";
 import { OverlayProviders } from "../context/OverlayProviders";
 import { useServices } from "../context/ServicesContext";
+import { DraftRejectionToast } from "../screens/onboarding/DraftRejectionToast";
 import { createNavigationTheme } from "../styles/theme";
 import { createLinking } from "./linking";
 import { routeTable, TABS_ROUTE_NAME } from "./routeTable";
@@ -42,6 +43,7 @@ export function RootNavigator({ children }) {
             ))}
           </Stack.Group>
         </Stack.Navigator>
+        <DraftRejectionToast mode={mode} />
         {children}
       </OverlayProviders>
     </NavigationContainer>

@@ -1,8 +1,8 @@
+import { normalizeEmail } from "@homestamp/domain/emailAddress";
 import { LIMITS } from "@homestamp/domain/limits";
 import { useTranslation } from "react-i18next";
 import { PasswordField, TextField } from "../common";
 
-const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@.]+(\.[^\s@.]+)+\s*$/;
 // The server ignores spaces and hyphens, which a pasted code may have.
 const CODE_PATTERN = /^[\s-]*(\d[\s-]*){6}$/;
 
@@ -13,7 +13,8 @@ export function EmailField(fieldProps) {
       required
       name="email"
       label={t("auth.email")}
-      rules={{ pattern: { value: EMAIL_PATTERN, message: t("auth.invalidEmail") } }}
+      placeholder={t("auth.emailPlaceholder")}
+      rules={{ validate: (text) => normalizeEmail(text) !== null || t("auth.errors.invalid_email") }}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"

@@ -1,26 +1,28 @@
 import { calculateDraftScore } from "@homestamp/domain/score";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../store/device/deviceSlice";
 import { spacing } from "../../styles/tokens";
 import { splitAddress } from "../../utils/format";
 import { Column, HeroPanel, Row, ScoreDial, Text } from "../common";
 
+const NARROW_SCREEN_WIDTH = 360;
+
 export function DraftScorePanel({ draft }) {
   const { t } = useTranslation();
   const { score } = calculateDraftScore(draft, useSelector(selectToday));
   const { street, locality } = splitAddress(draft.address);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <HeroPanel>
       <Row gap={spacing.md}>
-        <ScoreDial score={score} size={108} />
+        <ScoreDial score={score} size={isNarrow ? 96 : 112} />
         <Column fill gap={spacing.xs}>
           <Text
-            variant="heading"
+            variant={isNarrow ? "section" : "heading"}
             color="onPrimary"
             maxFontSizeMultiplier={1.3}
-            style={styles.title}
           >
             {score > 0
               ? t("onboarding.prefill.earned", { count: score })
@@ -39,7 +41,3 @@ export function DraftScorePanel({ draft }) {
     </HeroPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { maxWidth: 170 },
-});

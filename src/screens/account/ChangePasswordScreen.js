@@ -36,8 +36,8 @@ export function ChangePasswordScreen({ navigation }) {
         headline={t("account.changePassword.headline")}
         message={t("account.changePassword.message")}
       />
-      <NewPasswordField control={form.control} name="newPassword" />
       {user.hasPassword && <IdentityFields control={form.control} user={user} />}
+      <NewPasswordField control={form.control} name="newPassword" />
     </FormScreen>
   );
 }

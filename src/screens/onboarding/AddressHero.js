@@ -7,6 +7,7 @@ import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { sizes, spacing } from "../../styles/tokens";
 
 const SHORT_SCREEN_HEIGHT = 720;
+const PITCH_HEIGHT_SHARE = 0.4;
 
 /** Shrinks to its top row while the keyboard is open, leaving room for the suggestions. */
 export function AddressHero({ isSignedIn }) {
@@ -14,7 +15,7 @@ export function AddressHero({ isSignedIn }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { height } = useWindowDimensions();
   const buttonProps = { variant: "plain", color: "onPrimary" };
 
   return (
@@ -44,8 +45,8 @@ export function AddressHero({ isSignedIn }) {
         </View>
       </Row>
       {!isKeyboardVisible && (
-        <Column gap={spacing.sm} style={styles.pitch}>
-          <HouseIllustration width={isShortScreen ? 140 : 216} />
+        <Column gap={spacing.sm} style={[styles.pitch, { minHeight: height * PITCH_HEIGHT_SHARE }]}>
+          <HouseIllustration width={height < SHORT_SCREEN_HEIGHT ? 140 : 216} />
           <Text
             role="heading"
             variant="title"
@@ -67,5 +68,5 @@ export function AddressHero({ isSignedIn }) {
 const styles = StyleSheet.create({
   hero: { padding: spacing.gap },
   slot: { width: sizes.touchTarget, height: sizes.touchTarget },
-  pitch: { alignItems: "center", paddingBottom: spacing.lg },
+  pitch: { alignItems: "center", justifyContent: "center", paddingBottom: spacing.lg },
 });

@@ -91,7 +91,7 @@ export function DraftRejection() {
       label: t("onboarding.setup.otherAddress"),
       onPress: () => navigation.navigate("AddressEntry"),
     },
-    { label: t("onboarding.setup.discard"), onPress: discardDraft },
+    { label: t("onboarding.setup.discardDraft"), onPress: discardDraft },
   ];
 
   return (

@@ -43,7 +43,7 @@ export function PrefillForm({ draft, note, onContinue }) {
   useEffect(() => {
     function saveDraft({ values, type }) {
       if (type === "change") {
-        dispatch(draftSaved(omitInvalidFacts(structuredClone(values), getYear(today))));
+        dispatch(draftSaved(omitInvalidFacts(values, getYear(today))));
       }
     }
     return subscribe({ formState: { values: true }, callback: saveDraft });

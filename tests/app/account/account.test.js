@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { StatusBar } from "expo-status-bar";
 import { createEntry } from "../../../src/store/record/recordWrites";
 import { FakeApiError } from "../../support/fakeServer";
 import { fillField, pressButton, renderOwnerApp } from "../../support/renderApp";
@@ -9,4 +10,53 @@ test("signs out at once when everything has synced", async () => {
   await pressButton("Sign out");
 
   expect(await screen.findByLabelText("Home address")).toBeOnTheScreen();
+});
+
+test("warns before a sign-out that would lose an unsynced entry", async () => {
+  const { store, setOnline } = await renderOwnerApp({ route: ["Account"] });
+  await setOnline(false);
+  const entry = { type: "note", date: "2020-05-01", description: "Valve is behind the dryer" };
+  await act(() => store.dispatch(createEntry(entry)));
+
+  await pressButton("Sign out");
+
+  expect(await screen.findByText("1 change hasn't synced")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Home address")).not.toBeOnTheScreen();
+});
+
+test("uses a light status bar in the dark appearance", async () => {
+  await renderOwnerApp({ route: ["Appearance"] });
+
+  await act(async () => fireEvent.press(screen.getByRole("radio", { name: "Dark" })));
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe("light");
+});
+
+test("asks for the password before changing a verified address", async () => {
+  const { server } = await renderOwnerApp({ route: ["ChangeEmail"] });
+  await fillField("New e-mail", "new@example.com");
+
+  await pressButton("Save and send code");
+
+  expect(await screen.findByText("Please fill this in.")).toBeOnTheScreen();
+  expect(server.listRequests("PUT /me/email")).toEqual([]);
+});
+
+test("stays signed in when account deletion gets a wrong password", async () => {
+  const { server, services } = await renderOwnerApp({ route: ["DeleteAccount"] });
+  server.on("POST /me/deletion", () => {
+    throw new FakeApiError(403, "wrong_password");
+  });
+  await fillField("Current password", "not the password");
+
+  await pressButton("Delete my account");
+
+  expect(await screen.findByText("That password is wrong.")).toBeOnTheScreen();
+  expect(await services.tokenStorage.getToken()).not.toBeNull();
+});
+
+test("tells a Plus member that deletion does not cancel the subscription", async () => {
+  await renderOwnerApp({ user: { plan: "plus" }, route: ["DeleteAccount"] });
+
+  expect(await screen.findByText(/doesn't cancel Plus/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeServer, FakeApiError, FakeNetworkError } from "../../support/fakeServer";
 import { fillField, pressButton, renderApp } from "../../support/renderApp";
-import { ALDER_RECORD, ALDER_SUGGESTION } from "./alderStreet";
+import { ALDER_RECORD, ALDER_SUGGESTION, renderPrefillReview } from "./alderStreet";
 
 async function submitAddress(handleLookup) {
   const server = createFakeServer();
@@ -20,13 +20,7 @@ function createMissHandler(details) {
 }
 
 test("opens Prefill Review from a suggestion", async () => {
-  const server = createFakeServer();
-  server.on("GET /addresses", () => ({ items: [ALDER_SUGGESTION] }));
-  server.on("GET /lookup", () => ALDER_RECORD);
-  await renderApp({ server });
-
-  await fillField("Home address", "418 ald");
-  await pressButton(/418 Alder Street/);
+  await renderPrefillReview();
 
   expect(await screen.findByLabelText("Year built")).toHaveDisplayValue("1964");
 });

@@ -14,6 +14,7 @@ export function Input({ style, ...inputProps }) {
       style={[
         styles.input,
         { color: colors.text },
+        !inputProps.value && styles.empty,
         inputProps.multiline && styles.multiline,
         style,
       ]}
@@ -32,5 +33,6 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  empty: { fontFamily: fontFamilies.medium },
   multiline: { minHeight: 84, marginTop: 2, textAlignVertical: "top" },
 });

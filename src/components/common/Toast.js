@@ -1,0 +1,39 @@
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { Portal, Snackbar } from "react-native-paper";
+import { radii, sizes, spacing } from "../../styles/tokens";
+import { typography } from "../../styles/typography";
+import { Text } from "./Text";
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+export function Toast({ message, actionLabel, onAction, onDismiss }) {
+  const action = onAction && {
+    label: actionLabel,
+    labelStyle: typography.rowTitle,
+    onPress: () => onAction(),
+  };
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Snackbar
+          visible
+          action={action}
+          duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+          onDismiss={onDismiss}
+          style={styles.snackbar}
+          wrapperStyle={styles.wrapper}
+        >
+          <Text color="inverseOnSurface">{message}</Text>
+        </Snackbar>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  // The margin clears the tab bar and a screen's pinned footer.
+  wrapper: { position: "relative", marginBottom: sizes.button + spacing.lg },
+  snackbar: { borderRadius: radii.control, marginHorizontal: spacing.gutter },
+});

@@ -1,0 +1,23 @@
+import { render, screen } from "@testing-library/react-native";
+import { PaperProvider } from "react-native-paper";
+import { QueryState, Text } from "../../../src/components/common";
+
+const NETWORK_ERROR = { status: null, isNetworkError: true };
+const NOT_FOUND_ERROR = { status: 404, code: "not_found" };
+
+test.each([
+  ["data", { currentData: ["Quote"] }, "Quote"],
+  ["the empty state", { currentData: [] }, "No quotes"],
+  ["the offline state when nothing was loaded", { error: NETWORK_ERROR }, "You're offline"],
+  ["earlier data while offline", { currentData: ["Quote"], error: NETWORK_ERROR }, "Quote"],
+  ["a refusal over earlier data", { currentData: ["Quote"], error: NOT_FOUND_ERROR }, /removed/],
+])("shows %s", (_title, query, expectedText) => {
+  render(
+    <QueryState query={query} isEmpty={(items) => !items.length} empty={<Text>No quotes</Text>}>
+      {(items) => <Text>{items[0]}</Text>}
+    </QueryState>,
+    { wrapper: PaperProvider },
+  );
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
