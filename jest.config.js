@@ -16,7 +16,6 @@ function createAppProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/tests"],
     testMatch: ["<rootDir>/tests/app/**/*.test.js"],
-    modulePaths: ["<rootDir>/node_modules/expo/node_modules"],
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/setup.js"],

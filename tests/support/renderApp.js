@@ -93,7 +93,10 @@ export async function renderOwnerApp({ user, home: homeValues, arrange, route } 
 
 export async function pressButton(name) {
   const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not returned: it may be waiting for the answer to a dialog.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export async function fillField(label, text) {

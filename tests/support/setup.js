@@ -9,6 +9,7 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("@react-native-community/datetimepicker", () => () => null);
 // The real createURL reads the scheme from the native build's manifest.
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),

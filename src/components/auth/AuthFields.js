@@ -14,7 +14,9 @@ export function EmailField(fieldProps) {
       name="email"
       label={t("auth.email")}
       placeholder={t("auth.emailPlaceholder")}
-      rules={{ validate: (text) => normalizeEmail(text) !== null || t("auth.errors.invalid_email") }}
+      rules={{
+        validate: (text) => normalizeEmail(text) !== null || t("auth.errors.invalid_email"),
+      }}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"

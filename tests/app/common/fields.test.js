@@ -9,8 +9,6 @@ import { ServicesContext } from "../../../src/context/ServicesContext";
 import { datePicker } from "../../../src/services/device/datePicker";
 import { fillField, pressButton } from "../../support/renderApp";
 
-jest.mock("@react-native-community/datetimepicker", () => () => null);
-
 const isIos = Platform.OS === "ios";
 
 /** Renders `Field` in a form with Save and Reset buttons. Returns the mock that Save calls. */

@@ -11,7 +11,7 @@ test.each([
   ["the offline state when nothing was loaded", { error: NETWORK_ERROR }, "You're offline"],
   ["earlier data while offline", { currentData: ["Quote"], error: NETWORK_ERROR }, "Quote"],
   ["a refusal over earlier data", { currentData: ["Quote"], error: NOT_FOUND_ERROR }, /removed/],
-])("shows %s", (_title, query, expectedText) => {
+])("shows %s", async (_title, query, expectedText) => {
   render(
     <QueryState query={query} isEmpty={(items) => !items.length} empty={<Text>No quotes</Text>}>
       {(items) => <Text>{items[0]}</Text>}
@@ -19,5 +19,5 @@ test.each([
     { wrapper: PaperProvider },
   );
 
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -9,7 +9,11 @@ import { FieldFrame } from "./FieldFrame";
 export function SelectFrame({ label, valueText, placeholder, icon, onOpen, ...frameProps }) {
   const frame = (
     <FieldFrame label={label} right={<Icon name={icon} color="textSecondary" />} {...frameProps}>
-      <Text aria-hidden color={valueText ? "text" : "textSecondary"} style={Boolean(valueText) && styles.value}>
+      <Text
+        aria-hidden
+        color={valueText ? "text" : "textSecondary"}
+        style={Boolean(valueText) && styles.value}
+      >
         {valueText ?? placeholder}
       </Text>
     </FieldFrame>
