@@ -5,22 +5,34 @@ import { HAZARD_RULES } from "./hazards/rules.js";
 // In tokens: about one long sentence, so unrelated remarks in a long text do not combine.
 const DEFAULT_DISTANCE = 18;
 
-function findIndexes(indexesByConcept, term) {
-  return term.split(" ").flatMap((concept) => indexesByConcept.get(concept) ?? []);
+const PARSED_RULES = Object.entries(HAZARD_RULES).map(([hazardCode, rules]) => ({
+  hazardCode,
+  rules: rules.map(({ all, within = DEFAULT_DISTANCE, unless = "" }) => ({
+    terms: all.map((term) => term.split(" ")),
+    distance: within,
+    exceptions: unless.split(" "),
+  })),
+}));
+
+function findIndexes(indexesByConcept, concepts) {
+  return concepts.flatMap((concept) => indexesByConcept.get(concept) ?? []);
 }
 
 function hasIndexWithin(indexes, anchorIndex, distance) {
   return indexes.some((index) => Math.abs(index - anchorIndex) <= distance);
 }
 
-function matchesRule(indexesByConcept, { all, within = DEFAULT_DISTANCE, unless = "" }) {
-  const [anchorIndexes, ...requiredIndexLists] = all.map((term) =>
+function matchesRule(indexesByConcept, { terms, distance, exceptions }) {
+  if (!terms.every((term) => term.some((concept) => indexesByConcept.has(concept)))) {
+    return false;
+  }
+  const [anchorIndexes, ...requiredIndexLists] = terms.map((term) =>
     findIndexes(indexesByConcept, term),
   );
-  const exceptionIndexes = findIndexes(indexesByConcept, unless);
+  const exceptionIndexes = findIndexes(indexesByConcept, exceptions);
   return anchorIndexes.some(
     (anchorIndex) =>
-      requiredIndexLists.every((indexes) => hasIndexWithin(indexes, anchorIndex, within)) &&
+      requiredIndexLists.every((indexes) => hasIndexWithin(indexes, anchorIndex, distance)) &&
       !hasIndexWithin(exceptionIndexes, anchorIndex, DEFAULT_DISTANCE),
   );
 }
@@ -32,7 +44,7 @@ function matchesRule(indexesByConcept, { all, within = DEFAULT_DISTANCE, unless 
  */
 export function detectHazards(text) {
   const indexesByConcept = findConcepts(text);
-  return Object.entries(HAZARD_RULES)
-    .filter(([, rules]) => rules.some((rule) => matchesRule(indexesByConcept, rule)))
-    .map(([hazardCode]) => describeHazard(hazardCode));
+  return PARSED_RULES
+    .filter(({ rules }) => rules.some((rule) => matchesRule(indexesByConcept, rule)))
+    .map(({ hazardCode }) => describeHazard(hazardCode));
 }

@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import path from "node:path";
+import { resolveArgumentPath } from "../config.js";
 import { evaluateCases } from "../services/diagnosis/engine/evaluateCases.js";
 
 const [casesArgument] = process.argv.slice(2);
@@ -9,8 +9,7 @@ if (!casesArgument) {
   process.exit(2);
 }
 
-// npm runs a script in its package's directory; INIT_CWD is where the command was typed.
-const casesPath = path.resolve(process.env.INIT_CWD ?? ".", casesArgument);
+const casesPath = resolveArgumentPath(casesArgument);
 
 try {
   const cases = JSON.parse(await readFile(casesPath, "utf8"));

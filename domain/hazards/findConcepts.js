@@ -1,4 +1,7 @@
-import { createPhraseMatcher } from "../text/createPhraseMatcher.js";
+import {
+  createOverlappingPhraseMatcher,
+  createPhraseMatcher,
+} from "../text/createPhraseMatcher.js";
 import { tokenize } from "../text/tokenize.js";
 import { QUALIFIERS, SIGNS } from "./signs.js";
 import { SUBJECTS } from "./subjects.js";
@@ -11,38 +14,44 @@ const NEGATIONS = new Set(
 // The only words that a negation passes over. Any other word ends it, so "no heat smell gas" alerts.
 const NEGATION_FILLERS = new Set(
   tokenize(
-    `a an any or nor of like is be been get got to seem look feel see hear notice detect sign
-    visible obvious noticeable strong weird odd unusual even really actually gas`.replace(
-      /\s+/g,
-      " ",
-    ),
+    "a an any or nor of like is be been get got to seem look feel see hear notice detect sign mark " +
+      "visible obvious noticeable strong weird odd unusual even really actually gas",
   ),
 );
 
-const matchSigns = createPhraseMatcher({
-  ...SIGNS,
-  harmless: `${SUBJECTS.harmless}, ${SUBJECTS.smokeAlarm}, ${SUBJECTS.burner}, hot water, warm water, hot tap, hot side`,
+// "smoke alarm" does not report smoke, nor "hot water" heat.
+const matchLookalikes = createPhraseMatcher({
+  harmless: SUBJECTS.harmless,
+  smokeAlarm: SUBJECTS.smokeAlarm,
+  hotWater: SUBJECTS.hotWater,
 });
+const matchSigns = createOverlappingPhraseMatcher(SIGNS);
 const matchSubjects = createPhraseMatcher(SUBJECTS);
-const matchQualifiers = createPhraseMatcher(QUALIFIERS);
+const matchQualifiers = createOverlappingPhraseMatcher(QUALIFIERS);
+
+function listCoveredIndexes(matches) {
+  const indexLists = matches.map(({ startIndex, endIndex }) =>
+    Array.from({ length: endIndex - startIndex }, (_, offset) => startIndex + offset),
+  );
+  return new Set(indexLists.flat());
+}
+
+function findSigns(tokens) {
+  const lookalikeIndexes = listCoveredIndexes(matchLookalikes(tokens));
+  return matchSigns(tokens).filter((sign) => !lookalikeIndexes.has(sign.startIndex));
+}
 
 /** @returns {Set<number>} The indexes of the tokens that the text denies, as in "no gas smell". */
-export function findNegatedIndexes(tokens, signs = matchSigns(tokens)) {
-  const signsByStartIndex = new Map(
-    signs
-      .filter((sign) => !sign.concepts.includes("harmless"))
-      .map((sign) => [sign.startIndex, sign]),
-  );
+function findNegatedIndexes(tokens, signs) {
+  const signIndexes = listCoveredIndexes(signs);
   const negatedIndexes = new Set();
   let isNegating = false;
-  let signEndIndex = 0;
   tokens.forEach((token, index) => {
-    signEndIndex = signsByStartIndex.get(index)?.endIndex ?? signEndIndex;
-    isNegating &&= index < signEndIndex || NEGATION_FILLERS.has(token);
-    if (isNegating) {
+    if (isNegating && (signIndexes.has(index) || NEGATION_FILLERS.has(token))) {
       negatedIndexes.add(index);
+    } else {
+      isNegating = NEGATIONS.has(token) && !signIndexes.has(index);
     }
-    isNegating ||= NEGATIONS.has(token) && index >= signEndIndex;
   });
   return negatedIndexes;
 }
@@ -50,16 +59,16 @@ export function findNegatedIndexes(tokens, signs = matchSigns(tokens)) {
 /** @returns {Map<string, number[]>} The token indexes at which the text affirms each concept. */
 export function findConcepts(text) {
   const tokens = tokenize(text);
-  const signs = matchSigns(tokens);
+  const signs = findSigns(tokens);
   const negatedIndexes = findNegatedIndexes(tokens, signs);
+  const affirmedMatches = [...signs, ...matchSubjects(tokens), ...matchQualifiers(tokens)].filter(
+    (match) => !negatedIndexes.has(match.startIndex),
+  );
   const indexesByConcept = new Map();
-  for (const match of [...signs, ...matchSubjects(tokens), ...matchQualifiers(tokens)]) {
-    if (negatedIndexes.has(match.startIndex)) {
-      continue;
-    }
-    for (const concept of match.concepts) {
+  for (const { concepts, startIndex } of affirmedMatches) {
+    for (const concept of concepts) {
       const indexes = indexesByConcept.get(concept) ?? [];
-      indexes.push(match.startIndex);
+      indexes.push(startIndex);
       indexesByConcept.set(concept, indexes);
     }
   }

@@ -1,5 +1,10 @@
 import { tokenize } from "./tokenize.js";
 
+/**
+ * `endIndex` is exclusive.
+ * @typedef {{concepts: string[], startIndex: number, endIndex: number}} PhraseMatch
+ */
+
 function createNode() {
   return { concepts: [], children: new Map() };
 }
@@ -21,23 +26,23 @@ function buildTrie(vocabulary) {
   return root;
 }
 
-function findLongestMatch(root, tokens, startIndex) {
-  let match = null;
+/** @returns {PhraseMatch[]} The phrases that start at `startIndex`, shortest first. */
+function findMatchesAt(root, tokens, startIndex) {
+  const matches = [];
   let node = root.children.get(tokens[startIndex]);
   for (let endIndex = startIndex + 1; node; endIndex += 1) {
     if (node.concepts.length > 0) {
-      match = { concepts: node.concepts, startIndex, endIndex };
+      matches.push({ concepts: node.concepts, startIndex, endIndex });
     }
     node = node.children.get(tokens[endIndex]);
   }
-  return match;
+  return matches;
 }
 
 /**
  * The longest phrase wins, so "smoke alarm" is never also read as "smoke".
  * @param {Record<string, string>} vocabulary Comma-separated phrases by concept.
- * @returns {(tokens: string[]) => {concepts: string[], startIndex: number, endIndex: number}[]}
- *   Finds the phrases in text order, in linear time. `endIndex` is exclusive.
+ * @returns {(tokens: string[]) => PhraseMatch[]} Finds the phrases in text order, in linear time.
  */
 export function createPhraseMatcher(vocabulary) {
   const root = buildTrie(vocabulary);
@@ -46,12 +51,21 @@ export function createPhraseMatcher(vocabulary) {
     const matches = [];
     let index = 0;
     while (index < tokens.length) {
-      const match = findLongestMatch(root, tokens, index);
+      const match = findMatchesAt(root, tokens, index).pop();
       if (match) {
         matches.push(match);
       }
       index = match ? match.endIndex : index + 1;
     }
     return matches;
+  };
+}
+
+/** Like createPhraseMatcher, but "came loose" also matches "loose". */
+export function createOverlappingPhraseMatcher(vocabulary) {
+  const root = buildTrie(vocabulary);
+
+  return function matchOverlappingPhrases(tokens) {
+    return tokens.flatMap((_, index) => findMatchesAt(root, tokens, index));
   };
 }

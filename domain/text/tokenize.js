@@ -3,11 +3,13 @@ export const CLAUSE_BOUNDARY = ".";
 
 // Stemming would merge these with an unrelated word, such as "molding" with "mold".
 const UNSTEMMED_WORDS = new Set([
+  "alarming",
   "bearing",
   "ceiling",
   "dropping",
   "flashing",
   "framing",
+  "housing",
   "molding",
   "nothing",
   "siding",

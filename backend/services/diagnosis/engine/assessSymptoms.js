@@ -5,6 +5,7 @@ import { getSystemFactors } from "./getSystemFactors.js";
 import {
   findConfirmedHazardCodes,
   isHazardCode,
+  listRelatedIssueCodes,
   NOT_SURE_OPTION,
   resolveAnswer,
 } from "./questions.js";
@@ -13,29 +14,44 @@ import { scoreText } from "./scoreText.js";
 
 const SHOWN_ISSUE_COUNT = 3;
 
-// Below this, a hazard leads only because the text is vague, and it gets a question, not a banner.
-const MIN_HAZARD_PROBABILITY = 0.25;
+// Low, because a missed danger costs far more than a warning that the safety question then clears.
+const MIN_HAZARD_PROBABILITY = 0.07;
+
+// Below this, rank order is noise, and an issue of the same equipment is the better alternative.
+const MIN_ALTERNATIVE_PROBABILITY = 0.02;
 
 /** A confirmed hazard leads, and a hazard that a rule found is never left out. */
 function selectIssueCodes(ranking, confirmedCodes, ruleIssueCodes) {
   const rankedCodes = ranking.map(({ code }) => code);
-  const ruleCode = rankedCodes.find((code) => ruleIssueCodes.includes(code));
-  const issueCodes = [...confirmedCodes, rankedCodes[0], ruleCode, ...rankedCodes].filter(Boolean);
+  const relatedCodes = listRelatedIssueCodes(rankedCodes[0]);
+  const issueCodes = [
+    ...confirmedCodes,
+    rankedCodes[0],
+    ...rankedCodes.filter((code) => ruleIssueCodes.includes(code)).slice(0, 1),
+    ...rankedCodes.filter((_, index) => ranking[index].probability >= MIN_ALTERNATIVE_PROBABILITY),
+    ...rankedCodes.filter((code) => relatedCodes.includes(code)),
+    ...rankedCodes,
+  ];
   return [...new Set(issueCodes)].slice(0, SHOWN_ISSUE_COUNT);
 }
 
-function listHazards(ruleHazards, confirmedCodes, [best]) {
-  const isBestHazard = isHazardCode(best.code) && best.probability >= MIN_HAZARD_PROBABILITY;
-  const addedCodes = new Set(isBestHazard ? [...confirmedCodes, best.code] : confirmedCodes);
-  const addedHazards = [...addedCodes]
-    .filter((code) => !ruleHazards.some((hazard) => hazard.issueCode === code))
-    .map(describeHazard);
-  return [...ruleHazards, ...addedHazards];
+function findSuspectedHazardCodes(ranking) {
+  const suspect = ranking
+    .slice(0, SHOWN_ISSUE_COUNT)
+    .find(({ code, probability }) => isHazardCode(code) && probability >= MIN_HAZARD_PROBABILITY);
+  return suspect ? [suspect.code] : [];
+}
+
+function addHazards(ruleHazards, issueCodes) {
+  const addedCodes = issueCodes.filter(
+    (code) => !ruleHazards.some((hazard) => hazard.issueCode === code),
+  );
+  return [...ruleHazards, ...[...new Set(addedCodes)].map(describeHazard)];
 }
 
 /** Weighs all the evidence so far, without deciding whether to ask for more. */
 export function assessSymptoms({ text, photoText = "", systems = [], answers = [] }) {
-  const { similarities, isAboutHome } = scoreText(text);
+  const { scores, isAboutHome } = scoreText(text);
   const ruleHazards = detectHazards(text);
   const ruleIssueCodes = ruleHazards.map((hazard) => hazard.issueCode);
   const photoIssueCodes = findPhotoIssueCodes(photoText);
@@ -44,15 +60,16 @@ export function assessSymptoms({ text, photoText = "", systems = [], answers = [
   const confirmedCodes = findConfirmedHazardCodes(answers);
 
   const ranking = rankIssues({
-    similarities,
+    scores,
     ruleIssueCodes,
     photoIssueCodes,
     systemFactors,
     resolvedAnswers,
   });
   const issueCodes = selectIssueCodes(ranking, confirmedCodes, ruleIssueCodes);
-  const hasText = text.trim() !== "";
+  const hasText = /[\p{L}\p{N}]/u.test(text);
   const isUnrelated = hasText && !isAboutHome && !ruleIssueCodes.some(Boolean);
+  const suspectedCodes = hasText && !isUnrelated ? findSuspectedHazardCodes(ranking) : [];
   const evidence = {
     text: hasText,
     photo_text: photoIssueCodes.includes(issueCodes[0]),
@@ -65,7 +82,7 @@ export function assessSymptoms({ text, photoText = "", systems = [], answers = [
     ranking,
     issueCodes,
     isHazardReported: [...confirmedCodes, ...ruleIssueCodes].includes(issueCodes[0]),
-    hazards: isUnrelated ? ruleHazards : listHazards(ruleHazards, confirmedCodes, ranking),
+    hazards: addHazards(ruleHazards, [...confirmedCodes, ...suspectedCodes]),
     askedQuestions: resolvedAnswers.map(({ question }) => question),
     basedOn: Object.keys(evidence).filter((source) => evidence[source]),
   };

@@ -6,7 +6,7 @@ const MAX_QUESTION_COUNT = 3;
 const DECISIVE_PROBABILITY = 0.8;
 
 // In bits. A question that yields less is not worth the owner's tap.
-const MIN_INFORMATION_GAIN = 0.3;
+const MIN_INFORMATION_GAIN = 0.2;
 
 // For each question, the indexes of the true options by issue code. The issues absent from a
 // question share the answer "None of these".
@@ -30,7 +30,10 @@ function calculateEntropy(probabilities) {
     .reduce((entropy, probability) => entropy - probability * Math.log2(probability), 0);
 }
 
-/** The mutual information of the answer and the issue. */
+/**
+ * The mutual information of the answer and the issue, discounted by the chance that the question
+ * does not apply: "What is the toilet doing?" is a poor question for an owner with a dryer fault.
+ */
 function calculateInformationGain(question, probabilitiesByCode) {
   const optionProbabilities = question.options.map(() => 0);
   let noneProbability = 1;
@@ -43,7 +46,8 @@ function calculateInformationGain(question, probabilitiesByCode) {
       optionProbabilities[index] += probability / optionIndexes.length;
     }
   }
-  return calculateEntropy([...optionProbabilities, noneProbability]) - ambiguity;
+  const information = calculateEntropy([...optionProbabilities, noneProbability]) - ambiguity;
+  return information * (1 - noneProbability) ** 2;
 }
 
 function chooseDiagnosticQuestion(ranking, askedQuestions) {

@@ -1,5 +1,5 @@
 // Below 1, so a feature of a single example still counts beside a feature of all of them.
-const FREQUENCY_EXPONENT = 0.7;
+const FREQUENCY_EXPONENT = 0.4;
 
 function countFeatures(examples) {
   const counts = new Map();

@@ -32,7 +32,11 @@ export function diagnoseSymptoms(input) {
   const assessment = assessSymptoms(input);
   const { ranking, issueCodes, hazards, basedOn, isHazardReported } = assessment;
 
-  if (assessment.isUnrelated) {
+  // A fire or a fallen power line needs its advice, and no repair in the catalog fits it.
+  const isEmergencyOnly =
+    hazards.some((hazard) => hazard.issueCode === null) &&
+    ranking[0].probability < MEDIUM_CONFIDENCE_PROBABILITY;
+  if (assessment.isUnrelated || (isEmergencyOnly && !isHazardReported)) {
     return { status: "undecided", hazards };
   }
   if (!basedOn.includes("text") && !basedOn.includes("answers")) {

@@ -27,6 +27,11 @@ export function listTopicIssueCodes(topicIds) {
   return [...new Set(topicIds.flatMap((topicId) => Object.keys(TOPICS[topicId].labels)))];
 }
 
+/** @returns {string[]} The issues that a symptom question offers beside `issueCode`. */
+export function listRelatedIssueCodes(issueCode) {
+  return listTopicIssueCodes(Object.keys(TOPICS).filter((id) => issueCode in TOPICS[id].labels));
+}
+
 function createQuestion(id, text, options) {
   return { id, text, options: [...options, NONE_OPTION, NOT_SURE_OPTION] };
 }

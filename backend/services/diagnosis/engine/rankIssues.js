@@ -1,15 +1,15 @@
 import { ISSUES } from "@homestamp/domain/catalog/issues";
 import { NONE_OPTION, NOT_SURE_OPTION } from "./questions.js";
 
-// Softmax scale: a cosine similarity that is higher by 0.1 makes an issue e^3 times as likely.
-const SIMILARITY_SCALE = 30;
+// Softmax scale: a text score that is higher by 0.1 makes an issue e^2.5 times as likely.
+const SCORE_SCALE = 25;
 
 // The share of probability spread over all issues, so that answers can overturn a misread text.
 const SMOOTHING = 0.02;
 
-const RULE_MATCH_FACTOR = 10;
+const RULE_MATCH_FACTOR = 30;
 const PHOTO_MATCH_FACTOR = 4;
-const CONTRADICTED_FACTOR = 0.002;
+const CONTRADICTED_FACTOR = 0.00001;
 
 // Hazards are rarer than routine faults, so one ranks first only on evidence.
 const HAZARD_PRIOR = 0.8;
@@ -34,7 +34,7 @@ function isConsistent({ question, option }, issueCode) {
  * @returns {Ranking}
  */
 export function rankIssues({
-  similarities,
+  scores,
   ruleIssueCodes,
   photoIssueCodes,
   systemFactors,
@@ -47,7 +47,7 @@ export function rankIssues({
   const textRanking = applyFactors(
     prior,
     (code) =>
-      Math.exp(SIMILARITY_SCALE * similarities.get(code)) *
+      Math.exp(SCORE_SCALE * scores.get(code)) *
       (ruleIssueCodes.includes(code) ? RULE_MATCH_FACTOR : 1),
   ).map(({ code, probability }) => ({
     code,

@@ -1,32 +1,60 @@
-import { circuitsAndLightsPhrases } from "./circuitsAndLights.js";
-import { doorsAndWindowsPhrases } from "./doorsAndWindows.js";
-import { drainsAndPipesPhrases } from "./drainsAndPipes.js";
-import { electricalDangersPhrases } from "./electricalDangers.js";
-import { gasAndFumesPhrases } from "./gasAndFumes.js";
-import { heatingAndCoolingPhrases } from "./heatingAndCooling.js";
-import { kitchenAppliancesPhrases } from "./kitchenAppliances.js";
-import { laundryPhrases } from "./laundry.js";
-import { moistureAndPestsPhrases } from "./moistureAndPests.js";
-import { roofAndExteriorPhrases } from "./roofAndExterior.js";
-import { structurePhrases } from "./structure.js";
-import { toiletsAndFaucetsPhrases } from "./toiletsAndFaucets.js";
-import { wallsAndFloorsPhrases } from "./wallsAndFloors.js";
-import { waterHeatersPhrases } from "./waterHeaters.js";
+import { airflowPhrases } from "./airflow.js";
+import { circuitPhrases } from "./circuits.js";
+import { concreteAndMoisturePhrases } from "./concreteAndMoisture.js";
+import { cookingPhrases } from "./cooking.js";
+import { coolingPhrases } from "./cooling.js";
+import { dishwasherPhrases } from "./dishwashers.js";
+import { doorPhrases } from "./doors.js";
+import { drainPhrases } from "./drains.js";
+import { dryerPhrases } from "./dryers.js";
+import { electricalDangerPhrases } from "./electricalDangers.js";
+import { faucetPhrases } from "./faucets.js";
+import { fixturePhrases } from "./fixtures.js";
+import { floorPhrases } from "./floors.js";
+import { garageDoorPhrases } from "./garageDoors.js";
+import { gasAndFumePhrases } from "./gasAndFumes.js";
+import { gutterPhrases } from "./gutters.js";
+import { heatingPhrases } from "./heating.js";
+import { pestPhrases } from "./pests.js";
+import { pipePhrases } from "./pipes.js";
+import { pumpPhrases } from "./pumps.js";
+import { refrigeratorPhrases } from "./refrigerators.js";
+import { roofPhrases } from "./roof.js";
+import { structuralDangerPhrases } from "./structuralDangers.js";
+import { toiletPhrases } from "./toilets.js";
+import { wallPhrases } from "./walls.js";
+import { washerPhrases } from "./washers.js";
+import { waterHeaterPhrases } from "./waterHeaters.js";
+import { windowPhrases } from "./windows.js";
 
 /** Model-written descriptions of each fault in homeowners' words, by issue code. */
 export const SYMPTOM_PHRASES = {
-  ...circuitsAndLightsPhrases,
-  ...doorsAndWindowsPhrases,
-  ...drainsAndPipesPhrases,
-  ...electricalDangersPhrases,
-  ...gasAndFumesPhrases,
-  ...heatingAndCoolingPhrases,
-  ...kitchenAppliancesPhrases,
-  ...laundryPhrases,
-  ...moistureAndPestsPhrases,
-  ...roofAndExteriorPhrases,
-  ...structurePhrases,
-  ...toiletsAndFaucetsPhrases,
-  ...wallsAndFloorsPhrases,
-  ...waterHeatersPhrases,
+  ...airflowPhrases,
+  ...circuitPhrases,
+  ...concreteAndMoisturePhrases,
+  ...cookingPhrases,
+  ...coolingPhrases,
+  ...dishwasherPhrases,
+  ...doorPhrases,
+  ...drainPhrases,
+  ...dryerPhrases,
+  ...electricalDangerPhrases,
+  ...faucetPhrases,
+  ...fixturePhrases,
+  ...floorPhrases,
+  ...garageDoorPhrases,
+  ...gasAndFumePhrases,
+  ...gutterPhrases,
+  ...heatingPhrases,
+  ...pestPhrases,
+  ...pipePhrases,
+  ...pumpPhrases,
+  ...refrigeratorPhrases,
+  ...roofPhrases,
+  ...structuralDangerPhrases,
+  ...toiletPhrases,
+  ...wallPhrases,
+  ...washerPhrases,
+  ...waterHeaterPhrases,
+  ...windowPhrases,
 };

@@ -32,7 +32,8 @@ export const EQUIPMENT = {
   outdoorUnit:
     "condenser, compressor, outside unit, outdoor unit, unit outside, capacitor, fan outside",
   refrigerant: "refrigerant, freon, coolant, r22, r410a, recharge, line set, lineset, evaporator",
-  condensate: "condensate, drip pan, drain pan, drain line, air handler, indoor unit, attic unit",
+  condensate:
+    "condensate, drip pan, drain pan, drain line, air handler, indoor unit, inside unit, attic unit",
   furnace: `furnace, heater, boiler, heating, heating system, the heat, no heat, heat on, radiator,
     baseboard heater, inducer`,
   hvac: `hvac, system, air handler, indoor unit, forced air, furnace, ac, air conditioner, heat pump,
@@ -55,7 +56,8 @@ export const EQUIPMENT = {
   wallSwitch:
     "switch, light switch, lightswitch, wall switch, dimmer, toggle, rocker, three way, 3 way",
   breaker: "breaker, circuit, fuse, afci, arc fault, amp, circuit breaker",
-  panel: `panel, breaker box, fuse box, breaker panel, electrical panel, electric box, electrical box,
+  panel: `panel, breaker box, fuse box, breaker panel, electrical panel, electric box, electrical box, main box, gray box, grey box,
+   
     subpanel, load center, bus bar`,
   wire: "wire, wiring, cable, romex, cord, conductor, junction box, wire nut, electrical",
   power: "power, electricity, electric, voltage, volt, juice, current",
@@ -74,9 +76,9 @@ export const EQUIPMENT = {
   laundry: "clothes, laundry, towel, load, jeans, drum",
   oven: "oven, bake, broil, broiler, preheat, roast",
   cooktop: "stove, stovetop, stove top, cooktop, cook top, range, hob, glass top, induction",
-  microwave: "microwave, turntable, magnetron",
+  microwave: "microwave, micro, turntable, magnetron",
   disposal: "disposal, garbage disposal, disposer, garburator, insinkerator, grinder, disposall",
-  garageDoor: "garage door, overhead door, roll up door, opener, garage opener",
+  garageDoor: "garage door, overhead door, roll up door, garage, opener, garage opener",
   opener:
     "opener, garage opener, remote, clicker, wall button, trolley, liftmaster, chamberlain, genie",
   spring: "spring, torsion",

@@ -5,8 +5,8 @@ export const SYMPTOMS = {
   drip: "drip, dribble, trickle, drop of water",
   standingWater:
     "standing water, puddle, pool, pond, full of water, sitting in water, bail, inch of water",
-  clog: `clog, block up, blocked, blockage, back up, backup, backing up, stopped up, plugged up, plunge,
-    plunger, snake, auger, drano, go down, come up, overflow, gurgle`,
+  clog: `clog, block up, blocked, blockage, back up, backup, backing up, stopped up, plugged up,
+    plunge, plunger, snake, auger, drano, go down, come up, overflow, gurgle, came up`,
   empty: "drain, empty, pump out, go down",
   slow: "slow, slowly, sluggish, forever, ages, takes long, long time, longer, hours",
   weak: "weak, low pressure, pressure, barely, hardly, low flow, trickle, poor, feeble, flow, wimpy",
@@ -31,6 +31,9 @@ export const SYMPTOMS = {
   smell:
     "smell, smelly, odor, odour, stink, stinky, stench, reek, whiff, scent, fume, funk, funky, foul",
   sulfur: "rotten egg, egg, eggy, sulfur, sulphur, sulfer",
+  carcass:
+    "something died, something dead, dead animal, dead mouse, carcass, rotting meat, like death",
+  fishy: "fish, fishy, burning plastic, melting plastic, hot plastic, ozone",
   musty: "musty, earthy, dank, mildewy, stale",
   burnt: "burn, burnt, scorch, char, melt, singe, blacken, fried, smoke, acrid",
   spark: "spark, arc, arcing, flash, sizzle, crackle",
@@ -51,7 +54,7 @@ export const SYMPTOMS = {
   flicker: "flicker, blink, strobe, dim, pulse, flash, in and out",
   bright: "bright, brighten, brighter, surge, flare",
   crack: "crack, split, fracture, fissure, hairline",
-  broken: "broke, broken, snap, shatter, smash, bust, torn, tore, rip, damage, chip",
+  broken: "broke, broken, snap, shatter, smash, bust, torn, tore, rip, shred, damage, chip",
   hole: "hole, dent, gouge, puncture, punch, ding, chunk",
   gap: "gap, pull away, separate, separation, coming away, detach, daylight",
   loose:
