@@ -44,7 +44,7 @@ function matchesRule(indexesByConcept, { terms, distance, exceptions }) {
  */
 export function detectHazards(text) {
   const indexesByConcept = findConcepts(text);
-  return PARSED_RULES
-    .filter(({ rules }) => rules.some((rule) => matchesRule(indexesByConcept, rule)))
-    .map(({ hazardCode }) => describeHazard(hazardCode));
+  return PARSED_RULES.filter(({ rules }) =>
+    rules.some((rule) => matchesRule(indexesByConcept, rule)),
+  ).map(({ hazardCode }) => describeHazard(hazardCode));
 }

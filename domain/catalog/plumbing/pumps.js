@@ -62,7 +62,11 @@ export const pumpIssues = [
     tools: ["Flashlight", "Tire pressure gauge"],
     safetyNote: "The pressure switch carries 240 volts. Leave its cover on.",
     steps: [
-      { title: "Reset the breaker once", detail: "If it trips again, leave it off." },
+      {
+        title: "Reset the breaker once",
+        detail:
+          "It is a double one. A second trip means a short in the pump or its cable, so leave it off.",
+      },
       {
         title: "Read the tank gauge",
         detail: "It should rise and fall slowly between about 40 and 60 psi.",

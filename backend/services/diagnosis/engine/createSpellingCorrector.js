@@ -13,11 +13,10 @@ function listVariants(word) {
 
 /**
  * Symmetric-delete correction: two words one edit apart share a variant.
- * @param {string[]} knownWords
+ * @param {Set<string>} dictionary
  * @returns {(word: string) => string} Gives a known word one edit away, or else its argument.
  */
-export function createSpellingCorrector(knownWords) {
-  const dictionary = new Set(knownWords);
+export function createSpellingCorrector(dictionary) {
   const wordsByVariant = new Map(
     [...dictionary].flatMap((word) => listVariants(word).map((variant) => [variant, word])),
   );

@@ -22,6 +22,9 @@ const MIN_SCORE = 0.12;
 // Added to the score that an issue has to beat when the text names, say, a car or a phone.
 const UNRELATED_SUBJECT_MARGIN = 0.15;
 
+// The same, for a text that may be about something else: see mayBeOffTopic.
+const OFF_TOPIC_MARGIN = 0.08;
+
 const PHRASES_BY_LABEL = [
   ...ISSUES.map((issue) => [
     issue.code,
@@ -30,13 +33,15 @@ const PHRASES_BY_LABEL = [
   ...Object.entries(UNRELATED_PHRASES),
 ];
 
-const correctSpelling = createSpellingCorrector(
+const KNOWN_WORDS = new Set(
   [
     ...[UNRELATED_SUBJECTS, EQUIPMENT, BUILDING, CIRCUMSTANCES, SYMPTOMS].flatMap(Object.values),
     ...Object.values(ISSUE_CUES).map((cues) => cues.signs),
     ...PHRASES_BY_LABEL.flatMap(([, phrases]) => phrases),
   ].flatMap(tokenize),
 );
+
+const correctSpelling = createSpellingCorrector(KNOWN_WORDS);
 
 const classifyFeatures = createCentroidClassifier(
   new Map(
@@ -49,6 +54,13 @@ const classifyFeatures = createCentroidClassifier(
 
 const matchUnrelatedSubjects = createPhraseMatcher(UNRELATED_SUBJECTS);
 
+/** True for advice sought with no symptom, and for an unknown word where the subject should be. */
+function mayBeOffTopic({ words, subjects, symptoms, circumstances }) {
+  const seeksAdvice = circumstances.includes("advice") && symptoms.length === 0;
+  const hasUnknownSubject = subjects.length === 0 && words.some((word) => !KNOWN_WORDS.has(word));
+  return seeksAdvice || hasUnknownSubject;
+}
+
 function isAboutHomeFault({ tokens, parsedText, similarities, scores }) {
   const hasUnrelatedSubject = matchUnrelatedSubjects(tokens).length > 0;
   if (hasUnrelatedSubject && parsedText.subjects.length === 0) {
@@ -58,7 +70,9 @@ function isAboutHomeFault({ tokens, parsedText, similarities, scores }) {
     MIN_SCORE,
     ...Object.keys(UNRELATED_PHRASES).map((topic) => similarities.get(topic)),
   );
-  const margin = hasUnrelatedSubject ? UNRELATED_SUBJECT_MARGIN : 0;
+  const margin =
+    (hasUnrelatedSubject ? UNRELATED_SUBJECT_MARGIN : 0) +
+    (mayBeOffTopic(parsedText) ? OFF_TOPIC_MARGIN : 0);
   return Math.max(...scores.values()) > unrelatedScore + margin;
 }
 

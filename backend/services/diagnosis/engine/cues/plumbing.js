@@ -1,10 +1,10 @@
 export const plumbingCues = {
   toilet_flapper_worn: {
     subjects: ["toilet", "flapper"],
-    signs: `running, runs, jiggle, flapper, flap, chain, hold handle, hold lever, half flush,
-      weak flush, partial, phantom, ghost, itself, own, refills, into bowl, dye, every few,
-      every hour, half hour, minutes, periodically, tank empties, tank drains, loses water,
-      twice, handle, rubber`,
+    signs: `running, runs, jiggle, wiggle, lever, flapper, flap, chain, hold handle, hold lever,
+      half flush, weak flush, partial, phantom, ghost, itself, own, refills, into bowl, dye,
+      every few, every hour, half hour, minutes, periodically, tank empties, tank drains,
+      loses water, twice, handle, rubber`,
   },
   toilet_fill_valve_faulty: {
     subjects: ["toilet", "fillValve"],

@@ -70,6 +70,7 @@ export const CIRCUMSTANCES = {
   byItself: "by itself, on its own, randomly, random, no reason, phantom, ghost",
   old: "old, aging, worn, ancient, original, decades",
   walking: "walk, step on, footstep, stepped, underfoot",
-  advice: `recommend, best, which, should i, idea, suggestion, what kind, what type, what size, what color,
-    choose, plan, want to, looking for, thinking of, thinking about, how to, how do i, build, design`,
+  advice: `recommend, best, which, should i, idea, suggestion, what kind, what type, what size,
+    what color, choose, plan, want to, looking for, thinking of, thinking about, how to, how do i,
+    build, design, where do i, where can i, who pays, is it worth, can i, how much, how many`,
 };

@@ -1,7 +1,8 @@
 /** Fixtures, appliances and systems, as comma-separated phrases by concept. */
 export const EQUIPMENT = {
   toilet: "toilet, commode, loo, john, wc, bowl, flush, cistern, throne, potty, toilet tank",
-  flapper: "flapper, flap, flush valve, chain, jiggle, rubber seal, rubber thing, canister",
+  flapper: `flapper, flap, flush valve, chain, jiggle, rubber seal, rubber thing, canister,
+    wiggle the handle, wiggle the lever, flush handle, flush lever`,
   fillValve: "fill valve, ballcock, float, refill, fill back up, overflow tube, fluidmaster",
   tank: "tank, toilet tank, cylinder",
   faucet: "faucet, tap, spigot, spout, hose bib, bib, sillcock, hydrant, aerator, sprayer, nozzle",

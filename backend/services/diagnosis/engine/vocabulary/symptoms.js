@@ -6,7 +6,8 @@ export const SYMPTOMS = {
   standingWater:
     "standing water, puddle, pool, pond, full of water, sitting in water, bail, inch of water",
   clog: `clog, block up, blocked, blockage, back up, backup, backing up, stopped up, plugged up,
-    plunge, plunger, snake, auger, drano, go down, come up, overflow, gurgle, came up`,
+    plunge, plunger, snake, auger, drano, go down, come up, overflow, gurgle, came up, unclog,
+    unblock`,
   empty: "drain, empty, pump out, go down",
   slow: "slow, slowly, sluggish, forever, ages, takes long, long time, longer, hours",
   weak: "weak, low pressure, pressure, barely, hardly, low flow, trickle, poor, feeble, flow, wimpy",
@@ -71,6 +72,7 @@ export const SYMPTOMS = {
   fog: "fog, foggy, cloudy, haze, hazy, mist, misty, milky, condensation, steam up",
   sweat: "sweat, condensation, condense, droplet, moisture, dew",
   draft: "draft, drafty, draught, breeze, cold air coming, air leak, air coming in",
+  needsRepair: "fix, repair, replace, troubleshoot, problem, issue, acting up, get rid of",
   small: "small, thin, tiny, hairline, fine, little, slight, narrow, minor",
   large:
     "big, large, huge, wide, wider, bigger, grow, spread, massive, getting worse, cover, extensive",

@@ -1,0 +1,41 @@
+import { ISSUES } from "@homestamp/domain/catalog/issues";
+import { ISSUE_CUES } from "../../services/diagnosis/engine/cues/issueCues.js";
+import { SYMPTOM_PHRASES } from "../../services/diagnosis/engine/phrases/symptomPhrases.js";
+import {
+  DIAGNOSTIC_QUESTIONS,
+  LOCATION_QUESTION,
+} from "../../services/diagnosis/engine/questions.js";
+import { BUILDING } from "../../services/diagnosis/engine/vocabulary/building.js";
+import { EQUIPMENT } from "../../services/diagnosis/engine/vocabulary/equipment.js";
+
+const ISSUE_CODES = new Set(ISSUES.map((issue) => issue.code));
+
+test.each([
+  ["symptom phrases", Object.keys(SYMPTOM_PHRASES)],
+  ["cues", Object.keys(ISSUE_CUES)],
+  ["a location", LOCATION_QUESTION.options.flatMap((option) => option.issueCodes)],
+])("has %s for exactly the catalog's issues", (_description, codes) => {
+  expect(new Set(codes)).toEqual(ISSUE_CODES);
+});
+
+test("has at least 15 phrases for each issue", () => {
+  expect([...ISSUE_CODES].filter((code) => SYMPTOM_PHRASES[code].length < 15)).toEqual([]);
+});
+
+test("gives no phrase to two issues", () => {
+  const phrases = Object.values(SYMPTOM_PHRASES).flat();
+
+  expect(new Set(phrases).size).toBe(phrases.length);
+});
+
+test("names only vocabulary concepts as the subject of a cue", () => {
+  const subjects = Object.values(ISSUE_CUES).flatMap((cues) => cues.subjects);
+
+  expect(subjects.filter((subject) => !(subject in EQUIPMENT || subject in BUILDING))).toEqual([]);
+});
+
+test("gives each question an id of its own", () => {
+  const questionIds = DIAGNOSTIC_QUESTIONS.map((question) => question.id);
+
+  expect(new Set(questionIds).size).toBe(questionIds.length);
+});
