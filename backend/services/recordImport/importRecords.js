@@ -41,7 +41,7 @@ async function importTable(transaction, table, options, counts) {
     counts.skippedCount += includedRows.length - records.length;
   }
   if (storedCount === 0) {
-    throw new OperatorError(`${table.file}: no row is a home with an address`);
+    throw new OperatorError(`${table.file}: no row passes include and has an id and an address`);
   }
 }
 

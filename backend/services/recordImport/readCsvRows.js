@@ -62,7 +62,8 @@ function readCell(text, column, position) {
   if (text.includes("\uFFFD") || text.includes("\0")) {
     throw new OperatorError(`${position}: ${column} is not UTF-8 text; save the file as UTF-8`);
   }
-  return MISSING_VALUE.test(text) ? "" : text;
+  // Data tools write whole numbers as "101.0", also in codes, units and join keys.
+  return MISSING_VALUE.test(text) ? "" : text.replace(/^(\d+)\.0+$/, "$1");
 }
 
 /**

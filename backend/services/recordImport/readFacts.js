@@ -1,8 +1,8 @@
 import { LIMITS } from "@homestamp/domain/limits";
 import { OperatorError } from "../../errors/OperatorError.js";
 
-/** "1840", "1,840", "2.5" and "-71.1". A decimal comma is refused, not guessed. */
-const NUMBER = /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/;
+/** "1840", "1,840", "-71.1" and "4.2E+01". A decimal comma is refused, not guessed. */
+const NUMBER = /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[+-]?\d+)?$/i;
 
 /** Permits are published before a home is finished. */
 const FUTURE_YEAR_COUNT = 2;

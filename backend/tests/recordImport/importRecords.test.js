@@ -39,7 +39,8 @@ test.each([
   ["a byte order mark and CRLF", `\uFEFF${CLEAN_FILE.replaceAll("\n", "\r\n")}`],
   ["a title and empty rows", `Assessor export\n\n${CLEAN_FILE},,,\n`],
   ["other column order and case", "area , YEAR,id,address\n1840,1950,1,12 Oak St"],
-  ["a thousands separator", `${HEADER}\n1,12 Oak St,1950.0,"1,840"`],
+  ["a thousands separator", `${HEADER}\n1,12 Oak St,1950,"1,840"`],
+  ["an exponent", `${HEADER}\n1,12 Oak St,1950,1.84E+03`],
   ["the locality in the address", `${HEADER}\n1,"12 Oak St, Salem, OR 97301",1950,1840`],
 ])("reads a file with %s", async (_, content) => {
   await importFile(content);
@@ -96,6 +97,14 @@ test("leaves out rows that the include filter does not list", async () => {
   const counts = await importFile(CLEAN_FILE, buildMapping({ include: { Year: ["1950"] } }));
 
   expect(counts).toMatchObject({ recordCount: 1, excludedCount: 1, skippedCount: 0 });
+});
+
+test("reads a code that was saved with a decimal point", async () => {
+  const mapping = buildMapping({ include: { Year: ["1950"] } });
+
+  const counts = await importFile(`${HEADER}\n1,12 Oak St,1950.0,900`, mapping);
+
+  expect(counts.recordCount).toBe(1);
 });
 
 test("reads a local street type as the mapping defines it", async () => {
@@ -166,7 +175,7 @@ describe.each([
     "line 4: Address is not UTF-8",
   ],
   ["a missing column", "Id,Address,Year\n1,12 Oak St,1950", "the header lacks Area"],
-  ["no rows", HEADER, "no row is a home"],
+  ["no rows", HEADER, "no row passes include"],
 ])("a file with %s", (_, content, expectedMessage) => {
   test("is refused with the cause", async () => {
     await expect(importFile(content)).rejects.toThrow(expectedMessage);
