@@ -1,7 +1,9 @@
 import { getLocalDate } from "@homestamp/domain/dates";
 import { parseISO } from "date-fns/parseISO";
 
-function Calendar({ value, minimumDate, maximumDate, themeVariant, onChange }) {
+const INPUT_STYLE = { padding: 16, borderRadius: 20, font: "17px sans-serif" };
+
+function Calendar({ value, minimumDate, maximumDate, accentColor, themeVariant, onChange }) {
   function handleChange({ target }) {
     if (target.validity.valid) {
       onChange(parseISO(target.value));
@@ -17,7 +19,7 @@ function Calendar({ value, minimumDate, maximumDate, themeVariant, onChange }) {
       min={getLocalDate(minimumDate)}
       max={getLocalDate(maximumDate)}
       onChange={handleChange}
-      style={{ padding: 16, borderRadius: 20, fontSize: 17, colorScheme: themeVariant }}
+      style={{ ...INPUT_STYLE, border: `2px solid ${accentColor}`, colorScheme: themeVariant }}
     />
   );
 }
