@@ -22,6 +22,7 @@ describe("parseAddress", () => {
     ["12 Cañada Rd", "12 Canada Rd"],
     ["12 MLK Blvd", "12 Dr Martin Luther King Jr Blvd"],
     ["Unit 5, 12 Oak St", "12 Oak St #5"],
+    ["Apt PH 7, 12 Oak St", "12 Oak St #PH7"],
     ["12 Oak St Apt. C-304", "12 Oak St, C304"],
     ["12 Oak St, 2nd floor", "12 Oak St Fl 2"],
     ["12 Oak St\nSalem, Oregon, USA", "12 oak st salem or"],

@@ -7,7 +7,7 @@ const DESIGNATORS = String.raw`(?:${DESIGNATOR_WORD}(?: |-|(?=\d))|(?:STE|NO) (?
 /** One word, or two as in "PH 1", "C- 3B" and "3 B". */
 const UNIT_VALUE = String.raw`[A-Z]{1,3}-? \d{1,4}[A-Z]?(?= |$)|[^ ,]+(?: [A-Z](?= |$))?`;
 
-const LEADING_UNIT = new RegExp(`^${DESIGNATORS}([^ ,]+)(?: ,)? (?=\\d)`);
+const LEADING_UNIT = new RegExp(`^${DESIGNATORS}([^ ,]+(?: [^ ,]+(?= ,))?)(?: ,)? (?=\\d)`);
 const INNER_UNIT = new RegExp(`(?<=\\S \\S+) ${DESIGNATORS}(${UNIT_VALUE})`);
 const DANGLING_DESIGNATOR = new RegExp(` ${DESIGNATOR_WORD}(?= ,|$)`, "g");
 
