@@ -5,9 +5,8 @@ export const SHARE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 
 /** Reads a typed code or a pasted link, ignoring case, spaces and punctuation. */
 export function normalizeShareCode(text) {
-  const [path] = text.trim().split(/[?#]/);
-  const lastSegment = path.split("/").filter(Boolean).at(-1) ?? "";
-  return lastSegment.toUpperCase().replace(/[^A-Z0-9]/g, "");
+  const codeInLink = text.match(/\/(?:passport|verify)\/(\w+)/i)?.[1];
+  return (codeInLink ?? text).toUpperCase().replace(/[^A-Z0-9]/g, "");
 }
 
 /** "K7QM4XPD" gives "K7QM 4XPD". */

@@ -7,11 +7,8 @@ export const anchorUpgradeJob = {
   // The next hourly run is the retry.
   options: { retryLimit: 0 },
   async run(dependencies) {
-    try {
-      await confirmPendingAnchors(dependencies);
-    } finally {
-      // Catches up when the midnight job was missed or ran out of retries.
-      await anchorJob.run(dependencies);
-    }
+    await confirmPendingAnchors(dependencies);
+    // Catches up when the midnight job was missed or ran out of retries.
+    await anchorJob.run(dependencies);
   },
 };

@@ -20,7 +20,10 @@ export async function stampPendingAnchors({ database, ledger }) {
 export async function confirmPendingAnchors(dependencies) {
   const anchors = await listPendingAnchors(dependencies.database);
   for (const anchor of anchors.filter(({ ledgerProof }) => ledgerProof)) {
-    await confirmAnchor(dependencies, anchor);
+    // One anchor that can never be confirmed must not hold back the later ones.
+    await confirmAnchor(dependencies, anchor).catch((err) =>
+      dependencies.logger.warn({ err, anchorId: anchor.id }, "anchor confirmation failed"),
+    );
   }
 }
 

@@ -1,3 +1,4 @@
+import { formatCents } from "@homestamp/domain/money";
 import { presentCheck } from "../../services/passport/presentPassport.js";
 import { describeCheck } from "./describeItems.js";
 import { describeVerdict } from "./describeVerdict.js";
@@ -12,9 +13,7 @@ export function describeBundleCheck({ verdict, isChainValid, homes, systems, ent
     ...systems.map((system) =>
       describeSubject(system, ({ label, installYear }) => [label, installYear]),
     ),
-    ...entries.map((entry) =>
-      describeSubject(entry, ({ date, type, source }) => [date, type, source]),
-    ),
+    ...entries.map((entry) => describeSubject(entry, getEntryDetails)),
     !isChainValid && "The log of changes doesn't match its anchors, so no date is proven.",
     verdict.blockTime &&
       `Latest anchor: ${ledgerName} block ${verdict.blockHeight}, ${verdict.blockTime.toISOString()}`,
@@ -31,6 +30,19 @@ export function removeControlCharacters(text) {
 
 function describeSubject(subject, getDetails) {
   const { label, detail } = describeCheck(presentCheck(subject));
-  const details = subject.parts ? getDetails(subject.parts.summary.fields) : [subject.id];
+  const details = subject.parts
+    ? getDetails(subject.parts.summary.fields, subject.parts)
+    : [subject.id];
   return `[${label}] ${joinDetails([...details, detail])}`;
+}
+
+function getEntryDetails({ date, type, source }, { description, cost }) {
+  const costCents = cost?.fields?.costCents;
+  return [
+    date,
+    type,
+    source,
+    description?.fields?.description,
+    Number.isInteger(costCents) && formatCents(costCents),
+  ];
 }
