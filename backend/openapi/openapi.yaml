@@ -54,6 +54,8 @@ paths:
     $ref: "./entries.yaml#/paths/~1entries~1{id}"
   /entries/{id}/restore:
     $ref: "./entries.yaml#/paths/~1entries~1{id}~1restore"
+  /homes/{id}/export:
+    $ref: "./exports.yaml#/paths/~1homes~1{id}~1export"
   /health:
     $ref: "./health.yaml#/paths/~1health"
   /homes:

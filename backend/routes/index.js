@@ -5,6 +5,7 @@ import { createAuthRoutes } from "./authRoutes.js";
 import { createBillingRoutes } from "./billingRoutes.js";
 import { createDiagnosisRoutes } from "./diagnosisRoutes.js";
 import { createEntryRoutes } from "./entryRoutes.js";
+import { createExportRoutes } from "./exportRoutes.js";
 import { createHealthRoutes } from "./healthRoutes.js";
 import { createHomeRoutes } from "./homeRoutes.js";
 import { createImportRoutes } from "./importRoutes.js";
@@ -24,6 +25,7 @@ export const routeFactories = [
   createBillingRoutes,
   createDiagnosisRoutes,
   createEntryRoutes,
+  createExportRoutes,
   createHealthRoutes,
   createHomeRoutes,
   createImportRoutes,

@@ -1,28 +1,29 @@
-import { Piscina } from "piscina";
+import { once } from "node:events";
+import { LIMITS } from "@homestamp/domain/limits";
 import sharp from "sharp";
+import { createOcrThread } from "./createOcrThread.js";
 import { OcrError } from "./OcrError.js";
 
-const MAX_IMAGE_EDGE = 2048;
-const MAX_INPUT_PIXELS = 50_000_000;
 const DEFAULT_TIMEOUT_MS = 20_000;
-const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 /**
- * Creates the OCR adapter. Its worker thread (about 200 MB) starts with the first call and exits
- * when idle.
+ * Creates the OCR adapter, which reads one photo at a time outside the request thread.
  *
  * @param {{maxPendingCount?: number}} [options] `maxPendingCount` bounds the running and queued calls.
  */
 export function createOcr({ maxPendingCount = 8 } = {}) {
-  const pool = new Piscina({
-    filename: new URL("./ocrWorker.js", import.meta.url).href,
-    name: "recognizeText",
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_TIMEOUT_MS,
-    useAtomics: false,
-  });
-  let pendingCount = 0;
+  const thread = createOcrThread();
+  const pendingControllers = new Set();
+  let queueTail = Promise.resolve();
+
+  function enqueuePhoto(jpegBuffer, signal) {
+    const result = queueTail.then(async () => {
+      signal.throwIfAborted();
+      return thread.recognizeText(await decodeGrayImage(jpegBuffer), signal);
+    });
+    queueTail = Promise.allSettled([result]);
+    return result;
+  }
 
   /**
    * Returns the text of a photo, one printed line per line, or "" when it has none.
@@ -32,31 +33,38 @@ export function createOcr({ maxPendingCount = 8 } = {}) {
    * @param {{timeoutMs?: number}} [options] `timeoutMs` includes the time in the queue.
    */
   async function readText(jpegBuffer, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
-    if (pendingCount >= maxPendingCount) {
+    if (pendingControllers.size >= maxPendingCount) {
       throw new OcrError("busy", `maxPendingCount of ${maxPendingCount} is reached`);
     }
-    // On abort, Piscina terminates the thread that runs the task, so the CPU is released.
-    const signal = AbortSignal.timeout(timeoutMs);
-    pendingCount += 1;
+    const controller = new AbortController();
+    const { signal } = controller;
+    const timer = setTimeout(() => controller.abort(new OcrError("timeout", `timeoutMs of ${timeoutMs} elapsed`)), timeoutMs);
+    pendingControllers.add(controller);
     try {
-      return await pool.run(await decodeGrayImage(jpegBuffer), { signal });
-    } catch (error) {
-      if (signal.aborted) throw new OcrError("timeout", `timeoutMs of ${timeoutMs} elapsed`);
-      throw error;
+      const text = await Promise.race([once(signal, "abort"), enqueuePhoto(jpegBuffer, signal)]);
+      signal.throwIfAborted();
+      return text;
     } finally {
-      pendingCount -= 1;
+      clearTimeout(timer);
+      pendingControllers.delete(controller);
     }
   }
 
-  return { readText, close: () => pool.destroy() };
+  async function close() {
+    for (const controller of pendingControllers) controller.abort(new OcrError("busy", "The adapter is closed"));
+    await queueTail;
+    await thread.stop();
+  }
+
+  return { readText, close };
 }
 
 // Decoding stays outside the worker: terminating a thread during a native call can abort the process.
 async function decodeGrayImage(jpegBuffer) {
   try {
-    const { data, info } = await sharp(jpegBuffer, { limitInputPixels: MAX_INPUT_PIXELS })
+    const { data, info } = await sharp(jpegBuffer, { limitInputPixels: LIMITS.photoPixels })
       .autoOrient()
-      .resize(MAX_IMAGE_EDGE, MAX_IMAGE_EDGE, { fit: "inside", withoutEnlargement: true })
+      .resize(LIMITS.photoLongEdgePixels, LIMITS.photoLongEdgePixels, { fit: "inside", withoutEnlargement: true })
       .flatten({ background: "white" })
       .grayscale()
       .raw()

@@ -4,6 +4,7 @@
  */
 
 export const WHITE = 255;
+const MID_GRAY = 128;
 
 /** Builds a GrayImage from `getPixel(x, y)`, whose result is rounded and clamped to 0-255. */
 export function createGrayImage(width, height, getPixel) {
@@ -30,8 +31,9 @@ export function samplePixel({ pixels, width, height }, x, y) {
   return upper * (1 - weightY) + lower * weightY;
 }
 
+/** Inverts by a reciprocal, not a difference, so that light text keeps its contrast in a shadow. */
 export function invertImage(image) {
-  return { ...image, pixels: image.pixels.map((value) => WHITE - value) };
+  return { ...image, pixels: image.pixels.map((value) => (WHITE * MID_GRAY) / (value + MID_GRAY)) };
 }
 
 export function rotateHalfTurn(image) {

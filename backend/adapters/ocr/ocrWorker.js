@@ -1,11 +1,12 @@
 import { createRequire } from "node:module";
 import path from "node:path";
+import { parentPort } from "node:worker_threads";
 import { createWorker, OEM, PSM } from "tesseract.js";
 import { encodePgm, rotateHalfTurn } from "./grayImage.js";
-import { prepareImage } from "./prepareImage.js";
+import { extractTextImage, flattenLines } from "./prepareImage.js";
 
-// Upside-down text scores about 30 of 100.
-const UPRIGHT_CONFIDENCE = 50;
+// Upside-down text scores 30 to 60 of 100.
+const UPRIGHT_CONFIDENCE = 68;
 // Logos, barcodes and rows of asterisks are read as words with a low score. Lines with digits are
 // always kept, because serial numbers also score low.
 const MIN_WORDS_CONFIDENCE = 35;
@@ -22,9 +23,11 @@ await tesseract.setParameters({
   preserve_interword_spaces: "1",
 });
 
-/** The Piscina task. `photo` is a GrayImage. */
-export async function recognizeText(photo) {
-  const image = prepareImage(photo);
+parentPort.on("message", async (photo) => parentPort.postMessage(await recognizeText(photo)));
+
+/** @param {import("./grayImage.js").GrayImage} photo */
+async function recognizeText(photo) {
+  const image = extractTextImage(photo);
   if (!image) return "";
   const reading = await recognizeImage(image);
   if (reading.confidence >= UPRIGHT_CONFIDENCE) return reading.text;
@@ -33,7 +36,9 @@ export async function recognizeText(photo) {
 }
 
 async function recognizeImage(image) {
-  const { data } = await tesseract.recognize(encodePgm(image), {}, { blocks: true });
+  const page = flattenLines(image);
+  if (!page) return { text: "", confidence: 0 };
+  const { data } = await tesseract.recognize(encodePgm(page), {}, { blocks: true });
   const text = data.blocks
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)

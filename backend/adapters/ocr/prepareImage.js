@@ -10,22 +10,24 @@ import { renderLines } from "./renderLines.js";
 const INK_THRESHOLD = 190;
 
 /**
- * Turns a photo into what Tesseract reads best: straight lines of black text of one size on white,
- * without the background. The result may be upside down.
- *
- * @param {import("./grayImage.js").GrayImage} photo
- * @returns {import("./grayImage.js").GrayImage | null} null when the photo shows no text.
+ * Returns the photo's text as an evenly lit, level, dark-on-white GrayImage, which may be upside
+ * down, or null when the photo shows no text.
  */
-export function prepareImage(photo) {
+export function extractTextImage(photo) {
   // Many rating plates are light on dark, so both polarities are measured.
   const [best] = [photo, invertImage(photo)]
     .map(normalizeLighting)
     .map((image) => ({ image, text: measureText(image) }))
     .filter(({ text }) => text !== null)
     .sort((first, second) => second.text.score - first.text.score);
-  if (!best) return null;
+  return best ? levelText(best.image, best.text) : null;
+}
 
-  const image = levelText(best.image, best.text);
+/**
+ * Turns the result of `extractTextImage` into what Tesseract reads best: straight lines of one size,
+ * without the background. Returns null when it finds no line.
+ */
+export function flattenLines(image) {
   const { components, labels } = findComponents(image, INK_THRESHOLD);
   const lines = groupLines(findSegments(components));
   return lines.length > 0 ? renderLines(lines, { image, components, labels }) : null;

@@ -12,6 +12,7 @@ const MAX_LINE_COUNT = 150;
 // Multiples of the segment's height.
 const SIDE_MARGIN = 0.6;
 const MAX_CENTER_OFFSET = 0.7;
+const RULE_REACH = 0.85;
 const MAX_COMPONENT_HEIGHT = 1.6;
 
 // Receipt printers set the total in double-height or double-width type, which Tesseract misreads.
@@ -62,6 +63,7 @@ function drawStrip(page, { segment, scaleX, scaleY, left, top, width }, source) 
   for (let column = 0; column < Math.min(width, page.width - left); column += 1) {
     const x = segment.left - segment.height * SIDE_MARGIN + column / scaleX;
     const centerY = segment.getCenterY(x);
+    if (isVerticalRule(source, segment, { x, centerY })) continue;
     for (let row = 0; row < STRIP_HEIGHT; row += 1) {
       const y = centerY + (row - STRIP_HEIGHT / 2) / scaleY;
       if (isForeignInk(source, segment, { x, y, centerY })) continue;
@@ -70,11 +72,23 @@ function drawStrip(page, { segment, scaleX, scaleY, left, top, width }, source) 
   }
 }
 
+function getLabel({ image, labels }, x, y) {
+  return labels[Math.round(y) * image.width + Math.round(x)] ?? NO_COMPONENT;
+}
+
+/** True where a table's border crosses the line, which Tesseract would read as "1" or "[". */
+function isVerticalRule(source, segment, { x, centerY }) {
+  const label = getLabel(source, x, centerY);
+  const reach = segment.height * RULE_REACH;
+  const isSameInk = (y) => getLabel(source, x, y) === label;
+  return label !== NO_COMPONENT && isSameInk(centerY - reach) && isSameInk(centerY + reach);
+}
+
 /** True for a pixel of an adjacent line or of an underline. */
-function isForeignInk({ image, components, labels }, segment, { x, y, centerY }) {
-  const label = labels[Math.round(y) * image.width + Math.round(x)] ?? NO_COMPONENT;
+function isForeignInk(source, segment, { x, y, centerY }) {
+  const label = getLabel(source, x, y);
   if (label === NO_COMPONENT) return false;
-  const component = components[label];
+  const component = source.components[label];
   const maxOffset = segment.height * MAX_CENTER_OFFSET;
   // A tall component may be a glyph that touches the next line, so its part on this line is kept.
   const isTall = component.height > segment.height * MAX_COMPONENT_HEIGHT;

@@ -75,8 +75,7 @@ function createPattern(name) {
 }
 
 export const APPLIANCE_BRANDS = [
-  ...DISTINCTIVE_NAMES.map((name) => ({ name, pattern: createPattern(name) })),
-  // These are also ordinary words, places or abbreviations, so they need context.
+  // The names with a pattern of their own are also ordinary words, places or abbreviations, so they need context.
   { name: "A. O. Smith", pattern: /\bA\W{0,2}[O0]\W{0,2}Smith/i },
   { name: "GE", pattern: /^\W*GE\W*$|\bGE (appliances|profile)|general electric|geappliances/i },
   { name: "LG", pattern: /^\W*LG\b|\bLG electronics|\blg\.com/i },
@@ -86,4 +85,5 @@ export const APPLIANCE_BRANDS = [
   { name: "Richmond", pattern: /^\W*Richmond\W*$|\bRichmond (water|essential|encore)/i },
   { name: "Sharp", pattern: /^\W*Sharp\W*$|\bSharp (corp|electronics)/i },
   { name: "Wolf", pattern: /^\W*Wolf\b/i },
+  ...DISTINCTIVE_NAMES.map((name) => ({ name, pattern: createPattern(name) })),
 ];

@@ -3,7 +3,7 @@ import { repairDigits } from "./ocrText.js";
 // The lookarounds exclude parts of dates, phone numbers and percentages.
 const DECIMAL_AMOUNT_PATTERN =
   /(?<![\d/]|\d[.,:-])(?<dollars>\d{1,3}(?:[,.] ?\d{3})+|\d{1,6}|(?<=^|[\s$])) ?[.,] ?(?<cents>\d{2})(?!\d|[./-]\d| ?%)/g;
-const WHOLE_AMOUNT_PATTERN = /\$ ?(?<dollars>\d{1,3}(?:,\d{3})+|\d{1,6})(?![\d/]| ?[.,:] ?\d| \d)/g;
+const WHOLE_AMOUNT_PATTERN = /\$ ?(?<dollars>\d{1,3}(?:,\d{3})+|\d{1,4})(?![\d/]| ?[.,:] ?\d| \d)/g;
 // A faint decimal point is read as a space, a colon or a hyphen.
 const LOST_POINT_PATTERN = /(?<![\d/]|\d[.:-])(?<dollars>\d{1,4})[ :-]{1,3}(?<cents>\d{2})\W*$/g;
 

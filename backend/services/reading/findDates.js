@@ -12,6 +12,8 @@ const DATE_PATTERNS = [
   String.raw`(?<![\d.-])(?<month>\d\d?)(?<separator>[.-])(?<day>\d\d?)\k<separator>${YEAR_SOURCE}(?![.-]\d)`,
   String.raw`${MONTH_NAME_SOURCE}[. -]{0,3}(?<day>\d\d?)(?:st|nd|rd|th)?[,.'’‘"° -]{1,3}${YEAR_SOURCE}`,
   String.raw`(?<!\d)(?<day>\d\d?)[ -]?${MONTH_NAME_SOURCE}[,. -]{0,2}${YEAR_SOURCE}(?![,'’]? ?\d{4})`,
+  // Thin slashes fade first.
+  String.raw`(?<=date\W{1,4})(?<month>\d\d)[/ ]?(?<day>\d\d)[/ ]?(?<year>20\d\d)(?!\d)`,
 ].map((source) => new RegExp(source, "gi"));
 
 /**

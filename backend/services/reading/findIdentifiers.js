@@ -1,6 +1,6 @@
 const NUMBER_SUFFIX = String.raw`(?:\W{0,2}(?:number|num|n[o0°º]|#)(?![a-z\d]))?`;
 // Bilingual plates repeat the label after a slash, as in "MODEL/MODÈLE".
-const TRANSLATIONS = String.raw`(?: ?/ ?(?:n[o°º]\W{0,2}(?:de )?)?(?:mod[eèé]l[eo]|s[eé]rie)\b)*`;
+const TRANSLATIONS = String.raw`(?:\.? ?/ ?(?:n[o°º]\W{0,2}(?:de )?)?(?:mod[eèé]l[eo]|s[eé]rie)\b)*`;
 const LABEL_SOURCES = {
   model: String.raw`m[o0]de[l1i]|m[o0]d|m ?/ ?n|e-nr`,
   serialNumber: String.raw`ser[il1]a[l1i]|ser|s ?/ ?n|sn`,
@@ -13,12 +13,15 @@ const LABEL_PATTERNS = Object.entries(LABEL_SOURCES).map(([field, source]) => ({
   ),
 }));
 
-const IDENTIFIER_PATTERN = /^[A-Z\d][A-Z\d./*-]{2,38}[A-Z\d*]$/;
-const RATING_PATTERN =
-  /^[\d.,/-]+(V|VAC|VOLTS?|HZ|W|KW|A|AMPS?|PSIG?|BTUH?|GAL|LBS?|OZ)$|^\d\d?\/(\d\d?\/)?\d+$|^R-?\d{2,3}A?$/;
+const UNIT = String.raw`(?:V|VAC|VOLTS?|HZ|W|KW|A|AMPS?|PSIG?|BTUH?|GAL|LBS?|OZ)\b`;
+const RATING_PATTERN = new RegExp(String.raw`^[\d.,/-]+${UNIT}|^\d\d?/(\d\d?/)?\d+$|^R-?\d{2,3}A?$`);
 // Some makers print the number in groups, as in "GCV 40 300" or "WD 1234567".
-const GROUP_PATTERN = /^[A-Z\d-]*\d[A-Z\d-]*$/;
-const LEADING_GROUP_PATTERN = /^[A-Z]{1,4}$/;
+const LETTER_GROUP = "[A-Z]{1,4} ";
+const MAIN_GROUP = String.raw`(?=[A-Z./-]*\d)[A-Z\d][A-Z\d./*-]*`;
+const SHORT_GROUP = String.raw` [A-Z\d-]{0,6}\d(?![\w./]| ${UNIT})`;
+const IDENTIFIER_PATTERN = new RegExp(String.raw`\b(?:${LETTER_GROUP})?${MAIN_GROUP}(?:${SHORT_GROUP})*`, "g");
+const MIN_LENGTH = 4;
+const MAX_LENGTH = 40;
 
 /**
  * Finds the values labelled as model and serial number, beside their labels or in the line below.
@@ -54,36 +57,29 @@ function findLabels(line) {
 }
 
 function splitColumns(text) {
-  return text.split(/ {2,}|\s*\|\s*/).filter((column) => /\w/.test(column));
+  return text.split(/ {2,}|\s*[|[\]]\s*/).filter((column) => /\w/.test(column));
 }
 
 function parseValueRow(headingLine, labels, valueLine) {
   if (findLabels(valueLine).length > 0) return [];
   const columns = splitColumns(valueLine);
-  if (columns.length === splitColumns(headingLine).length && columns.length >= labels.length) {
-    return labels.map(({ end }) =>
-      parseIdentifier(columns[splitColumns(headingLine.slice(0, end)).length - 1]),
-    );
-  }
-  return valueLine.split(/\s+/).map(parseIdentifier).filter(Boolean);
+  const columnIndexes = labels.map(({ end }) => splitColumns(headingLine.slice(0, end)).length - 1);
+  const isAligned =
+    columns.length === splitColumns(headingLine).length && new Set(columnIndexes).size === labels.length;
+  if (isAligned) return columnIndexes.map((index) => parseIdentifier(columns[index]));
+  return listIdentifiers(valueLine).map(({ value }) => value);
 }
 
+/** Returns the identifier with which `text` starts, or null. */
 function parseIdentifier(text) {
-  const [column = ""] = splitColumns(text.replace(/^[^a-z\d]+/i, ""));
-  const [firstWord, ...otherWords] = column
-    .toUpperCase()
-    .replace(/[,;:.]+(?= |$)/g, "")
-    .split(" ");
-  if (!/\d/.test(firstWord) && !LEADING_GROUP_PATTERN.test(firstWord)) return null;
+  const [first] = listIdentifiers(text.replace(/^[^a-z\d]+/i, ""));
+  return first?.index === 0 ? first.value : null;
+}
 
-  const endIndex = otherWords.findIndex(
-    (word) => !GROUP_PATTERN.test(word) || RATING_PATTERN.test(word),
-  );
-  const groups = [firstWord, ...otherWords.slice(0, endIndex < 0 ? undefined : endIndex)];
-  const compact = groups.join("");
-  const isIdentifier =
-    /\d/.test(compact) && IDENTIFIER_PATTERN.test(compact) && !RATING_PATTERN.test(compact);
-  return isIdentifier ? repairLookalikes(groups.join(" ")) : null;
+function listIdentifiers(text) {
+  return [...text.toUpperCase().matchAll(IDENTIFIER_PATTERN)]
+    .map((match) => ({ index: match.index, value: repairLookalikes(match[0].replace(/[./-]+$/, "")) }))
+    .filter(({ value }) => value.length >= MIN_LENGTH && value.length <= MAX_LENGTH && !RATING_PATTERN.test(value));
 }
 
 // Makers avoid the letters O and I next to digits, and OCR confuses them with 0 and 1.

@@ -27,7 +27,7 @@ export function findManufactureDate(lines, today) {
       if (/(install|purchase|exp)\w*\W*$/i.test(line.slice(0, match.index))) continue;
       const besideLabel = line.slice(match.index + match[0].length);
       const isHeading = /date/i.test(match[0]) && !/\d/.test(besideLabel);
-      const belowLabel = isHeading ? (lines[index + 1] ?? "").split(/ {2,}/) : [];
+      const belowLabel = isHeading ? (lines[index + 1] ?? "").split(/ {2,}|[|[\]]/) : [];
       const date = [besideLabel, ...belowLabel].map((text) => parseDate(text, today)).find(Boolean);
       if (date) return date;
     }

@@ -1,3 +1,5 @@
+import { LIMITS } from "@homestamp/domain/limits";
+
 // "due" ranks below "total" because a deposit lowers the balance but not the cost of the work.
 const SCORE_BY_ROLE = {
   grandTotal: 12,
@@ -38,7 +40,8 @@ export function rankTotals(amounts) {
   ];
   const scoreByCents = new Map();
   for (const [cents, score] of evidence) {
-    if (cents > 0) scoreByCents.set(cents, (scoreByCents.get(cents) ?? 0) + score);
+    if (cents <= 0 || cents > LIMITS.maxCostCents) continue;
+ scoreByCents.set(cents, (scoreByCents.get(cents) ?? 0) + score);
   }
   return [...scoreByCents]
     .map(([cents, score]) => ({ cents, score }))

@@ -1,0 +1,80 @@
+import fc from "fast-check";
+import { parseLabel } from "../../services/reading/parseLabel.js";
+
+function parseLines(...lines) {
+  return parseLabel(lines.join("\n"), "2027-01-10");
+}
+
+describe("model and serial number", () => {
+  const expected = { model: "WDT730PAHZ0", serialNumber: "F82104537" };
+
+  test.each([
+    ["on separate lines", "Model No. WDT730PAHZ0\nSerial No.: F82104537"],
+    ["abbreviated on one line", "MOD WDT730PAHZ0 SER F82104537 TYPE 576-0"],
+    ["as M/N and S/N", "M/N:WDT730PAHZ0\nS/N F82104537"],
+    ["with bilingual labels", "MODEL/MODÈLE WDT730PAHZ0\nSERIAL NO./NO. DE SÉRIE F82104537"],
+    ["under their headings", "ITEM ID   MODEL NUMBER   SERIAL NUMBER\n9211459   WDT730PAHZ0   F82104537"],
+    ["under headings without column gaps", "SERIAL NUMBER MODEL NUMBER\nF82104537 WDT730PAHZ0"],
+    ["before electrical ratings", "MODEL WDT730PAHZ0 120 V 60 Hz\nSERIAL F82104537 60Hz"],
+    ["with OCR errors", "M0DEL ~~ WDT73OPAHZ0\nSER1AL# F82I04537."],
+  ])("reads them %s", (_name, text) => {
+    expect(parseLines(text)).toMatchObject(expected);
+  });
+
+  test("keeps a model number that is printed in groups", () => {
+    expect(parseLines("MODEL GCV 40 300").model).toBe("GCV 40 300");
+  });
+
+  test("does not take a sentence about the model for its number", () => {
+    expect(parseLines("This model complies with UL 749", "120V 60HZ").model).toBeNull();
+  });
+});
+
+describe("brand", () => {
+  test.each([
+    ["BRADFORD WHITE CORPORATION", "Bradford White"],
+    ["A.0. Smith Water Products", "A. O. Smith"],
+    ["Whir1pool", "Whirlpool"],
+    ["GE Appliances, a Haier company", "GE"],
+  ])("reads %s as %s", (line, brand) => {
+    expect(parseLines(line).brand).toBe(brand);
+  });
+
+  test("does not take a place for a brand", () => {
+    expect(parseLines("Approved in the State of New York").brand).toBeNull();
+  });
+});
+
+describe("manufacture date", () => {
+  test.each([
+    "Manufacture Date 02APR2015",
+    "MFG DATE: 04/2015",
+    "MFD 04/15",
+    "Date of Manufacture APRIL 2015",
+    "MANUFACTURED: 2015.04",
+    "GAS TYPE   BUILD DATE\nNATURAL   04/09/2015",
+  ])("reads %j as April 2015", (text) => {
+    expect(parseLines(text)).toMatchObject({ manufactureYear: 2015, manufactureMonth: 4 });
+  });
+
+  test("reads a year without a month", () => {
+    expect(parseLines("Manufactured in 2015")).toMatchObject({ manufactureYear: 2015, manufactureMonth: null });
+  });
+
+  test.each(["ANSI Z21.10.1-2013", "For units manufactured after 04/16/2015", "MFG DATE 04/2031"])(
+    "finds none in %j",
+    (line) => {
+      expect(parseLines(line).manufactureYear).toBeNull();
+    },
+  );
+});
+
+test("never returns an identifier longer than a system's field allows", () => {
+  const fragments = fc.constantFrom("MODEL", "S/N", "MFD", " ", "   ", "|", "\n", "A1", "2015", "/", "9".repeat(90));
+  const property = fc.property(fc.string({ unit: fragments, maxLength: 40 }), (text) => {
+    const { model, serialNumber } = parseLines(text);
+    expect(Math.max(model?.length ?? 0, serialNumber?.length ?? 0)).toBeLessThanOrEqual(200);
+  });
+
+  fc.assert(property, { seed: 7, numRuns: 500 });
+});
