@@ -57,11 +57,14 @@ for (let index = 0; index < receiptCount; index += 1) {
   results.push(result);
   if (options.output) await savePhoto(name, jpeg, text);
   if (Object.values(result).includes(false)) {
-    console.log(`${name}: expected ${purchase.totalCents}, ${purchase.date}, ${purchase.vendor}; read ${JSON.stringify(reading)}`);
+    console.log(
+      `${name}: expected ${purchase.totalCents}, ${purchase.date}, ${purchase.vendor}; read ${JSON.stringify(reading)}`,
+    );
   }
 }
 await ocr.close();
 
-const getRate = (metric) => Number((results.filter((result) => result[metric]).length / receiptCount).toFixed(3));
+const getRate = (metric) =>
+  Number((results.filter((result) => result[metric]).length / receiptCount).toFixed(3));
 const rates = Object.keys(results[0]).map((metric) => [metric, getRate(metric)]);
 console.log(JSON.stringify({ receiptCount, ...Object.fromEntries(rates) }));

@@ -7,5 +7,9 @@ const EXPORT_LIMIT = { name: "exports", count: 40, windowSeconds: 60 * 60 };
 
 export function createExportRoutes(dependencies) {
   const controller = createExportController(dependencies);
-  return Router().get("/homes/:id/export", limitRate(dependencies, EXPORT_LIMIT), controller.exportHome);
+  return Router().get(
+    "/homes/:id/export",
+    limitRate(dependencies, EXPORT_LIMIT),
+    controller.exportHome,
+  );
 }

@@ -38,7 +38,10 @@ export function createOcr({ maxPendingCount = 8 } = {}) {
     }
     const controller = new AbortController();
     const { signal } = controller;
-    const timer = setTimeout(() => controller.abort(new OcrError("timeout", `timeoutMs of ${timeoutMs} elapsed`)), timeoutMs);
+    const timer = setTimeout(
+      () => controller.abort(new OcrError("timeout", `timeoutMs of ${timeoutMs} elapsed`)),
+      timeoutMs,
+    );
     pendingControllers.add(controller);
     try {
       const text = await Promise.race([once(signal, "abort"), enqueuePhoto(jpegBuffer, signal)]);
@@ -51,7 +54,8 @@ export function createOcr({ maxPendingCount = 8 } = {}) {
   }
 
   async function close() {
-    for (const controller of pendingControllers) controller.abort(new OcrError("busy", "The adapter is closed"));
+    for (const controller of pendingControllers)
+      controller.abort(new OcrError("busy", "The adapter is closed"));
     await queueTail;
     await thread.stop();
   }
@@ -64,7 +68,10 @@ async function decodeGrayImage(jpegBuffer) {
   try {
     const { data, info } = await sharp(jpegBuffer, { limitInputPixels: LIMITS.photoPixels })
       .autoOrient()
-      .resize(LIMITS.photoLongEdgePixels, LIMITS.photoLongEdgePixels, { fit: "inside", withoutEnlargement: true })
+      .resize(LIMITS.photoLongEdgePixels, LIMITS.photoLongEdgePixels, {
+        fit: "inside",
+        withoutEnlargement: true,
+      })
       .flatten({ background: "white" })
       .grayscale()
       .raw()

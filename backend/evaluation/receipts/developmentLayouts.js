@@ -9,14 +9,23 @@ const homeCenter = {
     { center: purchase.vendor.toUpperCase(), isBold: true, scale: 1.3 },
     { center: purchase.street.toUpperCase() },
     { center: purchase.city.toUpperCase() },
-    { left: `${random.digits(4)} ${random.digits(5)}`, right: `${formatDate(purchase.date, "short")} ${purchase.time}` },
+    {
+      left: `${random.digits(4)} ${random.digits(5)}`,
+      right: `${formatDate(purchase.date, "short")} ${purchase.time}`,
+    },
     {},
-    ...purchase.items.map((item) => ({ left: `${random.digits(12)} ${item.name}`, right: formatDecimalDollars(item.cents) })),
+    ...purchase.items.map((item) => ({
+      left: `${random.digits(12)} ${item.name}`,
+      right: formatDecimalDollars(item.cents),
+    })),
     {},
     { middle: "SUBTOTAL", right: formatDecimalDollars(purchase.subtotalCents) },
     { middle: "SALES TAX", right: formatDecimalDollars(purchase.taxCents) },
     { middle: "TOTAL", right: formatCents(purchase.totalCents) },
-    { left: `XXXXXXXXXXXX${random.digits(4)} VISA`, right: `USD$ ${formatDecimalDollars(purchase.totalCents)}` },
+    {
+      left: `XXXXXXXXXXXX${random.digits(4)} VISA`,
+      right: `USD$ ${formatDecimalDollars(purchase.totalCents)}`,
+    },
     { isBarcode: true },
     { left: "POLICY ID  DAYS", right: "POLICY EXPIRES ON" },
     { left: "A   1       90", right: formatDate(addDays(purchase.date, 90), "padded") },
@@ -34,7 +43,10 @@ const cashRegister = {
       { isRule: true },
       ...purchase.items.flatMap((item) => [
         { left: item.name },
-        { left: `  ${item.quantity} @ ${formatDecimalDollars(item.unitCents)}`, right: `${formatDecimalDollars(item.cents)} T` },
+        {
+          left: `  ${item.quantity} @ ${formatDecimalDollars(item.unitCents)}`,
+          right: `${formatDecimalDollars(item.cents)} T`,
+        },
       ]),
       { isRule: true },
       { left: "Sub-Total:", right: formatCents(purchase.subtotalCents) },
@@ -55,7 +67,10 @@ const invoiceWithDeposit = {
     return [
       { left: purchase.vendor, right: "INVOICE", isBold: true, scale: 1.6 },
       { left: purchase.street, right: `Invoice # ${random.digits(5)}` },
-      { left: purchase.city, right: `Due date: ${formatDate(addDays(purchase.date, 30), "padded")}` },
+      {
+        left: purchase.city,
+        right: `Due date: ${formatDate(addDays(purchase.date, 30), "padded")}`,
+      },
       { left: purchase.phone, right: `Invoice date: ${formatDate(purchase.date, "padded")}` },
       {},
       { left: "Bill to", isBold: true },
@@ -63,13 +78,21 @@ const invoiceWithDeposit = {
       {},
       { left: "Description", middle: "Qty and rate", right: "Amount", isBold: true },
       { isRule: true },
-      ...purchase.items.map((item) => ({ left: item.name, middle: `${item.quantity} x ${formatCents(item.unitCents)}`, right: formatCents(item.cents) })),
+      ...purchase.items.map((item) => ({
+        left: item.name,
+        middle: `${item.quantity} x ${formatCents(item.unitCents)}`,
+        right: formatCents(item.cents),
+      })),
       { isRule: true },
       { middle: "Subtotal", right: formatCents(purchase.subtotalCents) },
       { middle: "Tax", right: formatCents(purchase.taxCents) },
       { middle: "Total", right: formatCents(purchase.totalCents) },
       { middle: "Deposit", right: `-${formatCents(depositCents)}` },
-      { middle: "Balance due", right: formatCents(purchase.totalCents - depositCents), isBold: true },
+      {
+        middle: "Balance due",
+        right: formatCents(purchase.totalCents - depositCents),
+        isBold: true,
+      },
     ];
   },
 };

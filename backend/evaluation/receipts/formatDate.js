@@ -9,5 +9,8 @@ const OPTIONS_BY_STYLE = {
 
 /** @param {keyof OPTIONS_BY_STYLE} style */
 export function formatDate(date, style) {
-  return new Date(date).toLocaleDateString("en-US", { ...OPTIONS_BY_STYLE[style], timeZone: "UTC" });
+  return new Date(date).toLocaleDateString("en-US", {
+    ...OPTIONS_BY_STYLE[style],
+    timeZone: "UTC",
+  });
 }

@@ -16,7 +16,9 @@ export async function generateReceipt(layout, seed) {
   const random = createRandom(seed);
   const purchase = createPurchase(random, layout);
   const document = renderDocument(layout.createRows(purchase, random), {
-    fontName: random.pick(layout.isService ? ["sans", "serif"] : ["inconsolata", "courier", "sans"]),
+    fontName: random.pick(
+      layout.isService ? ["sans", "serif"] : ["inconsolata", "courier", "sans"],
+    ),
     width: layout.isService ? INVOICE_WIDTH : RECEIPT_WIDTH,
   });
   return { purchase, jpeg: await photographDocument(document, chooseConditions(random)) };

@@ -21,7 +21,9 @@ const warehouseClub = {
     { left: "CASH BACK", right: "40.00" },
     { left: `TOTAL NUMBER OF ITEMS SOLD = ${purchase.items.length}` },
     { left: "TOTAL SAVINGS", right: formatCents(random.integer(100, 3000)) },
-    { left: `${formatDate(purchase.date, "padded")} ${random.integer(10, 20)}:15 ${random.digits(3)} ${random.digits(2)}` },
+    {
+      left: `${formatDate(purchase.date, "padded")} ${random.integer(10, 20)}:15 ${random.digits(3)} ${random.digits(2)}`,
+    },
   ],
 };
 
@@ -33,7 +35,10 @@ const tabletCheckout = {
     { left: purchase.city, right: purchase.time },
     { left: `Authorization: ${random.digits(6)}` },
     { isRule: true },
-    ...purchase.items.map((item) => ({ left: `${item.name} x ${item.quantity}`, right: formatCents(item.cents) })),
+    ...purchase.items.map((item) => ({
+      left: `${item.name} x ${item.quantity}`,
+      right: formatCents(item.cents),
+    })),
     { isRule: true },
     { left: "Purchase Subtotal", right: formatCents(purchase.subtotalCents) },
     { left: `State Tax (${purchase.taxPercent}%)`, right: formatCents(purchase.taxCents) },
@@ -51,7 +56,10 @@ const splitTender = {
       { center: "* CUSTOMER COPY *" },
       { center: `${purchase.vendor.toUpperCase()} #${random.digits(3)}` },
       { center: purchase.phone },
-      { left: `DATE ${formatDate(purchase.date, "short").replaceAll("/", "-")}`, right: `REG ${random.digits(2)}` },
+      {
+        left: `DATE ${formatDate(purchase.date, "short").replaceAll("/", "-")}`,
+        right: `REG ${random.digits(2)}`,
+      },
       ...listPlainItems(purchase),
       { middle: "MDSE", right: formatDecimalDollars(purchase.subtotalCents) },
       { middle: "TX", right: formatDecimalDollars(purchase.taxCents) },
@@ -98,11 +106,21 @@ const summaryFirstInvoice = {
       right: formatCents(purchase.totalCents),
     },
     {},
-    ...purchase.items.map((item) => ({ left: item.name, middle: `Qty ${item.quantity}`, right: formatCents(item.cents) })),
+    ...purchase.items.map((item) => ({
+      left: item.name,
+      middle: `Qty ${item.quantity}`,
+      right: formatCents(item.cents),
+    })),
     { middle: `Tax at ${purchase.taxPercent}%`, right: formatCents(purchase.taxCents) },
     { isRule: true },
     { left: `Reference ${random.digits(8)}. Late payments add 1.50% a month.` },
   ],
 };
 
-export const HELD_OUT_LAYOUTS = { warehouseClub, tabletCheckout, splitTender, paidServiceTicket, summaryFirstInvoice };
+export const HELD_OUT_LAYOUTS = {
+  warehouseClub,
+  tabletCheckout,
+  splitTender,
+  paidServiceTicket,
+  summaryFirstInvoice,
+};

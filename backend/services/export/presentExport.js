@@ -2,9 +2,44 @@ import { getPhotoFile } from "../bundle/bundleFormat.js";
 import { pickGivenFields } from "../fields.js";
 
 const HOME_FIELDS = ["id", "address", "yearBuilt", "sqft", "beds", "baths", "heating", "score"];
-const SYSTEM_FIELDS = ["id", "kind", "subtype", "label", "installYear", "expectedLifeYears", "nextServiceDue", "brand", "model", "serialNumber", "warrantyEndsOn", "isArchived"];
-const TASK_FIELDS = ["id", "systemId", "title", "notes", "intervalCount", "intervalUnit", "dueOn", "lastDoneOn", "isArchived"];
-const ENTRY_FIELDS = ["id", "type", "date", "description", "vendor", "costCents", "quotedCents", "systemId", "parentEntryId", "source", "firstAnchorDate"];
+const SYSTEM_FIELDS = [
+  "id",
+  "kind",
+  "subtype",
+  "label",
+  "installYear",
+  "expectedLifeYears",
+  "nextServiceDue",
+  "brand",
+  "model",
+  "serialNumber",
+  "warrantyEndsOn",
+  "isArchived",
+];
+const TASK_FIELDS = [
+  "id",
+  "systemId",
+  "title",
+  "notes",
+  "intervalCount",
+  "intervalUnit",
+  "dueOn",
+  "lastDoneOn",
+  "isArchived",
+];
+const ENTRY_FIELDS = [
+  "id",
+  "type",
+  "date",
+  "description",
+  "vendor",
+  "costCents",
+  "quotedCents",
+  "systemId",
+  "parentEntryId",
+  "source",
+  "firstAnchorDate",
+];
 
 /** Builds the content of home.json. Entries come from the passport, so they agree with the proofs. */
 export function presentExport({ exportedAt, passport, systems, tasks }) {

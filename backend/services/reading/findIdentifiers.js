@@ -14,12 +14,17 @@ const LABEL_PATTERNS = Object.entries(LABEL_SOURCES).map(([field, source]) => ({
 }));
 
 const UNIT = String.raw`(?:V|VAC|VOLTS?|HZ|W|KW|A|AMPS?|PSIG?|BTUH?|GAL|LBS?|OZ)\b`;
-const RATING_PATTERN = new RegExp(String.raw`^[\d.,/-]+${UNIT}|^\d\d?/(\d\d?/)?\d+$|^R-?\d{2,3}A?$`);
+const RATING_PATTERN = new RegExp(
+  String.raw`^[\d.,/-]+${UNIT}|^\d\d?/(\d\d?/)?\d+$|^R-?\d{2,3}A?$`,
+);
 // Some makers print the number in groups, as in "GCV 40 300" or "WD 1234567".
 const LETTER_GROUP = "[A-Z]{1,4} ";
 const MAIN_GROUP = String.raw`(?=[A-Z./-]*\d)[A-Z\d][A-Z\d./*-]*`;
 const SHORT_GROUP = String.raw` [A-Z\d-]{0,6}\d(?![\w./]| ${UNIT})`;
-const IDENTIFIER_PATTERN = new RegExp(String.raw`\b(?:${LETTER_GROUP})?${MAIN_GROUP}(?:${SHORT_GROUP})*`, "g");
+const IDENTIFIER_PATTERN = new RegExp(
+  String.raw`\b(?:${LETTER_GROUP})?${MAIN_GROUP}(?:${SHORT_GROUP})*`,
+  "g",
+);
 const MIN_LENGTH = 4;
 const MAX_LENGTH = 40;
 
@@ -65,7 +70,8 @@ function parseValueRow(headingLine, labels, valueLine) {
   const columns = splitColumns(valueLine);
   const columnIndexes = labels.map(({ end }) => splitColumns(headingLine.slice(0, end)).length - 1);
   const isAligned =
-    columns.length === splitColumns(headingLine).length && new Set(columnIndexes).size === labels.length;
+    columns.length === splitColumns(headingLine).length &&
+    new Set(columnIndexes).size === labels.length;
   if (isAligned) return columnIndexes.map((index) => parseIdentifier(columns[index]));
   return listIdentifiers(valueLine).map(({ value }) => value);
 }
@@ -78,8 +84,14 @@ function parseIdentifier(text) {
 
 function listIdentifiers(text) {
   return [...text.toUpperCase().matchAll(IDENTIFIER_PATTERN)]
-    .map((match) => ({ index: match.index, value: repairLookalikes(match[0].replace(/[./-]+$/, "")) }))
-    .filter(({ value }) => value.length >= MIN_LENGTH && value.length <= MAX_LENGTH && !RATING_PATTERN.test(value));
+    .map((match) => ({
+      index: match.index,
+      value: repairLookalikes(match[0].replace(/[./-]+$/, "")),
+    }))
+    .filter(
+      ({ value }) =>
+        value.length >= MIN_LENGTH && value.length <= MAX_LENGTH && !RATING_PATTERN.test(value),
+    );
 }
 
 // Makers avoid the letters O and I next to digits, and OCR confuses them with 0 and 1.

@@ -41,7 +41,7 @@ export function rankTotals(amounts) {
   const scoreByCents = new Map();
   for (const [cents, score] of evidence) {
     if (cents <= 0 || cents > LIMITS.maxCostCents) continue;
- scoreByCents.set(cents, (scoreByCents.get(cents) ?? 0) + score);
+    scoreByCents.set(cents, (scoreByCents.get(cents) ?? 0) + score);
   }
   return [...scoreByCents]
     .map(([cents, score]) => ({ cents, score }))

@@ -4,7 +4,13 @@ import yauzl from "yauzl";
 import { verifyBundle } from "../../services/bundle/verifyBundle.js";
 import { postImport } from "../import/importFile.js";
 import { getBody } from "../support/apiClient.js";
-import { createEntry, createOwner, createPhoto, createSystem, createTask } from "../support/factories.js";
+import {
+  createEntry,
+  createOwner,
+  createPhoto,
+  createSystem,
+  createTask,
+} from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 
 const server = useTestServer();
@@ -54,13 +60,17 @@ test("keeps a description that starts with = as text", async () => {
 test("lists systems with their serial numbers", async () => {
   await createSystem(owner, { serialNumber: "F82104537" });
 
-  expect(await downloadCsv("systems.csv")).toContainEqual(expect.objectContaining({ "serial number": "F82104537" }));
+  expect(await downloadCsv("systems.csv")).toContainEqual(
+    expect.objectContaining({ "serial number": "F82104537" }),
+  );
 });
 
 test("lists tasks", async () => {
   await createTask(owner, { title: "Clear gutters" });
 
-  expect(await downloadCsv("tasks.csv")).toContainEqual(expect.objectContaining({ title: "Clear gutters" }));
+  expect(await downloadCsv("tasks.csv")).toContainEqual(
+    expect.objectContaining({ title: "Clear gutters" }),
+  );
 });
 
 test("holds each photo under the name that home.json gives", async () => {

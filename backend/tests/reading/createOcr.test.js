@@ -1,6 +1,9 @@
 import sharp from "sharp";
 import { createOcr } from "../../adapters/ocr/createOcr.js";
-import { chooseConditions, photographDocument } from "../../evaluation/receipts/photographDocument.js";
+import {
+  chooseConditions,
+  photographDocument,
+} from "../../evaluation/receipts/photographDocument.js";
 import { createRandom } from "../../evaluation/receipts/random.js";
 import { renderDocument } from "../../evaluation/receipts/renderDocument.js";
 import { createJpeg } from "../support/factories.js";
@@ -38,7 +41,10 @@ test.each([
 });
 
 test("applies the photo's EXIF orientation", async () => {
-  const mirroredPhoto = await sharp(await createPhoto()).flop().withMetadata({ orientation: 2 }).toBuffer();
+  const mirroredPhoto = await sharp(await createPhoto())
+    .flop()
+    .withMetadata({ orientation: 2 })
+    .toBuffer();
 
   expect(await ocr.readText(mirroredPhoto, GENEROUS_TIMEOUT)).toMatch(TOTAL_LINE);
 });
@@ -48,13 +54,17 @@ test("returns no text for a photo without any", async () => {
 });
 
 test("rejects bytes that are not an image", async () => {
-  await expect(ocr.readText(Buffer.from("not a photo"))).rejects.toMatchObject({ reason: "invalidPhoto" });
+  await expect(ocr.readText(Buffer.from("not a photo"))).rejects.toMatchObject({
+    reason: "invalidPhoto",
+  });
 });
 
 test("rejects a call beyond maxPendingCount and finishes the others", async () => {
   const photo = await createJpeg();
 
-  const results = await Promise.allSettled([1, 2, 3].map(() => ocr.readText(photo, GENEROUS_TIMEOUT)));
+  const results = await Promise.allSettled(
+    [1, 2, 3].map(() => ocr.readText(photo, GENEROUS_TIMEOUT)),
+  );
 
   expect(results).toMatchObject([{ value: "" }, { value: "" }, { reason: { reason: "busy" } }]);
 });
@@ -62,7 +72,9 @@ test("rejects a call beyond maxPendingCount and finishes the others", async () =
 test("rejects at the timeout and still reads the next photo", async () => {
   const photo = await createPhoto();
 
-  await expect(ocr.readText(photo, { timeoutMs: 100 })).rejects.toMatchObject({ reason: "timeout" });
+  await expect(ocr.readText(photo, { timeoutMs: 100 })).rejects.toMatchObject({
+    reason: "timeout",
+  });
 
   expect(await ocr.readText(photo, GENEROUS_TIMEOUT)).toMatch(TOTAL_LINE);
 });

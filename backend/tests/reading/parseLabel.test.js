@@ -13,7 +13,10 @@ describe("model and serial number", () => {
     ["abbreviated on one line", "MOD WDT730PAHZ0 SER F82104537 TYPE 576-0"],
     ["as M/N and S/N", "M/N:WDT730PAHZ0\nS/N F82104537"],
     ["with bilingual labels", "MODEL/MODÈLE WDT730PAHZ0\nSERIAL NO./NO. DE SÉRIE F82104537"],
-    ["under their headings", "ITEM ID   MODEL NUMBER   SERIAL NUMBER\n9211459   WDT730PAHZ0   F82104537"],
+    [
+      "under their headings",
+      "ITEM ID   MODEL NUMBER   SERIAL NUMBER\n9211459   WDT730PAHZ0   F82104537",
+    ],
     ["under headings without column gaps", "SERIAL NUMBER MODEL NUMBER\nF82104537 WDT730PAHZ0"],
     ["before electrical ratings", "MODEL WDT730PAHZ0 120 V 60 Hz\nSERIAL F82104537 60Hz"],
     ["with OCR errors", "M0DEL ~~ WDT73OPAHZ0\nSER1AL# F82I04537."],
@@ -58,7 +61,10 @@ describe("manufacture date", () => {
   });
 
   test("reads a year without a month", () => {
-    expect(parseLines("Manufactured in 2015")).toMatchObject({ manufactureYear: 2015, manufactureMonth: null });
+    expect(parseLines("Manufactured in 2015")).toMatchObject({
+      manufactureYear: 2015,
+      manufactureMonth: null,
+    });
   });
 
   test.each(["ANSI Z21.10.1-2013", "For units manufactured after 04/16/2015", "MFG DATE 04/2031"])(
@@ -70,7 +76,19 @@ describe("manufacture date", () => {
 });
 
 test("never returns an identifier longer than a system's field allows", () => {
-  const fragments = fc.constantFrom("MODEL", "S/N", "MFD", " ", "   ", "|", "\n", "A1", "2015", "/", "9".repeat(90));
+  const fragments = fc.constantFrom(
+    "MODEL",
+    "S/N",
+    "MFD",
+    " ",
+    "   ",
+    "|",
+    "\n",
+    "A1",
+    "2015",
+    "/",
+    "9".repeat(90),
+  );
   const property = fc.property(fc.string({ unit: fragments, maxLength: 40 }), (text) => {
     const { model, serialNumber } = parseLines(text);
     expect(Math.max(model?.length ?? 0, serialNumber?.length ?? 0)).toBeLessThanOrEqual(200);

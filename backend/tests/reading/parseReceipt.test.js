@@ -8,7 +8,10 @@ function parseLines(...lines) {
 
 describe("total", () => {
   test.each([
-    ["cash and change follow it", "SUBTOTAL 40.00\nTAX 2.80\nTOTAL 42.80\nCASH 60.00\nCHANGE 17.20"],
+    [
+      "cash and change follow it",
+      "SUBTOTAL 40.00\nTAX 2.80\nTOTAL 42.80\nCASH 60.00\nCHANGE 17.20",
+    ],
     ["savings are also called a total", "TOTAL 42.80\nTOTAL SAVINGS 55.00\nTOTAL TAX 2.80"],
     ["a deposit lowers the balance", "Total $42.80\nDeposit -$20.00\nBalance due $22.80"],
     ["the invoice is paid", "Invoice total $42.80\nPayment $42.80\nBalance due $0.00"],
@@ -19,7 +22,10 @@ describe("total", () => {
     ["its dollar sign is read as a digit", "SUBTOTAL 40.00\nTAX 2.80\nTOTAL 542.80"],
     ["its digits are read as letters", "T0TAL S42.8O"],
     ["its decimal point is lost", "Total Paid 42 80"],
-    ["one digit is misread and the card line agrees with the sum", "Subtotal 40.00\nTax 2.80\nTotal 42.30\nVisa 42.80"],
+    [
+      "one digit is misread and the card line agrees with the sum",
+      "Subtotal 40.00\nTax 2.80\nTotal 42.30\nVisa 42.80",
+    ],
   ])("is found when %s", (_name, text) => {
     expect(parseLines(text).totalCents).toBe(4280);
   });
@@ -43,12 +49,18 @@ describe("total", () => {
 });
 
 describe("date", () => {
-  test.each(["03/04/24 10:15 AM", "3/4/2024", "2024-03-04", "March 4, 2024", "Mar04'24", "04-Mar-2024", "O3/O4/24", "Date: 03042024"])(
-    "reads %s as 2024-03-04",
-    (line) => {
-      expect(parseLines(line).date).toBe("2024-03-04");
-    },
-  );
+  test.each([
+    "03/04/24 10:15 AM",
+    "3/4/2024",
+    "2024-03-04",
+    "March 4, 2024",
+    "Mar04'24",
+    "04-Mar-2024",
+    "O3/O4/24",
+    "Date: 03042024",
+  ])("reads %s as 2024-03-04", (line) => {
+    expect(parseLines(line).date).toBe("2024-03-04");
+  });
 
   test("prefers the invoice date to the due date", () => {
     expect(parseLines("Due date: 04/03/2024", "Invoice date: 03/04/2024").date).toBe("2024-03-04");
@@ -68,19 +80,44 @@ describe("vendor", () => {
     ["a chain from its slogan", "How doers\nget more done.\nTOTAL 5.00", "The Home Depot"],
     ["a name in capitals", "MILLER'S HARDWARE #12\n10 Main St\nTOTAL 5.00", "Miller's Hardware"],
     ["a name after a greeting", "Welcome to Blue Heron\nTOTAL 5.00", "Blue Heron"],
-    ["a contractor beside the title", "Delgado Plumbing LLC     INVOICE\nTotal 5.00", "Delgado Plumbing LLC"],
-    ["a contractor who lists a chain's part", "Delgado Plumbing\nBill to: Sam\nHome Depot valve 5.00", "Delgado Plumbing"],
+    [
+      "a contractor beside the title",
+      "Delgado Plumbing LLC     INVOICE\nTotal 5.00",
+      "Delgado Plumbing LLC",
+    ],
+    [
+      "a contractor who lists a chain's part",
+      "Delgado Plumbing\nBill to: Sam\nHome Depot valve 5.00",
+      "Delgado Plumbing",
+    ],
   ])("reads %s", (_name, text, vendor) => {
     expect(parseLines(text).vendor).toBe(vendor);
   });
 });
 
 test("finds nothing in text without an amount or a date", () => {
-  expect(parseLines("Caution Hot Surface")).toEqual({ totalCents: null, otherAmountsCents: [], date: null, vendor: null });
+  expect(parseLines("Caution Hot Surface")).toEqual({
+    totalCents: null,
+    otherAmountsCents: [],
+    date: null,
+    vendor: null,
+  });
 });
 
 test("offers only amounts that an entry accepts as its cost", () => {
-  const fragments = fc.constantFrom("TOTAL", "TAX", "CASH", "CHANGE", "$", " ", "\n", ",999", ".", "00", "12");
+  const fragments = fc.constantFrom(
+    "TOTAL",
+    "TAX",
+    "CASH",
+    "CHANGE",
+    "$",
+    " ",
+    "\n",
+    ",999",
+    ".",
+    "00",
+    "12",
+  );
   const property = fc.property(fc.string({ unit: fragments, maxLength: 40 }), (text) => {
     const { totalCents, otherAmountsCents } = parseLines(text);
     for (const cents of [totalCents ?? 1, ...otherAmountsCents]) {

@@ -45,7 +45,10 @@ test("returns a label's fields", async () => {
 });
 
 test("returns null fields for a photo without text", async () => {
-  expect(await getBody(postReading(owner, "receipt"))).toMatchObject({ totalCents: null, date: null });
+  expect(await getBody(postReading(owner, "receipt"))).toMatchObject({
+    totalCents: null,
+    date: null,
+  });
 });
 
 test("does not store the photo", async () => {
@@ -69,7 +72,8 @@ test("returns 401 without a token", async () => {
 });
 
 test("returns 429 past the hourly limit, which receipts and labels share", async () => {
-  for (let count = 0; count < HOURLY_LIMIT; count += 1) await getBody(postReading(owner, "receipt"));
+  for (let count = 0; count < HOURLY_LIMIT; count += 1)
+    await getBody(postReading(owner, "receipt"));
 
   expect((await postReading(owner, "label")).status).toBe(429);
 });

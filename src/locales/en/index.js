@@ -4,9 +4,11 @@ import billingText from "./billing.json";
 import commonText from "./common.json";
 import diagnosisText from "./diagnosis.json";
 import entriesText from "./entries.json";
+import exportText from "./export.json";
 import guidesText from "./guides.json";
 import homeText from "./home.json";
 import homeFactsText from "./homeFacts.json";
+import importText from "./import.json";
 import onboardingText from "./onboarding.json";
 import photosText from "./photos.json";
 import readingText from "./reading.json";
@@ -25,9 +27,11 @@ export const en = {
   common: commonText,
   diagnosis: diagnosisText,
   entries: entriesText,
+  export: exportText,
   guides: guidesText,
   home: homeText,
   homeFacts: homeFactsText,
+  import: importText,
   onboarding: onboardingText,
   photos: photosText,
   reading: readingText,

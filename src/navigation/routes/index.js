@@ -4,6 +4,7 @@ import { billingRoutes } from "./billingRoutes";
 import { dashboardRoutes } from "./dashboardRoutes";
 import { diagnosisRoutes } from "./diagnosisRoutes";
 import { guideRoutes } from "./guideRoutes";
+import { importExportRoutes } from "./importExportRoutes";
 import { onboardingRoutes } from "./onboardingRoutes";
 import { recordRoutes } from "./recordRoutes";
 import { systemRoutes } from "./systemRoutes";
@@ -16,6 +17,7 @@ export const routeGroups = [
   dashboardRoutes,
   diagnosisRoutes,
   guideRoutes,
+  importExportRoutes,
   onboardingRoutes,
   recordRoutes,
   systemRoutes,

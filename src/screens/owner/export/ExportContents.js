@@ -1,6 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { Column, HeroPanel, ListCard, ListRow, SectionHeader, Text } from "../../../components/common";
+import {
+  Column,
+  HeroPanel,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  Text,
+} from "../../../components/common";
 import { splitAddress } from "../../../utils/format";
 
 const CONTENT_ICONS = {
@@ -18,8 +25,12 @@ export function ExportContents({ home }) {
     <>
       <HeroPanel>
         <Column gap={0}>
-          <Text role="heading" variant="heading" color="onPrimary">{street}</Text>
-          <Text variant="secondary" color="onPrimary">{locality}</Text>
+          <Text role="heading" variant="heading" color="onPrimary">
+            {street}
+          </Text>
+          <Text variant="secondary" color="onPrimary">
+            {locality}
+          </Text>
         </Column>
         <Text color="onPrimary">{t("export.message")}</Text>
       </HeroPanel>

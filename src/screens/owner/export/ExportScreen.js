@@ -23,7 +23,9 @@ export function ExportScreen({ navigation }) {
   const footer = (
     <>
       {status === "failed" && <Banner tone="error" message={t("export.failed")} />}
-      {status === "downloading" && <Banner icon="download-outline" message={t("export.downloading")} />}
+      {status === "downloading" && (
+        <Banner icon="download-outline" message={t("export.downloading")} />
+      )}
       <Button
         icon="export-variant"
         label={t("export.submit")}
@@ -39,7 +41,10 @@ export function ExportScreen({ navigation }) {
       {homes.length > 1 && (
         <ChipRow
           label={t("export.home")}
-          options={homes.map(({ id, address }) => ({ value: id, label: splitAddress(address).street }))}
+          options={homes.map(({ id, address }) => ({
+            value: id,
+            label: splitAddress(address).street,
+          }))}
           value={home.id}
           onChange={setChosenHomeId}
         />

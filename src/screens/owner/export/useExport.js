@@ -6,7 +6,10 @@ import { selectToday } from "../../../store/device/deviceSlice";
 import { splitAddress } from "../../../utils/format";
 
 function createFileName(home, today) {
-  const words = splitAddress(home.address).street.toLowerCase().match(/[a-z\d]+/g) ?? [];
+  const words =
+    splitAddress(home.address)
+      .street.toLowerCase()
+      .match(/[a-z\d]+/g) ?? [];
   return `${["homestamp", ...words, today].join("-")}.zip`;
 }
 

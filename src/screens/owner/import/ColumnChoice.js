@@ -23,7 +23,9 @@ export function ColumnChoice({ layout, isInitiallyOpen, onChoose }) {
     .filter((column) => !column.isEmpty);
   const options = columns.map(({ index, name }) => ({ value: index, label: name }));
   const usedIndexes = Object.values(layout.columns);
-  const unusedNames = columns.filter(({ index }) => !usedIndexes.includes(index)).map(({ name }) => name);
+  const unusedNames = columns
+    .filter(({ index }) => !usedIndexes.includes(index))
+    .map(({ name }) => name);
 
   return (
     <>
@@ -44,7 +46,13 @@ export function ColumnChoice({ layout, isInitiallyOpen, onChoose }) {
       {isOpen && (
         <>
           {FIELDS.map((field) => (
-            <ColumnField key={field} control={control} field={field} options={options} examples={layout.examples} />
+            <ColumnField
+              key={field}
+              control={control}
+              field={field}
+              options={options}
+              examples={layout.examples}
+            />
           ))}
           <Button label={t("import.columns.apply")} onPress={handleSubmit(onChoose)} />
         </>

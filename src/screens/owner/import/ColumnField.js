@@ -13,9 +13,13 @@ export function ColumnField({ control, field, options, examples }) {
       control={control}
       name={field}
       label={t(`import.columns.fields.${field}`)}
-      options={isRequired ? options : [{ value: null, label: t("import.columns.none") }, ...options]}
+      options={
+        isRequired ? options : [{ value: null, label: t("import.columns.none") }, ...options]
+      }
       hint={example ? t("import.columns.example", { example }) : undefined}
-      rules={{ validate: (index) => !isRequired || index !== null || t("import.columns.dateRequired") }}
+      rules={{
+        validate: (index) => !isRequired || index !== null || t("import.columns.dateRequired"),
+      }}
     />
   );
 }

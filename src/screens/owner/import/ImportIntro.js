@@ -1,31 +1,44 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
 
-import { Column, Divider, HeroPanel, ListCard, ListRow, Row, Text } from "../../../components/common";
-import { spacing } from "../../../styles/tokens";
+import { Column, HeroPanel, ListCard, ListRow, Row, Text } from "../../../components/common";
+import { radii, spacing } from "../../../styles/tokens";
 
-const STEP_ICONS = { save: "content-save-outline", check: "eye-check-outline", repeat: "content-duplicate" };
+const STEP_ICONS = {
+  save: "content-save-outline",
+  check: "eye-check-outline",
+  repeat: "content-duplicate",
+};
 
 function ExampleRow({ cells: { date, work, cost }, variant }) {
   return (
     <Row gap={spacing.sm}>
-      <Text variant={variant} color="onPrimary" style={styles.date}>{date}</Text>
-      <Text variant={variant} color="onPrimary" style={styles.work}>{work}</Text>
-      <Text variant={variant} color="onPrimary">{cost}</Text>
+      <Text variant={variant} color="onPrimary" style={styles.date}>
+        {date}
+      </Text>
+      <Text variant={variant} color="onPrimary" style={styles.work}>
+        {work}
+      </Text>
+      <Text variant={variant} color="onPrimary">
+        {cost}
+      </Text>
     </Row>
   );
 }
 
 export function ImportIntro() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const getCells = (name) => t(`import.intro.example.${name}`, { returnObjects: true });
   return (
     <>
       <HeroPanel>
-        <Text role="heading" variant="heading" color="onPrimary">{t("import.intro.title")}</Text>
+        <Text role="heading" variant="heading" color="onPrimary">
+          {t("import.intro.title")}
+        </Text>
         <Text color="onPrimary">{t("import.intro.message")}</Text>
-        <Divider />
-        <Column gap={spacing.xs}>
+        <Column gap={spacing.xs} style={[styles.example, { borderColor: colors.heroTrack }]}>
           <ExampleRow cells={getCells("header")} variant="overline" />
           <ExampleRow cells={getCells("first")} variant="secondary" />
           <ExampleRow cells={getCells("second")} variant="secondary" />
@@ -46,6 +59,7 @@ export function ImportIntro() {
 }
 
 const styles = StyleSheet.create({
+  example: { padding: spacing.gap, borderWidth: 1, borderRadius: radii.tile },
   date: { width: "30%" },
   work: { flex: 1 },
 });

@@ -7,7 +7,8 @@ export function ImportResult({ result: { newCount }, onImportAnother }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // The count is 0 when an earlier attempt was stored but its reply was lost.
-  const title = newCount > 0 ? t("import.result.title", { count: newCount }) : t("import.result.alreadyAdded");
+  const title =
+    newCount > 0 ? t("import.result.title", { count: newCount }) : t("import.result.alreadyAdded");
   return (
     <EmptyState
       title={title}

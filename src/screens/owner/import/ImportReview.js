@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
 import { Banner, EmptyState, ErrorBanner, ErrorState, Skeleton } from "../../../components/common";
-import { isPermanentRejection } from "../../../services/api/client";
 import { getErrorMessage } from "../../../utils/errors";
 import { ColumnChoice } from "./ColumnChoice";
 import { DateOrderQuestion } from "./DateOrderQuestion";
@@ -9,11 +8,14 @@ import { PreviewEntries } from "./PreviewEntries";
 import { PreviewSummary } from "./PreviewSummary";
 import { RowProblems } from "./RowProblems";
 
+// Sending the same file again would get the same answer.
+const FILE_ERROR_STATUSES = [400, 409, 413];
+
 /** Shows what the chosen file would add, or what stands in the way. */
 export function ImportReview({ importer }) {
   const { t } = useTranslation();
   const { input, preview, submission } = importer;
-  if (preview.isLoading) return <Skeleton />;
+  if (!preview.isSuccess && !preview.isError) return <Skeleton />;
 
   const { error, data } = preview;
   const layout = error ? error.details?.layout : data.layout;
@@ -37,7 +39,11 @@ export function ImportReview({ importer }) {
         />
       )}
       {!submission.isLoading && (
-        <ColumnChoice layout={layout} isInitiallyOpen={needsColumns} onChoose={importer.chooseColumns} />
+        <ColumnChoice
+          layout={layout}
+          isInitiallyOpen={needsColumns}
+          onChoose={importer.chooseColumns}
+        />
       )}
       {!error && <PreviewEntries preview={data} />}
     </>
@@ -46,6 +52,18 @@ export function ImportReview({ importer }) {
 
 function FileError({ error, onRetry }) {
   const { t } = useTranslation();
-  if (!isPermanentRejection(error)) return <ErrorState error={error} onRetry={onRetry} />;
-  return <EmptyState icon="file-alert-outline" tone="error" title={t("import.refused")} message={getErrorMessage(error)} />;
+  if (!FILE_ERROR_STATUSES.includes(error.status))
+    return <ErrorState error={error} onRetry={onRetry} />;
+  const message =
+    error.code === "import_unclosed_quote"
+      ? t("import.unclosedQuote", { row: error.details.row })
+      : getErrorMessage(error);
+  return (
+    <EmptyState
+      icon="file-alert-outline"
+      tone="error"
+      title={t("import.refused")}
+      message={message}
+    />
+  );
 }

@@ -21,7 +21,11 @@ export function ImportScreen() {
     );
   }
   return (
-    <Screen title={t("import.title")} offlineMessage={t("import.offline")} footer={<ImportFooter importer={importer} />}>
+    <Screen
+      title={t("import.title")}
+      offlineMessage={t("import.offline")}
+      footer={<ImportFooter importer={importer} />}
+    >
       {input ? (
         <>
           <ListCard>
@@ -29,7 +33,11 @@ export function ImportScreen() {
               icon="file-delimited-outline"
               title={input.file.name}
               titleLines={2}
-              right={!submission.isLoading && <TextLink label={t("import.changeFile")} onPress={importer.pickFile} />}
+              right={
+                !submission.isLoading && (
+                  <TextLink label={t("import.changeFile")} onPress={importer.pickFile} />
+                )
+              }
             />
           </ListCard>
           <ImportReview importer={importer} />

@@ -14,7 +14,9 @@ function PreviewRow({ entry }) {
       title={getEntryTitle(entry)}
       titleLines={2}
       subtitle={joinDetails([formatDate(entry.date), system?.label, entry.vendor])}
-      right={entry.costCents !== null && <Text variant="rowTitle">{formatMoney(entry.costCents)}</Text>}
+      right={
+        entry.costCents !== null && <Text variant="rowTitle">{formatMoney(entry.costCents)}</Text>
+      }
     />
   );
 }
@@ -28,10 +30,14 @@ export function PreviewEntries({ preview: { firstEntries, newCount } }) {
     <>
       <SectionHeader title={t("import.preview.title")} />
       <ListCard>
-        {firstEntries.map((entry) => <PreviewRow key={entry.row} entry={entry} />)}
+        {firstEntries.map((entry) => (
+          <PreviewRow key={entry.row} entry={entry} />
+        ))}
       </ListCard>
       {unlistedCount > 0 && (
-        <Text variant="secondary" align="center">{t("import.more", { count: unlistedCount })}</Text>
+        <Text variant="secondary" align="center">
+          {t("import.more", { count: unlistedCount })}
+        </Text>
       )}
     </>
   );

@@ -15,13 +15,17 @@ function formatYears({ firstDate, lastDate }) {
 export function PreviewSummary({ preview }) {
   const { t } = useTranslation();
   const home = useSelector(selectCurrentHome);
-  const { newCount, duplicateCount, totalCents, skippedRows, unknownSystems, unknownTypes } = preview;
+  const { newCount, duplicateCount, totalCents, skippedRows, unknownSystems, unknownTypes } =
+    preview;
   if (newCount === 0) return <Banner tone="success" message={t("import.preview.nothingNew")} />;
 
   const listNotices = Object.entries({ skippedRows, unknownSystems, unknownTypes })
     .filter(([, values]) => values.length > 0)
-    .map(([name, values]) => t(`import.preview.${name}`, { count: values.length, list: values.join(", ") }));
-  const duplicateNotice = duplicateCount > 0 && t("import.preview.duplicates", { count: duplicateCount });
+    .map(([name, values]) =>
+      t(`import.preview.${name}`, { count: values.length, list: values.join(", ") }),
+    );
+  const duplicateNotice =
+    duplicateCount > 0 && t("import.preview.duplicates", { count: duplicateCount });
   const notices = [duplicateNotice, ...listNotices].filter(Boolean);
 
   return (
@@ -31,8 +35,16 @@ export function PreviewSummary({ preview }) {
           {t("import.preview.destination", { street: splitAddress(home.address).street })}
         </Text>
         <Row wrap gap={spacing.lg}>
-          <Stat color="onPrimary" value={formatNumber(newCount)} label={t("import.preview.entries", { count: newCount })} />
-          <Stat color="onPrimary" value={formatWholeMoney(totalCents)} label={t("import.preview.spent")} />
+          <Stat
+            color="onPrimary"
+            value={formatNumber(newCount)}
+            label={t("import.preview.entries", { count: newCount })}
+          />
+          <Stat
+            color="onPrimary"
+            value={formatWholeMoney(totalCents)}
+            label={t("import.preview.spent")}
+          />
           <Stat color="onPrimary" value={formatYears(preview)} label={t("import.preview.years")} />
         </Row>
       </HeroPanel>

@@ -19,7 +19,9 @@ export function RowProblems({ details: { problems, problemCount } }) {
         ))}
       </ListCard>
       {unlistedCount > 0 && (
-        <Text variant="secondary" align="center">{t("import.more", { count: unlistedCount })}</Text>
+        <Text variant="secondary" align="center">
+          {t("import.more", { count: unlistedCount })}
+        </Text>
       )}
     </>
   );

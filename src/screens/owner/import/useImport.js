@@ -3,7 +3,10 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 
 import { useServices } from "../../../context/ServicesContext";
-import { useImportEntriesMutation, usePreviewImportMutation } from "../../../store/imports/importApi";
+import {
+  useImportEntriesMutation,
+  usePreviewImportMutation,
+} from "../../../store/imports/importApi";
 import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
 
 // Android and cloud drives report a CSV file under any of these types.
@@ -49,8 +52,7 @@ export function useImport() {
     pickError,
     pickFile,
     retryPreview: () => previewInput(input),
-    // The order that was chosen for one date column says nothing about another.
-    chooseColumns: (columns) => previewInput({ homeId: input.homeId, file: input.file, columns }),
+    chooseColumns: (columns) => previewInput({ ...input, columns }),
     chooseDateOrder: (dateOrder) => previewInput({ ...input, dateOrder }),
     submit: () => requestImport(input),
   };
