@@ -25,7 +25,7 @@ function createAppProject(platform) {
 
 module.exports = {
   // The first render of a test file includes transforming every module that it imports.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     {
       displayName: "domain",

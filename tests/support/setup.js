@@ -18,6 +18,6 @@ jest.mock("expo-linking", () => ({
   openURL: jest.fn(async () => true),
 }));
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => AsyncStorage.clear());

@@ -15,7 +15,7 @@ export function Toast({ message, actionLabel, onAction, onDismiss }) {
   };
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView behavior="padding" pointerEvents={action ? "box-none" : "none"} style={styles.container}>
         <Snackbar
           visible
           action={action}
@@ -32,7 +32,7 @@ export function Toast({ message, actionLabel, onAction, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  container: { flex: 1, justifyContent: "flex-end" },
   // The margin clears the tab bar and a screen's pinned footer.
   wrapper: { position: "relative", marginBottom: sizes.button + spacing.lg },
   snackbar: { borderRadius: radii.control, marginHorizontal: spacing.gutter },
