@@ -44,3 +44,18 @@ test("account screens", async ({ page, context, owner }) => {
   await page.getByRole("alert").waitFor();
   await captureScreen(page, "delete-account-offline");
 });
+
+test("camera, and sign-out with an unsynced entry", async ({ page, context, owner }) => {
+  await getText(page, owner.home.address.split(",")[0]).waitFor();
+  await context.setOffline(true);
+  await getButton(page, "Snap receipt").click();
+  await getButton(page, "Take photo").waitFor();
+  await captureScreen(page, "camera");
+
+  await getButton(page, "Take photo").click();
+  await getButton(page, "Save entry").click();
+  await getButton(page, "Account").click();
+  await getButton(page, "Sign out").click();
+  await getButton(page, "Sign out anyway").click({ trial: true });
+  await captureScreen(page, "sign-out-unsynced");
+});

@@ -1,5 +1,5 @@
 import { getButton, getField, getText } from "../support/actions";
-import { createOwner, takeEmail } from "../support/api";
+import { createOwner, takeEmail, takeSampleHome } from "../support/api";
 import { test } from "../support/fixtures";
 import { openPrefillReview, submitSignUp } from "../support/onboarding";
 import { captureScreen } from "../support/screenshots";
@@ -55,4 +55,13 @@ test("claimed address", async ({ page }) => {
   await submitSignUp(page, await takeEmail());
   await getText(page, "This home already has a record").waitFor();
   await captureScreen(page, "address-claimed");
+});
+
+test("saving the home while the server is unreachable", async ({ page }) => {
+  await openPrefillReview(page, (await takeSampleHome()).address);
+  await page.route("**/homes", (route) => route.abort());
+  await getButton(page, "Continue").click();
+  await submitSignUp(page, await takeEmail());
+  await getText(page, "we'll keep trying").waitFor();
+  await captureScreen(page, "home-setup-delayed");
 });

@@ -15,7 +15,11 @@ export function Toast({ message, actionLabel, onAction, onDismiss }) {
   };
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" pointerEvents={action ? "box-none" : "none"} style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents={action ? "box-none" : "none"}
+        style={styles.container}
+      >
         <Snackbar
           visible
           action={action}

@@ -32,6 +32,8 @@ function HomeSection({ home }) {
             subtitle={t("account.unsavedHome")}
           />
         )}
+        <RouteRow routeName="Import" icon="file-upload-outline" title={t("import.title")} />
+        <RouteRow routeName="Export" icon="export-variant" title={t("export.title")} />
         <RouteRow routeName="AddressEntry" icon="home-plus-outline" title={t("account.addHome")} />
       </ListCard>
     </>

@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
+import { RouteRow } from "../../components/account/RouteRow";
 import { FormIntro } from "../../components/auth/FormIntro";
 import { FormScreen } from "../../components/auth/FormScreen";
-import { Banner } from "../../components/common";
+import { Banner, ListCard } from "../../components/common";
 import { useToast } from "../../context/ToastContext";
 import { useApiForm } from "../../hooks/useApiForm";
 import { useDeleteAccountMutation } from "../../store/auth/authApi";
+import { selectHomes } from "../../store/record/recordSelectors";
 import { selectUser } from "../../store/session/sessionSlice";
 import { signOut } from "../../store/session/sessionThunks";
 import { IDENTITY_CODE_TO_FIELD, IdentityFields } from "./IdentityFields";
@@ -15,6 +17,7 @@ export function DeleteAccountScreen() {
   const dispatch = useDispatch();
   const showToast = useToast();
   const user = useSelector(selectUser);
+  const hasHome = useSelector(selectHomes).length > 0;
   const [deleteAccount] = useDeleteAccountMutation();
   const form = useApiForm({
     defaultValues: {},
@@ -40,6 +43,16 @@ export function DeleteAccountScreen() {
         message={t(`account.delete.${user.role}Message`)}
       />
       {user.plan === "plus" && <Banner tone="warning" message={t("account.delete.subscription")} />}
+      {hasHome && (
+        <ListCard>
+          <RouteRow
+            routeName="Export"
+            icon="export-variant"
+            title={t("export.title")}
+            subtitle={t("account.delete.exportFirst")}
+          />
+        </ListCard>
+      )}
       <IdentityFields control={form.control} user={user} />
     </FormScreen>
   );

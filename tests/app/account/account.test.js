@@ -55,6 +55,12 @@ test("stays signed in when account deletion gets a wrong password", async () => 
   expect(await services.tokenStorage.getToken()).not.toBeNull();
 });
 
+test("offers the export before deleting the account", async () => {
+  await renderOwnerApp({ route: ["DeleteAccount"] });
+
+  expect(await screen.findByRole("button", { name: /Keep a copy/ })).toBeOnTheScreen();
+});
+
 test("tells a Plus member that deletion does not cancel the subscription", async () => {
   await renderOwnerApp({ user: { plan: "plus" }, route: ["DeleteAccount"] });
 
