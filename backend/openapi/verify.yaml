@@ -92,6 +92,7 @@ paths:
             text/html: {}
         "302":
           description: The passport's page
+        default: { $ref: "./common.yaml#/responses/Error" }
   /passport/{code}:
     get:
       operationId: getPassportPage
@@ -104,6 +105,8 @@ paths:
           description: The passport, or a page that explains the 404, 410 or 429
           content:
             text/html: {}
+            application/json:
+              schema: { $ref: "./common.yaml#/schemas/Error" }
   /passport/assets/{fileName}:
     get:
       operationId: getPageAsset
