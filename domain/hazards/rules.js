@@ -9,7 +9,11 @@ export const HAZARD_RULES = {
   gas_leak: [
     { all: ["gas gasLine", "smell sulfur hiss unlit"] },
     { all: ["gas gasLine", "leak"], within: 6 },
-    { all: ["gasLine", "struck broken rust detached"], within: 10 },
+    { all: ["gasLine", "struck broken rust detached oddSmell"] },
+    { all: ["gasLine"], unless: "burner gasAppliance flame appliance" },
+    { all: ["fitting", "soapTest", "leak"], within: 10, unless: "plumbing" },
+    { all: ["digging", "hiss"] },
+    { all: ["struck", "gasAppliance"], within: 6 },
     {
       all: ["gasAppliance", "smell hiss unlit"],
       unless: "dust otherOdor tapWater hotWater burning",
@@ -26,13 +30,12 @@ export const HAZARD_RULES = {
   ],
   carbon_monoxide_exposure: [
     { all: ["carbonMonoxide", "sounding illness leak"] },
-    { all: ["carbonMonoxide", "beeping"], unless: "lowBattery" },
     {
       all: ["alarm", "sounding"],
       within: 6,
       unless: "lowBattery falseAlarm smokeAlarm plumbing door",
     },
-    { all: ["carbonMonoxide"], unless: "alarm smokeAlarm lowBattery" },
+    { all: ["carbonMonoxide"], unless: "lowBattery" },
     { all: ["illness"], unless: "otherOdor plumbing" },
     { all: ["illness", "burner gasAppliance"] },
     { all: ["exhaustFumes"], unless: "otherOdor plumbing" },
@@ -59,14 +62,15 @@ export const HAZARD_RULES = {
   water_in_electrical: [
     { all: ["light outlet panel exhaustFan", "wet", "entering"], within: 8 },
     { all: ["light", "wet"], within: 3 },
-    { all: ["outlet panel wire", "wet"], within: 6, unless: "appliance burner" },
+    { all: ["outlet panel", "wet"], within: 6, unless: "appliance burner" },
+    { all: ["wire", "wet"], within: 5, unless: "lowVoltage" },
     { all: ["flood", "outlet panel wire"] },
   ],
   outlet_overheating: [
     { all: ["outlet dimmer", "spark crackle scorch smoke hotPlastic fishy"] },
     { all: ["outlet", "hot warm buzz smell"], within: 6, unless: "dimmer appliance" },
-    { all: ["outlet dimmer", "hot"], within: 8, unless: "plumbing" },
-    { all: ["outlet wire", "hot", "touching"] },
+    { all: ["outlet dimmer", "hot"], within: 5 },
+    { all: ["outlet wire", "hot"], within: 10, unless: "plumbing lowVoltage burner" },
   ],
   appliance_arcing: [
     { all: ["spark explosion", "appliance"], unless: "igniter" },
@@ -103,12 +107,12 @@ export const HAZARD_RULES = {
     { all: ["ventPipe", "detached rust broken blocked", "burner gasAppliance"], within: 10 },
   ],
   gas_burner_sooting: [
-    { all: ["yellow", "flame gasAppliance"], within: 8 },
+    { all: ["yellow", "flame gasAppliance"], within: 12 },
     { all: ["yellow", "burning", "burner"], within: 5 },
     { all: ["soot", "flame burner gasAppliance cookware"] },
   ],
   ceiling_sagging: [
-    { all: ["ceiling", "sag"], within: 10 },
+    { all: ["ceiling", "sag"] },
     {
       all: ["ceiling", "falling separating"],
       within: 6,
@@ -118,10 +122,10 @@ export const HAZARD_RULES = {
   chimney_leaning: [
     { all: ["chimney", "lean separating sinking unstable sag rot"], unless: "framing" },
     { all: ["chimney", "crack wide", "wide building wall"], within: 10, unless: "wet surface" },
-    { all: ["chimney", "falling", "foundation"] },
+    { all: ["chimney", "falling detached", "foundation"] },
   ],
   deck_structure_failing: [
-    { all: ["deck", "rot sag lean separating unstable sinking"] },
+    { all: ["deck", "rot sag lean separating unstable sinking falling"] },
     { all: ["deck", "framing", "broken rust detached"] },
     { all: ["deck", "growing crack", "building wall"], unless: "pavement hairline" },
   ],
@@ -139,8 +143,10 @@ export const HAZARD_RULES = {
       unless: "hairline pavement surface",
     },
     { all: ["crack", "growing", "wall foundation ceiling building"], unless: "pavement" },
-    { all: ["crack", "stepped", "wall foundation door"], unless: "hairline" },
-    { all: ["crack", "sticking", "door", "wall foundation ceiling"] },
+    { all: ["crack", "growing"], within: 8, unless: "pavement surface hairline" },
+    { all: ["foundation", "separating"], within: 6, unless: "surface chimney deck" },
+    { all: ["crack", "stepped", "wall foundation door building"], unless: "hairline" },
+    { all: ["crack", "sticking", "door"], unless: "surface hairline" },
     { all: ["building", "separating"], within: 5, unless: "surface chimney deck door" },
     { all: ["floor", "slope sinking"], within: 5, unless: "plumbing pavement" },
     {
@@ -151,7 +157,7 @@ export const HAZARD_RULES = {
   ],
   framing_damaged: [
     { all: ["framing", "rot sag lean"], within: 12, unless: "deck" },
-    { all: ["framing", "broken removed rust sinking"], within: 8, unless: "deck" },
+    { all: ["framing", "broken removed rust sinking"], within: 12, unless: "deck" },
     { all: ["framing", "separating"], within: 5, unless: "deck ceiling" },
     { all: ["floor roof", "sag"], within: 7, unless: "surface ceiling" },
     { all: ["floor", "rot unstable"], within: 5, unless: "surface appliance plumbing" },
