@@ -6,6 +6,8 @@ import {
   findConfirmedHazardCodes,
   isHazardCode,
   listRelatedIssueCodes,
+  LOCATION_QUESTION,
+  NONE_OPTION,
   NOT_SURE_OPTION,
   resolveAnswer,
 } from "./questions.js";
@@ -68,7 +70,10 @@ export function assessSymptoms({ text, photoText = "", systems = [], answers = [
   });
   const issueCodes = selectIssueCodes(ranking, confirmedCodes, ruleIssueCodes);
   const hasText = /[\p{L}\p{N}]/u.test(text);
-  const isUnrelated = hasText && !isAboutHome && !ruleIssueCodes.some(Boolean);
+  const isNowhereInHome = resolvedAnswers.some(
+    ({ question, option }) => question === LOCATION_QUESTION && option === NONE_OPTION,
+  );
+  const isUnrelated = isNowhereInHome || (hasText && !isAboutHome && !ruleIssueCodes.some(Boolean));
   const suspectedCodes = hasText && !isUnrelated ? findSuspectedHazardCodes(ranking) : [];
   const evidence = {
     text: hasText,

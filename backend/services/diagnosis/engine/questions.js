@@ -82,11 +82,6 @@ export function toPublicQuestion({ id, text, options }) {
   return { id, text, options: options.map((option) => ({ id: option.id, label: option.label })) };
 }
 
-export function findQuestion(questionId) {
-  const question = QUESTIONS_BY_ID.get(questionId);
-  return question && toPublicQuestion(question);
-}
-
 /**
  * @param {Answer} answer
  * @returns {{question: Question, option: Option}}
