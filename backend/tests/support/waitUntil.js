@@ -1,9 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-const POLL_INTERVAL_MS = 100;
-
 /** Polls until `check` resolves to a truthy value, and returns it. A rejection counts as not yet. */
-export async function waitUntil(description, check, { timeoutMs = 50_000 } = {}) {
+export async function waitUntil(description, check, { timeoutMs = 50_000, intervalMs = 100 } = {}) {
   const deadline = Date.now() + timeoutMs;
   let lastError;
   while (Date.now() < deadline) {
@@ -13,7 +11,7 @@ export async function waitUntil(description, check, { timeoutMs = 50_000 } = {})
     } catch (error) {
       lastError = error;
     }
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(intervalMs);
   }
   throw new Error(`timed out after ${timeoutMs} ms waiting until ${description}`, {
     cause: lastError,
