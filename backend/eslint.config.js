@@ -38,5 +38,8 @@ export default defineConfig([
   forbidImports(["controllers", "middleware"], ["routes"]),
   forbidImports(["services", "jobs", "views"], ["routes", "controllers", "middleware"]),
   forbidImports(["database", "adapters"], ["routes", "controllers", "middleware", "services"]),
-  { files: ["tests/**", "conformance/**", "faults/**"], languageOptions: { globals: globals.jest } },
+  {
+    files: ["tests/**", "conformance/**", "faults/**"],
+    languageOptions: { globals: globals.jest },
+  },
 ]);

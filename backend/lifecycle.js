@@ -20,6 +20,14 @@ export async function shutDownOnSignal(httpServer, dependencies) {
   await closeDependencies(dependencies);
 }
 
+/**
+ * pg-boss 10 does not await the statement that closes a job, so a database outage at that moment
+ * would end the process. The job itself is safe: it expires and runs again.
+ */
+export function logUnhandledRejections({ logger }) {
+  process.on("unhandledRejection", (error) => logger.error({ err: error }, "unhandled rejection"));
+}
+
 /** Prints why a start failed, without a stack trace when the operator can fix it, and exits. */
 export function exitWithStartupError(error) {
   console.error(error instanceof OperatorError ? error.message : error);

@@ -1,10 +1,9 @@
 import { once } from "node:events";
 import { createApp } from "./app.js";
 import { createDependencies } from "./createDependencies.js";
-import { assertDatabaseReachable } from "./database/administration.js";
 import { migrateDatabase } from "./database/migrate.js";
 import { jobs } from "./jobs/index.js";
-import { shutDownOnSignal } from "./lifecycle.js";
+import { logUnhandledRejections, shutDownOnSignal } from "./lifecycle.js";
 
 // Longer than a proxy's usual 60 s, so that the proxy never reuses a connection as it is closed.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -12,7 +11,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /** Migrates, runs the jobs and serves the API until the process gets SIGINT or SIGTERM. */
 export async function runServer(config) {
   const dependencies = createDependencies(config);
-  await assertDatabaseReachable(config.databaseUrl);
+  logUnhandledRejections(dependencies);
   await migrateDatabase(config.databaseUrl);
   await dependencies.jobQueue.start(jobs);
   await dependencies.jobQueue.startWorkers(jobs, dependencies);

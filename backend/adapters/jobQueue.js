@@ -1,4 +1,5 @@
 import PgBoss from "pg-boss";
+import { withSchemaLock } from "../database/administration.js";
 
 /**
  * @typedef {object} Job
@@ -32,11 +33,14 @@ export function createJobQueue({ databaseUrl, logger }) {
   }
 
   /** @param {Job[]} jobs */
-  async function start(jobs) {
-    await boss.start();
-    for (const { name, options } of jobs) {
-      await boss.createQueue(name, { ...DEFAULT_OPTIONS, ...options });
-    }
+  function start(jobs) {
+    // Each queue is a table, and two processes that create them at once deadlock.
+    return withSchemaLock(databaseUrl, async () => {
+      await boss.start();
+      for (const { name, options } of jobs) {
+        await boss.createQueue(name, { ...DEFAULT_OPTIONS, ...options });
+      }
+    });
   }
 
   /** @param {Job[]} jobs */

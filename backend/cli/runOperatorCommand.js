@@ -1,14 +1,12 @@
 import { createJobQueue } from "../adapters/jobQueue.js";
 import { createLogger } from "../adapters/logger.js";
 import { readDatabaseUrl } from "../config.js";
-import { assertDatabaseReachable } from "../database/administration.js";
 import { createDatabase } from "../database/connection.js";
 import { jobs } from "../jobs/index.js";
 import { exitWithStartupError } from "../lifecycle.js";
 
 async function runWithDependencies(run) {
   const databaseUrl = readDatabaseUrl();
-  await assertDatabaseReachable(databaseUrl);
   const logger = createLogger("warn");
   const database = createDatabase(databaseUrl, { logger });
   const jobQueue = createJobQueue({ databaseUrl, logger });

@@ -2,6 +2,7 @@ import pg from "pg";
 import { OperatorError } from "../errors/OperatorError.js";
 
 const UNDEFINED_DATABASE = "3D000";
+const SCHEMA_LOCK_KEY = 1;
 
 export function replaceDatabaseName(databaseUrl, name) {
   const url = new URL(databaseUrl);
@@ -13,7 +14,7 @@ function getQuotedName(databaseUrl) {
   return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 }
 
-async function runStatement(databaseUrl, sql) {
+async function withConnection(databaseUrl, run) {
   const client = new pg.Client(databaseUrl);
   await client.connect().catch((error) => {
     const { host, pathname } = new URL(databaseUrl);
@@ -22,17 +23,29 @@ async function runStatement(databaseUrl, sql) {
     throw new OperatorError(message, { cause: error });
   });
   try {
-    await client.query(sql);
+    await run(client);
   } finally {
     await client.end();
   }
+}
+
+function runStatement(databaseUrl, sql) {
+  return withConnection(databaseUrl, (client) => client.query(sql));
+}
+
+/** Runs one process's schema changes at a time. The lock also ends when its process is killed. */
+export function withSchemaLock(databaseUrl, run) {
+  return withConnection(databaseUrl, async (client) => {
+    await client.query("SELECT pg_advisory_lock($1)", [SCHEMA_LOCK_KEY]);
+    await run();
+  });
 }
 
 function runOnMaintenanceDatabase(databaseUrl, sql) {
   return runStatement(replaceDatabaseName(databaseUrl, "postgres"), sql);
 }
 
-export function assertDatabaseReachable(databaseUrl) {
+function assertDatabaseReachable(databaseUrl) {
   return runStatement(databaseUrl, "SELECT 1");
 }
 

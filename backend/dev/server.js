@@ -8,7 +8,7 @@ import { createDatabaseIfMissing } from "../database/administration.js";
 import { migrateDatabase } from "../database/migrate.js";
 import { OperatorError } from "../errors/OperatorError.js";
 import { jobs } from "../jobs/index.js";
-import { exitWithStartupError, shutDownOnSignal } from "../lifecycle.js";
+import { exitWithStartupError, logUnhandledRejections, shutDownOnSignal } from "../lifecycle.js";
 import { addSampleData } from "./addSampleData.js";
 import { createDevApp } from "./createDevApp.js";
 import { createFakeStore } from "./fakeStore.js";
@@ -53,6 +53,7 @@ async function runDevServer() {
   const mailInbox = await startMailInbox();
   const port = await resolvePort(readDevConfig(mailInbox, 0).port);
   const dependencies = await startStandIns(readDevConfig(mailInbox, port), mailInbox);
+  logUnhandledRejections(dependencies);
   await dependencies.jobQueue.start(jobs);
   await addSampleData(dependencies);
   await dependencies.jobQueue.startWorkers(jobs, dependencies);

@@ -2,7 +2,11 @@ import { cp } from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
 import { anchorNow } from "../dev/ledger/anchorNow.js";
-import { createShareLink, FULL_DISCLOSURE, getPassport } from "../tests/passport/passportFactories.js";
+import {
+  createShareLink,
+  FULL_DISCLOSURE,
+  getPassport,
+} from "../tests/passport/passportFactories.js";
 import { createApiClient, getBody } from "../tests/support/apiClient.js";
 import { createEntry, createOwner, createPhoto } from "../tests/support/factories.js";
 import { startDeployment } from "./support/deployment.js";
@@ -19,9 +23,18 @@ const photos = [];
 /** The steps of docs/operations.md. The new deployment migrates the database when it starts. */
 async function backUpAndRestore(source, target) {
   const dumpPath = path.join(source.photos.directory, "homestamp.dump");
-  await runPostgresProgram("pg_dump", ["--format=custom", `--file=${dumpPath}`, source.databaseUrl]);
+  await runPostgresProgram("pg_dump", [
+    "--format=custom",
+    `--file=${dumpPath}`,
+    source.databaseUrl,
+  ]);
   await cp(source.photos.directory, target.photos.directory, { recursive: true });
-  await runPostgresProgram("pg_restore", ["--no-owner", "--exit-on-error", `--dbname=${target.databaseUrl}`, dumpPath]);
+  await runPostgresProgram("pg_restore", [
+    "--no-owner",
+    "--exit-on-error",
+    `--dbname=${target.databaseUrl}`,
+    dumpPath,
+  ]);
   return target;
 }
 
@@ -54,6 +67,9 @@ describe("after backup and restore", () => {
   });
 
   test("the passport is authentic", async () => {
-    expect(await getPassport(restored.apis[0], link)).toMatchObject({ status: "authentic", entryCount: 3 });
+    expect(await getPassport(restored.apis[0], link)).toMatchObject({
+      status: "authentic",
+      entryCount: 3,
+    });
   });
 });

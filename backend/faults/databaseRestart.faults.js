@@ -57,8 +57,13 @@ test("jobs run again after PostgreSQL restarts", async () => {
   await cluster.crash();
   await cluster.start();
 
-  await waitUntil("the request succeeds", async () => (await api.guest.post("/auth/code/request", { email })).ok);
+  await waitUntil(
+    "the request succeeds",
+    async () => (await api.guest.post("/auth/code/request", { email })).ok,
+  );
 
-  const mail = await waitUntil("the mail arrives", () => deployment.inbox.messages.find(({ to }) => to === email));
+  const mail = await waitUntil("the mail arrives", () =>
+    deployment.inbox.messages.find(({ to }) => to === email),
+  );
   expect(mail.subject).toMatch(/code/);
 });

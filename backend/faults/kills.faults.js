@@ -33,7 +33,9 @@ beforeAll(async () => {
   const [api] = deployment.apis;
   while (owners.length < OWNER_COUNT) owners.push(await createOwner(api));
 
-  const clients = owners.flatMap((owner) => Array.from({ length: CLIENTS_PER_OWNER }, () => runClient(owner)));
+  const clients = owners.flatMap((owner) =>
+    Array.from({ length: CLIENTS_PER_OWNER }, () => runClient(owner)),
+  );
   await Promise.all([...clients, killRepeatedly(api)]);
 });
 
@@ -51,7 +53,10 @@ describe("after 20 kills during 2,000 writes", () => {
 
   test("every chain verifies", async () => {
     for (const owner of owners) {
-      expect(await readAnchoredPassport(deployment, owner)).toMatchObject({ status: "authentic", entryCount: 400 });
+      expect(await readAnchoredPassport(deployment, owner)).toMatchObject({
+        status: "authentic",
+        entryCount: 400,
+      });
     }
   });
 });

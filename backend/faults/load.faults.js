@@ -30,7 +30,10 @@ let memoryAtEnd;
 const countsByStatus = {};
 
 async function runUser(owner, userIndex, deadline) {
-  const clients = deployment.apis.map(({ url }) => ({ ...owner, ...createApiClient(url, owner.token) }));
+  const clients = deployment.apis.map(({ url }) => ({
+    ...owner,
+    ...createApiClient(url, owner.token),
+  }));
   for (let step = userIndex; Date.now() < deadline; step += 1) {
     const { status } = await ACTIONS[step % ACTIONS.length](clients[step % clients.length]);
     countsByStatus[status] = (countsByStatus[status] ?? 0) + 1;

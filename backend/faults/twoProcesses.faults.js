@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { TOILET_TEXT } from "../tests/diagnoses/diagnosisFactories.js";
 import { createApiClient, getBody } from "../tests/support/apiClient.js";
 import { createEmail, createOwner, createUser } from "../tests/support/factories.js";
 import { waitUntil } from "../tests/support/waitUntil.js";
@@ -9,7 +10,10 @@ let apis;
 let database;
 
 beforeAll(async () => {
-  deployment = await startDeployment({ processCount: 2, variables: { RATE_LIMIT_MULTIPLIER: "1" } });
+  deployment = await startDeployment({
+    processCount: 2,
+    variables: { RATE_LIMIT_MULTIPLIER: "1" },
+  });
   ({ apis } = deployment);
   ({ database } = deployment.dependencies);
 });
@@ -33,7 +37,8 @@ test("a token revoked on one process is refused by the other", async () => {
 
 test("both processes count against one rate limit", async () => {
   const credentials = { email: createEmail(), password: "wrong password" };
-  for (let count = 0; count < 10; count += 1) await apis[count % 2].guest.post("/auth/login", credentials);
+  for (let count = 0; count < 10; count += 1)
+    await apis[count % 2].guest.post("/auth/login", credentials);
 
   expect((await apis[0].guest.post("/auth/login", credentials)).status).toBe(429);
 });
@@ -41,21 +46,30 @@ test("both processes count against one rate limit", async () => {
 test("each mail is sent once", async () => {
   const emails = Array.from({ length: 20 }, createEmail);
 
-  await Promise.all(emails.map((email, index) => getBody(apis[index % 2].guest.post("/auth/code/request", { email }))));
+  await Promise.all(
+    emails.map((email, index) =>
+      getBody(apis[index % 2].guest.post("/auth/code/request", { email })),
+    ),
+  );
   await waitForJobs("send-code");
 
-  const recipients = deployment.inbox.messages.map(({ to }) => to).filter((to) => emails.includes(to));
+  const recipients = deployment.inbox.messages
+    .map(({ to }) => to)
+    .filter((to) => emails.includes(to));
   expect(recipients.sort()).toEqual(emails.sort());
 });
 
 test("ten concurrent diagnoses with one free left complete exactly one", async () => {
   const { token, user, home } = await createOwner(apis[0]);
   await database.query("UPDATE users SET free_diagnoses_used = 4 WHERE id = $1", [user.id]);
-  const text = "The toilet keeps running after a flush and the flapper does not seal";
 
   const responses = await Promise.all(
     Array.from({ length: 10 }, (_, index) =>
-      createApiClient(apis[index % 2].url, token).post("/diagnoses", { id: randomUUID(), homeId: home.id, text }),
+      createApiClient(apis[index % 2].url, token).post("/diagnoses", {
+        id: randomUUID(),
+        homeId: home.id,
+        text: TOILET_TEXT,
+      }),
     ),
   );
 
@@ -65,5 +79,7 @@ test("ten concurrent diagnoses with one free left complete exactly one", async (
 test("two processes that start together make one anchor for the date", async () => {
   await waitForJobs("anchor-records");
 
-  expect(await database.query("SELECT DISTINCT count(*) FROM anchors GROUP BY date")).toEqual([{ count: 1 }]);
+  expect(await database.query("SELECT DISTINCT count(*) FROM anchors GROUP BY date")).toEqual([
+    { count: 1 },
+  ]);
 });

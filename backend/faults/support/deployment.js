@@ -65,7 +65,11 @@ async function createConfig({ inbox, calendar }, variables) {
  * @param {Record<string, string>} [options.variables] Environment variables of the server.
  * @param {(config: object) => object | Promise<object>} [options.adjustConfig] Runs before the start.
  */
-export async function startDeployment({ processCount = 1, variables, adjustConfig = (config) => config } = {}) {
+export async function startDeployment({
+  processCount = 1,
+  variables,
+  adjustConfig = (config) => config,
+} = {}) {
   const [inbox, calendar] = await Promise.all([startMailInbox(), startFakeCalendar()]);
   const baseConfig = await createConfig({ inbox, calendar }, variables);
   await createDatabaseIfMissing(baseConfig.databaseUrl);
