@@ -45,6 +45,7 @@ export const HAZARD_RULES = {
   ],
   fire: [
     { all: ["fire"] },
+    { all: ["openFlame"], unless: "burner gasAppliance gas igniter yellow tapWater hotWater" },
     { all: ["smoke"], unless: "otherOdor appliance outlet panel wire lowBattery" },
     { all: ["smokeAlarm", "sounding"], unless: "lowBattery falseAlarm" },
   ],

@@ -101,5 +101,6 @@ export const SUBJECTS = {
     nail pop, vacuum breaker, post light, gas oil, fresh gas, up a crack, open a crack, stack of,
     outdoor unit, foundation plant, deck stain, support line, arc fault, thermal fuse,
     outlet pipe, outlet hose, pull the plug, switched to, switched on, wont light, doesnt light,
-    not light, fault light, shower head, sash cord, pull cord, post hole`,
+    not light, fault light, shower head, sash cord, pull cord, post hole, it fires,
+    fires right up`,
 };

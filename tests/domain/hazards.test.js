@@ -40,6 +40,7 @@ describe("detectHazards", () => {
 
   test.each([
     ["The garage is on fire", "fire"],
+    ["Flames in the wall", "fire"],
     ["A power line is down in the yard", "electrical"],
   ])("tells the owner to call 911 for %j, which has no guide", (text, kind) => {
     expect(detectHazards(text)[0]).toMatchObject({ kind, issueCode: null, emergencyCall: "911" });
