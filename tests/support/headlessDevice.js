@@ -72,6 +72,8 @@ export function createHeadlessDevice({ apiUrl = "http://api.test", httpAdapter }
     photoFiles: createMemoryPhotoFiles(),
     connectivity: createEventSource(true),
     appState: createEventSource(true),
+    imageCache: { clear: async () => {} },
+    reminders: { replaceAll: async () => {} },
     storeBilling: {
       addListener: () => ({ remove() {} }),
       getUnfinishedPurchases: async () => [],

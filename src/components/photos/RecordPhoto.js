@@ -20,7 +20,7 @@ export function RecordPhoto({ photoId, uri, path, size = "thumbnail", label, sty
         source={source}
         recyclingKey={photoId}
         contentFit="cover"
-        alt={label ?? ""}
+        accessibilityLabel={label ?? ""}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -12,7 +12,7 @@ export function startSession({ token, user }) {
   };
 }
 
-/** Signs out and erases the account's record, queue and queued photos from this device. */
+/** Signs out and erases the account's record, queue and photos from this device. */
 export function signOut() {
   return async (dispatch, getState, { api, documents, services }) => {
     const { session, syncQueue } = getState();
@@ -26,5 +26,6 @@ export function signOut() {
     await services.tokenStorage.deleteToken();
     await eraseAccount(documents, session.user.id);
     await removePhotoFiles(services, syncQueue.items);
+    await services.imageCache.clear();
   };
 }

@@ -88,7 +88,7 @@ export function ZoomablePhoto({ photoId, path, label, onSwipe }) {
             source={source}
             contentFit="contain"
             allowDownscaling={false}
-            alt={label}
+            accessibilityLabel={label}
             onLoad={() => setStatus("loaded")}
             onError={() => setStatus("failed")}
             style={StyleSheet.absoluteFill}

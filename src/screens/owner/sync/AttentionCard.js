@@ -27,7 +27,7 @@ export function AttentionCard({ row }) {
     const isConfirmed = await confirm({
       title: t("sync.discardTitle"),
       message: t("sync.discardMessage"),
-      confirmLabel: t("sync.discard"),
+      confirmLabel: t("sync.discardConfirm"),
       isDestructive: true,
     });
     if (isConfirmed) await dispatch(discardRow(row.id));
