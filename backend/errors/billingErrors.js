@@ -5,9 +5,14 @@ export const billingErrors = {
     code: "receipt_claimed",
     message: "The receipt belongs to another account",
   },
+  storeNotConfigured: {
+    status: 409,
+    code: "store_not_configured",
+    message: "This server has no settings for the store",
+  },
   storeUnavailable: {
     status: 503,
     code: "store_unavailable",
-    message: "The store is not configured or did not answer",
+    message: "The store did not answer",
   },
 };

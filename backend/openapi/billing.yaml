@@ -5,7 +5,7 @@ paths:
       summary: Verifies a store receipt and grants its product once, to one account
       description: >-
         A repeat by the same account grants nothing more. 400 receipt_invalid; 409
-        receipt_claimed; 503 store_unavailable.
+        receipt_claimed, store_not_configured; 503 store_unavailable.
       requestBody:
         required: true
         content:

@@ -10,10 +10,10 @@ const REAL_STORE_NAMES = ["apple", "google"];
 
 function getStore(stores, storeName) {
   if (Object.hasOwn(stores, storeName)) return stores[storeName];
-  // The app keeps retrying a 503, so a purchase survives until the operator adds the settings.
+  // The app keeps retrying this error, so a purchase survives until the operator adds the settings.
   if (REAL_STORE_NAMES.includes(storeName)) {
-    const message = `The ${storeName} store is not configured on this server`;
-    throw new ApiError(billingErrors.storeUnavailable, { message });
+    const message = `This server has no settings for store ${storeName}`;
+    throw new ApiError(billingErrors.storeNotConfigured, { message });
   }
   const message = `store must be ${REAL_STORE_NAMES.join(" or ")}; received ${storeName}`;
   throw new ApiError(billingErrors.receiptInvalid, { message });

@@ -8,16 +8,21 @@ import { StopPanel } from "./StopPanel";
 function Advice({ title, detail }) {
   return (
     <Column gap={0}>
-      <Text variant="rowTitle" color="onPrimary">
-        {title}
-      </Text>
+      {Boolean(title) && (
+        <Text variant="rowTitle" color="onPrimary">
+          {title}
+        </Text>
+      )}
       <Text color="onPrimary">{detail}</Text>
     </Column>
   );
 }
 
-/** @param {{title: string, advice: string, emergencyCall: string | null}[]} props.hazards */
-export function HazardBanner({ hazards, onGetPro }) {
+/**
+ * @param {import("@homestamp/domain/hazards/advice").Hazard[]} props.hazards
+ * @param {string} [props.screenHeading] A hazard with this title does not repeat it.
+ */
+export function HazardBanner({ hazards, screenHeading, onGetPro }) {
   const { t } = useTranslation();
   if (hazards.length === 0) return null;
 
@@ -28,7 +33,7 @@ export function HazardBanner({ hazards, onGetPro }) {
     <StopPanel title={t("diagnosis.hazard.title")} onGetPro={onGetPro}>
       <Column gap={spacing.sm}>
         {hazards.map(({ title, advice }) => (
-          <Advice key={title} title={title} detail={advice} />
+          <Advice key={title} title={title === screenHeading ? null : title} detail={advice} />
         ))}
         {isUtilityCall && <Advice title={firstCall.title} detail={firstCall.detail} />}
       </Column>

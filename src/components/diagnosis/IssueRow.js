@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../common";
-import { TRADE_ICONS } from "./tradeIcons";
+import { getIssueIcon } from "./issueIcon";
 
 export function IssueRow({ issue, ...rowProps }) {
   const { t } = useTranslation();
   const isHazard = issue.urgency === "hazard";
   return (
     <ListRow
-      icon={TRADE_ICONS[issue.trade]}
+      icon={getIssueIcon(issue.code)}
       tone={isHazard ? "error" : "primary"}
       overline={isHazard && t("diagnosis.urgency.hazard")}
       title={issue.name}

@@ -17,6 +17,11 @@ import { isPermanentRejection } from "../api/client";
  * @property {string} [errorCode]
  */
 
+/** A receipt that the server cannot check yet becomes valid once the operator adds the settings. */
+function isReceiptRejected(error) {
+  return isPermanentRejection(error) && error.code !== "store_not_configured";
+}
+
 /**
  * The BillingService of one account. The store takes the payment; the server holds the plan.
  *
@@ -35,7 +40,7 @@ export function createBillingService({ storeBilling, api, billingAccountId }) {
       await storeBilling.finishPurchase(id);
       return { status: "delivered", productId, user: data.user };
     } catch (error) {
-      const status = isPermanentRejection(error) ? "rejected" : "undelivered";
+      const status = isReceiptRejected(error) ? "rejected" : "undelivered";
       return { status, productId, errorCode: error.code };
     }
   }

@@ -7,7 +7,11 @@ import { addBillingRoutes } from "./fakeBillingRoutes";
 const PERIOD_END = new Date(2027, 1, 9, 12).toISOString();
 
 function renderPlan(user) {
-  return renderOwnerApp({ user, route: ["Plan"], arrange: (app) => addBillingRoutes(app.server, app.user) });
+  return renderOwnerApp({
+    user,
+    route: ["Plan"],
+    arrange: (app) => addBillingRoutes(app.server, app.user),
+  });
 }
 
 test("shows the free diagnoses used and the credits", async () => {
@@ -28,7 +32,9 @@ test.each([
 
 test("opens the store's page for Plus", async () => {
   const { services } = await renderPlan();
-  const openSettings = jest.spyOn(services.storeBilling, "openSubscriptionSettings").mockResolvedValue();
+  const openSettings = jest
+    .spyOn(services.storeBilling, "openSubscriptionSettings")
+    .mockResolvedValue();
 
   await pressButton(/Manage subscription/);
 

@@ -35,5 +35,8 @@ export function buildPendingDiagnosis() {
     { id: "one", label: "Only one" },
     { id: "several", label: "Several" },
   ];
-  return buildDiagnosis({ status: "pending", question: { id: "drains", text: "How many drains are slow?", options } });
+  return buildDiagnosis({
+    status: "pending",
+    question: { id: "drains", text: "How many drains are slow?", options },
+  });
 }

@@ -16,7 +16,10 @@ async function markDone(server) {
 
 describe("the guide library", () => {
   test("finds and opens a guide offline with no diagnosis left", async () => {
-    const { setOnline } = await renderOwnerApp({ user: { freeDiagnosesUsed: 5 }, route: ["GuideLibrary"] });
+    const { setOnline } = await renderOwnerApp({
+      user: { freeDiagnosesUsed: 5 },
+      route: ["GuideLibrary"],
+    });
     await setOnline(false);
 
     await fillField("Search guides", "clogged drain");
@@ -45,12 +48,15 @@ describe("a guide", () => {
   test.each([
     [1977, 1],
     [1978, 0],
-  ])("for drywall in a home built in %i shows %i lead cautions", async (yearBuilt, expectedCount) => {
-    await renderGuide("drywall_crack", { home: { yearBuilt } });
-    await screen.findByText("Always free");
+  ])(
+    "for drywall in a home built in %i shows %i lead cautions",
+    async (yearBuilt, expectedCount) => {
+      await renderGuide("drywall_crack", { home: { yearBuilt } });
+      await screen.findByText("Always free");
 
-    expect(screen.queryAllByText(LEAD_CAUTION)).toHaveLength(expectedCount);
-  });
+      expect(screen.queryAllByText(LEAD_CAUTION)).toHaveLength(expectedCount);
+    },
+  );
 
   test("lets a step be checked off", async () => {
     await renderGuide("drain_clogged");
@@ -69,7 +75,9 @@ describe("a guide", () => {
 
 describe("Mark done", () => {
   function renderWithSystem(issueCode, kind) {
-    return renderGuide(issueCode, { arrange: ({ server, home }) => server.addSystem(home, { kind }) });
+    return renderGuide(issueCode, {
+      arrange: ({ server, home }) => server.addSystem(home, { kind }),
+    });
   }
 
   test("adds a repair to the only system of the issue's kind", async () => {

@@ -30,12 +30,17 @@ describe("a result", () => {
   test.each([
     [["text"], 1],
     [["photos"], 0],
-  ])("based on %j shows the note about unrecognized photos %i times", async (basedOn, expectedCount) => {
-    await renderDiagnosis(buildDiagnosis({ basedOn, photoIds: ["photo"] }));
-    await screen.findByText("Clogged drain");
+  ])(
+    "based on %j shows the note about unrecognized photos %i times",
+    async (basedOn, expectedCount) => {
+      await renderDiagnosis(buildDiagnosis({ basedOn, photoIds: ["photo"] }));
+      await screen.findByText("Clogged drain");
 
-    expect(screen.queryAllByText(/wasn't recognized from the photos/)).toHaveLength(expectedCount);
-  });
+      expect(screen.queryAllByText(/wasn't recognized from the photos/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   test("switches to another likely cause", async () => {
     const diagnosis = buildDiagnosis();
@@ -49,7 +54,9 @@ describe("a result", () => {
   });
 
   test("carries a reported hazard into the guide of a harmless issue", async () => {
-    await renderDiagnosis(buildDiagnosis({ urgency: "hazard", hazards: [describeHazard("gas_leak")] }));
+    await renderDiagnosis(
+      buildDiagnosis({ urgency: "hazard", hazards: [describeHazard("gas_leak")] }),
+    );
 
     await pressButton("DIY guide");
     await screen.findByText("Pull the stopper");
@@ -86,7 +93,11 @@ describe("a question", () => {
 });
 
 describe("a failure", () => {
-  const failed = buildDiagnosis({ status: "failed", failureReason: "undecided", photoIds: ["photo"] });
+  const failed = buildDiagnosis({
+    status: "failed",
+    failureReason: "undecided",
+    photoIds: ["photo"],
+  });
 
   test("is retried with the same id and photos and the new description", async () => {
     const { server } = await renderDiagnosis(failed);
@@ -97,7 +108,11 @@ describe("a failure", () => {
     await screen.findByText("Clogged drain");
 
     const [{ body }] = server.listRequests("POST /diagnoses");
-    expect(body).toMatchObject({ id: failed.id, photoIds: ["photo"], text: "The bathroom sink is slow" });
+    expect(body).toMatchObject({
+      id: failed.id,
+      photoIds: ["photo"],
+      text: "The bathroom sink is slow",
+    });
   });
 
   test("links to emergency help", async () => {

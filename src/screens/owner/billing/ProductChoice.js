@@ -46,7 +46,7 @@ export function ProductChoice({ products, onPurchased }) {
       showToast(t(`${textKey}.delivered`));
       onPurchased();
     } else if (result && isUnsettled(result)) {
-      showToast(t(`billing.unsettled.${result.status}`));
+      showToast(t("billing.purchase.pending"));
       onPurchased();
     }
   }

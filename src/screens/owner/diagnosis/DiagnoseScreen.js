@@ -53,6 +53,8 @@ export function DiagnoseScreen({ navigation }) {
   const isKeyboardVisible = useIsKeyboardVisible();
   const { control, hazards, submit, isDiagnosing, error } = useDiagnosisForm();
   const hasHazard = hazards.length > 0;
+  // The full banner would push the field under the keyboard, so the footer warns while it is open.
+  const hasFullBanner = hasHazard && !isKeyboardVisible;
 
   // The quota can change on another device or at the store.
   useFocusEffect(
@@ -63,14 +65,11 @@ export function DiagnoseScreen({ navigation }) {
 
   const footer = (
     <>
-      {/* The keyboard can scroll the full banner out of view. */}
       {hasHazard && isKeyboardVisible && (
         <Banner
           tone="error"
           icon="hand-back-right"
-          message={hazards[0].title}
-          actionLabel={t("diagnosis.hazard.whatToDo")}
-          onAction={() => navigation.navigate("Emergency")}
+          message={t("diagnosis.hazard.summary", hazards[0])}
         />
       )}
       <DiagnosisErrorBanner error={error} />
@@ -86,12 +85,12 @@ export function DiagnoseScreen({ navigation }) {
       offlineMessage={t("diagnosis.capture.offline")}
       footer={!isDiagnosing && footer}
     >
-      <HazardBanner hazards={hazards} />
+      {hasFullBanner && <HazardBanner hazards={hazards} />}
       {isDiagnosing ? (
         <DiagnosisProgress />
       ) : (
         <>
-          {!hasHazard && <Introduction />}
+          {!hasFullBanner && <Introduction />}
           <UnsettledPurchaseBanner />
           <DiagnoseFields control={control} />
           <FreeHelpCard>

@@ -26,7 +26,7 @@ export function DiagnosisFailure({ diagnosis: { id, homeId, photoIds, text, fail
     <>
       <IconTile icon="magnify-close" tone="warning" size={56} />
       <Column gap={spacing.xs}>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="heading">
           {t("diagnosis.failure.title")}
         </Text>
         <Text color="textSecondary">{t(`diagnosis.failure.${failureReason}`)}</Text>

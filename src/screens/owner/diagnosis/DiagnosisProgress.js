@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
 import { EmptyState } from "../../../components/common";
+import { spacing } from "../../../styles/tokens";
 
 export function DiagnosisProgress() {
   const { t } = useTranslation();
@@ -11,7 +13,11 @@ export function DiagnosisProgress() {
       title={t("diagnosis.progress.title")}
       message={t("diagnosis.progress.message")}
     >
-      <ActivityIndicator size="large" aria-label={t("common.loading")} />
+      <ActivityIndicator aria-label={t("common.loading")} style={styles.spinner} />
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  spinner: { marginTop: spacing.md },
+});

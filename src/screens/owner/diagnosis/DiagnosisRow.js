@@ -1,8 +1,7 @@
-import { findIssue } from "@homestamp/domain/catalog/issues";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../components/common";
-import { TRADE_ICONS } from "../../../components/diagnosis/tradeIcons";
+import { getIssueIcon } from "../../../components/diagnosis/issueIcon";
 import { formatDate, formatMoneyRange, joinDetails } from "../../../utils/format";
 
 const UNFINISHED_STYLES = {
@@ -29,7 +28,7 @@ export function DiagnosisRow({ diagnosis, onPress }) {
   const isHazard = urgency === "hazard";
   return (
     <ListRow
-      icon={TRADE_ICONS[findIssue(diagnosis.issueCode)?.trade]}
+      icon={getIssueIcon(diagnosis.issueCode)}
       tone={isHazard ? "error" : "primary"}
       overline={isHazard && t("diagnosis.urgency.hazard")}
       title={diagnosis.issue}

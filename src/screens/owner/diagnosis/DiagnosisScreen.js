@@ -50,7 +50,7 @@ export function DiagnosisScreen({ navigation, route }) {
       <QueryState query={query}>
         {(diagnosis) => (
           <>
-            <HazardBanner hazards={diagnosis.hazards} />
+            <HazardBanner hazards={diagnosis.hazards} screenHeading={diagnosis.issue} />
             <StatusView diagnosis={diagnosis} />
           </>
         )}

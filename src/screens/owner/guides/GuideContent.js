@@ -42,7 +42,7 @@ export function GuideContent({ issue, hazards, onGetPro }) {
   ];
   return (
     <>
-      <HazardBanner hazards={hazards} onGetPro={onGetPro} />
+      <HazardBanner hazards={hazards} screenHeading={issue.name} onGetPro={onGetPro} />
       <Column gap={spacing.xs}>
         <Text role="heading" variant="headline">
           {issue.name}

@@ -1,0 +1,38 @@
+import { findIssue } from "@homestamp/domain/catalog/issues";
+
+const ICONS_BY_CODE_PREFIX = {
+  toilet: "toilet",
+  faucet: "faucet",
+  shower: "shower-head",
+  water_heater: "water-boiler",
+  ac: "snowflake",
+  furnace: "fire",
+  thermostat: "thermostat",
+  gas: "gas-burner",
+  outlet: "power-socket-us",
+  refrigerator: "fridge-outline",
+  dishwasher: "dishwasher",
+  dryer: "tumble-dryer",
+  oven: "stove",
+  door: "door",
+  garage: "garage-variant",
+};
+
+const TRADE_ICONS = {
+  plumbing: "pipe-leak",
+  electrical: "lightning-bolt",
+  hvac: "hvac",
+  appliance: "washing-machine",
+  roofing: "home-roof",
+  handyman: "hammer-screwdriver",
+  windows_doors: "window-closed-variant",
+  structural: "wall",
+  waterproofing: "water-alert-outline",
+  pest_control: "bug-outline",
+};
+
+/** The icon of the issue's fixture, else of its trade. A newer server may name an unknown issue. */
+export function getIssueIcon(issueCode) {
+  const prefix = Object.keys(ICONS_BY_CODE_PREFIX).find((key) => issueCode.startsWith(`${key}_`));
+  return ICONS_BY_CODE_PREFIX[prefix] ?? TRADE_ICONS[findIssue(issueCode)?.trade ?? "handyman"];
+}
