@@ -7,6 +7,7 @@ import { useSelector } from "react-redux";
 import { StreakHint } from "../../../components/cards/StreakHint";
 import { Button, Screen, YearField } from "../../../components/common";
 import { PhotoField } from "../../../components/photos/PhotoField";
+import { LabelReader } from "../../../components/reading/LabelReader";
 import { NameField } from "../../../components/record/NameField";
 import { useServices } from "../../../context/ServicesContext";
 import { useRecordForm } from "../../../hooks/useRecordForm";
@@ -79,6 +80,7 @@ export function TagApplianceScreen({ route }) {
         maxCount={LIMITS.photosPerEntry}
         hint={t("systems.tag.photoHint")}
       />
+      <LabelReader form={form} />
       <SubtypeField control={control} kind={kind} rules={{ onChange: applyDefaultLabel }} />
       <NameField control={control} name="label" label={t("systems.form.label")} />
       <YearField control={control} name="installYear" label={t("systems.form.installYear")} />
