@@ -16,11 +16,12 @@ export function getSystemForecast(system, today) {
   return { system, year, isOverdue, ...getReplacementCost(system.kind, system.subtype) };
 }
 
-/** Forecasts of the active systems that have an install year, earliest first. */
+/** Forecasts of the active systems that are due by the plan's last year, earliest first. */
 export function getForecasts(systems, today) {
   return systems
     .filter((system) => !system.isArchived && system.installYear)
     .map((system) => getSystemForecast(system, today))
+    .filter(({ year }) => year < getYear(today) + PLAN_YEAR_COUNT)
     .sort((first, second) => first.year - second.year);
 }
 

@@ -37,8 +37,10 @@ test("dashboard with years of history", async ({ page, context, sampleOwner }) =
   await captureAfter(page, getText(page, /^Spent in/), "spending-year");
   await goBack(page);
 
+  await page.reload();
+  await expect(getText(page, "Coming up")).toBeVisible();
   await context.setOffline(true);
-  await captureEnd(page, getText(page, "You're offline."), "dashboard-offline");
+  await captureAfter(page, getText(page, "You're offline."), "dashboard-offline");
 });
 
 test("dashboard of a new home", async ({ page, owner }) => {

@@ -20,7 +20,7 @@ export function useRecordForm(defaultValues) {
   const [newRowId] = useState(createId);
 
   function close() {
-    // A double tap calls this twice, and must close only this screen.
+    // A tap during the closing animation must not close the screen below.
     if (!navigation.isFocused()) return;
     allowExit();
     navigation.goBack();

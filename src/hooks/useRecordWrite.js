@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
@@ -6,17 +7,24 @@ import { useSaveFeedback } from "./useSaveFeedback";
 /**
  * Returns `writeRecord(thunk, {message, undoThunk})`, which dispatches `thunk`, confirms it with
  * `message` and offers Undo when `undoThunk` is given. It resolves to whether the write was stored.
+ * A call made while another is running, as from a double tap, writes nothing.
  */
 export function useRecordWrite() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const saveWithFeedback = useSaveFeedback();
+  const isWriting = useRef(false);
 
-  return function writeRecord(thunk, { message, undoThunk }) {
+  return async function writeRecord(thunk, { message, undoThunk }) {
+    if (isWriting.current) return false;
     const undoAction = undoThunk && {
       actionLabel: t("common.undo"),
       onAction: () => saveWithFeedback(() => dispatch(undoThunk), t("tasks.results.undone")),
     };
-    return saveWithFeedback(() => dispatch(thunk), message, undoAction);
+
+    isWriting.current = true;
+    const isStored = await saveWithFeedback(() => dispatch(thunk), message, undoAction);
+    isWriting.current = false;
+    return isStored;
   };
 }

@@ -20,11 +20,12 @@ test("a forecast for an earlier year is overdue", () => {
   expect(getSystemForecast(createSystem({ installYear: 2016 }), TODAY).isOverdue).toBe(true);
 });
 
-test("getForecasts sorts by year and omits undated and archived systems", () => {
+test("getForecasts sorts by year and omits undated, archived and distant systems", () => {
   const systems = [
     createSystem({ installYear: 2024 }),
     createSystem({ installYear: null }),
     createSystem({ installYear: 2019, isArchived: true }),
+    createSystem({ installYear: 2027 }),
     createSystem({ installYear: 2020 }),
   ];
 

@@ -4,8 +4,7 @@ import { useSelector } from "react-redux";
 import { selectToday } from "../../store/device/deviceSlice";
 import { selectSystemById } from "../../store/record/recordSelectors";
 import { joinDetails } from "../../utils/format";
-import { getSystemIcon } from "../../utils/systemDisplay";
-import { formatDueDate } from "../../utils/taskDisplay";
+import { formatDueDate, getTaskIcon } from "../../utils/taskDisplay";
 import { ListRow } from "../common";
 
 /** A task or a suggested task. It opens the task unless `rowProps` replaces `onPress`. */
@@ -15,7 +14,7 @@ export function TaskRow({ task, detail, ...rowProps }) {
   const system = useSelector((state) => selectSystemById(state, task.systemId));
   return (
     <ListRow
-      icon={system ? getSystemIcon(system) : "home-outline"}
+      icon={getTaskIcon(task, system)}
       tone={task.dueOn < today ? "warning" : "primary"}
       title={task.title}
       subtitle={joinDetails([formatDueDate(task.dueOn, today), detail])}

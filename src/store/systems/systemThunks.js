@@ -17,11 +17,19 @@ export function saveSystem(systemId, values) {
   };
 }
 
-/** Saves a system together with the entry that records its tagging or replacement. */
-export function saveSystemWithEntry(systemId, values, entry) {
+/** Saves a new or existing system together with the entry that records its tagging. */
+export function tagSystem(systemId, values, entry) {
   return async (dispatch) => {
     await dispatch(saveSystem(systemId, values));
     await dispatch(createEntry({ ...entry, systemId }));
+  };
+}
+
+/** Stores `entry` first, because it holds the old unit's details that `changes` overwrite. */
+export function replaceSystem(systemId, changes, entry) {
+  return async (dispatch) => {
+    await dispatch(createEntry({ ...entry, systemId }));
+    await dispatch(updateSystem(systemId, changes));
   };
 }
 

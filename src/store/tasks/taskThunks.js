@@ -28,7 +28,7 @@ export function addTask(values) {
   };
 }
 
-/** Skips any of `suggestions` that is no longer suggested, as after a double tap. */
+/** Skips any of `suggestions` that the owner added in the meantime. */
 export function addSuggestedTasks(suggestions) {
   return async (dispatch, getState) => {
     for (const suggestion of suggestions) {

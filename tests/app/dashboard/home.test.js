@@ -14,7 +14,7 @@ test("the hero states the score, the trend and the streak in words", async () =>
     },
   });
 
-  const name = /^Home Score 20 of 100\. Your trend starts today\. 2-day streak\./;
+  const name = /^Home Score 20 of 100\. Trend starts today\. 2-day streak\./;
   expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
 });
 

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import { Icon, IconButton, Row, Text, Touchable } from "../../../components/common";
+import { useIsNarrowWindow } from "../../../hooks/useIsNarrowWindow";
 import { selectIsForeground } from "../../../store/device/deviceSlice";
 import { selectCurrentHome } from "../../../store/record/recordSelectors";
 import { spacing } from "../../../styles/tokens";
@@ -30,6 +31,7 @@ export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const home = useSelector(selectCurrentHome);
+  const isNarrow = useIsNarrowWindow();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   if (!home) return null;
   const { street } = splitAddress(home.address);
@@ -44,7 +46,7 @@ export function HomeHeader() {
         <Greeting />
         <Row gap={2}>
           <Text
-            variant="heading"
+            adjustsFontSizeToFit minimumFontScale={0.8} variant={isNarrow ? "section" : "heading"}
             numberOfLines={1}
             maxFontSizeMultiplier={1.5}
             style={styles.street}

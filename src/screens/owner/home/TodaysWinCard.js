@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import { ListCard, ListRow } from "../../../components/common";
+import { Icon, ListCard, ListRow, Row, Text } from "../../../components/common";
 import { ScoreActionRow } from "../../../components/score/ScoreActionRow";
 import { TaskRow } from "../../../components/tasks/TaskRow";
 import { selectIsDayWon, selectTodaysWin } from "../../../store/dashboard/dashboardSelectors";
+import { selectStreak } from "../../../store/record/scoreSelectors";
+import { spacing } from "../../../styles/tokens";
 
 function WinRow({ win, ...rowProps }) {
   const { t } = useTranslation();
@@ -27,6 +30,7 @@ export function TodaysWinCard() {
   const { t } = useTranslation();
   const win = useSelector(selectTodaysWin);
   const isDayWon = useSelector(selectIsDayWon);
+  const { streakDays } = useSelector(selectStreak);
   return (
     <ListCard>
       <WinRow
@@ -35,6 +39,19 @@ export function TodaysWinCard() {
         icon={isDayWon ? "check-bold" : "star-four-points"}
         tone={isDayWon ? "success" : "accent"}
       />
+      {streakDays > 0 && !isDayWon && (
+        <Row gap={spacing.sm} style={styles.streakNotice}>
+          <Icon name="fire" size={18} color="accent" />
+          <Text variant="secondary" style={styles.streakText}>
+            {t("home.win.keepStreak")}
+          </Text>
+        </Row>
+      )}
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  streakNotice: { paddingVertical: spacing.sm },
+  streakText: { flex: 1 },
+});

@@ -7,7 +7,7 @@ const HEIGHT = 42;
 const DOT_RADIUS = 4;
 const MIN_SCORE_RANGE = 10;
 
-/** Maps the trend to pixels. A trend with a single point becomes a level line. */
+/** Maps the trend to pixels. A single point becomes a level line. */
 function getCoordinates({ points, dayCount }, width) {
   const scores = points.map(({ score }) => score);
   const middleScore = (Math.min(...scores) + Math.max(...scores)) / 2;
@@ -26,6 +26,7 @@ export function TrendLine({ trend }) {
   const coordinates = getCoordinates(trend, width);
   const [firstX] = coordinates[0];
   const [lastX, lastY] = coordinates[coordinates.length - 1];
+  const hasHistory = trend.dayCount > 0;
   const line = coordinates.join(" ");
 
   return (
@@ -35,15 +36,16 @@ export function TrendLine({ trend }) {
       style={styles.chart}
     >
       <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
-        <Polygon
+        {hasHistory && <Polygon
           points={`${line} ${lastX},${HEIGHT} ${firstX},${HEIGHT}`}
           fill={colors.heroTrack}
-        />
+        />}
         <Polyline
           points={line}
           fill="none"
           stroke={colors.onPrimary}
           strokeWidth={2.5}
+          strokeDasharray={hasHistory ? undefined : [1, 7]}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

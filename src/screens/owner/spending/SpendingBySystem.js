@@ -39,7 +39,7 @@ export function SpendingBySystem({ year, onOpenEntries }) {
             >
               <ListRow
                 icon={system ? getSystemIcon(system) : "home-outline"}
-                title={system?.label ?? t("spending.noSystem")}
+                title={system?.label ?? t("entries.form.noSystem")}
                 subtitle={joinDetails([
                   t("spending.entryCount", { count: entryCount }),
                   t("spending.share", { count: percent }),

@@ -1,14 +1,30 @@
 import { getWarrantyStatus } from "@homestamp/domain/warranties";
 import { useNavigation } from "@react-navigation/native";
+import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { Badge, ListCard, ListRow } from "../../../components/common";
+import { Badge, IconButton, ListCard, ListRow } from "../../../components/common";
+import { useToast } from "../../../context/ToastContext";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { formatDate } from "../../../utils/format";
 
 const KINDS_WITH_LABEL = ["appliance", "hvac", "water_heater"];
 const WARRANTY_TONES = { active: "success", ending: "warning", ended: "neutral" };
+
+function CopyableRow({ icon, title, subtitle }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+
+  async function copyTitle() {
+    await setStringAsync(title);
+    showToast(t("systems.detail.copied"));
+  }
+
+  const label = t("systems.detail.copy", { text: title });
+  const button = <IconButton variant="plain" color="link" icon="content-copy" label={label} onPress={copyTitle} />;
+  return <ListRow icon={icon} title={title} subtitle={subtitle} right={button} />;
+}
 
 /** What the maker's label and the warranty say, or an offer to tag the label. */
 export function SystemLabelCard({ system }) {
@@ -22,15 +38,13 @@ export function SystemLabelCard({ system }) {
   return (
     <ListCard>
       {Boolean(makeAndModel) && (
-        <ListRow
-          icon="tag-outline"
+        <CopyableRow icon="tag-outline"
           title={makeAndModel}
           subtitle={t("systems.detail.makeAndModel")}
         />
       )}
       {Boolean(system.serialNumber) && (
-        <ListRow
-          icon="barcode"
+        <CopyableRow icon="barcode"
           title={system.serialNumber}
           subtitle={t("systems.form.serialNumber")}
         />

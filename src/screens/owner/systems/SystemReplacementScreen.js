@@ -7,7 +7,7 @@ import { WorkFields } from "../../../components/record/WorkFields";
 import { useRecordForm } from "../../../hooks/useRecordForm";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { selectSystemById } from "../../../store/record/recordSelectors";
-import { saveSystemWithEntry } from "../../../store/systems/systemThunks";
+import { replaceSystem } from "../../../store/systems/systemThunks";
 import { formatLabelInSentence } from "../../../utils/systemDisplay";
 import { SubtypeField } from "./SubtypeField";
 import { getSubtypeChanges, getUnitValues, toUnitChanges } from "./systemFormValues";
@@ -54,7 +54,7 @@ export function SystemReplacementScreen({ route }) {
       photos,
     };
     const message = t("systems.replace.saved");
-    return form.saveAndClose(saveSystemWithEntry(system.id, changes, entry), { message });
+    return form.saveAndClose(replaceSystem(system.id, changes, entry), { message });
   }
 
   return (

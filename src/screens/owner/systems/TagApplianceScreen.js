@@ -13,7 +13,7 @@ import { useServices } from "../../../context/ServicesContext";
 import { useRecordForm } from "../../../hooks/useRecordForm";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { selectSystemById } from "../../../store/record/recordSelectors";
-import { saveSystemWithEntry } from "../../../store/systems/systemThunks";
+import { tagSystem } from "../../../store/systems/systemThunks";
 import { formatLabelInSentence, getDefaultLabel } from "../../../utils/systemDisplay";
 import { SubtypeField } from "./SubtypeField";
 import { getTypeDefaults, getUnitValues, toUnitChanges } from "./systemFormValues";
@@ -58,7 +58,7 @@ export function TagApplianceScreen({ route }) {
       name: formatLabelInSentence(changes.label),
     });
     const entry = { id: entryId, type: "appliance", date: today, description, photos };
-    const thunk = saveSystemWithEntry(system?.id ?? form.newRowId, changes, entry);
+    const thunk = tagSystem(system?.id ?? form.newRowId, changes, entry);
     return form.saveAndClose(thunk, { message: t("systems.tag.saved", { label: changes.label }) });
   }
 

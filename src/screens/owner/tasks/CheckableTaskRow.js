@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
@@ -18,25 +17,18 @@ export function CheckableTaskRow({ task }) {
   const { createId } = useServices();
   const today = useSelector(selectToday);
   const { markDone } = useTaskActions(task, useRecordWrite());
-  const [isSaving, setIsSaving] = useState(false);
   const isDoneToday = task.lastDoneOn === today;
-
-  async function markDoneToday() {
-    setIsSaving(true);
-    await markDone({ id: createId(), date: today });
-    setIsSaving(false);
-  }
 
   return (
     <Row gap={spacing.xs}>
       <TaskRow task={task} detail={formatInterval(task)} right={null} style={styles.task} />
       <IconButton
         variant="plain"
-        icon={isDoneToday ? "check-circle" : "check-circle-outline"}
+        icon={isDoneToday ? "check-circle" : "circle-outline"}
         color={isDoneToday ? "success" : "link"}
         label={t(isDoneToday ? "tasks.doneToday" : "tasks.markDone", { title: task.title })}
-        disabled={isSaving || isDoneToday}
-        onPress={markDoneToday}
+        disabled={isDoneToday}
+        onPress={() => markDone({ id: createId(), date: today })}
         style={styles.button}
       />
     </Row>
