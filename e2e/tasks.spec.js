@@ -30,10 +30,7 @@ test("a starter task done offline syncs its entry and its system's next service"
     );
 });
 
-test("the owner's own recurring task is listed and synced", async ({
-  page,
-  owner,
-}) => {
+test("the owner's own recurring task is listed and synced", async ({ page, owner }) => {
   await getButton(page, "See all").click();
   await getButton(page, "Add task").click();
 

@@ -9,8 +9,18 @@ function renderSpending() {
     route: ["Spending"],
     arrange({ server, home }) {
       const { id: systemId } = server.addSystem(home);
-      server.addEntry(home, { description: "Flashing", date: "2025-04-01", costCents: 74000, systemId });
-      server.addEntry(home, { description: "Shingles", date: "2026-04-01", costCents: 36000, systemId });
+      server.addEntry(home, {
+        description: "Flashing",
+        date: "2025-04-01",
+        costCents: 74000,
+        systemId,
+      });
+      server.addEntry(home, {
+        description: "Shingles",
+        date: "2026-04-01",
+        costCents: 36000,
+        systemId,
+      });
       server.addEntry(home, { description: "Paint", date: "2026-07-01", costCents: 4050 });
     },
   });
@@ -26,7 +36,7 @@ test("a year and a system lead to only their entries", async () => {
   await renderSpending();
 
   await pressButton("2026: $400.50");
-  await pressButton(/Roof.*1 entry/);
+  await pressButton("Roof");
 
   expect(await screen.findByText("Shingles")).toBeOnTheScreen();
   expect(screen.queryByText(/^(Flashing|Paint)$/)).toBeNull();

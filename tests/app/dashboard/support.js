@@ -5,8 +5,18 @@ import { pressButton } from "../../support/renderApp";
 
 export const TODAY = "2027-01-10";
 
-const TIMER_NAMES = ["Timeout", "Interval", "Immediate"].flatMap((name) => [`set${name}`, `clear${name}`]);
-const OTHER_CLOCK_NAMES = ["hrtime", "nextTick", "performance", "queueMicrotask", "requestAnimationFrame", "cancelAnimationFrame"];
+const TIMER_NAMES = ["Timeout", "Interval", "Immediate"].flatMap((name) => [
+  `set${name}`,
+  `clear${name}`,
+]);
+const OTHER_CLOCK_NAMES = [
+  "hrtime",
+  "nextTick",
+  "performance",
+  "queueMicrotask",
+  "requestAnimationFrame",
+  "cancelAnimationFrame",
+];
 
 /** Fixes `Date` at 9 in the morning of `TODAY`, local time. Timers stay real. */
 export function fixDateForEachTest() {
@@ -20,7 +30,9 @@ export function fixDateForEachTest() {
 export async function pickOption(fieldLabel, optionLabel) {
   const isInSheet = Platform.OS === "ios";
   if (isInSheet) await pressButton(fieldLabel);
-  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === fieldLabel);
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(({ props }) => props.accessibilityLabel === fieldLabel);
   const option = picker.props.children.find(({ props }) => props.label === optionLabel);
   await act(async () => fireEvent(picker, "valueChange", option.props.value));
   if (isInSheet) await pressButton("Done");

@@ -52,7 +52,9 @@ test("picking a type fills in its name and expected life", async () => {
   await pickOption("Type", "Sump pump");
   await pressButton("Save system");
 
-  await waitForRows(server, "systems", [{ kind: "plumbing", label: "Sump pump", expectedLifeYears: 8 }]);
+  await waitForRows(server, "systems", [
+    { kind: "plumbing", label: "Sump pump", expectedLifeYears: 8 },
+  ]);
 });
 
 test("picking a type keeps a name that the owner typed", async () => {
@@ -74,7 +76,9 @@ test("a future install year is refused beside the field", async () => {
 });
 
 test("tagging an appliance creates its system and a linked entry that wins the day", async () => {
-  const { server, services } = await renderOwnerApp({ route: ["TagAppliance", { subtype: "dryer" }] });
+  const { server, services } = await renderOwnerApp({
+    route: ["TagAppliance", { subtype: "dryer" }],
+  });
 
   await pressButton("Save appliance");
 
@@ -98,7 +102,8 @@ test("Replaced restarts the age and keeps the old unit's details in the entry", 
 
   await pressButton("Save replacement");
 
-  const description = "Replaced water heater\nThe old one: Rheem, serial number Q141812345, installed 2018";
+  const description =
+    "Replaced water heater\nThe old one: Rheem, serial number Q141812345, installed 2018";
   await waitForRows(server, "entries", [{ type: "repair", description }]);
   await waitForRows(server, "systems", [{ installYear: 2027, brand: null, serialNumber: null }]);
 });

@@ -70,7 +70,10 @@ test("an overdue task is rescheduled from today", async () => {
 });
 
 test("finishing a system's only one-time task clears its next service", async () => {
-  const { server } = await renderRoofTask("TaskDetail", { intervalCount: null, intervalUnit: null });
+  const { server } = await renderRoofTask("TaskDetail", {
+    intervalCount: null,
+    intervalUnit: null,
+  });
 
   await pressButton("Mark done");
 

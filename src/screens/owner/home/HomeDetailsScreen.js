@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
+import { RouteRow } from "../../../components/account/RouteRow";
 import { Button, ListCard, ListRow, Screen, SectionHeader } from "../../../components/common";
 import { HomeFactsFields } from "../../../components/home/HomeFactsFields";
 import { useRecordForm } from "../../../hooks/useRecordForm";
@@ -39,6 +40,15 @@ export function HomeDetailsScreen() {
       </ListCard>
       <SectionHeader title={t("home.details.facts")} />
       <HomeFactsFields control={form.control} />
+      <SectionHeader title={t("home.details.record")} />
+      <ListCard>
+        <RouteRow
+          routeName="Export"
+          icon="export-variant"
+          title={t("export.title")}
+          subtitle={t("home.details.exportHint")}
+        />
+      </ListCard>
       <DeleteHomeButton home={home} onDeleted={form.close} />
     </Screen>
   );

@@ -46,7 +46,9 @@ export function HomeHeader() {
         <Greeting />
         <Row gap={2}>
           <Text
-            adjustsFontSizeToFit minimumFontScale={0.8} variant={isNarrow ? "section" : "heading"}
+            adjustsFontSizeToFit
+            minimumFontScale={0.8}
+            variant={isNarrow ? "section" : "heading"}
             numberOfLines={1}
             maxFontSizeMultiplier={1.5}
             style={styles.street}

@@ -36,10 +36,12 @@ export function TrendLine({ trend }) {
       style={styles.chart}
     >
       <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
-        {hasHistory && <Polygon
-          points={`${line} ${lastX},${HEIGHT} ${firstX},${HEIGHT}`}
-          fill={colors.heroTrack}
-        />}
+        {hasHistory && (
+          <Polygon
+            points={`${line} ${lastX},${HEIGHT} ${firstX},${HEIGHT}`}
+            fill={colors.heroTrack}
+          />
+        )}
         <Polyline
           points={line}
           fill="none"

@@ -22,7 +22,15 @@ function CopyableRow({ icon, title, subtitle }) {
   }
 
   const label = t("systems.detail.copy", { text: title });
-  const button = <IconButton variant="plain" color="link" icon="content-copy" label={label} onPress={copyTitle} />;
+  const button = (
+    <IconButton
+      variant="plain"
+      color="link"
+      icon="content-copy"
+      label={label}
+      onPress={copyTitle}
+    />
+  );
   return <ListRow icon={icon} title={title} subtitle={subtitle} right={button} />;
 }
 
@@ -38,13 +46,15 @@ export function SystemLabelCard({ system }) {
   return (
     <ListCard>
       {Boolean(makeAndModel) && (
-        <CopyableRow icon="tag-outline"
+        <CopyableRow
+          icon="tag-outline"
           title={makeAndModel}
           subtitle={t("systems.detail.makeAndModel")}
         />
       )}
       {Boolean(system.serialNumber) && (
-        <CopyableRow icon="barcode"
+        <CopyableRow
+          icon="barcode"
           title={system.serialNumber}
           subtitle={t("systems.form.serialNumber")}
         />
