@@ -1,0 +1,23 @@
+import { getButton, getText } from "../support/actions";
+import { test } from "../support/fixtures";
+import { captureScreen } from "../support/screenshots";
+import { addLabelPhoto, addReceiptPhoto, addTextPhoto, openReceiptForm } from "../support/uploads";
+
+test("receipt reading", async ({ page, sampleOwner: _sampleOwner }) => {
+  await openReceiptForm(page);
+  await addTextPhoto(page, []);
+  await getText(page, "couldn't read this photo").waitFor();
+  await captureScreen(page, "receipt-unreadable");
+
+  await getButton(page, "Remove photo 1").click();
+  await addReceiptPhoto(page);
+  await getText(page, "We read the total").waitFor();
+  await captureScreen(page, "receipt-read");
+});
+
+test("label reading", async ({ page, sampleOwner: _sampleOwner }) => {
+  await getButton(page, "Tag appliance").click();
+  await addLabelPhoto(page);
+  await getText(page, "We read the brand").waitFor();
+  await captureScreen(page, "label-read");
+});
