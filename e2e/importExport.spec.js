@@ -11,7 +11,8 @@ async function listOwnerEntries(owner) {
 }
 
 test("a file with an invalid row is corrected and imported twice", async ({ page, owner }) => {
-  const createFile = (thirdDate) => `${HEADER}\n2018-03-25,Faucet,61.20\n2019-03-01,Gutters,180\n${thirdDate},Roof,900`;
+  const createFile = (thirdDate) =>
+    `${HEADER}\n2018-03-25,Faucet,61.20\n2019-03-01,Gutters,180\n${thirdDate},Roof,900`;
   await page.goto("/import");
 
   await chooseCsv(page, createFile("2020-13-40"));
@@ -38,7 +39,9 @@ test("the owner chooses the date order and corrects a column", async ({ page, ow
   await expect(getText(page, "$64.20")).toBeVisible();
   await getButton(page, "Import 1 entry").click();
 
-  await expect.poll(() => listOwnerEntries(owner)).toMatchObject([{ date: "2018-04-03", costCents: 6420 }]);
+  await expect
+    .poll(() => listOwnerEntries(owner))
+    .toMatchObject([{ date: "2018-04-03", costCents: 6420 }]);
 });
 
 for (const timezoneId of ["America/Los_Angeles", "Europe/Berlin", "Pacific/Auckland"]) {

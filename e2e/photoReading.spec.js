@@ -15,7 +15,9 @@ test("a receipt's photo fills the entry", async ({ page, owner }) => {
 
   await expect
     .poll(() => listItems(owner, "entries"))
-    .toContainEqual(expect.objectContaining({ costCents: 21100, date: "2024-03-04", vendor: "Corner Hardware" }));
+    .toContainEqual(
+      expect.objectContaining({ costCents: 21100, date: "2024-03-04", vendor: "Corner Hardware" }),
+    );
 });
 
 test("a label's photo fills the appliance", async ({ page, owner }) => {
@@ -28,5 +30,7 @@ test("a label's photo fills the appliance", async ({ page, owner }) => {
 
   await expect
     .poll(() => listItems(owner, "systems"))
-    .toContainEqual(expect.objectContaining({ model: "WDT745SAH", serialNumber: "F82345537", installYear: 2018 }));
+    .toContainEqual(
+      expect.objectContaining({ model: "WDT745SAH", serialNumber: "F82345537", installYear: 2018 }),
+    );
 });

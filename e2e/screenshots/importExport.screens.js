@@ -18,7 +18,11 @@ const REFUSED_FILES = [
     text: "Nothing was imported",
   },
   { name: "import-unknown-columns", content: "Work,Cost\nRoof,900", text: "which column is which" },
-  { name: "import-not-utf8", content: Buffer.from("date,work\n2020-01-02,Café", "latin1"), text: "can't import" },
+  {
+    name: "import-not-utf8",
+    content: Buffer.from("date,work\n2020-01-02,Café", "latin1"),
+    text: "can't import",
+  },
 ];
 
 async function captureState(page, text, name) {
@@ -53,7 +57,9 @@ test("export", async ({ page, context, sampleOwner }) => {
   await page.goto("/export");
   await captureState(page, "What's inside", "export");
 
-  const heldRoute = new Promise((resolve) => page.route(`**/homes/${sampleOwner.home.id}/export`, resolve));
+  const heldRoute = new Promise((resolve) =>
+    page.route(`**/homes/${sampleOwner.home.id}/export`, resolve),
+  );
   await getButton(page, "Export ZIP file").click();
   await captureState(page, "Downloading", "export-downloading");
   await (await heldRoute).abort();

@@ -1,9 +1,14 @@
-import { getButton, getText } from "../support/actions";
+import { getButton, getText, signInToTabs } from "../support/actions";
+import { createOwner } from "../support/api";
 import { test } from "../support/fixtures";
 import { captureScreen } from "../support/screenshots";
 import { addLabelPhoto, addReceiptPhoto, addTextPhoto, openReceiptForm } from "../support/uploads";
 
-test("receipt reading", async ({ page, sampleOwner: _sampleOwner }) => {
+test.beforeEach(async ({ page }) => {
+  await signInToTabs(page, await createOwner());
+});
+
+test("receipt reading", async ({ page }) => {
   await openReceiptForm(page);
   await addTextPhoto(page, []);
   await getText(page, "couldn't read this photo").waitFor();
@@ -15,7 +20,7 @@ test("receipt reading", async ({ page, sampleOwner: _sampleOwner }) => {
   await captureScreen(page, "receipt-read");
 });
 
-test("label reading", async ({ page, sampleOwner: _sampleOwner }) => {
+test("label reading", async ({ page }) => {
   await getButton(page, "Tag appliance").click();
   await addLabelPhoto(page);
   await getText(page, "We read the brand").waitFor();

@@ -27,7 +27,8 @@ async function chooseFile(page, buttonName, file) {
 
 /** Adds a generated photo of `rows`, with tilt and shadow, to the form's photo field. */
 export async function addTextPhoto(page, rows) {
-  const { chooseConditions, photographDocument } = await import("../../backend/evaluation/receipts/photographDocument.js");
+  const { chooseConditions, photographDocument } =
+    await import("../../backend/evaluation/receipts/photographDocument.js");
   const { createRandom } = await import("../../backend/evaluation/receipts/random.js");
   const { renderDocument } = await import("../../backend/evaluation/receipts/renderDocument.js");
   const document = renderDocument(rows, { fontName: "sans", width: 760 });

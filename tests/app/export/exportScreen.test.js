@@ -54,7 +54,9 @@ test("warns that an unsynced entry is not in the export", async () => {
   const { store, setOnline } = await renderOwnerApp({ route: ["Export"] });
   await setOnline(false);
 
-  await act(() => store.dispatch(createEntry({ type: "note", date: "2020-06-01", description: "Paint color" })));
+  await act(() =>
+    store.dispatch(createEntry({ type: "note", date: "2020-06-01", description: "Paint color" })),
+  );
 
   expect(await screen.findByText(/1 change hasn't synced yet/)).toBeOnTheScreen();
 });

@@ -9,10 +9,35 @@ const FILE = { name: "history.csv", size: 100, uploadPart: "file" };
 const LAYOUT = {
   headers: ["When", "Job", "Receipt no."],
   examples: ["3/25/2018", "Faucet", "17"],
-  columns: { date: 0, description: 1, cost: null, vendor: null, type: null, system: null, notes: null },
+  columns: {
+    date: 0,
+    description: 1,
+    cost: null,
+    vendor: null,
+    type: null,
+    system: null,
+    notes: null,
+  },
 };
-const ENTRY = { row: 2, type: "repair", date: "2018-03-25", description: "Faucet", vendor: null, costCents: 6120, systemId: null, isDuplicate: false };
-const RESULT = { items: [ENTRY], newCount: 1, duplicateCount: 0, layout: LAYOUT, skippedRows: [], unknownTypes: [], unknownSystems: [] };
+const ENTRY = {
+  row: 2,
+  type: "repair",
+  date: "2018-03-25",
+  description: "Faucet",
+  vendor: null,
+  costCents: 6120,
+  systemId: null,
+  isDuplicate: false,
+};
+const RESULT = {
+  items: [ENTRY],
+  newCount: 1,
+  duplicateCount: 0,
+  layout: LAYOUT,
+  skippedRows: [],
+  unknownTypes: [],
+  unknownSystems: [],
+};
 
 function refuseWith(code, details) {
   return () => {
@@ -50,20 +75,30 @@ test("imports with the date order that was chosen for the preview", async () => 
     { order: "month_first", date: "2018-03-04" },
     { order: "day_first", date: "2018-04-03" },
   ];
-  const askOrder = refuseWith("import_date_order_required", { layout: LAYOUT, row: 2, value: "03/04/2018", choices });
+  const askOrder = refuseWith("import_date_order_required", {
+    layout: LAYOUT,
+    row: 2,
+    value: "03/04/2018",
+    choices,
+  });
   const { server } = await chooseFile(({ body }) => (body.dateOrder ? RESULT : askOrder()));
 
   fireEvent.press(await screen.findByText("April 3, 2018"));
   await pressButton("Import 1 entry");
 
   expect(await screen.findByText("1 entry added")).toBeOnTheScreen();
-  expect(server.listRequests(ROUTE).at(-1).body).toMatchObject({ dryRun: "false", dateOrder: "day_first" });
+  expect(server.listRequests(ROUTE).at(-1).body).toMatchObject({
+    dryRun: "false",
+    dateOrder: "day_first",
+  });
 });
 
 test("names each invalid cell and does not offer the import", async () => {
   const problems = [{ row: 4, column: "When", code: "invalid_date", value: "2020-13-40" }];
 
-  await chooseFile(refuseWith("import_invalid_rows", { layout: LAYOUT, problems, problemCount: 1 }));
+  await chooseFile(
+    refuseWith("import_invalid_rows", { layout: LAYOUT, problems, problemCount: 1 }),
+  );
 
   expect(await screen.findByText("Row 4, column When")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /^Import \d/ })).toBeNull();
@@ -103,7 +138,10 @@ test("previews again on Retry after a connection failure", async () => {
 });
 
 test("keeps the preview when the import fails, so that it can be sent again", async () => {
-  const handleImport = jest.fn(() => RESULT).mockReturnValueOnce(RESULT).mockRejectedValueOnce(new FakeNetworkError());
+  const handleImport = jest
+    .fn(() => RESULT)
+    .mockReturnValueOnce(RESULT)
+    .mockRejectedValueOnce(new FakeNetworkError());
   await chooseFile(handleImport);
   await pressButton("Import 1 entry");
   await screen.findByText(/connection/i);

@@ -2,7 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { fillField, pressButton, renderOwnerApp } from "../../support/renderApp";
 
-const READING = { brand: "Whirlpool", model: "WDT730PAHZ0", serialNumber: "F82104537", manufactureYear: 2018, manufactureMonth: 5 };
+const READING = {
+  brand: "Whirlpool",
+  model: "WDT730PAHZ0",
+  serialNumber: "F82104537",
+  manufactureYear: 2018,
+  manufactureMonth: 5,
+};
 
 function openForm() {
   return renderOwnerApp({

@@ -6,7 +6,12 @@ import { FakeApiError } from "../../support/fakeServer";
 import { fillField, pressButton, renderOwnerApp } from "../../support/renderApp";
 
 const ROUTE = "POST /readings/receipt";
-const READING = { totalCents: 4280, otherAmountsCents: [4000], date: "2024-03-04", vendor: "Corner Hardware" };
+const READING = {
+  totalCents: 4280,
+  otherAmountsCents: [4000],
+  date: "2024-03-04",
+  vendor: "Corner Hardware",
+};
 const EMPTY_READING = { totalCents: null, otherAmountsCents: [], date: null, vendor: null };
 const VENDOR_LABEL = "Store or company (optional)";
 
@@ -38,7 +43,11 @@ test("fills the cost, date and vendor", async () => {
   await pressButton("Library");
   await screen.findByText("We read the total, date and store. Please check them.");
 
-  expect(await saveEntry(server)).toMatchObject({ costCents: 4280, date: "2024-03-04", vendor: "Corner Hardware" });
+  expect(await saveEntry(server)).toMatchObject({
+    costCents: 4280,
+    date: "2024-03-04",
+    vendor: "Corner Hardware",
+  });
 });
 
 test("keeps a cost that was typed during the reading", async () => {
@@ -54,7 +63,9 @@ test("keeps a cost that was typed during the reading", async () => {
 test("keeps a date that was picked during the reading", async () => {
   const { server, finishReading } = await startSlowReading();
   await pressButton("Date");
-  await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2020, 5, 1)));
+  await act(async () =>
+    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2020, 5, 1)),
+  );
   if (Platform.OS === "ios") await pressButton("Done");
 
   await finishReading();
@@ -79,7 +90,9 @@ test("ignores the reading of a photo that was removed", async () => {
 });
 
 test("replaces what it filled, but not what was corrected, when the photo is retaken", async () => {
-  const readReceipt = jest.fn(() => ({ ...READING, totalCents: 999, vendor: "Other" })).mockReturnValueOnce(READING);
+  const readReceipt = jest
+    .fn(() => ({ ...READING, totalCents: 999, vendor: "Other" }))
+    .mockReturnValueOnce(READING);
   const { server } = await openForm(readReceipt);
   await pressButton("Library");
   await screen.findByText(/^We read/);
@@ -121,7 +134,9 @@ test("reads the next photo when the first is unreadable", async () => {
 });
 
 test("reads again on Retry after the server was busy", async () => {
-  const readReceipt = jest.fn(() => READING).mockRejectedValueOnce(new FakeApiError(503, "reading_busy"));
+  const readReceipt = jest
+    .fn(() => READING)
+    .mockRejectedValueOnce(new FakeApiError(503, "reading_busy"));
   await openForm(readReceipt);
   await pressButton("Library");
 
