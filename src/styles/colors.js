@@ -8,7 +8,6 @@ const brandColors = {
   hazard: "#B91C1C",
   ink: "#1F1633",
   raisedShadow: "rgba(91, 33, 182, 0.3)",
-  scrim: "rgba(15, 13, 26, 0.6)",
 };
 
 export const lightColors = {
@@ -18,6 +17,7 @@ export const lightColors = {
   outline: "#EADCFB",
   track: "#E9DDFD",
   shadow: "rgba(91, 33, 182, 0.06)",
+  scrim: "rgba(15, 13, 26, 0.6)",
   text: "#1F1633",
   textSecondary: "#6B5F82",
   link: "#6D28D9",
@@ -39,6 +39,7 @@ export const darkColors = {
   outline: "#2D2640",
   track: "#372D55",
   shadow: "rgba(0, 0, 0, 0.2)",
+  scrim: "rgba(0, 0, 0, 0.75)",
   text: "#EEE9F7",
   textSecondary: "#A99FC0",
   link: "#C4B5FD",

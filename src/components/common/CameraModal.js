@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet, View } from "react-native";
@@ -41,6 +42,7 @@ export function CameraModal({ onCapture, onClose }) {
           },
         ]}
       >
+        <StatusBar style="light" />
         <Preview
           ref={previewRef}
           enableTorch={isTorchOn}

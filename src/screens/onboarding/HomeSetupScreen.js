@@ -19,10 +19,11 @@ function SetupProgress() {
   const hasLoadFailed = useSelector(selectRecordStatus) === "failed";
   const syncError = useSelector(selectSyncError);
   const isOnline = useIsOnline();
+  const retry = () => dispatch(refreshRequested());
 
   if (hasLoadFailed && !isUploading) {
     const error = syncError ?? { isNetworkError: true };
-    return <ErrorState error={error} onRetry={() => dispatch(refreshRequested())} />;
+    return <ErrorState error={error} onRetry={retry} />;
   }
   return (
     <>
@@ -32,6 +33,8 @@ function SetupProgress() {
           tone="warning"
           icon="cloud-off-outline"
           message={t(isOnline ? "onboarding.setup.delayed" : "onboarding.setup.offline")}
+          actionLabel={t("common.retry")}
+          onAction={retry}
         />
       ) : (
         <Skeleton />

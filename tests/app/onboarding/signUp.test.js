@@ -93,6 +93,16 @@ describe("when another account holds the address", () => {
     expect(await screen.findByLabelText("Home address")).toBeOnTheScreen();
   });
 
+  test("warns before a sign-out that would lose the draft", async () => {
+    await signUpWithClaimedAddress();
+    await screen.findByText("This home already has a record");
+
+    await pressButton("Account");
+    await pressButton("Sign out");
+
+    expect(await screen.findByText("1 change hasn't synced")).toBeOnTheScreen();
+  });
+
   test("tells an owner who has another home", async () => {
     await signUpWithClaimedAddress({ otherAddress: "9 Elm Court, Salem, OR 97301" });
 
