@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { en } from "../../../src/locales/en";
 import { getErrorMessage } from "../../../src/utils/errors";
 import { formatDate, formatNumber, formatTimeAgo } from "../../../src/utils/format";
