@@ -1,3 +1,4 @@
+import { agentReducer } from "./agent/agentSlice";
 import { billingReducer } from "./billing/billingSlice";
 import { deviceReducer } from "./device/deviceSlice";
 import { onboardingReducer } from "./onboarding/onboardingSlice";
@@ -7,6 +8,7 @@ import { settingsReducer } from "./settings/settingsSlice";
 import { syncQueueReducer } from "./syncQueue/syncQueueSlice";
 
 export const reducers = {
+  agent: agentReducer,
   billing: billingReducer,
   device: deviceReducer,
   onboarding: onboardingReducer,

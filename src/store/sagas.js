@@ -1,3 +1,4 @@
+import { agentSaga } from "./agent/agentSaga";
 import { billingSaga } from "./billing/billingSaga";
 import { deviceSaga } from "./device/deviceSaga";
 import { persistenceSaga } from "./persistence/persistenceSaga";
@@ -6,6 +7,7 @@ import { sessionSaga } from "./session/sessionSaga";
 import { syncQueueSaga } from "./syncQueue/syncQueueSaga";
 
 export const sagas = [
+  agentSaga,
   billingSaga,
   deviceSaga,
   persistenceSaga,

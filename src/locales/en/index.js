@@ -1,4 +1,5 @@
 import accountText from "./account.json";
+import agentText from "./agent.json";
 import authText from "./auth.json";
 import billingText from "./billing.json";
 import commonText from "./common.json";
@@ -22,6 +23,7 @@ import timelineText from "./timeline.json";
 
 export const en = {
   account: accountText,
+  agent: agentText,
   auth: authText,
   billing: billingText,
   common: commonText,

@@ -1,4 +1,5 @@
 import { accountRoutes } from "./accountRoutes";
+import { agentRoutes } from "./agentRoutes";
 import { authRoutes } from "./authRoutes";
 import { billingRoutes } from "./billingRoutes";
 import { dashboardRoutes } from "./dashboardRoutes";
@@ -12,6 +13,7 @@ import { taskRoutes } from "./taskRoutes";
 
 export const routeGroups = [
   accountRoutes,
+  agentRoutes,
   authRoutes,
   billingRoutes,
   dashboardRoutes,

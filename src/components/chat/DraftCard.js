@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { useSaveFeedback } from "../../hooks/useSaveFeedback";
+import { selectToday } from "../../store/device/deviceSlice";
+import { selectEntryById, selectSystemById } from "../../store/record/recordSelectors";
+import { createEntry } from "../../store/record/recordWrites";
+import { ENTRY_ICONS, formatEntryDate, getEntryTitle } from "../../utils/entries";
+import { formatMoney, joinDetails } from "../../utils/format";
+import { Banner, Button, Card, ListRow, Row } from "../common";
+
+function EntrySummary({ entry }) {
+  const today = useSelector(selectToday);
+  const system = useSelector((state) => selectSystemById(state, entry.systemId));
+  const cost = Number.isInteger(entry.costCents) && formatMoney(entry.costCents);
+  const details = [formatEntryDate(entry.date, today), system?.label, entry.vendor, cost];
+  return (
+    <ListRow
+      icon={ENTRY_ICONS[entry.type]}
+      title={getEntryTitle(entry)}
+      titleLines={3}
+      subtitle={joinDetails(details)}
+      style={styles.summary}
+    />
+  );
+}
+
+/** The entry takes the draft's id, so a draft is added at most once, from any phone. */
+export function DraftCard({ draft }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const saveWithFeedback = useSaveFeedback();
+  const savedEntry = useSelector((state) => selectEntryById(state, draft.id));
+
+  const editDraft = () => navigation.navigate("EntryForm", { initialValues: draft });
+  const openEntry = () => navigation.navigate("EntryDetail", { entryId: draft.id });
+  const addEntry = () =>
+    saveWithFeedback(() => dispatch(createEntry(draft)), t("entries.form.saved"));
+
+  return (
+    <Card style={styles.card}>
+      <EntrySummary entry={savedEntry ?? draft} />
+      {!savedEntry && (
+        <Row gap={10}>
+          <Button compact fill variant="tonal" label={t("agent.draft.edit")} onPress={editDraft} />
+          <Button compact fill label={t("agent.draft.add")} onPress={addEntry} />
+        </Row>
+      )}
+      {savedEntry?.deletedAt && <Banner icon="delete-outline" message={t("agent.draft.deleted")} />}
+      {savedEntry && !savedEntry.deletedAt && (
+        <Banner
+          tone="success"
+          message={t("agent.draft.added")}
+          actionLabel={t("agent.draft.view")}
+          onAction={openEntry}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: "92%" },
+  summary: { paddingVertical: 0 },
+});

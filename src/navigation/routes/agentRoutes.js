@@ -1,0 +1,5 @@
+import { AgentScreen } from "../../screens/owner/agent/AgentScreen";
+
+export const agentRoutes = {
+  owner: [{ name: "Agent", component: AgentScreen, path: "agent" }],
+};

@@ -1,0 +1,40 @@
+import { getYear } from "@homestamp/domain/dates";
+import { getForecasts } from "@homestamp/domain/forecast";
+import { SERVICE_ENTRY_TYPES } from "@homestamp/domain/score";
+import { createSelector } from "@reduxjs/toolkit";
+
+import { i18n } from "../../locales/i18n";
+import { formatLabelInSentence } from "../../utils/systemDisplay";
+import { selectToday } from "../device/deviceSlice";
+import { selectEntries, selectSystems, selectTasks } from "../record/recordSelectors";
+
+function suggest(key, values) {
+  return i18n.t(`agent.suggestions.${key}`, values);
+}
+
+function suggestAbout(key, system) {
+  return system && suggest(key, { name: formatLabelInSentence(system.label) });
+}
+
+/** Questions that the current home's record can answer. */
+export const selectSuggestedQuestions = createSelector(
+  [selectEntries, selectSystems, selectTasks, selectToday],
+  (entries, systems, tasks, today) => {
+    const paidEntry = entries.find((entry) => entry.costCents > 0);
+    const serviceEntry = entries.find(
+      (entry) => entry.systemId && SERVICE_ENTRY_TYPES.includes(entry.type),
+    );
+    const servicedSystem = systems.find((system) => system.id === serviceEntry?.systemId);
+    const forecasts = getForecasts(systems, today);
+    return [
+      tasks.length > 0 && suggest("due"),
+      paidEntry && suggest("spending", { year: getYear(paidEntry.date) }),
+      suggestAbout("lastService", servicedSystem),
+      suggestAbout("age", forecasts[0]?.system),
+      forecasts.length > 0 && suggest("forecast"),
+      systems.some((system) => system.warrantyEndsOn) && suggest("warranties"),
+      suggest("score"),
+      suggest("help"),
+    ].filter(Boolean);
+  },
+);
