@@ -141,6 +141,7 @@
   height: 104px;
   border-radius: 10px;
 }
+.app-link { flex-basis: 100%; padding: 12px 0; color: var(--link); font-size: 0.8125rem; font-weight: 700; }
 .code {
   font-size: 1.25rem;
   font-weight: 800;
@@ -220,7 +221,7 @@
   .sidebar {
     margin-top: 12px;
   }
-  .downloads {
+  .downloads, .app-link {
     display: none;
   }
   .list {

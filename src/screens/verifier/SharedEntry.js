@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Badge, Row, Text, Touchable } from "../../components/common";
+import { RecordPhoto } from "../../components/photos/RecordPhoto";
+import { radii, spacing } from "../../styles/tokens";
+import { ENTRY_ICONS, getEntryTone } from "../../utils/entries";
+import { formatDate, formatMoney, joinDetails } from "../../utils/format";
+import { SharedItem } from "./SharedItem";
+
+function SharedPhotos({ photos, code }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const photoIds = photos.filter(({ isDamaged }) => !isDamaged).map(({ id }) => id);
+  const paths = photoIds.map((id) => `/verify/${code}/photos/${id}`);
+  return (
+    <Row wrap gap={spacing.sm}>
+      {photoIds.map((photoId, index) => (
+        <Touchable key={photoId} aria-label={t("photos.open", { number: index + 1 })} onPress={() => navigation.navigate("PhotoViewer", { photoIds, paths, index })}>
+          <RecordPhoto photoId={photoId} path={paths[index]} style={styles.photo} />
+        </Touchable>
+      ))}
+      {photoIds.length < photos.length && <Badge tone="error" icon="image-off-outline" label={t("verify.entries.damagedPhoto")} />}
+    </Row>
+  );
+}
+
+export function SharedEntry({ entry, systemLabel, code }) {
+  const { t } = useTranslation();
+  if (!entry.type) {
+    const title = t(`verify.entries.${entry.status === "removed" ? "removed" : "missing"}`);
+    return <SharedItem icon="minus-circle-outline" tone="neutral" title={title} check={entry} />;
+  }
+  const { type, date, source, vendor, description, costCents, quotedCents, photos } = entry;
+  const quote = Number.isInteger(quotedCents) && t("verify.entries.quoted", { amount: formatMoney(quotedCents) });
+  return (
+    <SharedItem
+      icon={ENTRY_ICONS[type]}
+      tone={getEntryTone(entry)}
+      title={joinDetails([t(`entries.types.${type}`), systemLabel])}
+      subtitle={joinDetails([formatDate(date), t(`verify.entries.source.${source}`), vendor, quote])}
+      right={Number.isInteger(costCents) && <Text variant="rowTitle">{formatMoney(costCents)}</Text>}
+      check={entry}
+    >
+      {Boolean(description) && <Text>{description}</Text>}
+      {photos?.length > 0 && <SharedPhotos photos={photos} code={code} />}
+    </SharedItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 64, borderRadius: radii.tile },
+});

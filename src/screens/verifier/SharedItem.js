@@ -1,0 +1,29 @@
+import { StyleSheet } from "react-native";
+import { Column, IconTile, Row, Text } from "../../components/common";
+import { spacing } from "../../styles/tokens";
+import { CheckLine } from "./CheckLine";
+
+/** A row of a shared record: a system or an entry, with the result of its check. */
+export function SharedItem({ icon, tone, title, subtitle, right, check, children }) {
+  return (
+    <Row style={styles.item}>
+      <IconTile icon={icon} tone={tone} />
+      <Column fill gap={spacing.xs}>
+        <Column gap={0}>
+          <Row wrap justify="space-between" gap={0}>
+            <Text variant="rowTitle" style={styles.title}>{title}</Text>
+            {right}
+          </Row>
+          {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+        </Column>
+        {children}
+        <CheckLine check={check} />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { alignItems: "flex-start", paddingVertical: spacing.gap },
+  title: { flexGrow: 1, flexBasis: 90, paddingRight: spacing.sm },
+});
