@@ -4,14 +4,16 @@ import { useToast } from "../../src/context/ToastContext";
 import { baseApi } from "../../src/store/baseApi";
 import { refreshRequested } from "../../src/store/syncQueue/syncQueueSlice";
 
-const { useAnchorNowMutation } = baseApi.enhanceEndpoints({ addTagTypes: ["PassportStatus"] }).injectEndpoints({
-  endpoints: (build) => ({
-    anchorNow: build.mutation({
-      query: () => ({ url: "/dev/anchor", method: "post" }),
-      invalidatesTags: ["PassportStatus"],
+const { useAnchorNowMutation } = baseApi
+  .enhanceEndpoints({ addTagTypes: ["PassportStatus"] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      anchorNow: build.mutation({
+        query: () => ({ url: "/dev/anchor", method: "post" }),
+        invalidatesTags: ["PassportStatus"],
+      }),
     }),
-  }),
-});
+  });
 
 export function LedgerSection({ onClose }) {
   const dispatch = useDispatch();
@@ -31,7 +33,13 @@ export function LedgerSection({ onClose }) {
       <SectionHeader title="Test ledger" />
       <ErrorBanner error={error} />
       <ListCard>
-        <ListRow icon="anchor" title="Anchor now" subtitle="Anchors and confirms every synced record" disabled={isLoading} onPress={anchorRecords} />
+        <ListRow
+          icon="anchor"
+          title="Anchor now"
+          subtitle="Anchors and confirms every synced record"
+          disabled={isLoading}
+          onPress={anchorRecords}
+        />
       </ListCard>
     </>
   );

@@ -6,8 +6,18 @@ import { useToast } from "../../context/ToastContext";
 import { ListRow } from "../common";
 
 const DOWNLOADS = {
-  report: { icon: "file-document-outline", apiName: "report.pdf", fileName: "home-passport.pdf", mimeType: "application/pdf" },
-  proof: { icon: "file-download-outline", apiName: "bundle.zip", fileName: "home-passport-proof.zip", mimeType: "application/zip" },
+  report: {
+    icon: "file-document-outline",
+    apiName: "report.pdf",
+    fileName: "home-passport.pdf",
+    mimeType: "application/pdf",
+  },
+  proof: {
+    icon: "file-download-outline",
+    apiName: "bundle.zip",
+    fileName: "home-passport-proof.zip",
+    mimeType: "application/zip",
+  },
 };
 
 /** Downloads a share link's "report" or "proof" and opens the share sheet with it. */
@@ -33,7 +43,11 @@ export function DownloadRow({ code, kind }) {
       icon={icon}
       title={t(`passport.downloads.${kind}`)}
       subtitle={t(`passport.downloads.${kind}Detail`)}
-      right={isDownloading ? <ActivityIndicator size="small" aria-label={t("common.loading")} /> : undefined}
+      right={
+        isDownloading ? (
+          <ActivityIndicator size="small" aria-label={t("common.loading")} />
+        ) : undefined
+      }
       disabled={isDownloading}
       onPress={download}
     />

@@ -33,3 +33,8 @@ export function describeDifferences({ reason, anchorDate, counts }) {
 export function describeRemovals({ counts }) {
   return describeCount("removed", counts.removed);
 }
+
+/** A block's date in UTC, like an anchor's date, so that the two agree in every time zone. */
+export function getBlockDate(blockTime) {
+  return blockTime.slice(0, "YYYY-MM-DD".length);
+}

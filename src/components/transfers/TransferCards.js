@@ -54,7 +54,10 @@ export function TransferCards() {
       {hasSoldLastHome && (
         <Banner
           tone="success"
-          message={t("transfers.handedOver", { street: splitAddress(latest.address).street, email: latest.buyerEmail })}
+          message={t("transfers.handedOver", {
+            street: splitAddress(latest.address).street,
+            email: latest.buyerEmail,
+          })}
         />
       )}
       {(liveTransfers.length > 0 || needsVerifyHint) && (

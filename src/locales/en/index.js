@@ -11,6 +11,7 @@ import homeText from "./home.json";
 import homeFactsText from "./homeFacts.json";
 import importText from "./import.json";
 import onboardingText from "./onboarding.json";
+import passportText from "./passport.json";
 import photosText from "./photos.json";
 import readingText from "./reading.json";
 import remindersText from "./reminders.json";
@@ -20,6 +21,8 @@ import syncText from "./sync.json";
 import systemsText from "./systems.json";
 import tasksText from "./tasks.json";
 import timelineText from "./timeline.json";
+import transfersText from "./transfers.json";
+import verifyText from "./verify.json";
 
 export const en = {
   account: accountText,
@@ -35,6 +38,7 @@ export const en = {
   homeFacts: homeFactsText,
   import: importText,
   onboarding: onboardingText,
+  passport: passportText,
   photos: photosText,
   reading: readingText,
   reminders: remindersText,
@@ -44,4 +48,6 @@ export const en = {
   systems: systemsText,
   tasks: tasksText,
   timeline: timelineText,
+  transfers: transfersText,
+  verify: verifyText,
 };

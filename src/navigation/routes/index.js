@@ -7,6 +7,7 @@ import { diagnosisRoutes } from "./diagnosisRoutes";
 import { guideRoutes } from "./guideRoutes";
 import { importExportRoutes } from "./importExportRoutes";
 import { onboardingRoutes } from "./onboardingRoutes";
+import { passportRoutes } from "./passportRoutes";
 import { recordRoutes } from "./recordRoutes";
 import { systemRoutes } from "./systemRoutes";
 import { taskRoutes } from "./taskRoutes";
@@ -21,6 +22,7 @@ export const routeGroups = [
   guideRoutes,
   importExportRoutes,
   onboardingRoutes,
+  passportRoutes,
   recordRoutes,
   systemRoutes,
   taskRoutes,

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 import { Banner, Column, HeroPanel, LinkRow, SearchInput } from "../../components/common";
 import { SyncBanner } from "../../components/sync/SyncBanner";
+import { TransferCards } from "../../components/transfers/TransferCards";
 import { selectIsSessionExpired, selectUser } from "../../store/session/sessionSlice";
 import { radii, spacing } from "../../styles/tokens";
 import { AddressChoices } from "./AddressChoices";
@@ -31,6 +32,7 @@ export function AddressEntryScreen({ navigation }) {
 
   const guestLinks = [
     { label: t("onboarding.address.signIn"), onPress: () => navigation.navigate("SignIn") },
+    { label: t("verify.title"), onPress: () => navigation.navigate("Verify") },
     {
       label: t("onboarding.address.pro"),
       onPress: () => navigation.navigate("SignUp", { role: "pro" }),
@@ -53,6 +55,7 @@ export function AddressEntryScreen({ navigation }) {
           <Column style={[styles.sheet, styles.grow, sheetStyle]}>
             {isSessionExpired && <Banner tone="warning" message={t("auth.sessionExpired")} />}
             {isSignedIn && <SyncBanner />}
+            {isSignedIn && <TransferCards />}
             <SearchInput
               label={t("onboarding.address.label")}
               icon="map-marker-outline"

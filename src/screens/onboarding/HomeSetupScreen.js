@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { Banner, ErrorState, IconButton, Screen, Skeleton } from "../../components/common";
 import { DraftScorePanel } from "../../components/home/DraftScorePanel";
+import { TransferCards } from "../../components/transfers/TransferCards";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { selectDraft, selectDraftUploadStatus } from "../../store/onboarding/onboardingSlice";
 import { selectHomes, selectRecordStatus } from "../../store/record/recordSelectors";
@@ -73,6 +74,7 @@ export function HomeSetupScreen({ navigation }) {
         />
       }
     >
+      {uploadStatus === "rejected" && <TransferCards />}
       {uploadStatus === "rejected" ? <DraftRejection /> : <SetupProgress />}
     </Screen>
   );

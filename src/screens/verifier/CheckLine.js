@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Column, Icon, Row, Text } from "../../components/common";
+import { getBlockDate } from "../../components/passport/verdictText";
 import { spacing } from "../../styles/tokens";
 import { formatDate, joinDetails } from "../../utils/format";
 
@@ -19,7 +20,10 @@ export function CheckLine({ check: { status, reason, firstBlockTime, isEdited } 
   const { color, icon } = APPEARANCE_BY_OUTCOME[reason ?? status];
   const isDated = firstBlockTime && (!reason || reason === "edited");
   const detail = joinDetails([
-    isDated && t(`verify.check.${status === "removed" ? "from" : "since"}`, { date: formatDate(firstBlockTime) }),
+    isDated &&
+      t(`verify.check.${status === "removed" ? "from" : "since"}`, {
+        date: formatDate(getBlockDate(firstBlockTime)),
+      }),
     status === "authentic" && isEdited && t("verify.check.editedSince"),
     reason && t(`verify.check.${reason}`),
   ]);
@@ -27,7 +31,9 @@ export function CheckLine({ check: { status, reason, firstBlockTime, isEdited } 
     <Row gap={spacing.xs} style={styles.line}>
       <Icon name={icon} size={18} color={color} />
       <Column fill gap={0}>
-        <Text variant="notice" color={color}>{t(`verify.status.${status}`)}</Text>
+        <Text variant="notice" color={color}>
+          {t(`verify.status.${status}`)}
+        </Text>
         <Text variant="secondary">{detail}</Text>
       </Column>
     </Row>

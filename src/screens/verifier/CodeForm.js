@@ -1,4 +1,8 @@
-import { SHARE_CODE_LENGTH, formatShareCode, normalizeShareCode } from "@homestamp/domain/shareCode";
+import {
+  SHARE_CODE_LENGTH,
+  formatShareCode,
+  normalizeShareCode,
+} from "@homestamp/domain/shareCode";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -25,8 +29,16 @@ export function CodeForm({ unknownCode, onSubmit }) {
   }
 
   return (
-    <Screen title={t("verify.title")} offlineMessage={t("verify.offline")} footer={<Button label={t("verify.form.submit")} onPress={submit} />}>
-      <FormIntro icon="shield-search" headline={t("verify.form.headline")} message={t("verify.form.message")} />
+    <Screen
+      title={t("verify.title")}
+      offlineMessage={t("verify.offline")}
+      footer={<Button label={t("verify.form.submit")} onPress={submit} />}
+    >
+      <FormIntro
+        icon="shield-search"
+        headline={t("verify.form.headline")}
+        message={t("verify.form.message")}
+      />
       <TextField
         control={control}
         name="code"

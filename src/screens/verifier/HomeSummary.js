@@ -12,7 +12,8 @@ export function HomeSummary({ passport }) {
     home.sqft && t("passport.facts.sqft", { area: formatNumber(home.sqft) }),
     home.beds !== null && t("passport.facts.beds", { count: home.beds }),
     home.baths !== null && t("passport.facts.baths", { count: home.baths }),
-    home.heating && t("passport.facts.heating", { type: t(`homeFacts.heatingTypes.${home.heating}`) }),
+    home.heating &&
+      t("passport.facts.heating", { type: t(`homeFacts.heatingTypes.${home.heating}`) }),
   ]);
 
   return (
@@ -28,8 +29,16 @@ export function HomeSummary({ passport }) {
       {home.status !== "authentic" && <CheckLine check={home} />}
       <Row wrap justify="space-around">
         <Stat align="center" value={formatNumber(home.score)} label={t("passport.stats.score")} />
-        <Stat align="center" value={formatNumber(entryCount)} label={t("passport.stats.entries", { count: entryCount })} />
-        <Stat align="center" value={formatNumber(proEntryCount)} label={t("passport.stats.byPros")} />
+        <Stat
+          align="center"
+          value={formatNumber(entryCount)}
+          label={t("passport.stats.entries", { count: entryCount })}
+        />
+        <Stat
+          align="center"
+          value={formatNumber(proEntryCount)}
+          label={t("passport.stats.byPros")}
+        />
       </Row>
     </Card>
   );

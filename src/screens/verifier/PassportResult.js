@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Button, Card, Column, ListCard, SectionHeader, Text } from "../../components/common";
 import { DownloadRow } from "../../components/passport/DownloadRow";
+import { getBlockDate } from "../../components/passport/verdictText";
 import { spacing } from "../../styles/tokens";
 import { formatLongDate, formatNumber } from "../../utils/format";
 import { HomeSummary } from "./HomeSummary";
@@ -37,7 +38,10 @@ export function PassportResult({ passport, onClose }) {
         {blockTime && (
           <Explanation
             title={t("verify.about.detailsTitle")}
-            text={t(`verify.about.${isTestLedger ? "testBlock" : "block"}`, { height: formatNumber(blockHeight), date: formatLongDate(blockTime) })}
+            text={t(`verify.about.${isTestLedger ? "testBlock" : "block"}`, {
+              height: formatNumber(blockHeight),
+              date: formatLongDate(getBlockDate(blockTime)),
+            })}
           />
         )}
       </Card>

@@ -1,6 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Card, ChipRow, ListCard, SectionHeader, Text } from "../../components/common";
+import {
+  Banner,
+  Button,
+  Card,
+  ChipRow,
+  ListCard,
+  SectionHeader,
+  Text,
+} from "../../components/common";
 import { DISCLOSURE_FIELDS } from "../../components/passport/disclosure";
 import { SharedEntry } from "./SharedEntry";
 
@@ -16,7 +24,9 @@ export function SharedEntries({ passport: { entries, systems, link } }) {
   const canFilter = changedEntries.length > 0 && changedEntries.length < entries.length;
   const listedEntries = canFilter && isFiltered ? changedEntries : entries;
   const hiddenCount = listedEntries.length - visibleCount;
-  const withheldNames = DISCLOSURE_FIELDS.filter((field) => !link[field]).map((field) => t(`verify.entries.withheld.${field}`));
+  const withheldNames = DISCLOSURE_FIELDS.filter((field) => !link[field]).map((field) =>
+    t(`verify.entries.withheld.${field}`),
+  );
 
   return (
     <>
@@ -39,7 +49,12 @@ export function SharedEntries({ passport: { entries, systems, link } }) {
       ) : (
         <ListCard>
           {listedEntries.slice(0, visibleCount).map((entry) => (
-            <SharedEntry key={entry.id} entry={entry} code={link.code} systemLabel={systems.find(({ id }) => id === entry.systemId)?.label} />
+            <SharedEntry
+              key={entry.id}
+              entry={entry}
+              code={link.code}
+              systemLabel={systems.find(({ id }) => id === entry.systemId)?.label}
+            />
           ))}
         </ListCard>
       )}
@@ -51,7 +66,12 @@ export function SharedEntries({ passport: { entries, systems, link } }) {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      {withheldNames.length > 0 && <Banner icon="lock-outline" message={t("verify.entries.withheld.message", { names: withheldNames.join(", ") })} />}
+      {withheldNames.length > 0 && (
+        <Banner
+          icon="lock-outline"
+          message={t("verify.entries.withheld.message", { names: withheldNames.join(", ") })}
+        />
+      )}
     </>
   );
 }

@@ -16,11 +16,17 @@ function SharedPhotos({ photos, code }) {
   return (
     <Row wrap gap={spacing.sm}>
       {photoIds.map((photoId, index) => (
-        <Touchable key={photoId} aria-label={t("photos.open", { number: index + 1 })} onPress={() => navigation.navigate("PhotoViewer", { photoIds, paths, index })}>
+        <Touchable
+          key={photoId}
+          aria-label={t("photos.open", { number: index + 1 })}
+          onPress={() => navigation.navigate("PhotoViewer", { photoIds, paths, index })}
+        >
           <RecordPhoto photoId={photoId} path={paths[index]} style={styles.photo} />
         </Touchable>
       ))}
-      {photoIds.length < photos.length && <Badge tone="error" icon="image-off-outline" label={t("verify.entries.damagedPhoto")} />}
+      {photoIds.length < photos.length && (
+        <Badge tone="error" icon="image-off-outline" label={t("verify.entries.damagedPhoto")} />
+      )}
     </Row>
   );
 }
@@ -32,14 +38,23 @@ export function SharedEntry({ entry, systemLabel, code }) {
     return <SharedItem icon="minus-circle-outline" tone="neutral" title={title} check={entry} />;
   }
   const { type, date, source, vendor, description, costCents, quotedCents, photos } = entry;
-  const quote = Number.isInteger(quotedCents) && t("verify.entries.quoted", { amount: formatMoney(quotedCents) });
+  const quote =
+    Number.isInteger(quotedCents) &&
+    t("verify.entries.quoted", { amount: formatMoney(quotedCents) });
   return (
     <SharedItem
       icon={ENTRY_ICONS[type]}
       tone={getEntryTone(entry)}
       title={joinDetails([t(`entries.types.${type}`), systemLabel])}
-      subtitle={joinDetails([formatDate(date), t(`verify.entries.source.${source}`), vendor, quote])}
-      right={Number.isInteger(costCents) && <Text variant="rowTitle">{formatMoney(costCents)}</Text>}
+      subtitle={joinDetails([
+        formatDate(date),
+        t(`verify.entries.source.${source}`),
+        vendor,
+        quote,
+      ])}
+      right={
+        Number.isInteger(costCents) && <Text variant="rowTitle">{formatMoney(costCents)}</Text>
+      }
       check={entry}
     >
       {Boolean(description) && <Text>{description}</Text>}

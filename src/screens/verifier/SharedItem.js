@@ -11,7 +11,9 @@ export function SharedItem({ icon, tone, title, subtitle, right, check, children
       <Column fill gap={spacing.xs}>
         <Column gap={0}>
           <Row wrap justify="space-between" gap={0}>
-            <Text variant="rowTitle" style={styles.title}>{title}</Text>
+            <Text variant="rowTitle" style={styles.title}>
+              {title}
+            </Text>
             {right}
           </Row>
           {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}

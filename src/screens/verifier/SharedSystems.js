@@ -6,7 +6,14 @@ import { SharedItem } from "./SharedItem";
 function SharedSystem({ system }) {
   const { t } = useTranslation();
   if (system.reason === "missing") {
-    return <SharedItem icon="minus-circle-outline" tone="neutral" title={t("verify.systems.missing")} check={system} />;
+    return (
+      <SharedItem
+        icon="minus-circle-outline"
+        tone="neutral"
+        title={t("verify.systems.missing")}
+        check={system}
+      />
+    );
   }
   const { label, installYear, health, isArchived } = system;
   const badge = isArchived ? (
@@ -18,7 +25,9 @@ function SharedSystem({ system }) {
     <SharedItem
       icon={getSystemIcon(system)}
       title={label}
-      subtitle={t(`verify.systems.${installYear ? "installed" : "unknownYear"}`, { year: installYear })}
+      subtitle={t(`verify.systems.${installYear ? "installed" : "unknownYear"}`, {
+        year: installYear,
+      })}
       right={badge}
       check={system}
     />

@@ -1,7 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Badge, Card, Icon, Text } from "../../components/common";
-import { describeDifferences, describeRemovals, getVerdictAppearance } from "../../components/passport/verdictText";
+import {
+  describeDifferences,
+  describeRemovals,
+  getVerdictAppearance,
+} from "../../components/passport/verdictText";
 import { tones } from "../../styles/colors";
 import { spacing } from "../../styles/tokens";
 import { formatLongDate } from "../../utils/format";
@@ -15,12 +19,22 @@ export function VerdictCard({ verdict }) {
   return (
     <Card tone={tone} aria-live="polite" style={styles.card}>
       <Icon name={icon} size={64} color={color} />
-      <Text role="heading" variant="headline" color={color} align="center">{t(`verify.status.${verdict.status}`)}</Text>
-      <Text align="center">
-        {isAuthentic ? t("verify.matches", { date: formatLongDate(verdict.anchorDate) }) : describeDifferences(verdict)}
+      <Text role="heading" variant="headline" color={color} align="center">
+        {t(`verify.status.${verdict.status}`)}
       </Text>
-      {removals && <Text variant="rowTitle" align="center">{removals}</Text>}
-      {verdict.isTestLedger && <Badge tone="neutral" icon="flask-outline" label={t("entries.testLedger")} />}
+      <Text align="center">
+        {isAuthentic
+          ? t("verify.matches", { date: formatLongDate(verdict.anchorDate) })
+          : describeDifferences(verdict)}
+      </Text>
+      {removals && (
+        <Text variant="rowTitle" align="center">
+          {removals}
+        </Text>
+      )}
+      {verdict.isTestLedger && (
+        <Badge tone="neutral" icon="flask-outline" label={t("entries.testLedger")} />
+      )}
     </Card>
   );
 }

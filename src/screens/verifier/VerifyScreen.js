@@ -29,7 +29,9 @@ export function VerifyScreen({ navigation, route }) {
           onAction={clearCode}
         />
       ) : (
-        <QueryState query={query}>{(passport) => <PassportResult passport={passport} onClose={clearCode} />}</QueryState>
+        <QueryState query={query}>
+          {(passport) => <PassportResult passport={passport} onClose={clearCode} />}
+        </QueryState>
       )}
     </Screen>
   );

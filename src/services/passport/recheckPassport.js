@@ -1,4 +1,8 @@
-import { createContentDocument, createPartDocument, getEntryParts } from "@homestamp/domain/hashedFields";
+import {
+  createContentDocument,
+  createPartDocument,
+  getEntryParts,
+} from "@homestamp/domain/hashedFields";
 import canonicalize from "canonicalize";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 
@@ -9,7 +13,10 @@ function hashJson(value) {
 }
 
 async function calculateContentHash(entry) {
-  const parts = getEntryParts(entry, entry.photos?.map(({ sha256 }) => sha256));
+  const parts = getEntryParts(
+    entry,
+    entry.photos?.map(({ sha256 }) => sha256),
+  );
   const partHashes = { ...entry.withheldHashes };
   for (const [name, salt] of Object.entries(entry.salts)) {
     partHashes[name] = await hashJson(createPartDocument({ name, salt, fields: parts[name] }));
@@ -29,7 +36,8 @@ export async function recheckPassport(passport) {
   async function recheckEntry(entry) {
     const countName = entry.status === "authentic" ? "authentic" : entry.reason;
     const isReportedIntact = ["authentic", "newer", "edited"].includes(countName);
-    if (!isReportedIntact || (await calculateContentHash(entry)) === entry.contentHash) return entry;
+    if (!isReportedIntact || (await calculateContentHash(entry)) === entry.contentHash)
+      return entry;
 
     counts[countName] -= 1;
     counts.mismatched += 1;

@@ -10,7 +10,8 @@ async function syncMovedHomes(_argument, { dispatch, getState, queryFulfilled })
 
   const homeIds = selectHomes(getState()).map(({ id }) => id);
   const isOutOfDate = reply.value.data.some(
-    ({ status, side, homeId }) => status === "completed" && homeIds.includes(homeId) === (side === "seller"),
+    ({ status, side, homeId }) =>
+      status === "completed" && homeIds.includes(homeId) === (side === "seller"),
   );
   if (!isOutOfDate) return;
   dispatch(refreshRequested());
@@ -29,7 +30,11 @@ const transfersApi = baseApi.enhanceEndpoints({ addTagTypes: ["Transfers"] }).in
         onQueryStarted: syncMovedHomes,
       }),
       createTransfer: buildMutation((data) => ({ url: "/transfers", method: "post", data })),
-      changeClosingDate: buildMutation(({ id, ...data }) => ({ url: `/transfers/${id}`, method: "patch", data })),
+      changeClosingDate: buildMutation(({ id, ...data }) => ({
+        url: `/transfers/${id}`,
+        method: "patch",
+        data,
+      })),
       acceptTransfer: buildMutation((id) => ({ url: `/transfers/${id}/accept`, method: "post" })),
       cancelTransfer: buildMutation((id) => ({ url: `/transfers/${id}/cancel`, method: "post" })),
     };

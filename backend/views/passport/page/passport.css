@@ -141,7 +141,13 @@
   height: 104px;
   border-radius: 10px;
 }
-.app-link { flex-basis: 100%; padding: 12px 0; color: var(--link); font-size: 0.8125rem; font-weight: 700; }
+.app-link {
+  flex-basis: 100%;
+  padding: 12px 0;
+  color: var(--link);
+  font-size: 0.8125rem;
+  font-weight: 700;
+}
 .code {
   font-size: 1.25rem;
   font-weight: 800;
@@ -221,7 +227,8 @@
   .sidebar {
     margin-top: 12px;
   }
-  .downloads, .app-link {
+  .downloads,
+  .app-link {
     display: none;
   }
   .list {

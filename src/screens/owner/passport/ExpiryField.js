@@ -17,8 +17,22 @@ export function ExpiryField({ control }) {
   return (
     <>
       <SectionHeader title={t("passport.form.expiry")} />
-      <ChipRow label={t("passport.form.expiry")} options={options} value={field.value} onChange={field.onChange} />
-      {field.value === null && <NumberField required control={control} name="customDays" label={t("passport.form.dayCount")} min={1} max={MAX_DAYS} />}
+      <ChipRow
+        label={t("passport.form.expiry")}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      {field.value === null && (
+        <NumberField
+          required
+          control={control}
+          name="customDays"
+          label={t("passport.form.dayCount")}
+          min={1}
+          max={MAX_DAYS}
+        />
+      )}
     </>
   );
 }

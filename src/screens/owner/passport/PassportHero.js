@@ -17,7 +17,9 @@ function Seal({ verdict }) {
   return (
     <View style={[styles.seal, { borderColor: colors.onPrimary }]}>
       <Icon name={getVerdictAppearance(verdict).icon} size={32} color="onPrimary" />
-      <Text variant="overline" color="onPrimary" maxFontSizeMultiplier={1}>{label}</Text>
+      <Text variant="overline" color="onPrimary" maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
     </View>
   );
 }
@@ -36,19 +38,40 @@ export function PassportHero({ home, verdict }) {
     <HeroPanel>
       <Row style={styles.heading}>
         <Column fill gap={spacing.xs}>
-          <Text variant="overline" color="onPrimary">{t("passport.name")}</Text>
-          <Text variant="heading" color="onPrimary">{street}</Text>
-          <Text variant="secondary" color="onPrimary">
-            {joinDetails([locality, home.yearBuilt && t("passport.facts.built", { year: home.yearBuilt })])}
+          <Text variant="overline" color="onPrimary">
+            {t("passport.name")}
           </Text>
-          {isTestLedger && <Badge tone="onHero" icon="flask-outline" label={t("entries.testLedger")} />}
+          <Text variant="heading" color="onPrimary">
+            {street}
+          </Text>
+          <Text variant="secondary" color="onPrimary">
+            {joinDetails([
+              locality,
+              home.yearBuilt && t("passport.facts.built", { year: home.yearBuilt }),
+            ])}
+          </Text>
+          {isTestLedger && (
+            <Badge tone="onHero" icon="flask-outline" label={t("entries.testLedger")} />
+          )}
         </Column>
         {verdict && <Seal verdict={verdict} />}
       </Row>
       <Row wrap gap={spacing.gutter}>
-        <Stat color="onPrimary" value={formatNumber(entries.length)} label={t("passport.stats.entries", { count: entries.length })} />
-        <Stat color="onPrimary" value={formatNumber(proJobCount)} label={t("passport.stats.proJobs", { count: proJobCount })} />
-        <Stat color="onPrimary" value={anchorDate ? formatShortDate(anchorDate) : t("passport.stats.notYet")} label={t(anchorDate ? "passport.stats.lastAnchored" : "passport.stats.anchored")} />
+        <Stat
+          color="onPrimary"
+          value={formatNumber(entries.length)}
+          label={t("passport.stats.entries", { count: entries.length })}
+        />
+        <Stat
+          color="onPrimary"
+          value={formatNumber(proJobCount)}
+          label={t("passport.stats.proJobs", { count: proJobCount })}
+        />
+        <Stat
+          color="onPrimary"
+          value={anchorDate ? formatShortDate(anchorDate) : t("passport.stats.notYet")}
+          label={t(anchorDate ? "passport.stats.lastAnchored" : "passport.stats.anchored")}
+        />
       </Row>
     </HeroPanel>
   );

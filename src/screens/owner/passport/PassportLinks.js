@@ -28,7 +28,12 @@ export function PassportLinks({ home }) {
         />
       )}
       {!isEmailVerified && <VerifyForOfferRow />}
-      <RouteRow routeName="Verify" icon="shield-search" title={t("verify.title")} subtitle={t("verify.rowDetail")} />
+      <RouteRow
+        routeName="Verify"
+        icon="shield-search"
+        title={t("verify.title")}
+        subtitle={t("verify.rowDetail")}
+      />
     </ListCard>
   );
 }

@@ -4,7 +4,10 @@ import { useSelector } from "react-redux";
 import { Screen } from "../../../components/common";
 import { SyncBanner } from "../../../components/sync/SyncBanner";
 import { useRefetchOnScreenFocus } from "../../../hooks/useRefetchOnScreenFocus";
-import { useGetPassportStatusQuery, useListShareLinksQuery } from "../../../store/passport/passportApi";
+import {
+  useGetPassportStatusQuery,
+  useListShareLinksQuery,
+} from "../../../store/passport/passportApi";
 import { selectCurrentHome } from "../../../store/record/recordSelectors";
 import { selectUnsyncedCount } from "../../../store/syncQueue/syncSelectors";
 import { PassportHero } from "./PassportHero";
@@ -26,7 +29,13 @@ function HomePassport({ home }) {
   }
 
   return (
-    <Screen large title={t("passport.title")} offlineMessage={null} onRefresh={refresh} isRefreshing={isRefreshing}>
+    <Screen
+      large
+      title={t("passport.title")}
+      offlineMessage={null}
+      onRefresh={refresh}
+      isRefreshing={isRefreshing}
+    >
       <SyncBanner />
       <PassportHero home={home} verdict={statusQuery.currentData} />
       <StatusBanner query={statusQuery} />

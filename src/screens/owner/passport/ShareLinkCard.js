@@ -6,7 +6,16 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import QRCode from "react-native-qrcode-svg";
 import { useSelector } from "react-redux";
-import { Badge, Button, Card, Column, Divider, ListRow, Row, Text } from "../../../components/common";
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  Divider,
+  ListRow,
+  Row,
+  Text,
+} from "../../../components/common";
 import { DISCLOSURE_FIELDS } from "../../../components/passport/disclosure";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { spacing } from "../../../styles/tokens";
@@ -18,7 +27,12 @@ function LinkQrCode({ url }) {
   const { colors } = useTheme();
   // Dark on white in both themes, because many scanners cannot read an inverted code.
   return (
-    <View accessible role="img" aria-label={t("passport.links.qrCode")} style={[styles.qrCode, { backgroundColor: colors.onPrimary }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={t("passport.links.qrCode")}
+      style={[styles.qrCode, { backgroundColor: colors.onPrimary }]}
+    >
       <QRCode value={url} size={88} color={colors.ink} backgroundColor={colors.onPrimary} />
     </View>
   );
@@ -37,21 +51,41 @@ export function ShareLinkCard({ link }) {
       <Row wrap>
         <LinkQrCode url={link.url} />
         <Column gap={2} style={styles.details}>
-          <Text variant="secondary" numberOfLines={2}>{link.label ?? t("passport.links.unnamed")}</Text>
-          <Text selectable variant="heading">{formatShareCode(link.code)}</Text>
+          <Text variant="secondary" numberOfLines={2}>
+            {link.label ?? t("passport.links.unnamed")}
+          </Text>
+          <Text selectable variant="heading">
+            {formatShareCode(link.code)}
+          </Text>
           <Text variant="secondary">{t("passport.links.expires", { count: daysLeft })}</Text>
           <Text variant="secondary">{t("passport.links.opened", { count: link.openCount })}</Text>
         </Column>
       </Row>
       <Row wrap gap={spacing.xs}>
-        {disclosedFields.length === 0 && <Badge icon="lock-outline" label={t("passport.disclosure.none")} />}
+        {disclosedFields.length === 0 && (
+          <Badge icon="lock-outline" label={t("passport.disclosure.none")} />
+        )}
         {disclosedFields.map((field) => (
           <Badge key={field} icon="eye-outline" label={t(`passport.disclosure.${field}`)} />
         ))}
       </Row>
       <Row>
-        <Button fill compact variant="tonal" icon="share-variant" label={t("passport.links.share")} onPress={shareLink} />
-        <Button fill compact variant="dangerText" label={t("passport.links.revoke")} loading={isRevoking} onPress={revokeLink} />
+        <Button
+          fill
+          compact
+          variant="tonal"
+          icon="share-variant"
+          label={t("passport.links.share")}
+          onPress={shareLink}
+        />
+        <Button
+          fill
+          compact
+          variant="dangerText"
+          label={t("passport.links.revoke")}
+          loading={isRevoking}
+          onPress={revokeLink}
+        />
       </Row>
       <View>
         <Divider />

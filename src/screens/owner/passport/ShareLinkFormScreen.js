@@ -3,7 +3,13 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { FormScreen } from "../../../components/auth/FormScreen";
-import { ListCard, ListRow, SectionHeader, SwitchField, TextField } from "../../../components/common";
+import {
+  ListCard,
+  ListRow,
+  SectionHeader,
+  SwitchField,
+  TextField,
+} from "../../../components/common";
 import { DISCLOSURE_FIELDS } from "../../../components/passport/disclosure";
 import { useServices } from "../../../context/ServicesContext";
 import { useToast } from "../../../context/ToastContext";
@@ -13,7 +19,14 @@ import { useCreateShareLinkMutation } from "../../../store/passport/passportApi"
 import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
 import { ExpiryField } from "./ExpiryField";
 
-const DEFAULT_VALUES = { label: "", expiryPreset: 30, customDays: null, includesDescriptions: false, includesCosts: false, includesPhotos: false };
+const DEFAULT_VALUES = {
+  label: "",
+  expiryPreset: 30,
+  customDays: null,
+  includesDescriptions: false,
+  includesCosts: false,
+  includesPhotos: false,
+};
 
 export function ShareLinkFormScreen({ navigation }) {
   const { t } = useTranslation();
@@ -25,7 +38,7 @@ export function ShareLinkFormScreen({ navigation }) {
   const form = useApiForm({
     defaultValues: DEFAULT_VALUES,
     async onSubmit({ expiryPreset, customDays, ...values }) {
- const expiresInDays = expiryPreset ?? customDays;
+      const expiresInDays = expiryPreset ?? customDays;
       // A new id each time: a repeated one would return a link with the choices of an earlier try.
       await createShareLink({ id: createId(), homeId, expiresInDays, ...values }).unwrap();
       haptics.notifySuccess();
@@ -38,14 +51,32 @@ export function ShareLinkFormScreen({ navigation }) {
   const allowExit = useUnsavedChangesGuard(useFormState({ control }).isDirty);
 
   return (
-    <FormScreen form={form} title={t("passport.form.title")} submitLabel={t("passport.form.submit")} offlineMessage={t("passport.links.offline")}>
-      <TextField control={control} name="label" label={t("passport.form.label")} placeholder={t("passport.form.labelPlaceholder")} hint={t("passport.form.labelHint")} maxLength={LIMITS.nameLength} />
+    <FormScreen
+      form={form}
+      title={t("passport.form.title")}
+      submitLabel={t("passport.form.submit")}
+      offlineMessage={t("passport.links.offline")}
+    >
+      <TextField
+        control={control}
+        name="label"
+        label={t("passport.form.label")}
+        placeholder={t("passport.form.labelPlaceholder")}
+        hint={t("passport.form.labelHint")}
+        maxLength={LIMITS.nameLength}
+      />
       <ExpiryField control={control} />
       <SectionHeader title={t("passport.form.disclosure")} />
       <ListCard>
         <ListRow title={t("passport.form.always")} subtitle={t("passport.form.alwaysDetail")} />
         {DISCLOSURE_FIELDS.map((name) => (
-          <SwitchField key={name} control={control} name={name} label={t(`passport.disclosure.${name}`)} description={t(`passport.disclosure.${name}Detail`)} />
+          <SwitchField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`passport.disclosure.${name}`)}
+            description={t(`passport.disclosure.${name}Detail`)}
+          />
         ))}
       </ListCard>
     </FormScreen>

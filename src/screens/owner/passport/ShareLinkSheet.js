@@ -22,12 +22,21 @@ export function ShareLinkSheet({ link, visible, onClose }) {
   }
 
   return (
-    <BottomSheet visible={visible} title={link.label ?? t("passport.links.unnamed")} onClose={onClose}>
+    <BottomSheet
+      visible={visible}
+      title={link.label ?? t("passport.links.unnamed")}
+      onClose={onClose}
+    >
       <ListCard>
         <DownloadRow code={link.code} kind="report" />
         <DownloadRow code={link.code} kind="proof" />
         <ListRow icon="content-copy" title={t("passport.links.copy")} onPress={copyLink} />
-        <ListRow icon="eye-outline" title={t("passport.links.preview")} subtitle={t("passport.links.previewDetail")} onPress={openPreview} />
+        <ListRow
+          icon="eye-outline"
+          title={t("passport.links.preview")}
+          subtitle={t("passport.links.previewDetail")}
+          onPress={openPreview}
+        />
       </ListCard>
     </BottomSheet>
   );

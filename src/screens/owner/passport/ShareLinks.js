@@ -1,6 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Badge, Banner, Button, Card, ListCard, ListRow, SectionHeader, Skeleton, Text } from "../../../components/common";
+import {
+  Badge,
+  Banner,
+  Button,
+  Card,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  Skeleton,
+  Text,
+} from "../../../components/common";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { ShareLinkCard } from "./ShareLinkCard";
 
@@ -18,7 +28,12 @@ function PastLinks({ links }) {
           title={link.label ?? t("passport.links.unnamed")}
           titleLines={2}
           subtitle={t("passport.links.opened", { count: link.openCount })}
-          right={<Badge tone="neutral" label={t(`passport.links.${link.revoked ? "revoked" : "expired"}`)} />}
+          right={
+            <Badge
+              tone="neutral"
+              label={t(`passport.links.${link.revoked ? "revoked" : "expired"}`)}
+            />
+          }
         />
       ))}
     </ListCard>
@@ -29,7 +44,14 @@ function UnloadedLinks({ query }) {
   const { t } = useTranslation();
   if (!useIsOnline()) return <Banner icon="link-variant" message={t("passport.links.offline")} />;
   if (!query.isError || query.isFetching) return <Skeleton rowCount={2} />;
-  return <Banner tone="warning" message={t("passport.links.failed")} actionLabel={t("common.retry")} onAction={() => query.refetch()} />;
+  return (
+    <Banner
+      tone="warning"
+      message={t("passport.links.failed")}
+      actionLabel={t("common.retry")}
+      onAction={() => query.refetch()}
+    />
+  );
 }
 
 export function ShareLinks({ query }) {
@@ -42,7 +64,11 @@ export function ShareLinks({ query }) {
 
   return (
     <>
-      <SectionHeader title={t("passport.links.title")} actionLabel={t("passport.links.new")} onAction={activeLinks.length > 0 ? openForm : undefined} />
+      <SectionHeader
+        title={t("passport.links.title")}
+        actionLabel={t("passport.links.new")}
+        onAction={activeLinks.length > 0 ? openForm : undefined}
+      />
       {!links && <UnloadedLinks query={query} />}
       {links && activeLinks.length === 0 && (
         <Card>

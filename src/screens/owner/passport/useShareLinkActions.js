@@ -19,7 +19,9 @@ export function useShareLinkActions(link) {
 
   function shareLink() {
     const { street } = splitAddress(home.address);
-    return sharing.shareText(t("passport.links.shareMessage", { street, code: formatShareCode(link.code), url: link.url }));
+    return sharing.shareText(
+      t("passport.links.shareMessage", { street, code: formatShareCode(link.code), url: link.url }),
+    );
   }
 
   async function revokeLink() {

@@ -25,5 +25,12 @@ export function CancelTransferButton({ transfer }) {
     if (error) showToast(getErrorMessage(error));
   }
 
-  return <Button variant="dangerText" label={t(`transfers.${action}.label`)} loading={isLoading} onPress={confirmAndCancel} />;
+  return (
+    <Button
+      variant="dangerText"
+      label={t(`transfers.${action}.label`)}
+      loading={isLoading}
+      onPress={confirmAndCancel}
+    />
+  );
 }

@@ -16,6 +16,11 @@ export function ExportRow({ homeId }) {
   }
 
   return (
-    <ListRow icon="export-variant" title={t("transfers.export.title")} subtitle={t("transfers.export.message")} onPress={openExport} />
+    <ListRow
+      icon="export-variant"
+      title={t("transfers.export.title")}
+      subtitle={t("transfers.export.message")}
+      onPress={openExport}
+    />
   );
 }

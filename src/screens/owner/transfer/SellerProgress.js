@@ -37,13 +37,16 @@ function ClosingDateForm({ transfer }) {
       showToast(t("transfers.dateChanged"));
     },
   });
-  const isChanged = useWatch({ control: form.control, name: "closingDate" }) !== transfer.closingDate;
+  const isChanged =
+    useWatch({ control: form.control, name: "closingDate" }) !== transfer.closingDate;
 
   return (
     <>
       <DateField control={form.control} name="closingDate" label={t("transfers.closingDate")} />
       <ErrorBanner error={form.error} />
-      {isChanged && <Button label={t("transfers.saveDate")} loading={form.isSubmitting} onPress={form.submit} />}
+      {isChanged && (
+        <Button label={t("transfers.saveDate")} loading={form.isSubmitting} onPress={form.submit} />
+      )}
     </>
   );
 }

@@ -28,7 +28,11 @@ export function TransferForm({ homeId, cancelledTransfer }) {
 
   const form = useApiForm({
     defaultValues: { buyerEmail: "", closingDate: "" },
-    codeToField: { invalid_email: "buyerEmail", transfer_to_self: "buyerEmail", closing_date_too_late: "closingDate" },
+    codeToField: {
+      invalid_email: "buyerEmail",
+      transfer_to_self: "buyerEmail",
+      closing_date_too_late: "closingDate",
+    },
     async onSubmit({ closingDate, ...values }) {
       const buyerEmail = normalizeEmail(values.buyerEmail);
       const isConfirmed = await confirm({
@@ -41,7 +45,8 @@ export function TransferForm({ homeId, cancelledTransfer }) {
         confirmLabel: t("transfers.form.confirm"),
         cancelLabel: t("transfers.form.edit"),
       });
-      if (isConfirmed) await createTransfer({ id: createId(), homeId, buyerEmail, closingDate }).unwrap();
+      if (isConfirmed)
+        await createTransfer({ id: createId(), homeId, buyerEmail, closingDate }).unwrap();
     },
   });
   useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
@@ -53,13 +58,29 @@ export function TransferForm({ homeId, cancelledTransfer }) {
       submitLabel={t("transfers.form.submit")}
       offlineMessage={t("transfers.offline")}
     >
-      {cancelledTransfer && <Banner message={t("transfers.form.cancelled", { email: cancelledTransfer.buyerEmail })} />}
-      <FormIntro headline={t("transfers.form.headline")} message={t("transfers.form.message", { street })} />
+      {cancelledTransfer && (
+        <Banner message={t("transfers.form.cancelled", { email: cancelledTransfer.buyerEmail })} />
+      )}
+      <FormIntro
+        headline={t("transfers.form.headline")}
+        message={t("transfers.form.message", { street })}
+      />
       <ListCard>
         <ExportRow homeId={homeId} />
       </ListCard>
-      <EmailField control={form.control} name="buyerEmail" label={t("transfers.form.buyerEmail")} autoComplete="off" />
-      <DateField required control={form.control} name="closingDate" label={t("transfers.closingDate")} hint={t("transfers.form.closingHint")} />
+      <EmailField
+        control={form.control}
+        name="buyerEmail"
+        label={t("transfers.form.buyerEmail")}
+        autoComplete="off"
+      />
+      <DateField
+        required
+        control={form.control}
+        name="closingDate"
+        label={t("transfers.closingDate")}
+        hint={t("transfers.form.closingHint")}
+      />
       <TransferTerms side="seller" />
     </FormScreen>
   );

@@ -32,7 +32,10 @@ function OfferContent({ transfer, navigation }) {
   if (transfer?.status === "completed") {
     const { street } = splitAddress(transfer.address);
     return (
-      <EmptyState title={t("transfers.done.buyer")} message={t("transfers.done.buyerMessage", { street })}>
+      <EmptyState
+        title={t("transfers.done.buyer")}
+        message={t("transfers.done.buyerMessage", { street })}
+      >
         <Button label={t("transfers.done.open")} loading={!isDownloaded} onPress={openRecord} />
       </EmptyState>
     );
@@ -53,17 +56,29 @@ export function TransferOfferScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useTransfers();
   const [acceptTransfer, { isLoading, error }] = useAcceptTransferMutation();
-  const transfer = query.data?.find(({ id, side }) => id === route.params.transferId && side === "buyer");
+  const transfer = query.data?.find(
+    ({ id, side }) => id === route.params.transferId && side === "buyer",
+  );
 
   const footer = transfer?.status === "pending" && (
     <>
       <ErrorBanner error={error} />
-      <Button label={t("transfers.offer.accept")} loading={isLoading} onPress={() => acceptTransfer(transfer.id)} />
+      <Button
+        label={t("transfers.offer.accept")}
+        loading={isLoading}
+        onPress={() => acceptTransfer(transfer.id)}
+      />
     </>
   );
   return (
-    <Screen title={t("transfers.offer.title")} offlineMessage={t("transfers.offline")} footer={footer}>
-      <QueryState query={query}>{() => <OfferContent transfer={transfer} navigation={navigation} />}</QueryState>
+    <Screen
+      title={t("transfers.offer.title")}
+      offlineMessage={t("transfers.offline")}
+      footer={footer}
+    >
+      <QueryState query={query}>
+        {() => <OfferContent transfer={transfer} navigation={navigation} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -15,7 +15,9 @@ export function TransferScreen({ navigation, route }) {
   const isHandedOver = latest?.status === "completed" && latest.side === "seller";
 
   if (query.data && !isLive && !isHandedOver) {
-    return <TransferForm homeId={homeId} cancelledTransfer={latest?.status === "cancelled" && latest} />;
+    return (
+      <TransferForm homeId={homeId} cancelledTransfer={latest?.status === "cancelled" && latest} />
+    );
   }
   return (
     <Screen title={t("transfers.title")}>
@@ -26,7 +28,10 @@ export function TransferScreen({ navigation, route }) {
           ) : (
             <EmptyState
               title={t("transfers.done.seller")}
-              message={t("transfers.handedOver", { street: splitAddress(latest.address).street, email: latest.buyerEmail })}
+              message={t("transfers.handedOver", {
+                street: splitAddress(latest.address).street,
+                email: latest.buyerEmail,
+              })}
               actionLabel={t("common.done")}
               onAction={() => navigation.goBack()}
             />

@@ -4,7 +4,13 @@ import { spacing } from "../../../styles/tokens";
 import { formatDate, formatNumber, splitAddress } from "../../../utils/format";
 
 function Step({ isDone, ...rowProps }) {
-  return <ListRow icon={isDone ? "check" : "clock-outline"} tone={isDone ? "success" : "primary"} {...rowProps} />;
+  return (
+    <ListRow
+      icon={isDone ? "check" : "clock-outline"}
+      tone={isDone ? "success" : "primary"}
+      {...rowProps}
+    />
+  );
 }
 
 /** The home and the three steps of a pending or accepted transfer, worded for the viewer's side. */
@@ -16,19 +22,36 @@ export function TransferSummary({ transfer }) {
     <>
       <HeroPanel>
         <Column gap={spacing.xs}>
-          <Text variant="overline" color="onPrimary">{t(`transfers.row.${side}`)}</Text>
-          <Text role="heading" variant="heading" color="onPrimary">{street}</Text>
-          <Text variant="secondary" color="onPrimary">{locality}</Text>
+          <Text variant="overline" color="onPrimary">
+            {t(`transfers.row.${side}`)}
+          </Text>
+          <Text role="heading" variant="heading" color="onPrimary">
+            {street}
+          </Text>
+          <Text variant="secondary" color="onPrimary">
+            {locality}
+          </Text>
         </Column>
         <Row wrap gap={spacing.lg}>
-          <Stat color="onPrimary" value={formatNumber(entryCount)} label={t("passport.stats.entries", { count: entryCount })} />
+          <Stat
+            color="onPrimary"
+            value={formatNumber(entryCount)}
+            label={t("passport.stats.entries", { count: entryCount })}
+          />
           <Stat color="onPrimary" value={formatDate(closingDate)} label={t("transfers.closing")} />
         </Row>
       </HeroPanel>
       <ListCard>
-        <Step isDone title={t(`transfers.steps.${side}.offered`)} subtitle={side === "seller" ? transfer.buyerEmail : transfer.sellerEmail} />
+        <Step
+          isDone
+          title={t(`transfers.steps.${side}.offered`)}
+          subtitle={side === "seller" ? transfer.buyerEmail : transfer.sellerEmail}
+        />
         <Step isDone={status === "accepted"} title={t(`transfers.steps.${side}.${status}`)} />
-        <Step title={t(`transfers.steps.${side}.moves`)} subtitle={t(`transfers.steps.when.${status}`, { date: formatDate(closingDate) })} />
+        <Step
+          title={t(`transfers.steps.${side}.moves`)}
+          subtitle={t(`transfers.steps.when.${status}`, { date: formatDate(closingDate) })}
+        />
       </ListCard>
     </>
   );

@@ -15,7 +15,12 @@ export function TransferTerms({ side }) {
       <SectionHeader title={t(`transfers.terms.${side}.title`)} />
       <ListCard>
         {Object.entries(ICONS_BY_TERM).map(([term, icon]) => (
-          <ListRow key={term} icon={icon} title={t(`transfers.terms.${side}.${term}`)} subtitle={t(`transfers.terms.${side}.${term}Detail`)} />
+          <ListRow
+            key={term}
+            icon={icon}
+            title={t(`transfers.terms.${side}.${term}`)}
+            subtitle={t(`transfers.terms.${side}.${term}Detail`)}
+          />
         ))}
       </ListCard>
     </>
