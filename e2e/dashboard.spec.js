@@ -14,6 +14,10 @@ test("the dashboard shows the score and streak that the server computes", async 
   expect(await readScore(page)).toBe(score);
 });
 
+test("the trend covers the 30 daily scores that the server stored", async ({ page, sampleOwner: _sampleOwner }) => {
+  await expect(getText(page, /^Up \d+ in 30 days$/)).toBeVisible();
+});
+
 test("taking today's win gains the points that it offers", async ({ page, owner }) => {
   const win = getButton(page, /Add the install year of your/);
   const offeredPoints = Number(/\+(\d+)/.exec(await win.textContent())[1]);

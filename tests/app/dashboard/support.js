@@ -1,5 +1,5 @@
 import { Picker } from "@react-native-picker/picker";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { pressButton } from "../../support/renderApp";
 
@@ -41,4 +41,9 @@ export async function pickOption(fieldLabel, optionLabel) {
 export async function toggleSwitch(name, value) {
   const control = await screen.findByRole("switch", { name });
   await act(async () => fireEvent(control, "valueChange", value));
+}
+
+/** Waits until the fake server's `table` matches `expectedRows`, which means that they synced. */
+export function waitForRows(server, table, expectedRows) {
+  return waitFor(() => expect(server.database.list(table)).toMatchObject(expectedRows));
 }

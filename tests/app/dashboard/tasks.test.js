@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fillField, pressButton, renderOwnerApp } from "../../support/renderApp";
-import { fixDateForEachTest, pickOption, TODAY } from "./support";
+import { fixDateForEachTest, pickOption, TODAY, waitForRows } from "./support";
 
 const MONTHLY_TASK = {
   title: "Check the roof",
@@ -23,10 +23,6 @@ async function renderRoofTask(routeName, taskValues) {
   return { ...app, task };
 }
 
-function waitForRows(server, table, expectedRows) {
-  return waitFor(() => expect(server.database.list(table)).toMatchObject(expectedRows));
-}
-
 test("Done writes an entry and moves the task and the system's next service", async () => {
   const { server, task } = await renderRoofTask("TaskDetail");
 
@@ -34,7 +30,7 @@ test("Done writes an entry and moves the task and the system's next service", as
   await pressButton("Mark done");
 
   await waitForRows(server, "systems", [{ nextServiceDue: "2027-02-10" }]);
-  await waitForRows(server, "tasks", [{ dueOn: "2027-02-10", lastDoneOn: TODAY }]);
+  await waitForRows(server, "tasks", [{ dueOn: "2027-02-10", lastDoneOn: TODAY, waitForRows }]);
   await waitForRows(server, "entries", [
     { type: "repair", description: task.title, systemId: task.systemId, costCents: 8450 },
   ]);
