@@ -14,7 +14,10 @@ test("the dashboard shows the score and streak that the server computes", async 
   expect(await readScore(page)).toBe(score);
 });
 
-test("the trend covers the 30 daily scores that the server stored", async ({ page, sampleOwner: _sampleOwner }) => {
+test("the trend covers the 30 daily scores that the server stored", async ({
+  page,
+  sampleOwner: _sampleOwner,
+}) => {
   await expect(getText(page, /^Up \d+ in 30 days$/)).toBeVisible();
 });
 

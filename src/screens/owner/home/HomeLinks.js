@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
+import { AgentCard } from "../../../components/chat/AgentCard";
 import { ListRow, SectionHeader } from "../../../components/common";
 import { FreeHelpCard } from "../../../components/diagnosis/FreeHelpCard";
 import { selectSpendingByYear } from "../../../store/dashboard/dashboardSelectors";
@@ -32,6 +33,7 @@ export function HomeLinks() {
   return (
     <>
       <SectionHeader title={t("home.more.title")} />
+      <AgentCard />
       <FreeHelpCard>
         <SpendingRow />
       </FreeHelpCard>

@@ -1,5 +1,6 @@
 import { Screen } from "../../../components/common";
 import { SyncBanner } from "../../../components/sync/SyncBanner";
+import { TransferCards } from "../../../components/transfers/TransferCards";
 import { useRecordRefresh } from "../../../hooks/useRecordRefresh";
 import { ReminderOffer } from "../reminders/ReminderOffer";
 import { ComingUp } from "./ComingUp";
@@ -19,6 +20,7 @@ export function HomeScreen() {
       isRefreshing={isRefreshing}
     >
       <SyncBanner />
+      <TransferCards />
       <ScoreHero />
       <ReminderOffer />
       <TodaysWinCard />
