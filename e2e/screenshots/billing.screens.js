@@ -35,9 +35,7 @@ test("plan", async ({ page, owner }) => {
   await setPurchaseOutcome(page, "pending");
   await getButton(page, "See Plus and prices").click();
   await getButton(page, "Start Plus").click();
-  await getText(page, /waiting for the store/)
-    .first()
-    .waitFor();
+  await getText(page, /waiting for the store/).waitFor();
   await captureScreen(page, "plan-pending");
 
   await page.evaluate(() => globalThis.devServices.storeBilling.approvePendingPurchases());

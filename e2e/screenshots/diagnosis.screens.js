@@ -56,7 +56,10 @@ test("diagnosis states and history", async ({ page, context, owner }) => {
     await captureWithText(page, expectedText, name);
   }
 
+  const heldRoute = new Promise((resolve) => page.route("**/diagnoses?*", resolve, { times: 1 }));
   await page.goto("/diagnoses");
+  await captureWithText(page, "Past diagnoses", "diagnosis-history-loading");
+  await (await heldRoute).continue();
   await captureWithText(page, "Needs an answer", "diagnosis-history");
 
   await context.setOffline(true);

@@ -1,5 +1,6 @@
 import { createOwner, createPhoto } from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
+import { createSale } from "../transfers/transferFactories.js";
 import {
   createDiagnosis,
   postAnswer,
@@ -45,4 +46,14 @@ test.each([
   ],
 ])("returns 404 to another user for %s", async (_description, sendRequest) => {
   expect((await sendRequest()).status).toBe(404);
+});
+
+test("moves a diagnosis to the buyer at a transfer", async () => {
+  const { seller, buyer, accept } = await createSale(server);
+  const { id } = await createDiagnosis(seller);
+
+  await accept().expect(200);
+
+  expect((await buyer.get(`/diagnoses/${id}`)).status).toBe(200);
+  expect((await seller.get(`/diagnoses/${id}`)).status).toBe(404);
 });
