@@ -17,6 +17,10 @@ function createAppProject(platform) {
     roots: ["<rootDir>/src", "<rootDir>/tests"],
     testMatch: ["<rootDir>/tests/app/**/*.test.js"],
     resolver: "react-native-worklets/jest/resolver",
+    // The package has only an `import` export, which Jest's CommonJS resolution does not read.
+    moduleNameMapper: {
+      "^canonicalize$": "<rootDir>/node_modules/canonicalize/lib/canonicalize.js",
+    },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/setup.js"],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],

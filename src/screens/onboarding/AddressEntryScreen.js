@@ -32,7 +32,7 @@ export function AddressEntryScreen({ navigation }) {
 
   const guestLinks = [
     { label: t("onboarding.address.signIn"), onPress: () => navigation.navigate("SignIn") },
-    { label: t("verify.title"), onPress: () => navigation.navigate("Verify") },
+    { label: t("onboarding.address.verify"), onPress: () => navigation.navigate("Verify") },
     {
       label: t("onboarding.address.pro"),
       onPress: () => navigation.navigate("SignUp", { role: "pro" }),
