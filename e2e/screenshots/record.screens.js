@@ -124,3 +124,20 @@ test("sync status", async ({ page, context, owner }) => {
   await getButton(page, "Review").click();
   await captureScreen(page, "sync-needs-attention");
 });
+
+test("unsynced changes of a home that left the account", async ({ page, context, owner }) => {
+  await context.setOffline(true);
+  await openEntryForm(page);
+  await addCameraPhoto(page);
+  await saveEntry(page, "Final lawn service");
+  await waitForToastToClose(page, "Entry saved");
+  await getButton(page, "Details").click();
+  await captureScreen(page, "sync-offline");
+
+  await owner.api.delete(`/homes/${owner.home.id}`);
+  await context.setOffline(false);
+  await expect(getText(page, /no longer in your account|couldn't sync/)).toBeVisible();
+  await page.goto("/sync");
+  await expect(getButton(page, "Share photo 1")).toBeVisible();
+  await captureScreen(page, "sync-home-unavailable");
+});

@@ -21,7 +21,7 @@ export function PhotoField({ control, name, maxCount, required, hint, startWithC
     rules: {
       validate(photos) {
         // Saving now would leave out the photo that is still being resized.
-        if (capture.status === "preparing") return t("photos.stillPreparing");
+        if (capture.isPreparingRef.current) return t("photos.stillPreparing");
         return !required || photos.length > 0 || t("photos.required");
       },
     },

@@ -6,8 +6,8 @@ import { radii, sizes, spacing } from "../../styles/tokens";
 import { Icon, Text, Touchable } from "../common";
 import { RecordPhoto } from "./RecordPhoto";
 
-// Three tiles fit across a screen 320 points wide.
-const TILE_SIZE = 88;
+// Four tiles fit across a screen 390 points wide.
+const TILE_SIZE = 82;
 
 export function PhotoTile({ photo, number, onRemove }) {
   const { t } = useTranslation();

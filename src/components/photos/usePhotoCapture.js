@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { useCamera } from "../../context/CameraContext";
 import { useServices } from "../../context/ServicesContext";
@@ -13,9 +13,12 @@ export function usePhotoCapture(limit, onAdd) {
   const takePhoto = useCamera();
   // "idle", "preparing", "denied" or "failed".
   const [status, setStatus] = useState("idle");
+  // `onAdd` validates the form before the next render, so validation cannot read `status`.
+  const isPreparingRef = useRef(false);
 
   async function addPhotos(originals) {
     setStatus("preparing");
+    isPreparingRef.current = true;
     const photos = [];
     try {
       // One at a time: decoding several 48-megapixel images at once can exhaust memory.
@@ -24,6 +27,7 @@ export function usePhotoCapture(limit, onAdd) {
       }
       setStatus("idle");
     } finally {
+      isPreparingRef.current = false;
       if (photos.length > 0) onAdd(photos);
     }
   }
@@ -47,5 +51,11 @@ export function usePhotoCapture(limit, onAdd) {
     }
   }
 
-  return { status, addFromCamera, addFromLibrary, resetStatus: () => setStatus("idle") };
+  return {
+    status,
+    isPreparingRef,
+    addFromCamera,
+    addFromLibrary,
+    resetStatus: () => setStatus("idle"),
+  };
 }

@@ -28,8 +28,15 @@ export function SyncBanner() {
     );
   }
   if (!isOnline) {
-    const message = count > 0 ? t("sync.offline", { count }) : t("common.offlineBanner");
-    return <Banner tone="warning" icon="cloud-off-outline" message={message} />;
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-off-outline"
+        message={count > 0 ? t("sync.offline", { count }) : t("common.offlineBanner")}
+        actionLabel={t("sync.details")}
+        onAction={count > 0 ? openSyncStatus : undefined}
+      />
+    );
   }
   if (!hasSyncError) return null;
   return (

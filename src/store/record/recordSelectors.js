@@ -1,3 +1,4 @@
+import { SYSTEM_KINDS } from "@homestamp/domain/systemTypes";
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
@@ -19,6 +20,11 @@ function compareText(first, second) {
 
 function compareByCreation(first, second) {
   return compareText(first.createdAt, second.createdAt) || compareText(first.id, second.id);
+}
+
+function compareByKind(first, second) {
+  const kindOrder = SYSTEM_KINDS.indexOf(first.kind) - SYSTEM_KINDS.indexOf(second.kind);
+  return kindOrder || compareByCreation(first, second);
 }
 
 function compareNewestFirst(first, second) {
@@ -67,7 +73,7 @@ function omitArchived(rows) {
 
 export const selectAllSystems = createSelector(
   [(state) => selectCurrentRecord(state).chunks.system, createItemsSelector("system")],
-  (chunks, items) => applyItems(listRows(chunks), items).sort(compareByCreation),
+  (chunks, items) => applyItems(listRows(chunks), items).sort(compareByKind),
 );
 
 export const selectSystems = createSelector([selectAllSystems], omitArchived);

@@ -93,3 +93,13 @@ test("does not save while a photo is still being resized", async () => {
   expect(await screen.findByText(/Your photo is almost ready/)).toBeOnTheScreen();
   expect(server.database.list("entries")).toEqual([]);
 });
+
+test("shows no error for a photo added after a refused save", async () => {
+  await renderEntryForm();
+  await pressButton("Save entry");
+
+  await pressButton("Library");
+
+  await findRemoveButton(1);
+  expect(screen.queryByText(/Your photo is almost ready/)).toBeNull();
+});

@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import { Badge, Button, IconButton, Row, Screen, Text } from "../../../components/common";
 import { useDeleteEntry } from "../../../hooks/useDeleteEntry";
 import { selectEntryById } from "../../../store/record/recordSelectors";
-import { ENTRY_ICONS, getEntryTitle, getEntryTone, isEntryEditable } from "../../../utils/entries";
+import { ENTRY_ICONS, getEntryTitle, isEntryEditable } from "../../../utils/entries";
 import { EntryFacts } from "./EntryFacts";
 import { EntryNotes } from "./EntryNotes";
 import { EntryPhotos } from "./EntryPhotos";
@@ -13,7 +13,8 @@ import { EntryStatus } from "./EntryStatus";
 import { MissingEntry } from "./MissingEntry";
 import { NoteComposer } from "./NoteComposer";
 
-const MAX_HEADING_LENGTH = 80;
+const MAX_HEADLINE_LENGTH = 40;
+const MAX_HEADING_LENGTH = 100;
 
 /** The first line is the heading unless it is long; the other lines are body text. */
 function EntryDescription({ entry }) {
@@ -24,7 +25,11 @@ function EntryDescription({ entry }) {
   const body = entry.description.trim().slice(title.length).trim();
   return (
     <>
-      <Text selectable role="heading" variant="headline">
+      <Text
+        selectable
+        role="heading"
+        variant={title.length > MAX_HEADLINE_LENGTH ? "heading" : "headline"}
+      >
         {title}
       </Text>
       {body !== "" && <Text selectable>{body}</Text>}
@@ -90,12 +95,8 @@ export function EntryDetailScreen({ navigation, route }) {
       }
     >
       {entry.photoIds.length > 0 && <EntryPhotos photoIds={entry.photoIds} />}
-      {!isEditable && (
-        <Badge
-          icon={ENTRY_ICONS[entry.type]}
-          tone={getEntryTone(entry)}
-          label={t(`entries.detail.source.${entry.source}`)}
-        />
+      {entry.source === "pro" && (
+        <Badge icon={ENTRY_ICONS.pro_job} tone="accent" label={t("entries.detail.recordedByPro")} />
       )}
       <EntryDescription entry={entry} />
       <EntryStatus entry={entry} />

@@ -46,7 +46,7 @@ export function EntryFields({ control, isAnnotation }) {
           options={typeOptions}
         />
       )}
-      <FieldRow>
+      <FieldRow weights={[3, 4]}>
         <MoneyField control={control} name="costCents" label={t("entries.form.cost")} />
         <DateField
           control={control}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 
 import { Card, Row, SectionHeader, Text } from "../../../components/common";
@@ -27,7 +28,7 @@ export function EntryNotes({ entryId }) {
       {notes.map((note) => (
         <Card
           key={note.id}
-          style={{ gap: spacing.xs }}
+          style={styles.note}
           onPress={() => navigation.push("EntryDetail", { entryId: note.id })}
         >
           <Row wrap justify="space-between">
@@ -40,3 +41,7 @@ export function EntryNotes({ entryId }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { gap: spacing.xs },
+});
