@@ -20,6 +20,12 @@ paths:
     $ref: "./account.yaml#/paths/~1me~1password"
   /me/deletion:
     $ref: "./account.yaml#/paths/~1me~1deletion"
+  /activities:
+    $ref: "./activities.yaml#/paths/~1activities"
+  /activities/summary:
+    $ref: "./activities.yaml#/paths/~1activities~1summary"
+  /activities/read:
+    $ref: "./activities.yaml#/paths/~1activities~1read"
   /addresses:
     $ref: "./addresses.yaml#/paths/~1addresses"
   /lookup:
@@ -72,10 +78,36 @@ paths:
     $ref: "./photos.yaml#/paths/~1photos"
   /photos/{id}:
     $ref: "./photos.yaml#/paths/~1photos~1{id}"
+  /pro/profile:
+    $ref: "./pros.yaml#/paths/~1pro~1profile"
+  /pro-matches:
+    $ref: "./pros.yaml#/paths/~1pro-matches"
+  /quotes:
+    $ref: "./quotes.yaml#/paths/~1quotes"
+  /quotes/{id}:
+    $ref: "./quotes.yaml#/paths/~1quotes~1{id}"
+  /quotes/{id}/accept:
+    $ref: "./quotes.yaml#/paths/~1quotes~1{id}~1accept"
   /readings/receipt:
     $ref: "./readings.yaml#/paths/~1readings~1receipt"
   /readings/label:
     $ref: "./readings.yaml#/paths/~1readings~1label"
+  /requests:
+    $ref: "./requests.yaml#/paths/~1requests"
+  /pro/requests:
+    $ref: "./requests.yaml#/paths/~1pro~1requests"
+  /requests/{id}:
+    $ref: "./requests.yaml#/paths/~1requests~1{id}"
+  /requests/{id}/cancel:
+    $ref: "./requests.yaml#/paths/~1requests~1{id}~1cancel"
+  /requests/{id}/decline:
+    $ref: "./requests.yaml#/paths/~1requests~1{id}~1decline"
+  /requests/{id}/invoice:
+    $ref: "./requests.yaml#/paths/~1requests~1{id}~1invoice"
+  /requests/{id}/complete:
+    $ref: "./requests.yaml#/paths/~1requests~1{id}~1complete"
+  /requests/{id}/photos/{photoId}:
+    $ref: "./requests.yaml#/paths/~1requests~1{id}~1photos~1{photoId}"
   /share-links:
     $ref: "./shareLinks.yaml#/paths/~1share-links"
   /share-links/{id}:
@@ -120,6 +152,12 @@ components:
   schemas:
     User:
       $ref: "./account.yaml#/schemas/User"
+    ActivityId:
+      $ref: "./activities.yaml#/schemas/ActivityId"
+    ActivitySummary:
+      $ref: "./activities.yaml#/schemas/ActivitySummary"
+    Activity:
+      $ref: "./activities.yaml#/schemas/Activity"
     AddressSuggestion:
       $ref: "./addresses.yaml#/schemas/AddressSuggestion"
     PublicRecord:
@@ -204,12 +242,34 @@ components:
       $ref: "./imports.yaml#/schemas/ImportResult"
     Photo:
       $ref: "./photos.yaml#/schemas/Photo"
+    Trade:
+      $ref: "./pros.yaml#/schemas/Trade"
+    Position:
+      $ref: "./pros.yaml#/schemas/Position"
+    ProProfileReply:
+      $ref: "./pros.yaml#/schemas/ProProfileReply"
+    NearbyPro:
+      $ref: "./pros.yaml#/schemas/NearbyPro"
+    QuoteTerms:
+      $ref: "./quotes.yaml#/schemas/QuoteTerms"
+    Quote:
+      $ref: "./quotes.yaml#/schemas/Quote"
     ReadingInput:
       $ref: "./readings.yaml#/schemas/ReadingInput"
     ReceiptReading:
       $ref: "./readings.yaml#/schemas/ReceiptReading"
     LabelReading:
       $ref: "./readings.yaml#/schemas/LabelReading"
+    ProRequestInput:
+      $ref: "./requests.yaml#/schemas/ProRequestInput"
+    ProRequestPage:
+      $ref: "./requests.yaml#/schemas/ProRequestPage"
+    ProRequest:
+      $ref: "./requests.yaml#/schemas/ProRequest"
+    RequestSnapshot:
+      $ref: "./requests.yaml#/schemas/RequestSnapshot"
+    ProJob:
+      $ref: "./requests.yaml#/schemas/ProJob"
     ShareLink:
       $ref: "./shareLinks.yaml#/schemas/ShareLink"
     SystemKind:

@@ -1,4 +1,5 @@
 import { createAccountRoutes } from "./accountRoutes.js";
+import { createActivityRoutes } from "./activityRoutes.js";
 import { createAddressRoutes } from "./addressRoutes.js";
 import { createAnchorRoutes } from "./anchorRoutes.js";
 import { createAuthRoutes } from "./authRoutes.js";
@@ -11,7 +12,10 @@ import { createHomeRoutes } from "./homeRoutes.js";
 import { createImportRoutes } from "./importRoutes.js";
 import { createPassportRoutes } from "./passportRoutes.js";
 import { createPhotoRoutes } from "./photoRoutes.js";
+import { createProRoutes } from "./proRoutes.js";
+import { createQuoteRoutes } from "./quoteRoutes.js";
 import { createReadingRoutes } from "./readingRoutes.js";
+import { createRequestRoutes } from "./requestRoutes.js";
 import { createShareLinkRoutes } from "./shareLinkRoutes.js";
 import { createSystemRoutes } from "./systemRoutes.js";
 import { createTaskRoutes } from "./taskRoutes.js";
@@ -19,6 +23,7 @@ import { createTransferRoutes } from "./transferRoutes.js";
 
 export const routeFactories = [
   createAccountRoutes,
+  createActivityRoutes,
   createAddressRoutes,
   createAnchorRoutes,
   createAuthRoutes,
@@ -31,7 +36,10 @@ export const routeFactories = [
   createImportRoutes,
   createPassportRoutes,
   createPhotoRoutes,
+  createProRoutes,
+  createQuoteRoutes,
   createReadingRoutes,
+  createRequestRoutes,
   createShareLinkRoutes,
   createSystemRoutes,
   createTaskRoutes,
