@@ -3,7 +3,9 @@ import { cleanEnv, EnvMissingError, num, str, url } from "envalid";
 import { ledgerDefaults } from "./adapters/ledger/ledgerDefaults.js";
 import { OperatorError } from "./errors/OperatorError.js";
 
+// Both end before the app stops waiting, at 30 s.
 const DIAGNOSIS_TIMEOUT_MS = 25_000;
+const AGENT_TIMEOUT_MS = 25_000;
 const OPTIONAL = { default: undefined };
 
 const VARIABLES = {
@@ -96,6 +98,7 @@ export function parseConfig(environment) {
     },
     modelServer: { url: env.MODEL_SERVER_URL, name: env.MODEL_NAME, apiKey: env.MODEL_API_KEY },
     diagnosisTimeoutMs: DIAGNOSIS_TIMEOUT_MS,
+    agentTimeoutMs: AGENT_TIMEOUT_MS,
     stores: {
       apple: {
         bundleId: env.APPLE_BUNDLE_ID,
