@@ -30,6 +30,8 @@ paths:
     $ref: "./addresses.yaml#/paths/~1addresses"
   /lookup:
     $ref: "./addresses.yaml#/paths/~1lookup"
+  /agent/messages:
+    $ref: "./agent.yaml#/paths/~1agent~1messages"
   /anchors:
     $ref: "./anchors.yaml#/paths/~1anchors"
   /auth/signup:
@@ -164,6 +166,12 @@ components:
       $ref: "./addresses.yaml#/schemas/PublicRecord"
     AddressNotFound:
       $ref: "./addresses.yaml#/schemas/AddressNotFound"
+    AgentLink:
+      $ref: "./agent.yaml#/schemas/AgentLink"
+    AgentDraft:
+      $ref: "./agent.yaml#/schemas/AgentDraft"
+    AgentMessage:
+      $ref: "./agent.yaml#/schemas/AgentMessage"
     Anchor:
       $ref: "./anchors.yaml#/schemas/Anchor"
     Role:

@@ -1,6 +1,7 @@
 import { createAccountRoutes } from "./accountRoutes.js";
 import { createActivityRoutes } from "./activityRoutes.js";
 import { createAddressRoutes } from "./addressRoutes.js";
+import { createAgentRoutes } from "./agentRoutes.js";
 import { createAnchorRoutes } from "./anchorRoutes.js";
 import { createAuthRoutes } from "./authRoutes.js";
 import { createBillingRoutes } from "./billingRoutes.js";
@@ -25,6 +26,7 @@ export const routeFactories = [
   createAccountRoutes,
   createActivityRoutes,
   createAddressRoutes,
+  createAgentRoutes,
   createAnchorRoutes,
   createAuthRoutes,
   createBillingRoutes,

@@ -1,0 +1,161 @@
+import { addDays, addMonths, getYear, isCalendarDate } from "@homestamp/domain/dates";
+import { COUNT, parseCount } from "./counts.js";
+import {
+  addUnits,
+  chooseOccurrence,
+  createDate,
+  createDaySpan,
+  createMonthsSpan,
+  getUnitSpan,
+  getWeekday,
+} from "./spans.js";
+
+const MONTH_PREFIXES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
+const WEEKDAYS = "sunday monday tuesday wednesday thursday friday saturday".split(" ");
+const ORDINALS = ["first", "second", "third", "fourth"];
+// Meteorological seasons. Month 0 is the December before, so winter 2026 ends in February 2026.
+const FIRST_MONTH_BY_SEASON = { winter: 0, spring: 3, summer: 6, fall: 9, autumn: 9 };
+const OFFSETS = { last: -1, previous: -1, this: 0, current: 0, next: 1 };
+
+export const MONTH = String.raw`jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?`;
+const SEASON = Object.keys(FIRST_MONTH_BY_SEASON).join("|");
+const UNIT = "day|week|month|quarter|year";
+const YEAR = String.raw`(?:19|20)\d\d`;
+const MODIFIER = "this past|last|past|this|next";
+const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th)?`;
+const YEAR_SUFFIX = String.raw`(?:,? (?:of |in )?(${YEAR}|(?:last|this|next) year))`;
+// "May" and "spring" are also a verb and a part, so alone they need a preposition.
+const AFTER_PREPOSITION = String.raw`(?<=\b(?:in|during|over|since|from|between|to|through|until|before|after|by|and|or|about|vs|than) (?:the )?)`;
+
+function parseMonth(name) {
+  return MONTH_PREFIXES.indexOf(name.slice(0, 3)) + 1;
+}
+
+function parseYear(text, today) {
+  if (text.endsWith(" year")) return getYear(today) + OFFSETS[text.split(" ")[0]];
+  const year = Number(text);
+  if (text.length > 2) return year;
+  return 2000 + year <= getYear(today) + 1 ? 2000 + year : 1900 + year;
+}
+
+function resolveYearly(context, { modifier, yearText }, createSpan) {
+  if (yearText) return createSpan(parseYear(yearText, context.today));
+  const spans = [-2, -1, 0, 1, 2].map((offset) => createSpan(getYear(context.today) + offset));
+  return chooseOccurrence(spans.filter(Boolean), modifier, context);
+}
+
+function resolveDay(context, month, day, yearText) {
+  return resolveYearly(context, { yearText }, (year) => {
+    const date = createDate(year, month, day);
+    return isCalendarDate(date) ? createDaySpan(date) : null;
+  });
+}
+
+/** @param {string} name A month or a season. */
+function resolveNamedMonths(context, modifier, name, yearText) {
+  const isSeason = name in FIRST_MONTH_BY_SEASON;
+  const firstMonth = isSeason ? FIRST_MONTH_BY_SEASON[name] : parseMonth(name);
+  return resolveYearly(context, { modifier, yearText }, (year) =>
+    createMonthsSpan(year, firstMonth, isSeason ? 3 : 1),
+  );
+}
+
+function resolveYearPart(context, partNumber, monthCount, yearText) {
+  return resolveYearly(context, { yearText }, (year) =>
+    createMonthsSpan(year, (partNumber - 1) * monthCount + 1, monthCount),
+  );
+}
+
+function resolveWeekly(context, modifier, firstWeekday, dayCount) {
+  const spans = [-2, -1, 0, 1].map((weekOffset) => {
+    const from = addDays(context.today, weekOffset * 7 + firstWeekday - getWeekday(context.today));
+    return { from, to: addDays(from, dayCount - 1) };
+  });
+  return chooseOccurrence(spans, modifier, context);
+}
+
+function resolveDayOfMonth(context, day) {
+  const dates = [-1, 0, 1].map((offset) => {
+    const [year, month] = addMonths(context.today, offset).split("-");
+    return createDate(year, month, day);
+  });
+  return chooseOccurrence(dates.filter(isCalendarDate).map(createDaySpan), undefined, context);
+}
+
+function resolveRolling({ today }, direction, countText = "1", unit) {
+  const count = parseCount(countText);
+  if (["next", "coming"].includes(direction))
+    return { from: today, to: addUnits(today, unit, count) };
+  return { from: addDays(addUnits(today, unit, -count), 1), to: today };
+}
+
+function resolveOffset({ today }, unit, offset) {
+  return getUnitSpan(addUnits(today, unit, offset), unit);
+}
+
+/**
+ * Phrases that name one span, most specific first. `resolve` takes `{today, isFuture}` and the
+ * pattern's groups, and gives nothing for a date that does not exist.
+ */
+export const SPAN_RULES = [
+  [
+    `(${YEAR})-(\\d\\d)-(\\d\\d)`,
+    (context, year, month, day) => resolveDay(context, month, day, year),
+  ],
+  [String.raw`(\d{1,2})[/-](\d{1,2})[/-](\d{4}|\d\d)`, resolveDay],
+  [String.raw`(\d{1,2})/(\d{1,2})(?!["”]|[ -]?(?:inch|in\b|hp))`, resolveDay],
+  [
+    `(${MONTH})\\.? (?:the )?${DAY}${YEAR_SUFFIX}?`,
+    (context, month, day, year) => resolveDay(context, parseMonth(month), day, year),
+  ],
+  [
+    `${DAY} (?:of )?(${MONTH})${YEAR_SUFFIX}?`,
+    (context, day, month, year) => resolveDay(context, parseMonth(month), day, year),
+  ],
+  [
+    String.raw`the (\d{1,2})(?:st|nd|rd|th)(?! (?:floor|story|bath|bed|quarter|half))`,
+    resolveDayOfMonth,
+  ],
+  [`q([1-4])${YEAR_SUFFIX}?`, (context, number, year) => resolveYearPart(context, number, 3, year)],
+  [
+    `(${ORDINALS.join("|")}) (quarter|half)${YEAR_SUFFIX}`,
+    (context, ordinal, part, year) =>
+      resolveYearPart(context, ORDINALS.indexOf(ordinal) + 1, part === "half" ? 6 : 3, year),
+  ],
+  [`()(${MONTH}|${SEASON})${YEAR_SUFFIX}`, resolveNamedMonths],
+  [`(${MODIFIER}) (${MONTH}|${SEASON})`, resolveNamedMonths],
+  [`${AFTER_PREPOSITION}()(may|${SEASON})`, resolveNamedMonths],
+  [`()(?!may)(${MONTH})`, resolveNamedMonths],
+  ["day before yesterday", (context) => resolveOffset(context, "day", -2)],
+  [`(${UNIT}) before last`, (context, unit) => resolveOffset(context, unit, -2)],
+  [`(last|past|previous|next|coming) (${COUNT}) (${UNIT})s?`, resolveRolling],
+  [`(?<=\\b(?:in|over|within|during|for) the )(last|next) (1)?(${UNIT})(?! of)`, resolveRolling],
+  [`(?:this )?(past|coming) (1)?(${UNIT})`, resolveRolling],
+  [
+    `(?:a )?(${COUNT}) (${UNIT})s? ago`,
+    (context, count, unit) => resolveOffset(context, unit, -parseCount(count)),
+  ],
+  ["year[ -]to[ -]date|ytd", (context) => resolveOffset(context, "year", 0)],
+  [
+    `(?:(${MODIFIER}) |over the )weekend`,
+    (context, modifier) => resolveWeekly(context, modifier, 6, 2),
+  ],
+  [
+    `(last|previous|this|current|next) (?:calendar )?(week|month|quarter|year)s?`,
+    (context, modifier, unit) => resolveOffset(context, unit, OFFSETS[modifier]),
+  ],
+  [
+    `(?:(${MODIFIER}) )?(${WEEKDAYS.join("|")})(?: morning| afternoon| evening| night)?`,
+    (context, modifier, name) => resolveWeekly(context, modifier, WEEKDAYS.indexOf(name), 1),
+  ],
+  [
+    "yesterday(?: morning| afternoon| evening)?|last night",
+    (context) => resolveOffset(context, "day", -1),
+  ],
+  [
+    "(?:earlier )?today|tonight|this (?:morning|afternoon|evening)",
+    (context) => resolveOffset(context, "day", 0),
+  ],
+  ["tomorrow", (context) => resolveOffset(context, "day", 1)],
+  [`(?:(?:calendar |tax )?year )?(${YEAR})`, (_, year) => createMonthsSpan(year, 1, 12)],
+].map(([source, resolve]) => ({ pattern: new RegExp(`\\b(?:${source})\\b`, "gi"), resolve }));

@@ -1,0 +1,103 @@
+import { UnclearInputError } from "../UnclearInputError.js";
+import { normalizeQuestion, splitWords } from "./normalizeText.js";
+import { findReplacedTopic, namesWholeUnit } from "./replacements.js";
+import {
+  getSystemTerms,
+  isGeneralHvac,
+  listGeneralHvacTerms,
+  listRequiredTerms,
+  listStems,
+  toTerm,
+} from "./terms.js";
+import { ACTIONS, TOPICS } from "./vocabulary.js";
+
+const ARTICLES = new Set(["a", "an", "the", "my", "our"]);
+const ACTION_TERMS = new Set(Object.keys(ACTIONS).map(toTerm));
+
+const listFormat = new Intl.ListFormat("en-US");
+
+const isAction = (term) => ACTION_TERMS.has(term);
+
+/** "the furnace" or "servicing the furnace"; undefined when a term is not in the vocabulary. */
+function describeTerms(terms) {
+  const [action, ...otherActions] = new Set(terms.filter(isAction));
+  const [object, ...otherObjects] = terms.filter((term) => !isAction(term));
+  const topic = object?.startsWith("#") && TOPICS[object.slice(1)];
+  if (!topic || otherActions.length > 0 || otherObjects.length > 0) return undefined;
+  return action ? `${ACTIONS[action.slice(1)].label} ${topic.label}` : topic.label;
+}
+
+function parseAlternative(text) {
+  const words = splitWords(text).filter((word) => !ARTICLES.has(word));
+  const stems = listStems(words.join(" "));
+  // The tokenizer drops other scripts, and a dropped word would widen the match.
+  if (stems.length < words.length) throw new UnclearInputError(`I couldn't read “${text.trim()}”.`);
+  const terms = listRequiredTerms(stems);
+  return { stems, terms, label: describeTerms(terms) ?? `“${words.join(" ")}”` };
+}
+
+/** In "roof repairs and inspections", the inspections are also the roof's. */
+function shareObject(alternatives) {
+  const objectTerms = alternatives
+    .find(({ terms }) => terms.some(isAction) && !terms.every(isAction))
+    ?.terms.filter((term) => !isAction(term));
+  return alternatives.map(({ stems, terms }) => ({
+    stems,
+    terms: objectTerms && terms.every(isAction) ? [...terms, ...objectTerms] : terms,
+  }));
+}
+
+/**
+ * Parses what a question is about: "furnace filter", or alternatives as in "roof and gutters".
+ * @returns {{alternatives: {stems: string[], terms: string[]}[], label: string}}
+ */
+export function parseSubject(text) {
+  const alternatives = normalizeQuestion(text)
+    .split(/\b(?:and|or|plus)\b|,/)
+    .map(parseAlternative)
+    .filter(({ terms }) => terms.length > 0);
+  if (alternatives.length === 0) throw new UnclearInputError(`I couldn't read “${text}”.`);
+  const labels = alternatives.map(({ label }) => label);
+  return { alternatives: shareObject(alternatives), label: listFormat.format(labels) };
+}
+
+function matchesAlternative(row, { stems, terms }) {
+  if (!terms.every((term) => row.terms.has(term))) {
+    // Consecutive words also match, as a company's name does.
+    return terms.length > 1 && row.stemText.includes(` ${stems.join(" ")} `);
+  }
+  const replacedTopic = findReplacedTopic(terms);
+  return (
+    !replacedTopic || row.type === "appliance" || namesWholeUnit(row.description, replacedTopic)
+  );
+}
+
+/** @param row A result of `readTerms`. */
+export function matchesSubject(row, subject) {
+  return subject.alternatives.some((alternative) => matchesAlternative(row, alternative));
+}
+
+/** The subject without its kinds of work: "roof inspection" becomes "roof". */
+export function removeActions(subject) {
+  const alternatives = subject.alternatives
+    .map(({ stems, terms }) => ({ stems, terms: terms.filter((term) => !isAction(term)) }))
+    .filter(({ terms }) => terms.length > 0);
+  return { ...subject, alternatives };
+}
+
+/** "furnace serviced" becomes "furnace". */
+export function removeActionWords(text) {
+  return splitWords(text)
+    .filter((word) => !listRequiredTerms(listStems(word)).some(isAction))
+    .join(" ");
+}
+
+/** The active systems that a subject names. */
+export function findSystems(systems, subject) {
+  return systems.filter((system) => {
+    const unitTerms = isGeneralHvac(system) ? listGeneralHvacTerms() : [];
+    const systemTerms = new Set([...getSystemTerms(system), ...unitTerms]);
+    const isNamed = ({ terms }) => terms.every((term) => systemTerms.has(term));
+    return !system.isArchived && subject.alternatives.some(isNamed);
+  });
+}

@@ -1,0 +1,98 @@
+import { findIssue } from "@homestamp/domain/catalog/issues";
+import { searchGuides } from "@homestamp/domain/catalog/searchGuides";
+import { getLocalDate } from "@homestamp/domain/dates";
+import { estimateLocalPrice } from "@homestamp/domain/localPrice";
+import { formatCount, formatDate } from "../../../views/passport/format.js";
+import { diagnoseSymptoms } from "../../diagnosis/engine/diagnoseSymptoms.js";
+import { removeFiller } from "../language/fillerWords.js";
+import { normalizeQuestion } from "../language/normalizeText.js";
+import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
+import { matchesSubject, parseSubject } from "../language/subjects.js";
+import { createTermReader } from "../language/terms.js";
+import { createGuideLink } from "./links.js";
+import { formatList, formatPriceRange, joinWords } from "./wording.js";
+
+const GUIDE_COUNT = 3;
+const MAX_QUERY_WORD_COUNT = 12;
+const REQUEST_WORDS = `guide guides steps step instructions diy myself fix fixing repair repairing
+  replace change clean stop rid deal handle should why keeps keep wont not help cost costs price
+  fair typical typically usually and or if best way`;
+
+function describePrice(issue, home) {
+  const { priceLowCents, priceHighCents } = estimateLocalPrice(issue, home.state);
+  return `A pro would charge an estimated ${formatPriceRange(priceLowCents, priceHighCents)}.`;
+}
+
+export const listPastDiagnoses = {
+  name: "list_diagnoses",
+  description: "Past diagnoses, newest first.",
+  parameters: { subject: { type: "string" }, period: { type: "string" } },
+  run(record, input) {
+    const period = input.period ? parsePeriod(input.period, record) : {};
+    const subject = input.subject && parseSubject(input.subject);
+    const readTerms = createTermReader(record.systems);
+    const diagnoses = record.diagnoses
+      .map(({ id, issueCode, text, createdAt }) => {
+        const issue = findIssue(issueCode);
+        const date = getLocalDate(createdAt, record.home.timeZone);
+        return { id, issue, date, description: `${issue.name}. ${text}` };
+      })
+      .filter(({ date }) => isInPeriod(date, period))
+      .filter((diagnosis) => !subject || matchesSubject(readTerms(diagnosis), subject));
+
+    const scope = joinWords(subject && `for ${subject.label}`, describePeriod(period));
+    if (diagnoses.length === 0) return { text: `${joinWords("I found no diagnoses", scope)}.` };
+    const heading = joinWords(
+      `You have ${formatCount(diagnoses.length, "diagnosis", "diagnoses")}`,
+      scope,
+    );
+    return {
+      text: formatList(
+        `${heading}${diagnoses.length > 1 ? ", newest first" : ""}:`,
+        diagnoses,
+        ({ issue, date }) =>
+          `${issue.name}, on ${formatDate(date)}. ${describePrice(issue, record.home)}`,
+      ),
+      links: diagnoses.map(({ id, issue }) => ({ kind: "diagnosis", id, label: issue.name })),
+    };
+  },
+};
+
+/** The issue that the symptoms decide, or else the guides that have every word of the query. */
+export function findGuides(query) {
+  const diagnosis = diagnoseSymptoms({ text: query, photoText: "", systems: [], answers: [] });
+  if (diagnosis.status === "done") return [findIssue(diagnosis.issueCodes[0])];
+
+  const words = removeFiller(normalizeQuestion(query), REQUEST_WORDS);
+  if (words.length === 0 || words.length > MAX_QUERY_WORD_COUNT) return [];
+  const guidesByWord = words.map(searchGuides);
+  return searchGuides(words.join(" "))
+    .filter((issue) => guidesByWord.every((guides) => guides.includes(issue)))
+    .slice(0, GUIDE_COUNT);
+}
+
+export const findGuide = {
+  name: "find_guide",
+  description: "A DIY guide and a price estimate for a problem.",
+  parameters: { query: { type: "string" } },
+  run({ home }, { query = "" }) {
+    const issues = findGuides(query);
+    const links = issues.map(createGuideLink);
+    if (issues.length === 0) {
+      return {
+        text: "I found no guide for that. You can browse the guides, or describe the problem in Diagnose.",
+        links: [{ kind: "guide_library", label: "All guides" }],
+      };
+    }
+    if (issues.length > 1) {
+      return { text: formatList("These guides may fit:", issues, ({ name }) => name), links };
+    }
+    const [issue] = issues;
+    const verdict = issue.isDiySafe ? "The guide has the steps." : "This is a job for a pro.";
+    const advice = [issue.safetyNote, verdict, describePrice(issue, home)];
+    return {
+      text: joinWords(`The closest guide is “${issue.name}” (${issue.summary}).`, ...advice),
+      links,
+    };
+  },
+};

@@ -1,0 +1,136 @@
+import { findCostRange } from "../language/amounts.js";
+import { foldText } from "../language/normalizeText.js";
+import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
+import { matchesSubject, parseSubject, removeActions } from "../language/subjects.js";
+import { createTermReader } from "../language/terms.js";
+import { createVendorPattern, getVendorKey, listVendors } from "../language/vendors.js";
+import { UnclearInputError } from "../UnclearInputError.js";
+import { createEntryLinks } from "./links.js";
+import { joinWords } from "./wording.js";
+
+const ENTRY_TYPES = {
+  repair: { label: "repairs", types: ["repair", "pro_job"] },
+  receipt: { label: "receipts", types: ["receipt"] },
+  inspection: { label: "inspections", types: ["inspection"] },
+  note: { label: "notes", types: ["note"] },
+  pro_job: { label: "pro jobs", types: ["pro_job"] },
+};
+const RELATED_ENTRY_COUNT = 3;
+
+/** The parameters of every tool that reads entries. Each is text in the owner's words. */
+export const FILTER_PARAMETERS = {
+  subject: { type: "string" },
+  period: { type: "string" },
+  vendor: { type: "string" },
+  cost: { type: "string" },
+  excluding: { type: "string" },
+  type: { type: "string", enum: Object.keys(ENTRY_TYPES) },
+};
+
+function createSubjectTest(record, subject) {
+  const readTerms = createTermReader(record.systems);
+  return (entry) => matchesSubject(readTerms(entry), subject);
+}
+
+// Each function below returns {label, test} for one parameter.
+
+function createPeriodCondition(record, phrase) {
+  const period = parsePeriod(phrase, record);
+  return { period, label: describePeriod(period), test: ({ date }) => isInPeriod(date, period) };
+}
+
+function createSubjectCondition(record, text) {
+  const subject = parseSubject(text);
+  return { subject, label: subject.label, test: createSubjectTest(record, subject) };
+}
+
+function createExclusionCondition(record, text) {
+  const { label, test } = createSubjectCondition(record, text);
+  if (!record.entries.some(test)) {
+    throw new UnclearInputError(`I found no entry about ${label}, so I can't leave it out.`);
+  }
+  return { label: `not counting ${label}`, test: (entry) => !test(entry) };
+}
+
+function createVendorCondition(record, name) {
+  const key = getVendorKey(name);
+  if (key === "") throw new UnclearInputError(`I couldn't read “${name}”.`);
+  const knownName = listVendors(record.entries).get(key);
+  const pattern = createVendorPattern(key);
+  function test({ vendor, description }) {
+    if (vendor && knownName) return getVendorKey(vendor) === key;
+    return pattern.test(foldText(vendor || description));
+  }
+  return { label: `with ${knownName ?? `“${name}”`}`, test };
+}
+
+function createCostCondition(_record, phrase) {
+  const range = findCostRange(foldText(phrase));
+  if (range?.phrase !== foldText(phrase)) {
+    throw new UnclearInputError(`I couldn't read the amount “${phrase}”.`);
+  }
+  const { minCents = 0, maxCents = Infinity } = range;
+  const test = ({ costCents }) =>
+    costCents !== null && costCents >= minCents && costCents <= maxCents;
+  return { label: `costing ${range.label}`, test };
+}
+
+function createTypeCondition(_record, name) {
+  const { label, types } = ENTRY_TYPES[name];
+  return { label, test: ({ type }) => types.includes(type) };
+}
+
+// Cheapest test first.
+const CONDITION_FACTORIES = {
+  period: createPeriodCondition,
+  type: createTypeCondition,
+  cost: createCostCondition,
+  vendor: createVendorCondition,
+  subject: createSubjectCondition,
+  excluding: createExclusionCondition,
+};
+
+/**
+ * Applies FILTER_PARAMETERS. The public record describes the home, not work on it, so it is left out.
+ * @returns {{entries: object[], period: object, subject?: object, describe: Function}}
+ *   `describe(preposition)` words the whole filter, as in "on the furnace in 2026".
+ */
+export function selectEntries(record, input) {
+  const conditions = Object.fromEntries(
+    Object.entries(CONDITION_FACTORIES)
+      .filter(([name]) => input[name])
+      .map(([name, createCondition]) => [name, createCondition(record, input[name])]),
+  );
+  const tests = Object.values(conditions).map(({ test }) => test);
+  const entries = record.entries.filter(
+    (entry) => entry.type !== "public_record" && tests.every((test) => test(entry)),
+  );
+
+  const { period, type, cost, vendor, subject, excluding } = conditions;
+  function describe(preposition) {
+    const topic = [type?.label, subject?.label].filter(Boolean).join(" for ");
+    const exclusion = excluding && `(${excluding.label})`;
+    return joinWords(
+      topic && `${preposition} ${topic}`,
+      vendor?.label,
+      cost?.label,
+      period?.label,
+      exclusion,
+    );
+  }
+  return { entries, period: period?.period ?? {}, subject: subject?.subject, describe };
+}
+
+/** The reply when nothing matches. It links near misses, but quotes no figure from them. */
+export function describeNoEntries(record, selection) {
+  const text = `${joinWords("I found no entries", selection.describe("for"))} in your record.`;
+  if (!selection.subject) return { text };
+
+  const isRelated = createSubjectTest(record, removeActions(selection.subject));
+  const related = record.entries.filter(
+    (entry) => entry.type !== "public_record" && isRelated(entry),
+  );
+  if (related.length === 0) return { text };
+  const links = createEntryLinks(related.slice(0, RELATED_ENTRY_COUNT));
+  return { text: `${text} These come closest.`, links };
+}
