@@ -42,7 +42,8 @@ export function tokenize(text) {
     .replace(/['’‘`]/g, "")
     .replace(/\ba\/c\b/g, "ac")
     // "no smoke, sparks or smell" is one list, so its commas are not clause boundaries.
-    .replace(/,(?=(?: \w+){0,2},? n?or )/g, " or");
+    // "no smoke, smells burnt or melted" and "no heat, smell gas or something" are two clauses.
+    .replace(/,(?! smells )(?=(?: \w+){0,2},? n?or (?!something))/g, " or");
   const tokens = normalizedText.match(/[a-z0-9]+|[.,;:!?()\n]+/g) ?? [];
   return tokens.map((token) => (/^\w/.test(token) ? stemWord(token) : CLAUSE_BOUNDARY));
 }

@@ -1,8 +1,9 @@
 import { ISSUES } from "@homestamp/domain/catalog/issues";
 import { detectHazards } from "@homestamp/domain/hazards";
 import { describeHazard } from "@homestamp/domain/hazards/advice";
+import { QUALIFIERS } from "@homestamp/domain/hazards/qualifiers";
 import { HAZARD_RULES } from "@homestamp/domain/hazards/rules";
-import { QUALIFIERS, SIGNS } from "@homestamp/domain/hazards/signs";
+import { SIGNS } from "@homestamp/domain/hazards/signs";
 import { SUBJECTS } from "@homestamp/domain/hazards/subjects";
 import * as fc from "fast-check";
 import { PROPERTY_OPTIONS } from "./support/recordFactories";
@@ -65,6 +66,8 @@ describe("detectHazards", () => {
     "I've never smelled gas in here before today",
     "No smell, but the gas line is hissing",
     "I hit the gas pipe. No smell so far",
+    "no smoke smells like gas",
+    "Don't see smoke, smell gas or something",
   ])("does not let the negation in %j hide a gas leak", (text) => {
     expect(detectIssueCodes(text)).toContain("gas_leak");
   });
@@ -81,6 +84,35 @@ describe("detectHazards", () => {
     "",
   ])("finds no hazard in %j", (text) => {
     expect(detectHazards(text)).toEqual([]);
+  });
+
+  test.each([
+    ["I smell propain", "gas_leak"],
+    ["The receptical crackels", "outlet_overheating"],
+    ["The chimnee is leaning", "chimney_leaning"],
+  ])("reads through the misspelling in %j", (text, expectedCode) => {
+    expect(detectIssueCodes(text)).toContain(expectedCode);
+  });
+
+  test.each([
+    ["The door frame zaps me and it's not static", "electric_shock_fault"],
+    ["Sulfur smell in the bathroom, and it's not the drain", "gas_leak"],
+    ["CO alarm still beeps with a new battery", "carbon_monoxide_exposure"],
+  ])("alerts when %j rules out the harmless explanation", (text, expectedCode) => {
+    expect(detectIssueCodes(text)).toContain(expectedCode);
+  });
+
+  test("does not read 'without warning' as a negation", () => {
+    expect(detectIssueCodes("Without warning sparks flew from the outlet")).toContain(
+      "outlet_overheating",
+    );
+  });
+
+  test.each([
+    [147, ["neutral_connection_loose"]],
+    [121, []],
+  ])("for a reading of %d volts finds %j", (voltage, expectedCodes) => {
+    expect(detectIssueCodes(`I measured ${voltage} volts`)).toEqual(expectedCodes);
   });
 
   test("lists gas before a structural hazard", () => {

@@ -41,6 +41,22 @@ describe("a description", () => {
     expect(getBestCode({ text: "washer drains but won't spin" })).toBe("washer_not_spinning");
   });
 
+  test("that denies a list of hazard signs raises no hazard", () => {
+    const text = "Outlet is dead, no scorch marks, sparks or smell";
+
+    expect(assessSymptoms({ text }).hazards).toEqual([]);
+  });
+
+  test("of a hair dryer is not read as a clothes dryer fault", () => {
+    expect(assessSymptoms({ text: "My hair dryer won't start" }).isUnrelated).toBe(true);
+  });
+
+  test("of a home fault stays in scope when it begins with a belonging", () => {
+    const text = "The hair dryer trips the breaker";
+
+    expect(assessSymptoms({ text })).toMatchObject({ isUnrelated: false });
+  });
+
   test.each(["What is the capital of Peru?", "My truck leaks oil", "qwerty zxcv", "洗衣机"])(
     "such as %j, which names no home fault, is undecided",
     (text) => {

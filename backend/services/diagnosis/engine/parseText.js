@@ -1,3 +1,4 @@
+import { findSigns } from "@homestamp/domain/hazards/findSigns";
 import { createPhraseMatcher } from "@homestamp/domain/text/createPhraseMatcher";
 import { CLAUSE_BOUNDARY, tokenize } from "@homestamp/domain/text/tokenize";
 import { BUILDING, CIRCUMSTANCES } from "./vocabulary/building.js";
@@ -23,7 +24,18 @@ const NEGATIONS = new Set(
 const NEGATION_DISTANCE = 2;
 
 // Owners deny these to rule a cause out ("no smell"), whereas "no heat" is itself the symptom.
-const RULED_OUT_SYMPTOMS = new Set(["smell", "burnt", "leak", "sag", "shock", "illness", "crack"]);
+const RULED_OUT_SYMPTOMS = new Set([
+  "smell",
+  "burnt",
+  "leak",
+  "sag",
+  "shock",
+  "illness",
+  "crack",
+  "spark",
+  "soot",
+  "sulfur",
+]);
 
 const matchSubjects = createPhraseMatcher({ ...EQUIPMENT, ...BUILDING });
 const matchSymptoms = createPhraseMatcher(SYMPTOMS);
@@ -37,10 +49,11 @@ function isNegated(tokens, index) {
 }
 
 function removeRuledOutSymptoms(tokens) {
+  const { negatedIndexes } = findSigns(tokens);
   const ruledOutIndexes = matchSymptoms(tokens)
     .filter(({ concepts }) => concepts.some((concept) => RULED_OUT_SYMPTOMS.has(concept)))
     .map(({ startIndex }) => startIndex)
-    .filter((index) => isNegated(tokens, index));
+    .filter((index) => negatedIndexes.has(index) || isNegated(tokens, index));
   return tokens.map((token, index) => (ruledOutIndexes.includes(index) ? CLAUSE_BOUNDARY : token));
 }
 

@@ -7,7 +7,7 @@ const SCORE_SCALE = 25;
 // The share of probability spread over all issues, so that answers can overturn a misread text.
 const SMOOTHING = 0.02;
 
-const RULE_MATCH_FACTOR = 30;
+const RULE_MATCH_FACTOR = 150;
 const PHOTO_MATCH_FACTOR = 4;
 const CONTRADICTED_FACTOR = 0.00001;
 

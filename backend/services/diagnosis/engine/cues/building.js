@@ -117,8 +117,8 @@ export const buildingCues = {
   },
   foundation_settlement: {
     subjects: ["foundation", "wall", "floor"],
-    signs: `wider, widening, growing, bigger, stair step, diagonal, zigzag, sinking, sunk,
-      settle, shift, slope, doors stick, finger, pencil, coin, dropped`,
+    signs: `wider, widening, growing, bigger, stair step, diagonal, zigzag, sinking, sunk, settle,
+      shift, slope, doors stick, finger, pencil, coin, dropped, footing, undermine, washed out`,
   },
   framing_damaged: {
     subjects: ["framing", "floor"],

@@ -56,12 +56,12 @@ export const climateAndPowerCues = {
   carbon_monoxide_exposure: {
     subjects: ["carbonMonoxide", "alarm", "furnace"],
     signs: `headache, dizzy, nausea, nauseous, sick, sleepy, tired, lightheaded, woozy, ppm,
-      going off, went off, four beeps, 4 beeps, fumes, exchanger`,
+      going off, went off, four beeps, 4 beeps, fumes, exchanger, fresh air, four`,
   },
   flue_venting_failure: {
     subjects: ["flue", "furnace", "waterHeater", "chimney"],
-    signs: `flue, exhaust pipe, vent pipe, stack, disconnected, rust, holes, backdraft,
-      draft hood, came loose, came apart, melted, blocked`,
+    signs: `flue, exhaust pipe, vent pipe, stack, disconnected, rust, holes, backdraft, draft hood,
+      came loose, came apart, melted, blocked, hood, air blows out, funnel`,
   },
   gas_burner_sooting: {
     subjects: ["flame", "cooktop", "furnace", "oven", "pilot"],

@@ -47,6 +47,7 @@ export const airflowPhrases = {
     "not a breath from any register",
     "blower got louder for weeks and finally stopped",
     "heat rises faintly from the vents but there's no fan",
+    "outdoor unit runs but nothing comes from the registers",
   ],
   thermostat_faulty: [
     "thermostat screen is blank",
@@ -75,6 +76,7 @@ export const airflowPhrases = {
     "temperature setting changes on its own",
     "screen fades and flashes a battery symbol",
     "heat won't turn off unless I pull the thermostat off the wall",
+    "smart thermostat reports no power on the rh, rc or c wire",
   ],
   duct_airflow_uneven: [
     "one bedroom is always colder than the rest of the house",

@@ -105,5 +105,6 @@ export const doorPhrases = {
     "garage door doesn't seal to the floor at one end",
     "door rattles in the wind and lets cold in",
     "vinyl flap on the door bottom is torn off",
+    "curtains move in the wind with everything closed",
   ],
 };

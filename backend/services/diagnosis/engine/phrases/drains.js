@@ -28,6 +28,8 @@ export const drainPhrases = {
     "running the disposal pushes water up the other basin",
     "utility sink is full of lint water and stays that way",
     "glug glug from the basin and it takes ages to clear",
+    "water hangs around in the shower long after",
+    "suds overflow from the pipe that the washer drains into",
   ],
   sewer_line_clogged: [
     "flushing the toilet makes water come up in the tub",
@@ -55,6 +57,7 @@ export const drainPhrases = {
     "toilets gurgle and the water level bounces while showering",
     "nothing in the house will drain",
     "backs up every six months, big tree in the front yard",
+    "flushing the toilet makes dirty water rise in the tub or shower",
   ],
   sewer_odor: [
     "sewer smell in the bathroom",

@@ -37,6 +37,7 @@ export const electricalDangerPhrases = {
     "plug for the window unit gets very hot",
     "wall around the switch is warm",
     "outlet made a snap and now it's black",
+    "brown mark by the slot where the heater plugs in",
   ],
   wiring_damaged: [
     "bare wires are exposed in the attic",
@@ -82,6 +83,8 @@ export const electricalDangerPhrases = {
     "wires above the light are baked and brittle",
     "whiff of fish from the ceiling fixture",
     "dog chewed a cord and it's still plugged in",
+    "sizzling inside the wall and the drywall feels warm",
+    "drilled a hole and the room lost power",
   ],
   panel_arcing: [
     "breaker box is buzzing loudly",
@@ -153,6 +156,8 @@ export const electricalDangerPhrases = {
     "lights in every part of the house rise and fall",
     "flickering all over whenever anything big starts",
     "current is flowing on the ground wire or water main",
+    "fans speed up and slow down while the lights flicker",
+    "bare strand of the line from the pole has snapped",
   ],
   electric_shock_fault: [
     "got a shock from the faucet",
@@ -191,6 +196,8 @@ export const electricalDangerPhrases = {
     "dog yelps when he touches the metal door or fence",
     "small sparks when the duct touches the pipe",
     "I keep getting stung by the metal trim",
+    "multimeter reads 120 from the appliance case to ground",
+    "screws on the switch plate give me a shock",
   ],
   water_in_electrical: [
     "water is dripping from the ceiling light",
@@ -230,6 +237,7 @@ export const electricalDangerPhrases = {
     "condensation drips onto the breakers",
     "water pouring from the light switch",
     "rusty water stains run down from the meter into the panel",
+    "drops of water coming off the ceiling fan in a storm",
   ],
   appliance_arcing: [
     "microwave sparks inside when it runs",
@@ -270,5 +278,9 @@ export const electricalDangerPhrases = {
     "bathroom fan smells burnt and smoked",
     "furnace blower gives off an electrical burning smell",
     "small fire inside the oven at the element",
+    "exhaust fan seized and is smoking",
+    "fan motor is smoking",
+    "oven element flared white and burned like a sparkler",
+    "stove coil went bang and burned through the pan",
   ],
 };

@@ -44,6 +44,9 @@ export const gasAndFumePhrases = {
     "fireplace smells like fuel even when it's off",
     "uncapped gas stub behind where the old range was",
     "tree root or settling has bent the gas riser",
+    "put a nail or screw through the yellow corrugated tubing",
+    "flexible line behind the stove or dryer got crushed",
+    "found a burner knob on with no flame",
   ],
   carbon_monoxide_exposure: [
     "carbon monoxide alarm is going off",
@@ -84,6 +87,9 @@ export const gasAndFumePhrases = {
     "firefighters measured high levels near the stove",
     "keep nodding off and feel weak in the room with the gas heater",
     "loud repeating beeps from the unit outside the bedrooms",
+    "four short beeps and a pause, over and over",
+    "still alarming with a fresh battery",
+    "alarm says move to fresh air",
   ],
   flue_venting_failure: [
     "furnace exhaust pipe is rusted through",
@@ -123,6 +129,11 @@ export const gasAndFumePhrases = {
     "inspector says the water heater isn't venting",
     "ice is closing off the plastic furnace pipes outside",
     "dead bird in the furnace vent pipe",
+    "warm moist air comes out around the funnel on the hot water tank",
+    "heat pours from the gap under the hood when the exhaust fan or dryer is on",
+    "smoke from the wood stove or fireplace backs up into the house",
+    "white plastic intake and exhaust pipes are buried in snow",
+    "smoke rolls back into the room when we light the stove",
   ],
   gas_burner_sooting: [
     "stove flames are yellow instead of blue",

@@ -25,6 +25,7 @@ export const heatingPhrases = {
     "have to cycle the power to get the furnace to ignite",
     "floor heater won't light",
     "boiler locks out and there's no heat",
+    "igniter glows but the burners never light up",
   ],
   furnace_flame_sensor_dirty: [
     "furnace lights for a few seconds then goes out",

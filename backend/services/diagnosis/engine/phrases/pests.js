@@ -125,5 +125,6 @@ export const pestPhrases = {
     "find a few wasps in the bedroom every day",
     "they sting the kids whenever we use the deck",
     "wasps are going behind the shutter",
+    "yellow insects flying in and out of a vent or a hole",
   ],
 };

@@ -23,6 +23,7 @@ export const pipePhrases = {
     "cleaned all the aerators and it's still weak everywhere",
     "washer takes forever to fill and the showers are a drizzle too",
     "pressure suddenly fell across the entire home",
+    "can't run two things at once without losing pressure",
   ],
   supply_hose_leak: [
     "braided hose to the toilet is dripping",
@@ -106,6 +107,7 @@ export const pipePhrases = {
     "water bubbling up in the front lawn near the meter",
     "pipe split after the thaw and the wall is soaked",
     "outdoor faucet leaks inside the wall when it's on",
+    "swollen baseboard and wet carpet on the other side of the bathroom wall",
   ],
   pipe_frozen: [
     "no water from the kitchen tap after a freezing night",
@@ -129,6 +131,7 @@ export const pipePhrases = {
     "came back to an unheated cabin and the taps are dry",
     "sink on the north wall quit during the blizzard",
     "single digit temps and one toilet won't fill",
+    "single digits outside and one room has no water",
   ],
   water_hammer: [
     "pipes bang when I shut off the faucet",

@@ -68,6 +68,7 @@ export const refrigeratorPhrases = {
     "chip out a slab of ice from the freezer floor every week",
     "deli drawer is swimming",
     "fridge is cold but leaves water on the kitchen floor",
+    "water collects under the vegetable drawers",
   ],
   ice_maker_faulty: [
     "ice maker stopped making ice",

@@ -29,6 +29,8 @@ export const structuralDangerPhrases = {
     "steel braces on the basement wall are bending",
     "garage block wall is tipping outward",
     "wall below grade is rounded and getting worse",
+    "stones are dropping out of the old foundation where it bulges",
+    "concrete behind the paneling curves into the room",
   ],
   foundation_settlement: [
     "cracks in the walls keep getting wider",
@@ -68,6 +70,8 @@ export const structuralDangerPhrases = {
     "void has opened under the corner of the foundation",
     "countertops are separating from the wall and the floor tilts",
     "exterior wall is split from the ground to the roof",
+    "erosion has undermined the footing",
+    "dirt washed away and the foundation is hanging in the air",
   ],
   framing_damaged: [
     "floor joist is cracked",
@@ -111,6 +115,9 @@ export const structuralDangerPhrases = {
     "upstairs floor has sunk and feels like a trampoline",
     "roof is bowing under the snow and creaking",
     "bottom of the wall framing has rotted out",
+    "bathroom floor is spongy and I'm afraid of falling through",
+    "since the wall came out the floor above dips",
+    "sill on the foundation is rotted",
   ],
   ceiling_sagging: [
     "ceiling is sagging",
@@ -143,6 +150,7 @@ export const structuralDangerPhrases = {
     "panel of drywall is hanging from the ceiling",
     "ceiling is cracking loudly and dust is falling",
     "bulging wet patch above the living room",
+    "sheetrock is drooping off the rafters",
   ],
   deck_structure_failing: [
     "deck sways when we walk on it",

@@ -27,6 +27,7 @@ export const toiletPhrases = {
     "push button sticks and the toilet runs on and on",
     "handle has no resistance, I have to reach in and pull the chain",
     "toilet sounds like it flushes itself",
+    "water leaks from the tank into the bowl",
   ],
   toilet_fill_valve_faulty: [
     "toilet tank takes ten minutes to fill back up",

@@ -23,6 +23,8 @@ export const wallPhrases = {
     "old thermostat or outlet left a gap in the wall to cover",
     "couch corner dinged the plaster",
     "how do I patch a hole between the studs",
+    "door knob went through the wall",
+    "need to patch the opening the electrician or plumber left",
   ],
   drywall_crack: [
     "hairline crack in the wall",
@@ -123,5 +125,6 @@ export const wallPhrases = {
     "wood around the garage opening is wicking water and decaying",
     "hardboard siding is puffed up at the edges",
     "shed or house trim has dry rot, the wall behind is solid",
+    "thumb pushes right into the outside sill",
   ],
 };

@@ -72,5 +72,10 @@ export const CIRCUMSTANCES = {
   walking: "walk, step on, footstep, stepped, underfoot",
   advice: `recommend, best, which, should i, idea, suggestion, what kind, what type, what size,
     what color, choose, plan, want to, looking for, thinking of, thinking about, how to, how do i,
-    build, design, where do i, where can i, who pays, is it worth, can i, how much, how many`,
+    build, design, where do i, where can i, who pays, is it worth, can i, how much, how many,
+    best way, whats a good, what is a good, is it ok, is it okay, is it legal, do i need, how often,
+    how long should, how long do, how big, how deep, how high, how far, how do you, any tips,
+    worth it, worth buying, pick between, difference between, pros and cons, what is this,
+    planning to, would like to, we want, shopping, buy, purchase, install a, add a, convert,
+    remodel, renovate, decorate`,
 };
