@@ -1,14 +1,14 @@
 import { createApiClient } from "../support/apiClient.js";
 import { useTestServer } from "../support/testServer.js";
 import { OPERATIONS } from "./operations.js";
-import { createOwnerWithResources } from "./ownerWithResources.js";
+import { createOwnerWithResources, getCaller } from "./ownerWithResources.js";
 import { createSampleRequest, sendRequest } from "./sampleRequests.js";
 
 const server = useTestServer();
 
 const PROTECTED_OPERATIONS = OPERATIONS.filter(({ isPublic }) => !isPublic);
 const OPERATIONS_ON_IDS = PROTECTED_OPERATIONS.filter(({ fields }) =>
-  fields.some((field) => field.in === "path" || field.name === "homeId"),
+  fields.some((field) => field.in === "path" || ["homeId", "requestId"].includes(field.name)),
 );
 
 test("only sign-in, lookup, verification and store notifications are public", () => {
@@ -40,11 +40,11 @@ describe("with another user's ids", () => {
   });
 
   test.each(OPERATIONS_ON_IDS)("$operationId returns 404", async (operation) => {
-    const owner = await createOwnerWithResources(server);
+    const owner = await createOwnerWithResources(server, operation);
     const request = createSampleRequest(operation, owner.knownValues);
 
-    const strangerResponse = await sendRequest(stranger, operation, request);
-    const ownerResponse = await sendRequest(owner, operation, request);
+    const strangerResponse = await sendRequest(getCaller(stranger, operation), operation, request);
+    const ownerResponse = await sendRequest(getCaller(owner, operation), operation, request);
 
     expect(strangerResponse.status).toBe(404);
     // The ids exist, so it was the access check that refused the stranger.

@@ -2,7 +2,7 @@ import { inspect } from "node:util";
 import { useTestServer } from "../support/testServer.js";
 import { listInvalidValues, listUnusualValues, MALFORMED_BODIES } from "./badValues.js";
 import { OPERATIONS } from "./operations.js";
-import { createOwnerWithResources } from "./ownerWithResources.js";
+import { createOwnerWithResources, getCaller } from "./ownerWithResources.js";
 import { createSampleRequest, replaceField, sendRequest, startRequest } from "./sampleRequests.js";
 
 const server = useTestServer(() => ({
@@ -25,7 +25,7 @@ async function listUnexpectedResponses(owner, operation, listValues, isExpected)
     const isJson = field.in === "body" && operation.contentType === "application/json";
     for (const value of listValues(field, isJson)) {
       const request = replaceField(createSampleRequest(operation, owner.knownValues), field, value);
-      const response = await sendRequest(owner, operation, request);
+      const response = await sendRequest(getCaller(owner, operation), operation, request);
       if (isExpected(response)) continue;
       descriptions.push(`${field.name} = ${inspect(value).slice(0, 40)} gave ${response.status}`);
     }
@@ -47,7 +47,7 @@ test.each(OPERATIONS_WITH_FIELDS)(
 test.each(OPERATIONS_WITH_FIELDS)(
   "$operationId returns no 5xx for unusual values",
   async (operation) => {
-    const owner = await createOwnerWithResources(server);
+    const owner = await createOwnerWithResources(server, operation);
     const isExpected = ({ serverError }) => !serverError;
 
     expect(await listUnexpectedResponses(owner, operation, listUnusualValues, isExpected)).toEqual(
