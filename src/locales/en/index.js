@@ -1,4 +1,5 @@
 import accountText from "./account.json";
+import activityText from "./activity.json";
 import agentText from "./agent.json";
 import authText from "./auth.json";
 import billingText from "./billing.json";
@@ -13,8 +14,10 @@ import importText from "./import.json";
 import onboardingText from "./onboarding.json";
 import passportText from "./passport.json";
 import photosText from "./photos.json";
+import prosText from "./pros.json";
 import readingText from "./reading.json";
 import remindersText from "./reminders.json";
+import requestsText from "./requests.json";
 import scoreText from "./score.json";
 import spendingText from "./spending.json";
 import syncText from "./sync.json";
@@ -26,6 +29,7 @@ import verifyText from "./verify.json";
 
 export const en = {
   account: accountText,
+  activity: activityText,
   agent: agentText,
   auth: authText,
   billing: billingText,
@@ -40,8 +44,10 @@ export const en = {
   onboarding: onboardingText,
   passport: passportText,
   photos: photosText,
+  pros: prosText,
   reading: readingText,
   reminders: remindersText,
+  requests: requestsText,
   score: scoreText,
   spending: spendingText,
   sync: syncText,

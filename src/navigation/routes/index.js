@@ -9,6 +9,7 @@ import { importExportRoutes } from "./importExportRoutes";
 import { onboardingRoutes } from "./onboardingRoutes";
 import { passportRoutes } from "./passportRoutes";
 import { recordRoutes } from "./recordRoutes";
+import { requestRoutes } from "./requestRoutes";
 import { systemRoutes } from "./systemRoutes";
 import { taskRoutes } from "./taskRoutes";
 
@@ -24,6 +25,7 @@ export const routeGroups = [
   onboardingRoutes,
   passportRoutes,
   recordRoutes,
+  requestRoutes,
   systemRoutes,
   taskRoutes,
 ];

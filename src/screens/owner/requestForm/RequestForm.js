@@ -1,0 +1,74 @@
+import { LIMITS } from "@homestamp/domain/limits";
+import { isTakingQuotes } from "@homestamp/domain/proRequests";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Banner, ChipRow, Screen, SectionHeader, TextField } from "../../../components/common";
+import { HazardBanner } from "../../../components/diagnosis/HazardBanner";
+import { PhoneField } from "../../../components/requests/PhoneField";
+import { HistorySection } from "./HistorySection";
+import { JobFields } from "./JobFields";
+import { JobPreview } from "./JobPreview";
+import { MatchedPros } from "./MatchedPros";
+import { listWindowOptions } from "./requestFormValues";
+import { SendFooter } from "./SendFooter";
+import { useRequestForm } from "./useRequestForm";
+
+function WindowField({ control }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: "window" });
+  return (
+    <>
+      <SectionHeader title={t("requests.form.window")} />
+      <ChipRow
+        label={t("requests.form.window")}
+        options={listWindowOptions()}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </>
+  );
+}
+
+export function RequestForm({ source }) {
+  const { t } = useTranslation();
+  const request = useRequestForm(source);
+  const { form, values, record, snapshot, matches } = request;
+  const { control } = form;
+  const { issue, diagnosis, replacedRequest } = source;
+
+  return (
+    <Screen
+      title={t("requests.form.title")}
+      offlineMessage={t("requests.form.offline")}
+      footer={<SendFooter {...request} />}
+    >
+      <HazardBanner hazards={snapshot.hazards} />
+      {replacedRequest && isTakingQuotes(replacedRequest) && (
+        <Banner message={t("requests.form.replaces")} />
+      )}
+      {!issue && <JobFields control={control} hasIssue={false} />}
+      {values.trade && (
+        <MatchedPros query={matches} position={request.position} onLocate={request.setPosition} />
+      )}
+      <JobPreview values={values} snapshot={snapshot} source={source} />
+      {issue && !diagnosis && <JobFields control={control} hasIssue />}
+      <HistorySection control={control} record={record} history={snapshot.history} />
+      <WindowField control={control} />
+      <TextField
+        multiline
+        control={control}
+        name="notes"
+        label={t("requests.form.notes")}
+        hint={t("requests.form.notesHint")}
+        rules={{ maxLength: LIMITS.textLength }}
+      />
+      <PhoneField
+        control={control}
+        name="contactPhone"
+        label={t("requests.form.phone")}
+        hint={t("requests.form.phoneHint")}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { isTakingQuotes } from "@homestamp/domain/proRequests";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Badge, IconTile, Row } from "../../components/common";
+import { TRADE_ICONS } from "../../components/diagnosis/tradeIcons";
+import { UrgencyBadge } from "../../components/diagnosis/UrgencyBadge";
+import { RecordPhoto } from "../../components/photos/RecordPhoto";
+import { CardHeading } from "../../components/requests/CardHeading";
+import { spacing } from "../../styles/tokens";
+import { formatTimeAgo, joinDetails } from "../../utils/format";
+import { getRequestPhotoPath } from "../../utils/requestDisplay";
+import { STAGE_TONES } from "./stageTones";
+
+const PICTURE_SIZE = 60;
+
+function Picture({ request }) {
+  const [photoId] = request.snapshot.photoIds;
+  if (!photoId) return <IconTile icon={TRADE_ICONS[request.trade]} size={PICTURE_SIZE} />;
+  const path = getRequestPhotoPath(request.id, photoId);
+  return <RecordPhoto photoId={photoId} path={path} style={styles.photo} />;
+}
+
+/** A request's picture, title, place and badges, as a pro sees them. */
+export function LeadHeading({ request }) {
+  const { t } = useTranslation();
+  const { title, stage, snapshot, distanceMiles, proCount, createdAt } = request;
+  const isOpen = isTakingQuotes(request) && stage !== "declined";
+  const subtitle = joinDetails([
+    t("requests.distance", { count: distanceMiles }),
+    snapshot.locality,
+    formatTimeAgo(createdAt),
+  ]);
+  return (
+    <>
+      <CardHeading left={<Picture request={request} />} title={title} subtitle={subtitle} />
+      <Row wrap gap={spacing.sm}>
+        {stage !== "new" && <Badge tone={STAGE_TONES[stage]} label={t(`pros.stages.${stage}`)} />}
+        {isOpen && snapshot.urgency && <UrgencyBadge urgency={snapshot.urgency} />}
+        {isOpen && <Badge icon="lock-outline" label={t("pros.exclusive", { count: proCount })} />}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: PICTURE_SIZE },
+});

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "../../../components/common";
+import { TRADE_ICONS } from "../../../components/diagnosis/tradeIcons";
+import { formatDate, formatWeekdayDate, joinDetails, splitAddress } from "../../../utils/format";
+import { formatPrice } from "../../../utils/requestDisplay";
+import { STAGE_TONES } from "../stageTones";
+
+export function JobRow({ request }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, trade, title, stage, job, contact, snapshot, createdAt } = request;
+  const isScheduled = stage === "scheduled";
+  const overline = isScheduled
+    ? t("requests.quotes.earliest", { date: formatWeekdayDate(job.earliestDate) })
+    : t(`pros.stages.${stage}`);
+  return (
+    <ListRow
+      icon={TRADE_ICONS[trade]}
+      tone={STAGE_TONES[stage]}
+      overline={overline}
+      title={title}
+      titleLines={2}
+      subtitle={joinDetails([
+        contact ? splitAddress(contact.address).street : snapshot.locality,
+        job && formatPrice(job.finalCostCents ?? job.quotedCents),
+        !isScheduled && formatDate(job?.completedOn ?? createdAt),
+      ])}
+      onPress={() => navigation.navigate("RequestDetail", { requestId: id })}
+    />
+  );
+}

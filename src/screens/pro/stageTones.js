@@ -1,0 +1,8 @@
+export const STAGE_TONES = {
+  quoted: "accent",
+  scheduled: "primary",
+  completed: "success",
+  declined: "neutral",
+  lost: "neutral",
+  cancelled: "neutral",
+};
