@@ -26,8 +26,9 @@ const STYLES_BY_KIND = {
 };
 
 /** @returns {[string, object] | null} The route that shows what the activity is about. */
-function getTarget({ requestId }) {
-  return requestId ? ["RequestDetail", { requestId }] : null;
+function getTarget({ requestId, transferId }) {
+  if (requestId) return ["RequestDetail", { requestId }];
+  return transferId ? ["TransferOffer", { transferId }] : null;
 }
 
 export function ActivityRow({ activity }) {

@@ -23,7 +23,10 @@ function EntryChoices({ entries, systemId, selectedIds, onChange }) {
 
   const isRelated = (entry) =>
     firstSelectedIds.includes(entry.id) || (systemId !== null && entry.systemId === systemId);
-  const orderedEntries = [...entries.filter(isRelated), ...entries.filter((row) => !isRelated(row))];
+  const orderedEntries = [
+    ...entries.filter(isRelated),
+    ...entries.filter((row) => !isRelated(row)),
+  ];
 
   function toggleEntry(entryId, isSelected) {
     onChange(isSelected ? [...selectedIds, entryId] : selectedIds.filter((id) => id !== entryId));

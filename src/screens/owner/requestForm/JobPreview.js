@@ -9,14 +9,19 @@ import { JobDetails } from "../../../components/requests/JobDetails";
 /** What the pros get, apart from the text and photos that the form's own fields show. */
 export function JobPreview({ values, snapshot, source }) {
   const { t } = useTranslation();
-  const shownSnapshot = source.diagnosis ? snapshot : { ...snapshot, description: "", photoIds: [] };
+  const shownSnapshot = source.diagnosis
+    ? snapshot
+    : { ...snapshot, description: "", photoIds: [] };
   return (
     <>
       <SectionHeader title={t("requests.form.shared")} />
       <JobDetails request={{ snapshot: shownSnapshot, window: values.window }}>
         {source.issue && (
           <>
-            <CardHeading left={<IconTile icon={TRADE_ICONS[values.trade]} />} title={values.title} />
+            <CardHeading
+              left={<IconTile icon={TRADE_ICONS[values.trade]} />}
+              title={values.title}
+            />
             <UrgencyBadge urgency={snapshot.urgency} />
           </>
         )}

@@ -25,7 +25,9 @@ function ProList({ query }) {
   }
   if (!currentData) return <Skeleton rowCount={2} />;
   if (currentData.items.length === 0) {
-    return <Banner tone="warning" icon="map-marker-off-outline" message={t("requests.form.noPros")} />;
+    return (
+      <Banner tone="warning" icon="map-marker-off-outline" message={t("requests.form.noPros")} />
+    );
   }
   return (
     <ListCard>

@@ -33,7 +33,11 @@ export function SendFooter({ form, values, snapshot, matches, openRequest }) {
 
   if (proCount === 0) {
     return (
-      <Button icon="share-variant-outline" label={t("requests.form.share")} onPress={shareSummary} />
+      <Button
+        icon="share-variant-outline"
+        label={t("requests.form.share")}
+        onPress={shareSummary}
+      />
     );
   }
   return (

@@ -15,7 +15,9 @@ export function writeJobSummary({ title, window, notes }, snapshot) {
     .filter(([, value]) => value)
     .map(([name, value]) => `${i18n.t(`requests.facts.${name}`)}: ${value}`);
   const historyLines =
-    history.length > 0 ? [`${i18n.t("requests.history.title")}:`, ...history.map(describeEntry)] : [];
+    history.length > 0
+      ? [`${i18n.t("requests.history.title")}:`, ...history.map(describeEntry)]
+      : [];
   return [title, description, factLines.join("\n"), historyLines.join("\n")]
     .filter(Boolean)
     .join("\n\n");

@@ -25,7 +25,9 @@ function Steps({ status }) {
         const isReached = index <= currentIndex;
         return (
           <Column key={step} gap={spacing.xs} style={styles.step}>
-            <View style={[styles.bar, { backgroundColor: colors[isReached ? "primary" : "track"] }]} />
+            <View
+              style={[styles.bar, { backgroundColor: colors[isReached ? "primary" : "track"] }]}
+            />
             <Text
               variant="label"
               color={isReached ? "link" : "textSecondary"}
@@ -50,7 +52,11 @@ export function RequestProgress({ request }) {
       : t("requests.detail.sentOn", { date: formatDate(createdAt) });
   return (
     <Card>
-      <CardHeading left={<IconTile icon={TRADE_ICONS[trade]} />} title={title} subtitle={subtitle} />
+      <CardHeading
+        left={<IconTile icon={TRADE_ICONS[trade]} />}
+        title={title}
+        subtitle={subtitle}
+      />
       {status !== "cancelled" && <Steps status={status} />}
     </Card>
   );

@@ -23,7 +23,8 @@ export function RequestRow({ request }) {
   const details = job
     ? [job.businessName, formatPrice(job.finalCostCents ?? job.quotedCents)]
     : [
-        status === "quoted" && t("requests.list.from", { amount: formatPrice(quotes[0].amountCents) }),
+        status === "quoted" &&
+          t("requests.list.from", { amount: formatPrice(quotes[0].amountCents) }),
         formatTimeAgo(createdAt),
       ];
   return (

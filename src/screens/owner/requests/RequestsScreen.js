@@ -2,7 +2,13 @@ import { isLiveRequest } from "@homestamp/domain/proRequests";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { EmptyState, IconButton, ListCard, Screen, SectionHeader } from "../../../components/common";
+import {
+  EmptyState,
+  IconButton,
+  ListCard,
+  Screen,
+  SectionHeader,
+} from "../../../components/common";
 import { PagedQuery } from "../../../components/requests/PagedQuery";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
 import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
@@ -44,7 +50,12 @@ export function RequestsScreen({ navigation }) {
     <Screen
       title={t("requests.list.title")}
       right={
-        <IconButton variant="filled" icon="plus" label={t("requests.list.add")} onPress={openForm} />
+        <IconButton
+          variant="filled"
+          icon="plus"
+          label={t("requests.list.add")}
+          onPress={openForm}
+        />
       }
       {...query.refreshProps}
     >

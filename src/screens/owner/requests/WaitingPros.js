@@ -12,7 +12,9 @@ export function WaitingPros({ request }) {
   const isWaiting = pros.some((pro) => !pro.hasDeclined);
   return (
     <>
-      <SectionHeader title={t(isWaiting ? "requests.waiting.title" : "requests.waiting.noneLeft")} />
+      <SectionHeader
+        title={t(isWaiting ? "requests.waiting.title" : "requests.waiting.noneLeft")}
+      />
       <ListCard>
         {pros.map(({ id, businessName, distanceMiles, hasDeclined }) => (
           <ListRow

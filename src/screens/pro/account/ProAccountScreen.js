@@ -50,7 +50,14 @@ export function ProAccountScreen() {
         </ListCard>
       )}
       <IdentityCard />
-      <AccountSettings />
+      <AccountSettings>
+        <RouteRow
+          routeName="Verify"
+          icon="shield-search"
+          title={t("verify.title")}
+          subtitle={t("verify.rowDetail")}
+        />
+      </AccountSettings>
     </Screen>
   );
 }

@@ -54,5 +54,7 @@ function Inbox({ profile }) {
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  return <ProGate title={t("pros.inbox.title")}>{(profile) => <Inbox profile={profile} />}</ProGate>;
+  return (
+    <ProGate title={t("pros.inbox.title")}>{(profile) => <Inbox profile={profile} />}</ProGate>
+  );
 }

@@ -35,7 +35,11 @@ function CompleteJobForm({ request }) {
   const isAboveQuote = useWatch({ control, name: "finalCostCents" }) > quotedCents;
 
   return (
-    <FormScreen form={form} title={t("pros.complete.title")} submitLabel={t("pros.complete.submit")}>
+    <FormScreen
+      form={form}
+      title={t("pros.complete.title")}
+      submitLabel={t("pros.complete.submit")}
+    >
       <SectionHeader title={request.title} />
       <MoneyField
         required
@@ -71,7 +75,10 @@ function CompleteJobForm({ request }) {
 export function CompleteJobScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <LoadingGate title={t("pros.complete.title")} query={useGetRequestQuery(route.params.requestId)}>
+    <LoadingGate
+      title={t("pros.complete.title")}
+      query={useGetRequestQuery(route.params.requestId)}
+    >
       {(request) => <CompleteJobForm request={request} />}
     </LoadingGate>
   );

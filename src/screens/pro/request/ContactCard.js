@@ -7,7 +7,11 @@ export function ContactCard({ contact }) {
   const { street, locality } = splitAddress(contact.address);
   return (
     <Card>
-      <CardHeading left={<IconTile icon="map-marker-outline" />} title={street} subtitle={locality} />
+      <CardHeading
+        left={<IconTile icon="map-marker-outline" />}
+        title={street}
+        subtitle={locality}
+      />
       <ContactButtons phone={contact.phone} email={contact.email} />
     </Card>
   );

@@ -47,7 +47,11 @@ function QuoteForm({ request }) {
   const range = formatFairRange(request.snapshot);
 
   return (
-    <FormScreen form={form} title={t("pros.quote.yours")} submitLabel={t(`pros.quote.${mode}.submit`)}>
+    <FormScreen
+      form={form}
+      title={t("pros.quote.yours")}
+      submitLabel={t(`pros.quote.${mode}.submit`)}
+    >
       <Card>
         <LeadHeading request={request} />
       </Card>
