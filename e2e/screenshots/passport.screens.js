@@ -71,6 +71,14 @@ test("verify an authentic record", async ({ secondPhone: page, api, sampleOwner 
   await scrollAndCapture(getHeading(page, "Systems"), "verify-systems");
   await scrollAndCapture(getHeading(page, "Keep a copy"), "verify-downloads");
 
+  await page.route(`${process.env.E2E_API_URL}/verify/${link.code}`, async (route) => {
+    const passport = await (await route.fetch()).json();
+    passport.entries[0].description = "Changed on its way to the phone";
+    await route.fulfill({ json: passport });
+  });
+  await page.reload();
+  await captureWhen(getText(page, /1 entry doesn't match/), "verify-mismatch");
+
   await page.goto(link.url);
   await captureWhen(getHeading(page, "Authentic"), "passport-page");
   await sampleOwner.api.delete(`/share-links/${link.id}`);

@@ -30,9 +30,13 @@ export function AddressEntryScreen({ navigation }) {
     lookup.reset();
   }
 
+  const verifyLink = {
+    label: t("onboarding.address.verify"),
+    onPress: () => navigation.navigate("Verify"),
+  };
   const guestLinks = [
     { label: t("onboarding.address.signIn"), onPress: () => navigation.navigate("SignIn") },
-    { label: t("onboarding.address.verify"), onPress: () => navigation.navigate("Verify") },
+    verifyLink,
     {
       label: t("onboarding.address.pro"),
       onPress: () => navigation.navigate("SignUp", { role: "pro" }),
@@ -69,7 +73,7 @@ export function AddressEntryScreen({ navigation }) {
             <Column style={styles.grow}>
               {query ? <AddressChoices query={query} lookup={lookup} /> : <AddressIntro />}
             </Column>
-            {!isSignedIn && <LinkRow links={guestLinks} />}
+            <LinkRow links={isSignedIn ? [verifyLink] : guestLinks} />
           </Column>
         </ScrollView>
       </KeyboardAvoidingView>

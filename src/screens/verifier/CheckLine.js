@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Column, Icon, Row, Text } from "../../components/common";
 import { getBlockDate } from "../../components/passport/verdictText";
 import { spacing } from "../../styles/tokens";
-import { formatDate, joinDetails } from "../../utils/format";
+import { formatDate } from "../../utils/format";
 
 const APPEARANCE_BY_OUTCOME = {
   authentic: { color: "success", icon: "check-decagram" },
@@ -15,26 +15,26 @@ const APPEARANCE_BY_OUTCOME = {
 };
 
 /** Words the API's CheckResult. The date is the first anchor's block time, which the ledger proves. */
-export function CheckLine({ check: { status, reason, firstBlockTime, isEdited } }) {
+function describeCheck({ status, reason, firstBlockTime, isEdited }, t) {
+  const date = firstBlockTime && formatDate(getBlockDate(firstBlockTime));
+  if (status === "authentic" && !isEdited)
+    return { label: t("verify.check.authenticSince", { date }) };
+  const outcome = status === "authentic" ? "anchoredEdit" : (reason ?? status);
+  return { label: t(`verify.status.${status}`), detail: t(`verify.check.${outcome}`, { date }) };
+}
+
+export function CheckLine({ check }) {
   const { t } = useTranslation();
-  const { color, icon } = APPEARANCE_BY_OUTCOME[reason ?? status];
-  const isDated = firstBlockTime && (!reason || reason === "edited");
-  const detail = joinDetails([
-    isDated &&
-      t(`verify.check.${status === "removed" ? "from" : "since"}`, {
-        date: formatDate(getBlockDate(firstBlockTime)),
-      }),
-    status === "authentic" && isEdited && t("verify.check.editedSince"),
-    reason && t(`verify.check.${reason}`),
-  ]);
+  const { color, icon } = APPEARANCE_BY_OUTCOME[check.reason ?? check.status];
+  const { label, detail } = describeCheck(check, t);
   return (
     <Row gap={spacing.xs} style={styles.line}>
       <Icon name={icon} size={18} color={color} />
       <Column fill gap={0}>
         <Text variant="notice" color={color}>
-          {t(`verify.status.${status}`)}
+          {label}
         </Text>
-        <Text variant="secondary">{detail}</Text>
+        {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
       </Column>
     </Row>
   );

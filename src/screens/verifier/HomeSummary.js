@@ -12,9 +12,11 @@ export function HomeSummary({ passport }) {
     home.sqft && t("passport.facts.sqft", { area: formatNumber(home.sqft) }),
     home.beds !== null && t("passport.facts.beds", { count: home.beds }),
     home.baths !== null && t("passport.facts.baths", { count: home.baths }),
-    home.heating &&
-      t("passport.facts.heating", { type: t(`homeFacts.heatingTypes.${home.heating}`) }),
   ]);
+  const heating =
+    home.heating &&
+    t("passport.facts.heating", { type: t(`homeFacts.heatingTypes.${home.heating}`) });
+  const details = [facts, heating].filter(Boolean).join("\n");
 
   return (
     <Card>
@@ -25,7 +27,7 @@ export function HomeSummary({ passport }) {
           <Text variant="secondary">{locality}</Text>
         </Column>
       </Row>
-      {Boolean(facts) && <Text variant="secondary">{facts}</Text>}
+      {Boolean(details) && <Text variant="secondary">{details}</Text>}
       {home.status !== "authentic" && <CheckLine check={home} />}
       <Row wrap justify="space-around">
         <Stat align="center" value={formatNumber(home.score)} label={t("passport.stats.score")} />

@@ -9,10 +9,12 @@ async function syncMovedHomes(_argument, { dispatch, getState, queryFulfilled })
   if (reply.status === "rejected") return;
 
   const homeIds = selectHomes(getState()).map(({ id }) => id);
-  const isOutOfDate = reply.value.data.some(
-    ({ status, side, homeId }) =>
-      status === "completed" && homeIds.includes(homeId) === (side === "seller"),
-  );
+  // Newest first, so a home's first completed transfer says who owns it now.
+  const completedTransfers = reply.value.data.filter(({ status }) => status === "completed");
+  const isOutOfDate = completedTransfers.some(({ homeId }) => {
+    const { side } = completedTransfers.find((transfer) => transfer.homeId === homeId);
+    return homeIds.includes(homeId) !== (side === "buyer");
+  });
   if (!isOutOfDate) return;
   dispatch(refreshRequested());
   // The server resolves a draft of an address that the account now holds to the existing record.

@@ -90,7 +90,15 @@ test("shows a removal beside an authentic verdict", async () => {
 test("dates an entry by its block's date in UTC", async () => {
   await openPassport(() => buildPassport());
 
-  expect(await screen.findByText("On record since Jan 3, 2026")).toBeOnTheScreen();
+  expect(await screen.findByText("Authentic since Jan 3, 2026")).toBeOnTheScreen();
+});
+
+test("says that an authentic entry was edited after its first anchor", async () => {
+  await openPassport(() => buildPassport({ entries: [buildSharedEntry({ isEdited: true })] }));
+
+  expect(
+    await screen.findByText("On record since Jan 3, 2026 · Edited since then"),
+  ).toBeOnTheScreen();
 });
 
 test("labels a test anchor", async () => {

@@ -6,7 +6,7 @@ import {
   getVerdictAppearance,
 } from "../../../components/passport/verdictText";
 import { useIsOnline } from "../../../hooks/useIsOnline";
-import { formatLongDate } from "../../../utils/format";
+import { formatShortDate } from "../../../utils/format";
 
 /** Words the verdict that a verifier would get now. */
 export function StatusBanner({ query }) {
@@ -31,7 +31,7 @@ export function StatusBanner({ query }) {
     verdict.status === "authentic"
       ? t("passport.status.authentic", {
           count: verdict.entryCount,
-          date: formatLongDate(verdict.anchorDate),
+          date: formatShortDate(verdict.anchorDate),
         })
       : describeDifferences(verdict);
   const message = [summary, describeRemovals(verdict)].filter(Boolean).join(" ");
