@@ -15,6 +15,10 @@ describe("getTodaysWin", () => {
     expect(getWin({ tasks })).toEqual({ type: "do_task", task: tasks[1] });
   });
 
+  test("is a task that is due today", () => {
+    expect(getWin({ tasks: [createTask({ dueOn: TODAY })] }).type).toBe("do_task");
+  });
+
   test("is not a task that is due tomorrow", () => {
     expect(getWin({ tasks: [createTask({ dueOn: "2027-01-11" })] }).type).not.toBe("do_task");
   });
