@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
+import { ActivityButton } from "../../../components/activity/ActivityButton";
 import { Icon, IconButton, Row, Text, Touchable } from "../../../components/common";
 import { useIsNarrowWindow } from "../../../hooks/useIsNarrowWindow";
 import { selectIsForeground } from "../../../store/device/deviceSlice";
@@ -58,6 +59,7 @@ export function HomeHeader() {
           <Icon name="chevron-down" color="textSecondary" />
         </Row>
       </Touchable>
+      <ActivityButton />
       <IconButton
         icon="account-outline"
         label={t("home.account")}

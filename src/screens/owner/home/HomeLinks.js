@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 import { AgentCard } from "../../../components/chat/AgentCard";
 import { ListRow, SectionHeader } from "../../../components/common";
 import { FreeHelpCard } from "../../../components/diagnosis/FreeHelpCard";
+import { RequestsRow } from "../../../components/requests/RequestsRow";
 import { selectSpendingByYear } from "../../../store/dashboard/dashboardSelectors";
 import { formatMoney } from "../../../utils/format";
 
@@ -35,6 +36,7 @@ export function HomeLinks() {
       <SectionHeader title={t("home.more.title")} />
       <AgentCard />
       <FreeHelpCard>
+        <RequestsRow />
         <SpendingRow />
       </FreeHelpCard>
     </>
