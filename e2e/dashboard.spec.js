@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import testAccounts from "../dev/testAccounts.json";
 import { getButton, getField, getText, signInToTabs } from "./support/actions";
 import { createOwner, takeSampleHome } from "./support/api";
 import { expect, test } from "./support/fixtures";
@@ -14,10 +15,8 @@ test("the dashboard shows the score and streak that the server computes", async 
   expect(await readScore(page)).toBe(score);
 });
 
-test("the trend covers the 30 daily scores that the server stored", async ({
-  page,
-  sampleOwner: _sampleOwner,
-}) => {
+test("the trend covers the 30 daily scores that the server stored", async ({ page }) => {
+  await signInToTabs(page, testAccounts.owner);
   await expect(getText(page, /^Up \d+ in 30 days$/)).toBeVisible();
 });
 
@@ -64,7 +63,8 @@ test("deleting a second home returns to the first", async ({ page }) => {
   expect((await owner.api.get("/homes")).items.map(({ id }) => id)).toEqual([owner.home.id]);
 });
 
-test("a system's spending leads to its entries", async ({ page, sampleOwner: _sampleOwner }) => {
+test("a system's spending leads to its entries", async ({ page }) => {
+  await signInToTabs(page, testAccounts.owner);
   await getButton(page, /^Spending/).click();
 
   await getButton(page, /^Roof/).click();

@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { getLocalDate } from "@homestamp/domain/dates";
-import { getButton, getField, getText, openTab, pickOption } from "../support/actions";
+import testAccounts from "../../dev/testAccounts.json";
+import {
+  getButton,
+  getField,
+  getText,
+  openTab,
+  pickOption,
+  signInToTabs,
+} from "../support/actions";
 import { expect, test } from "../support/fixtures";
 import { captureScreen } from "../support/screenshots";
 
@@ -70,7 +78,8 @@ test("dashboard of a new home", async ({ page, owner }) => {
   await captureAfter(page, getText(page, "Your next reminders"), "reminders");
 });
 
-test("systems", async ({ page, sampleOwner: _sampleOwner }) => {
+test("systems", async ({ page }) => {
+  await signInToTabs(page, testAccounts.owner);
   await openTab(page, "Systems");
   await captureAfter(page, getText(page, /^Set aside/), "systems");
   await getButton(page, /: about .* Furnace/).click();
@@ -96,7 +105,8 @@ test("systems", async ({ page, sampleOwner: _sampleOwner }) => {
   await captureScreen(page, "tag-appliance");
 });
 
-test("tasks", async ({ page, sampleOwner: _sampleOwner }) => {
+test("tasks", async ({ page }) => {
+  await signInToTabs(page, testAccounts.owner);
   await getButton(page, "See all").click();
   await captureAfter(page, getText(page, "Next 30 days"), "tasks");
   await getButton(page, /^Flush the water heater/).click();

@@ -38,8 +38,8 @@ export async function pickOption(fieldLabel, optionLabel) {
   if (isInSheet) await pressButton("Done");
 }
 
-export async function toggleSwitch(name, value) {
-  const control = await screen.findByRole("switch", { name });
+export async function toggleSwitch(label, value) {
+  const control = await screen.findByLabelText(label);
   await act(async () => fireEvent(control, "valueChange", value));
 }
 

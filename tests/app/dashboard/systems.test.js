@@ -78,7 +78,7 @@ test("tagging an appliance creates its system and a linked entry that wins the d
 
   await pressButton("Save appliance");
 
-  await waitForRows(server, "entries", [{ type: "appliance", winDate: TODAY, waitForRows }]);
+  await waitForRows(server, "entries", [{ type: "appliance", winDate: TODAY }]);
   const [{ systemId }] = server.database.list("entries");
   expect(server.database.list("systems")).toMatchObject([{ id: systemId, label: "Dryer" }]);
   expect(services.haptics.notifyStreak).toHaveBeenCalledTimes(1);

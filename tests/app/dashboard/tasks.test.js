@@ -30,7 +30,7 @@ test("Done writes an entry and moves the task and the system's next service", as
   await pressButton("Mark done");
 
   await waitForRows(server, "systems", [{ nextServiceDue: "2027-02-10" }]);
-  await waitForRows(server, "tasks", [{ dueOn: "2027-02-10", lastDoneOn: TODAY, waitForRows }]);
+  await waitForRows(server, "tasks", [{ dueOn: "2027-02-10", lastDoneOn: TODAY }]);
   await waitForRows(server, "entries", [
     { type: "repair", description: task.title, systemId: task.systemId, costCents: 8450 },
   ]);
