@@ -6,13 +6,14 @@ import { parseArgs } from "node:util";
 import { createOcr } from "../adapters/ocr/createOcr.js";
 import { resolveArgumentPath } from "../config.js";
 import { parseReceipt } from "../services/reading/parseReceipt.js";
-import { DEVELOPMENT_LAYOUTS } from "./receipts/developmentLayouts.js";
+import { DEVELOPMENT_INVOICE_LAYOUTS } from "./receipts/developmentInvoiceLayouts.js";
+import { DEVELOPMENT_STORE_LAYOUTS } from "./receipts/developmentStoreLayouts.js";
 import { generateReceipt } from "./receipts/generateReceipt.js";
 import { HELD_OUT_LAYOUTS } from "./receipts/heldOutLayouts.js";
 
 // Later than every generated date, so that due dates and return deadlines stay candidates.
 const TODAY = "2027-01-01";
-const LAYOUT_SETS = { "held-out": HELD_OUT_LAYOUTS, development: DEVELOPMENT_LAYOUTS };
+const LAYOUT_SETS = { "held-out": HELD_OUT_LAYOUTS, development: { ...DEVELOPMENT_STORE_LAYOUTS, ...DEVELOPMENT_INVOICE_LAYOUTS } };
 
 const { values: options } = parseArgs({
   options: {

@@ -6,8 +6,9 @@ const MAX_GAP = 1.8;
 const MAX_VERTICAL_OFFSET = 0.45;
 const MAX_HEIGHT_RATIO = 2;
 const MAX_BASELINE_STEP = 0.15;
+const MAX_BASELINE_STEP_OF_WORDS = 0.35;
+const MIN_WORD_WIDTH = 1.3;
 const MIN_INK_WIDTH = 0.9;
-const MIN_SINGLE_COMPONENT_WIDTH = 1.8;
 
 const RECENT_GLYPH_COUNT = 3;
 const MIN_DARKNESS = 100;
@@ -65,10 +66,13 @@ function getLinkCost(previous, glyph) {
 function isPrint(chain) {
   const height = findQuantile(chain, (glyph) => glyph.height, 0.5);
   const inkWidth = chain.reduce((sum, glyph) => sum + glyph.width, 0);
-  if (chain.length === 1) return inkWidth >= height * MIN_SINGLE_COMPONENT_WIDTH;
+  if (chain.length === 1) return inkWidth >= height * MIN_WORD_WIDTH;
 
   const getBottom = (glyph) => glyph.top + glyph.height;
   const getStep = (glyph, index) => Math.abs(getBottom(glyph) - getBottom(chain[index]));
   const baselineStep = findQuantile(chain.slice(1), getStep, 0.4);
-  return inkWidth >= height * MIN_INK_WIDTH && baselineStep <= height * MAX_BASELINE_STEP;
+  // Where blur merges letters into words, one descender lowers a whole component.
+  const hasMergedLetters = inkWidth / chain.length >= height * MIN_WORD_WIDTH;
+  const maxStep = height * (hasMergedLetters ? MAX_BASELINE_STEP_OF_WORDS : MAX_BASELINE_STEP);
+  return inkWidth >= height * MIN_INK_WIDTH && baselineStep <= maxStep;
 }

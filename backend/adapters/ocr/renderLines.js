@@ -19,6 +19,7 @@ const MAX_COMPONENT_HEIGHT = 1.6;
 const MIN_GLYPH_ASPECT_RATIO = 0.5;
 const MAX_GLYPH_ASPECT_RATIO = 0.85;
 const MAX_HORIZONTAL_CORRECTION = 2;
+const MAX_WIDTH_VARIATION = 1.4;
 
 /**
  * Copies each segment onto a white page, straightened and at one size.
@@ -51,10 +52,13 @@ function layOutLine(line, lineIndex) {
   });
 }
 
-function getHorizontalCorrection({ glyphWidth, height }) {
+function getHorizontalCorrection({ glyphs, glyphWidth, height }) {
   const aspectRatio = glyphWidth / height;
-  // Wider components are letters that blur has merged.
-  if (aspectRatio > MAX_GLYPH_ASPECT_RATIO * MAX_HORIZONTAL_CORRECTION) return 1;
+  // Letters that blur has merged are also wide, but unlike wide type they vary in width.
+  const isMerged =
+    aspectRatio > MAX_GLYPH_ASPECT_RATIO * MAX_HORIZONTAL_CORRECTION ||
+    glyphs.some((glyph) => glyph.width > glyphWidth * MAX_WIDTH_VARIATION);
+  if (aspectRatio > MAX_GLYPH_ASPECT_RATIO && isMerged) return 1;
   const target = Math.min(Math.max(aspectRatio, MIN_GLYPH_ASPECT_RATIO), MAX_GLYPH_ASPECT_RATIO);
   return Math.min(target / aspectRatio, MAX_HORIZONTAL_CORRECTION);
 }

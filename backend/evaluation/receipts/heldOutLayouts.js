@@ -1,126 +1,104 @@
-// These layouts measure the reader. Tuning the reader to them would make the figures meaningless.
+// These layouts measure the reader. One that leads to a change of the reader moves to the
+// development layouts and is replaced.
 import { addDays } from "@homestamp/domain/dates";
 import { formatCents, formatDecimalDollars } from "@homestamp/domain/money";
-import { formatDate } from "./formatDate.js";
+import { formatDate, listPlainItems } from "./rowParts.js";
 
-function listPlainItems({ items }) {
-  return items.map((item) => ({ left: item.name, right: formatDecimalDollars(item.cents) }));
-}
-
-const warehouseClub = {
+const supercenter = {
   isService: false,
   createRows: (purchase, random) => [
-    { center: purchase.vendor, isBold: true, scale: 1.2 },
-    { center: `${purchase.street}, ${purchase.city}` },
-    { left: `Member ${random.digits(12)}` },
-    ...listPlainItems(purchase),
-    { left: "     TAX", right: formatDecimalDollars(purchase.taxCents) },
-    { left: "**** BALANCE", right: formatDecimalDollars(purchase.totalCents), isBold: true },
-    { isRule: true },
-    { left: "EFT/Debit", right: formatDecimalDollars(purchase.totalCents + 4000) },
-    { left: "CASH BACK", right: "40.00" },
-    { left: `TOTAL NUMBER OF ITEMS SOLD = ${purchase.items.length}` },
-    { left: "TOTAL SAVINGS", right: formatCents(random.integer(100, 3000)) },
-    {
-      left: `${formatDate(purchase.date, "padded")} ${random.integer(10, 20)}:15 ${random.digits(3)} ${random.digits(2)}`,
-    },
+    { center: "Give us feedback @ survey.example" },
+    { center: purchase.vendor, isBold: true, scale: 1.3 },
+    { center: `${purchase.phone} Mgr: SAM` },
+    { left: `ST# ${random.digits(5)} OP# ${random.digits(6)} TR# ${random.digits(4)}` },
+    ...purchase.items.map((item) => ({ left: `${item.name} ${random.digits(9)}`, right: `${formatDecimalDollars(item.cents)} X` })),
+    { middle: "SUBTOTAL", right: formatDecimalDollars(purchase.subtotalCents) },
+    { left: `    TAX 1   ${purchase.taxPercent.toFixed(3)} %`, right: formatDecimalDollars(purchase.taxCents) },
+    { middle: "TOTAL", right: formatDecimalDollars(purchase.totalCents) },
+    { middle: "DEBIT TEND", right: formatDecimalDollars(purchase.totalCents) },
+    { middle: "CHANGE DUE", right: "0.00" },
+    { center: `# ITEMS SOLD ${purchase.items.length}`, heightScale: 2 },
+    { isBarcode: true },
+    { center: `${formatDate(purchase.date, "short")}    ${random.integer(10, 21)}:${random.integer(10, 59)}:07` },
   ],
 };
 
-const tabletCheckout = {
+const couponReceipt = {
   isService: false,
   createRows: (purchase, random) => [
-    { left: purchase.vendor, isBold: true, scale: 1.4 },
-    { left: purchase.street, right: formatDate(purchase.date, "long") },
-    { left: purchase.city, right: purchase.time },
-    { left: `Authorization: ${random.digits(6)}` },
+    { center: purchase.vendor.toUpperCase() },
+    { center: `${purchase.street} ${purchase.city}` },
+    { left: `Sale ${purchase.date}`, right: purchase.time },
     { isRule: true },
-    ...purchase.items.map((item) => ({
-      left: `${item.name} x ${item.quantity}`,
-      right: formatCents(item.cents),
-    })),
-    { isRule: true },
-    { left: "Purchase Subtotal", right: formatCents(purchase.subtotalCents) },
-    { left: `State Tax (${purchase.taxPercent}%)`, right: formatCents(purchase.taxCents) },
-    { left: "Total", right: formatCents(purchase.totalCents), isBold: true, scale: 1.4 },
+    ...purchase.items.flatMap((item) => [
+      { left: item.name, right: formatCents(item.cents) },
+      { left: `  Reg. price ${formatDecimalDollars(item.cents * 2)}` },
+    ]),
+    { left: "Sales Tax", right: formatCents(purchase.taxCents) },
+    { left: "TOTAL SALE", right: formatCents(purchase.totalCents), isBold: true },
+    { left: `Amex ****${random.digits(4)}`, right: formatCents(purchase.totalCents) },
+    { center: `You saved ${formatCents(purchase.subtotalCents)} today!` },
+    { center: "$10 OFF your next $50.00 purchase" },
+    { center: `Offer good ${formatDate(addDays(purchase.date, 7), "short")} - ${formatDate(addDays(purchase.date, 21), "short")}` },
+  ],
+};
+
+const cardSlip = {
+  isService: false,
+  createRows: (purchase, random) => [
+    { center: purchase.vendor.toUpperCase() },
+    { center: purchase.street.toUpperCase() },
+    { center: purchase.city.toUpperCase() },
+    { left: formatDate(purchase.date, "padded"), right: `${random.integer(10, 17)}:${random.integer(10, 59)}:44` },
+    { left: `MID: ${random.digits(12)}`, right: `TID: ${random.digits(4)}` },
+    { center: "CREDIT CARD", isBold: true },
+    { center: "VISA SALE", isBold: true },
+    { left: "Batch #:", right: random.digits(3) },
+    { left: "Approval Code:", right: random.digits(6) },
+    { left: "SALE AMOUNT", right: formatCents(purchase.totalCents), scale: 1.3 },
     {},
-    { center: `Returns accepted through ${formatDate(addDays(purchase.date, 30), "medium")}` },
+    { center: "I agree to pay the above total amount" },
   ],
 };
 
-const splitTender = {
-  isService: false,
-  createRows(purchase, random) {
-    const giftCents = Math.floor(purchase.totalCents * 0.4);
-    return [
-      { center: "* CUSTOMER COPY *" },
-      { center: `${purchase.vendor.toUpperCase()} #${random.digits(3)}` },
-      { center: purchase.phone },
-      {
-        left: `DATE ${formatDate(purchase.date, "short").replaceAll("/", "-")}`,
-        right: `REG ${random.digits(2)}`,
-      },
-      ...listPlainItems(purchase),
-      { middle: "MDSE", right: formatDecimalDollars(purchase.subtotalCents) },
-      { middle: "TX", right: formatDecimalDollars(purchase.taxCents) },
-      { middle: "AMOUNT DUE", right: formatDecimalDollars(purchase.totalCents), heightScale: 2 },
-      { left: "GIFT CARD", right: formatDecimalDollars(giftCents) },
-      { left: "MASTERCARD", right: formatDecimalDollars(purchase.totalCents - giftCents) },
-      { left: "YEAR-TO-DATE PURCHASES", right: formatCents(random.integer(90_000, 400_000)) },
-      { isBarcode: true },
-    ];
-  },
-};
-
-const paidServiceTicket = {
+const lumberYardTicket = {
   isService: true,
   createRows: (purchase, random) => [
-    { center: "SERVICE TICKET", isBold: true, scale: 1.5 },
-    { center: purchase.vendor, scale: 1.2 },
-    { center: `${purchase.street} - ${purchase.city} - Lic. ${random.digits(6)}` },
-    {},
-    { left: "Customer: Sample Customer", right: `Serviced ${formatDate(purchase.date, "full")}` },
-    { left: `Unit installed ${formatDate(addDays(purchase.date, -2000), "numeric")}` },
-    { isRule: true },
-    ...listPlainItems(purchase),
-    { left: "Sales tax", right: formatDecimalDollars(purchase.taxCents) },
-    { isRule: true },
-    { middle: "Total charges", right: formatCents(purchase.totalCents), isBold: true },
-    { middle: `Paid by check ${random.digits(4)}`, right: `(${formatCents(purchase.totalCents)})` },
-    { middle: "Balance", right: "$0.00" },
-    { left: "A $35.00 fee applies to returned checks." },
-  ],
-};
-
-const summaryFirstInvoice = {
-  isService: true,
-  createRows: (purchase, random) => [
-    { left: "Invoice", scale: 2, isBold: true },
-    { left: purchase.vendor, right: purchase.phone },
+    { left: purchase.vendor.toUpperCase(), right: "PAGE 1", isBold: true },
     { left: `${purchase.street}, ${purchase.city}` },
-    {},
-    { left: "Issued", middle: "Payment due", right: "Amount due", isBold: true },
-    {
-      left: formatDate(purchase.date, "medium"),
-      middle: formatDate(addDays(purchase.date, 14), "medium"),
-      right: formatCents(purchase.totalCents),
-    },
-    {},
-    ...purchase.items.map((item) => ({
-      left: item.name,
-      middle: `Qty ${item.quantity}`,
-      right: formatCents(item.cents),
-    })),
-    { middle: `Tax at ${purchase.taxPercent}%`, right: formatCents(purchase.taxCents) },
     { isRule: true },
-    { left: `Reference ${random.digits(8)}. Late payments add 1.50% a month.` },
+    { left: "CUST NO    TERMS", middle: "DATE", right: "CLERK" },
+    { left: `${random.digits(6)}       NET 30`, middle: formatDate(purchase.date, "short"), right: "JT" },
+    { isRule: true },
+    ...purchase.items.map((item) => ({
+      left: `${item.quantity} EA  ${item.name.toUpperCase()}`,
+      middle: `${formatDecimalDollars(item.unitCents)} /EA`,
+      right: formatDecimalDollars(item.cents),
+    })),
+    { isRule: true },
+    { middle: "TAXABLE", right: formatDecimalDollars(purchase.subtotalCents) },
+    { middle: "NON-TAXABLE", right: "0.00" },
+    { middle: "TAX AMOUNT", right: formatDecimalDollars(purchase.taxCents) },
+    { left: "** CHARGED TO ACCOUNT **", middle: "TOTAL AMOUNT", right: formatDecimalDollars(purchase.totalCents), isBold: true },
   ],
 };
 
-export const HELD_OUT_LAYOUTS = {
-  warehouseClub,
-  tabletCheckout,
-  splitTender,
-  paidServiceTicket,
-  summaryFirstInvoice,
+const letterheadInvoice = {
+  isService: true,
+  createRows: (purchase, random) => [
+    { center: purchase.vendor, isBold: true, scale: 1.8 },
+    { center: `Family owned since 1987 | ${purchase.phone}` },
+    {},
+    { left: formatDate(purchase.date, "long"), right: `Job no. ${random.digits(4)}` },
+    { left: "Job site: 12 Sample Lane" },
+    {},
+    ...listPlainItems(purchase),
+    { left: "State and local tax", right: formatDecimalDollars(purchase.taxCents) },
+    {},
+    { left: "Please pay this amount:", right: formatCents(purchase.totalCents), isBold: true },
+    { left: `Workmanship is guaranteed until ${formatDate(addDays(purchase.date, 365), "long")}.` },
+    { left: "Insured to $1,000,000." },
+  ],
 };
+
+export const HELD_OUT_LAYOUTS = { supercenter, couponReceipt, cardSlip, lumberYardTicket, letterheadInvoice };

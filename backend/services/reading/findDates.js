@@ -3,7 +3,8 @@ import { repairDigits } from "./ocrText.js";
 
 const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 export const MONTH_NAME_SOURCE = `(?<![a-z])(?<month>${MONTH_NAMES.join("|")})[a-z]{0,6}`;
-const YEAR_SOURCE = String.raw`(?<year>(?:19|20)\d\d|\d\d)(?![\d:])`;
+// OCR can lose the space between the year and the time.
+const YEAR_SOURCE = String.raw`(?<year>(?:19|20)\d\d|\d\d)(?:(?![\d:])|(?=\d\d:\d\d)|(?<=\d{4})(?=\d:\d\d))`;
 
 // Numeric dates are month first, as in the US.
 const DATE_PATTERNS = [

@@ -1,9 +1,9 @@
 import { findDates } from "./findDates.js";
 
 const OTHER_EVENT_PATTERN =
-  /\b(due|exp\w*|valid|until|thr(u|ough)|returns?|before|by|ends?|warranty|next|since|policy|period|installed|last)\b[^\d]{0,20}$/i;
-const PURCHASE_LABEL_PATTERN = /\b(date|dated|issued|sold|paid|completed)\b[^\d]{0,15}$/i;
-const INVOICE_LABEL_PATTERN = /\b(invoice|sale|purchase|transaction|order) +date\W*$/i;
+  /(due|expir|valid|until|thru|through|return|before|warranty|next|since|policy|period|installed|\b(exp|by|ends?|last)\b)\D{0,20}$/i;
+const PURCHASE_LABEL_PATTERN = /(date|issued|sold|paid|completed|serviced)\D{0,15}$/i;
+const INVOICE_LABEL_PATTERN = /(invoice|sale|purchase|transaction|order) *date\W*$/i;
 const TIME_PATTERN = /\d ?: ?\d\d/;
 
 /**

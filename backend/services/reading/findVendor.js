@@ -30,10 +30,11 @@ const BUSINESS_WORD_PATTERN =
   /\b(llc|inc|ltd|company|sons?|bros|hardware|lumber|supply|plumbing|heating|cooling|hvac|electric(al)?|roofing|construction|services|appliances?|paint(ing)?|landscaping|pest|garden|nursery|market)\b/i;
 const GREETING_PATTERN =
   /^(welcome to|thank(s| you) for (shopping|choosing)( at| with)?|from:?) +/i;
+const TRAILING_PHONE_PATTERN = /\(?\d{3}\W{1,2}\d{3}\W\w{3,4}$/;
 const DOCUMENT_TITLE_PATTERN =
-  /\b(sales |service |tax )?(invoice|receipt|estimate|work order|statement)\b.*$/i;
+  /\b(sales |service |tax )?(invoice|receipt|estimate|ticket|work order|statement)\b.*$/i;
 const NOT_A_NAME_PATTERN =
-  /^\d+ |\d{3}\W{1,2}\d{4}|\d{5}|\d[.,/:]\d\d|www\b|\.com|@|\b(thank|welcome|survey|feedback|chance|date|order|cashier|server|table|copy|total|tel|phone|page|paid|guests?)\b|^store\b/i;
+  /^\d+ |\d{3}\W{1,2}\d{4}|\d{5}|\d[.,/:]\d\d|www\b|\.com|@|\b(thank|welcome|survey|feedback|chance|date|order|cashier|server|table|copy|total|tel|phone|page|paid|guests?|issued)\b|due\b|^store\b/i;
 
 /** Returns the store's or contractor's name, or null. */
 export function findVendor(lines) {
@@ -53,7 +54,7 @@ export function findVendor(lines) {
 }
 
 function splitColumns(line) {
-  return line.split(/ {4,}/);
+  return line.split(/ {4,}| ~+ /);
 }
 
 function cleanName(text) {
@@ -61,6 +62,7 @@ function cleanName(text) {
     .replace(/ +/g, " ")
     .replace(/^[^\p{L}\d]+/u, "")
     .replace(GREETING_PATTERN, "")
+    .replace(TRAILING_PHONE_PATTERN, "")
     .replace(DOCUMENT_TITLE_PATTERN, "")
     .replace(/(store )?(# ?\d+|\b\d{4,}$).*/i, "")
     .replace(/[^\p{L}\d.]+$/u, "");

@@ -86,7 +86,7 @@ function scoreSubtotal(amounts, candidates) {
 }
 
 function scoreChange(amounts) {
-  const tendered = findLastCents(amounts, "tendered");
+  const tendered = findLastCents(amounts, "tendered") ?? findLastCents(amounts, "payment");
   const change = findLastCents(amounts, "change");
   if (tendered === undefined || change === undefined) return [];
   return [[tendered - change, TENDERED_MINUS_CHANGE_SCORE]];

@@ -1,3 +1,5 @@
+import { formatDecimalDollars } from "@homestamp/domain/money";
+
 const OPTIONS_BY_STYLE = {
   short: { year: "2-digit", month: "2-digit", day: "2-digit" },
   padded: { year: "numeric", month: "2-digit", day: "2-digit" },
@@ -14,3 +16,8 @@ export function formatDate(date, style) {
     timeZone: "UTC",
   });
 }
+
+export function listPlainItems({ items }) {
+  return items.map((item) => ({ left: item.name, right: formatDecimalDollars(item.cents) }));
+}
+
