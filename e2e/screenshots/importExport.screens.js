@@ -17,7 +17,6 @@ const REFUSED_FILES = [
     content: "Date,Work,Cost\n2020-13-40,Roof,900\n2021-05-02,Pump,about 300\n,Paint,80",
     text: "Nothing was imported",
   },
-  { name: "import-unknown-columns", content: "Work,Cost\nRoof,900", text: "which column is which" },
   {
     name: "import-not-utf8",
     content: Buffer.from("date,work\n2020-01-02,Café", "latin1"),
@@ -49,6 +48,7 @@ test("import", async ({ page, context, owner }) => {
   await captureState(page, "Furnace tune-up", "import-preview");
   await getButton(page, /Columns/).click();
   await captureState(page, "Use these columns", "import-columns");
+  await getButton(page, "Use these columns").click();
   await getButton(page, "Import 4 entries").click();
   await captureState(page, "4 entries added", "import-result");
 });

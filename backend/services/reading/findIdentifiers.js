@@ -1,16 +1,15 @@
-const NUMBER_SUFFIX = String.raw`(?:\W{0,2}(?:number|num|n[o0°º]|#)(?![a-z\d]))?`;
+const NUMBER_SUFFIX = String.raw`(?:\W{0,2}(?:number|num(?![a-z])|n[o°º](?![a-z])|n0\b|#))?`;
 // Bilingual plates repeat the label after a slash, as in "MODEL/MODÈLE".
 const TRANSLATIONS = String.raw`(?:\.? ?/ ?(?:n[o°º]\W{0,2}(?:de )?)?(?:mod[eèé]l[eo]|s[eé]rie)\b)*`;
+// OCR can lose the space after a label, so a full word may run into its value or into "No.".
+const WORD_END = String.raw`(?=\b|[a-z]{0,8}\d|no\b|number)`;
 const LABEL_SOURCES = {
-  model: String.raw`m[o0]de[l1i]|m[o0]d|m ?/ ?n|e-nr`,
-  serialNumber: String.raw`ser[il1]a[l1i]|ser|s ?/ ?n|sn`,
+  model: String.raw`m[o0]de[l1i]${WORD_END}|(?:modelo|modele|m[o0]d|m ?/ ?n|e-nr)\b`,
+  serialNumber: String.raw`ser[il1]a[l1i]${WORD_END}|(?:ser|s ?/ ?n|sn)\b`,
 };
 const LABEL_PATTERNS = Object.entries(LABEL_SOURCES).map(([field, source]) => ({
   field,
-  pattern: new RegExp(
-    String.raw`(?<![a-z\d-])(?:${source})(?:(?![a-z\d])|(?=n[o0]\b))${NUMBER_SUFFIX}${TRANSLATIONS}`,
-    "gi",
-  ),
+  pattern: new RegExp(String.raw`(?<![a-z\d-])(?:${source})${NUMBER_SUFFIX}${TRANSLATIONS}`, "gi"),
 }));
 
 const UNIT = String.raw`(?:V|VAC|VOLTS?|HZ|W|KW|A|AMPS?|PSIG?|BTUH?|GAL|LBS?|OZ)\b`;

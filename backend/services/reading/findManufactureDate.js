@@ -2,7 +2,7 @@ import { findDates, MONTH_NAME_SOURCE, toPastDate } from "./findDates.js";
 import { repairDigits } from "./ocrText.js";
 
 const LABEL_PATTERN =
-  /\b(?:date of (?:manufactur\w*|mf[gr])|(?:manufactur(?:e|ed|ing)|mf[gdr]|prod(?:uction)?|build|built)\W{0,2}date|manufactured|mf[gd]|date)\b/gi;
+  /\b(?:date ?of ?(?:manufactur(?:e|ing)|mf[gr])|(?:manufactur(?:e|ed|ing)|mf[gdr]|prod(?:uction)?|build|built)\W{0,2}date|manufactured|mf[gd]|date)(?![a-z])/gi;
 // "ANSI Z21.10.1-2017" dates the standard and "manufactured after 2015" a regulation, so the value
 // must directly follow its label.
 const VALUE_PREFIX = String.raw`^[^a-z\d]*(?:(?:in|on) )?`;

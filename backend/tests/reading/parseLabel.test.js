@@ -19,6 +19,7 @@ describe("model and serial number", () => {
     ],
     ["under headings without column gaps", "SERIAL NUMBER MODEL NUMBER\nF82104537 WDT730PAHZ0"],
     ["before electrical ratings", "MODEL WDT730PAHZ0 120 V 60 Hz\nSERIAL F82104537 60Hz"],
+    ["without spaces", "MODELWDT730PAHZ0\nSERIALNO.F82104537"],
     ["with OCR errors", "M0DEL ~~ WDT73OPAHZ0\nSER1AL# F82I04537."],
   ])("reads them %s", (_name, text) => {
     expect(parseLines(text)).toMatchObject(expected);
@@ -52,6 +53,7 @@ describe("manufacture date", () => {
   test.each([
     "Manufacture Date 02APR2015",
     "MFG DATE: 04/2015",
+    "MFGDATE04/2015",
     "MFD 04/15",
     "Date of Manufacture APRIL 2015",
     "MANUFACTURED: 2015.04",

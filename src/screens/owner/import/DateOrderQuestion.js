@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Column, RadioCard, SectionHeader, Text } from "../../../components/common";
+import { Column, RadioCard, Text } from "../../../components/common";
 import { spacing } from "../../../styles/tokens";
 import { formatLongDate } from "../../../utils/format";
 
@@ -10,7 +10,9 @@ export function DateOrderQuestion({ question: { row, value, choices }, onChoose 
   const title = t("import.dateOrder.question", { value });
   return (
     <>
-      <SectionHeader title={title} />
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
       <Text color="textSecondary">{t("import.dateOrder.explanation", { row })}</Text>
       <Column role="radiogroup" aria-label={title} gap={spacing.sm}>
         {choices.map(({ order, date }) => (

@@ -34,7 +34,7 @@ export function PreviewSummary({ preview }) {
         <Text variant="overline" color="onPrimary">
           {t("import.preview.destination", { street: splitAddress(home.address).street })}
         </Text>
-        <Row wrap gap={spacing.lg}>
+        <Row wrap gap={spacing.xl}>
           <Stat
             color="onPrimary"
             value={formatNumber(newCount)}
@@ -43,12 +43,13 @@ export function PreviewSummary({ preview }) {
           <Stat
             color="onPrimary"
             value={formatWholeMoney(totalCents)}
-            label={t("import.preview.spent")}
+            label={t("import.preview.spent", { years: formatYears(preview) })}
           />
-          <Stat color="onPrimary" value={formatYears(preview)} label={t("import.preview.years")} />
         </Row>
       </HeroPanel>
-      {notices.length > 0 && <Banner message={notices.join("\n")} />}
+      {notices.map((notice) => (
+        <Banner key={notice} message={notice} />
+      ))}
     </>
   );
 }
