@@ -13,7 +13,10 @@ import { HELD_OUT_LAYOUTS } from "./receipts/heldOutLayouts.js";
 
 // Later than every generated date, so that due dates and return deadlines stay candidates.
 const TODAY = "2027-01-01";
-const LAYOUT_SETS = { "held-out": HELD_OUT_LAYOUTS, development: { ...DEVELOPMENT_STORE_LAYOUTS, ...DEVELOPMENT_INVOICE_LAYOUTS } };
+const LAYOUT_SETS = {
+  "held-out": HELD_OUT_LAYOUTS,
+  development: { ...DEVELOPMENT_STORE_LAYOUTS, ...DEVELOPMENT_INVOICE_LAYOUTS },
+};
 
 const { values: options } = parseArgs({
   options: {

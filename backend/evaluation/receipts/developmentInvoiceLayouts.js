@@ -85,4 +85,8 @@ const summaryFirstInvoice = {
   ],
 };
 
-export const DEVELOPMENT_INVOICE_LAYOUTS = { invoiceWithDeposit, paidServiceTicket, summaryFirstInvoice };
+export const DEVELOPMENT_INVOICE_LAYOUTS = {
+  invoiceWithDeposit,
+  paidServiceTicket,
+  summaryFirstInvoice,
+};

@@ -125,4 +125,10 @@ const splitTender = {
   },
 };
 
-export const DEVELOPMENT_STORE_LAYOUTS = { homeCenter, cashRegister, warehouseClub, tabletCheckout, splitTender };
+export const DEVELOPMENT_STORE_LAYOUTS = {
+  homeCenter,
+  cashRegister,
+  warehouseClub,
+  tabletCheckout,
+  splitTender,
+};

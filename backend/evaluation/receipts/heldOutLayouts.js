@@ -11,15 +11,23 @@ const supercenter = {
     { center: purchase.vendor, isBold: true, scale: 1.3 },
     { center: `${purchase.phone} Mgr: SAM` },
     { left: `ST# ${random.digits(5)} OP# ${random.digits(6)} TR# ${random.digits(4)}` },
-    ...purchase.items.map((item) => ({ left: `${item.name} ${random.digits(9)}`, right: `${formatDecimalDollars(item.cents)} X` })),
+    ...purchase.items.map((item) => ({
+      left: `${item.name} ${random.digits(9)}`,
+      right: `${formatDecimalDollars(item.cents)} X`,
+    })),
     { middle: "SUBTOTAL", right: formatDecimalDollars(purchase.subtotalCents) },
-    { left: `    TAX 1   ${purchase.taxPercent.toFixed(3)} %`, right: formatDecimalDollars(purchase.taxCents) },
+    {
+      left: `    TAX 1   ${purchase.taxPercent.toFixed(3)} %`,
+      right: formatDecimalDollars(purchase.taxCents),
+    },
     { middle: "TOTAL", right: formatDecimalDollars(purchase.totalCents) },
     { middle: "DEBIT TEND", right: formatDecimalDollars(purchase.totalCents) },
     { middle: "CHANGE DUE", right: "0.00" },
     { center: `# ITEMS SOLD ${purchase.items.length}`, heightScale: 2 },
     { isBarcode: true },
-    { center: `${formatDate(purchase.date, "short")}    ${random.integer(10, 21)}:${random.integer(10, 59)}:07` },
+    {
+      center: `${formatDate(purchase.date, "short")}    ${random.integer(10, 21)}:${random.integer(10, 59)}:07`,
+    },
   ],
 };
 
@@ -39,7 +47,9 @@ const couponReceipt = {
     { left: `Amex ****${random.digits(4)}`, right: formatCents(purchase.totalCents) },
     { center: `You saved ${formatCents(purchase.subtotalCents)} today!` },
     { center: "$10 OFF your next $50.00 purchase" },
-    { center: `Offer good ${formatDate(addDays(purchase.date, 7), "short")} - ${formatDate(addDays(purchase.date, 21), "short")}` },
+    {
+      center: `Offer good ${formatDate(addDays(purchase.date, 7), "short")} - ${formatDate(addDays(purchase.date, 21), "short")}`,
+    },
   ],
 };
 
@@ -49,7 +59,10 @@ const cardSlip = {
     { center: purchase.vendor.toUpperCase() },
     { center: purchase.street.toUpperCase() },
     { center: purchase.city.toUpperCase() },
-    { left: formatDate(purchase.date, "padded"), right: `${random.integer(10, 17)}:${random.integer(10, 59)}:44` },
+    {
+      left: formatDate(purchase.date, "padded"),
+      right: `${random.integer(10, 17)}:${random.integer(10, 59)}:44`,
+    },
     { left: `MID: ${random.digits(12)}`, right: `TID: ${random.digits(4)}` },
     { center: "CREDIT CARD", isBold: true },
     { center: "VISA SALE", isBold: true },
@@ -68,7 +81,11 @@ const lumberYardTicket = {
     { left: `${purchase.street}, ${purchase.city}` },
     { isRule: true },
     { left: "CUST NO    TERMS", middle: "DATE", right: "CLERK" },
-    { left: `${random.digits(6)}       NET 30`, middle: formatDate(purchase.date, "short"), right: "JT" },
+    {
+      left: `${random.digits(6)}       NET 30`,
+      middle: formatDate(purchase.date, "short"),
+      right: "JT",
+    },
     { isRule: true },
     ...purchase.items.map((item) => ({
       left: `${item.quantity} EA  ${item.name.toUpperCase()}`,
@@ -79,7 +96,12 @@ const lumberYardTicket = {
     { middle: "TAXABLE", right: formatDecimalDollars(purchase.subtotalCents) },
     { middle: "NON-TAXABLE", right: "0.00" },
     { middle: "TAX AMOUNT", right: formatDecimalDollars(purchase.taxCents) },
-    { left: "** CHARGED TO ACCOUNT **", middle: "TOTAL AMOUNT", right: formatDecimalDollars(purchase.totalCents), isBold: true },
+    {
+      left: "** CHARGED TO ACCOUNT **",
+      middle: "TOTAL AMOUNT",
+      right: formatDecimalDollars(purchase.totalCents),
+      isBold: true,
+    },
   ],
 };
 
@@ -101,4 +123,10 @@ const letterheadInvoice = {
   ],
 };
 
-export const HELD_OUT_LAYOUTS = { supercenter, couponReceipt, cardSlip, lumberYardTicket, letterheadInvoice };
+export const HELD_OUT_LAYOUTS = {
+  supercenter,
+  couponReceipt,
+  cardSlip,
+  lumberYardTicket,
+  letterheadInvoice,
+};

@@ -20,4 +20,3 @@ export function formatDate(date, style) {
 export function listPlainItems({ items }) {
   return items.map((item) => ({ left: item.name, right: formatDecimalDollars(item.cents) }));
 }
-

@@ -3,6 +3,7 @@ import { isDateCell } from "./dateCells.js";
 import { FIELDS, rankHeader } from "./headerNames.js";
 
 const SAMPLE_ROW_COUNT = 50;
+const SAMPLE_CELL_LENGTH = 100;
 
 // Used for a field that no header names, when exactly one unassigned column has such values.
 const VALUE_TESTS = {
@@ -55,6 +56,6 @@ function findBestNamed(indexes, headers, field) {
 }
 
 function hasMostly(rows, index, isValue) {
-  const cells = rows.map((row) => row.cells[index]).filter(Boolean);
+  const cells = rows.map((row) => row.cells[index]?.slice(0, SAMPLE_CELL_LENGTH)).filter(Boolean);
   return cells.filter(isValue).length > cells.length / 2;
 }

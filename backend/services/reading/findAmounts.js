@@ -8,7 +8,8 @@ const DECIMAL_AMOUNT_PATTERN =
   /(?<![\d/]|\d[.,:-])(?<dollars>\d{1,3}(?:[,.] ?\d{3})+|\d{1,6}|(?<=^|[\s$])) ?[.,] ?(?<cents>\d{2})(?!\d|[./-]\d| ?%)/g;
 const WHOLE_AMOUNT_PATTERN = /\$ ?(?<dollars>\d{1,3}(?:,\d{3})+|\d{1,4})(?![\d/]| ?[.,:] ?\d| \d)/g;
 // A faint decimal point is read as a space, a colon or a hyphen.
-const LOST_POINT_PATTERN = /(?<![\d/]|\d[.:-])(?<dollars>\d{1,3}[,.]\d{3}|\d{1,4})[ :-]{1,3}(?<cents>\d{2})\W*$/g;
+const LOST_POINT_PATTERN =
+  /(?<![\d/]|\d[.:-])(?<dollars>\d{1,3}[,.]\d{3}|\d{1,4})[ :-]{1,3}(?<cents>\d{2})\W*$/g;
 
 // The first match names the role, so "total tax" and "total savings" come before "total".
 const ROLE_PATTERNS = [
@@ -52,7 +53,11 @@ const ROLE_PATTERNS = [
 export function findAmounts(lines) {
   const rows = lines.map(repairDigits).map((line) => {
     const role = findRole(line);
-    return { role, hasLabel: /[a-z]{3}/i.test(line.replace(MONTH_NAME_PATTERN, "")), values: parseValues(line, role) };
+    return {
+      role,
+      hasLabel: /[a-z]{3}/i.test(line.replace(MONTH_NAME_PATTERN, "")),
+      values: parseValues(line, role),
+    };
   });
   return rows.flatMap((row, index) => {
     // On a curled receipt, and under a heading, the amount is on the line after its label.
@@ -72,7 +77,9 @@ function findRole(line) {
 function parseValues(line, role) {
   const isSummaryLine = ["subtotal", "total", "grandTotal", "due"].includes(role);
   const patterns = [DECIMAL_AMOUNT_PATTERN, WHOLE_AMOUNT_PATTERN];
-  const mayHaveLostPoint = isSummaryLine ? !/date|\d:\d\d\W*[ap]m/i.test(line) : /\$[\d,.]+ \d\d\W*$/.test(line);
+  const mayHaveLostPoint = isSummaryLine
+    ? !/date|\d:\d\d\W*[ap]m/i.test(line)
+    : /\$[\d,.]+ \d\d\W*$/.test(line);
   if (mayHaveLostPoint) patterns.push(LOST_POINT_PATTERN);
 
   const matches = patterns

@@ -19,7 +19,10 @@ describe("total", () => {
     ["a prize is advertised", "TOTAL 42.80\nEnter for a chance to win $5,000"],
     ["its amount is on the next line", "Ladder 99.00\nCoupon -56.20\nTOTAL\n$42.80"],
     ["a debit payment includes cash back", "BALANCE 42.80\nDebit 82.80\nCASH BACK 40.00"],
-    ["it is under a heading, beside dates", "Issued   Amount due\nMay 22, 2025   $42.80\nLate fee $50.00"],
+    [
+      "it is under a heading, beside dates",
+      "Issued   Amount due\nMay 22, 2025   $42.80\nLate fee $50.00",
+    ],
     ["its own line is illegible", "SUBTOTAL 40.00\nTAX 2.80\nTOI #8"],
     ["its dollar sign is read as a digit", "SUBTOTAL 40.00\nTAX 2.80\nTOTAL 542.80"],
     ["its digits are read as letters", "T0TAL S42.8O"],
@@ -59,7 +62,7 @@ describe("date", () => {
     "Mar04'24",
     "04-Mar-2024",
     "O3/O4/24",
-"03/04/202416:15",
+    "03/04/202416:15",
     "Date: 03042024",
   ])("reads %s as 2024-03-04", (line) => {
     expect(parseLines(line).date).toBe("2024-03-04");
