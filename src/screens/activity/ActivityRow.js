@@ -26,9 +26,9 @@ const STYLES_BY_KIND = {
 };
 
 /** @returns {[string, object] | null} The route that shows what the activity is about. */
-function getTarget({ requestId, transferId }) {
+function getTarget({ kind, requestId, transferId }) {
   if (requestId) return ["RequestDetail", { requestId }];
-  return transferId ? ["TransferOffer", { transferId }] : null;
+  return transferId && kind.endsWith("_buyer") ? ["TransferOffer", { transferId }] : null;
 }
 
 export function ActivityRow({ activity }) {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Badge, IconTile, Row } from "../../components/common";
-import { TRADE_ICONS } from "../../components/diagnosis/tradeIcons";
+import { TRADE_ICONS } from "../../components/requests/tradeIcons";
 import { UrgencyBadge } from "../../components/diagnosis/UrgencyBadge";
 import { RecordPhoto } from "../../components/photos/RecordPhoto";
 import { CardHeading } from "../../components/requests/CardHeading";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { IconTile, SectionHeader, Text } from "../../../components/common";
-import { TRADE_ICONS } from "../../../components/diagnosis/tradeIcons";
+import { TRADE_ICONS } from "../../../components/requests/tradeIcons";
 import { UrgencyBadge } from "../../../components/diagnosis/UrgencyBadge";
 import { CardHeading } from "../../../components/requests/CardHeading";
 import { JobDetails } from "../../../components/requests/JobDetails";

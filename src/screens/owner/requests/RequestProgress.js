@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { Card, Column, IconTile, Row, Text } from "../../../components/common";
-import { TRADE_ICONS } from "../../../components/diagnosis/tradeIcons";
+import { TRADE_ICONS } from "../../../components/requests/tradeIcons";
 import { CardHeading } from "../../../components/requests/CardHeading";
 import { radii, spacing } from "../../../styles/tokens";
 import { formatDate } from "../../../utils/format";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../components/common";
-import { TRADE_ICONS } from "../../../components/diagnosis/tradeIcons";
+import { TRADE_ICONS } from "../../../components/requests/tradeIcons";
 import { formatTimeAgo, joinDetails } from "../../../utils/format";
 import { formatPrice, isUnanswerable } from "../../../utils/requestDisplay";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Chip, FieldMessage, Row, SectionHeader } from "../../../components/common";
-import { TRADE_ICONS } from "../../../components/diagnosis/tradeIcons";
+import { TRADE_ICONS } from "../../../components/requests/tradeIcons";
 import { spacing } from "../../../styles/tokens";
 
 export function TradesField({ control }) {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../components/common";
-import { TRADE_ICONS } from "../../../components/diagnosis/tradeIcons";
+import { TRADE_ICONS } from "../../../components/requests/tradeIcons";
 import { formatDate, formatWeekdayDate, joinDetails, splitAddress } from "../../../utils/format";
 import { formatPrice } from "../../../utils/requestDisplay";
 import { STAGE_TONES } from "../stageTones";
