@@ -9,6 +9,7 @@ import { spacing } from "../../../styles/tokens";
 import { MonthHeading } from "./MonthHeading";
 import { TimelineEntry } from "./TimelineEntry";
 import { groupByMonth } from "./timelineRows";
+import { useListWindow } from "./useListWindow";
 
 // The default keeps the visible rows in place, which would leave a new entry above the viewport.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -29,12 +30,13 @@ export function TimelineList({ entries }) {
   const { isRefreshing, refresh } = useRecordRefresh();
   const rows = useMemo(() => groupByMonth(entries), [entries]);
   const listRef = useRef(null);
+  const windowProps = useListWindow(listRef, rows);
   useScrollToTop(listRef);
 
   return (
     <FlashList
       ref={listRef}
-      data={rows}
+      {...windowProps}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowKind}
