@@ -52,7 +52,8 @@ test("acceptance 7: a receipt with a photo extends the streak, and a skipped day
   await expect(getText(page, "Start a streak")).toBeVisible();
 });
 
-test("keeps a saved photo after a reload", async ({ page, owner }) => {
+test("keeps a saved photo after a reload", async ({ page }) => {
+  await signInToTabs(page, await createOwner());
   await openEntryForm(page);
   await addCameraPhoto(page);
   await saveEntry(page, "Furnace filter");
@@ -153,4 +154,3 @@ test("deletes an entry by swiping, and restores it with Undo", async ({ page, ow
   await waitUntilSynced(page, "Chimney sweep");
   expect(await listOwnEntries(owner)).toMatchObject([{ deletedAt: null, version: 3 }]);
 });
-

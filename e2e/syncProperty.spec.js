@@ -1,7 +1,7 @@
 // Runs the app's real store, without a browser, against the real server over a failing network.
 
 import { expect, test } from "@playwright/test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { pickFields } from "../src/store/record/fieldChanges";
 import {
   selectCurrentHome,

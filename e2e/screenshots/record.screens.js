@@ -1,4 +1,13 @@
-import { getButton, getField, getText, openTab, pickOption } from "../support/actions";
+import testAccounts from "../../dev/testAccounts.json";
+import {
+  getButton,
+  getField,
+  getText,
+  openTab,
+  pickOption,
+  signInToTabs,
+} from "../support/actions";
+import { createOwner } from "../support/api";
 import {
   addCameraPhoto,
   editDescription,
@@ -16,7 +25,8 @@ async function waitForToastToClose(page, text) {
   await expect(getText(page, text)).toHaveCount(0);
 }
 
-test("timeline", async ({ page, sampleOwner }) => {
+test("timeline", async ({ page }) => {
+  await signInToTabs(page, testAccounts.owner);
   await openTab(page, "Timeline");
   await page.getByTestId("timeline-entry").first().waitFor();
   await captureScreen(page, "timeline");
@@ -88,7 +98,8 @@ test("entry form and detail", async ({ page, context, owner, api }) => {
   await captureScreen(page, "photo-viewer");
 });
 
-test("read-only entries", async ({ page, owner }) => {
+test("read-only entries", async ({ page }) => {
+  await signInToTabs(page, await createOwner());
   await openTab(page, "Timeline");
   await getEntryRow(page, "Public record").click();
   await getButton(page, "Add a note").click();

@@ -3,40 +3,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect, useImperativeHandle } from "react";
 import { createFakeBilling } from "../../dev/fakeBilling";
 import { datePicker } from "../../src/services/device/datePicker";
+import { createFakeSignal, createFakeTokenStorage } from "./memoryServices";
 
 export const FAKE_PHOTO = { uri: "file:///cache/photo.jpg", width: 1536, height: 2048 };
-
-/** A subscribable value. `emit(value)` notifies the subscribers. */
-function createFakeSignal(initialValue) {
-  const listeners = new Set();
-  let currentValue = initialValue;
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      if (currentValue !== undefined) {
-        listener(currentValue);
-      }
-      return () => listeners.delete(listener);
-    },
-    emit(value) {
-      currentValue = value;
-      listeners.forEach((listener) => listener(value));
-    },
-  };
-}
-
-function createFakeTokenStorage() {
-  let storedToken = null;
-  return {
-    getToken: async () => storedToken,
-    async setToken(token) {
-      storedToken = token;
-    },
-    async deleteToken() {
-      storedToken = null;
-    },
-  };
-}
 
 function createFakePhotoFiles() {
   const paths = new Set();

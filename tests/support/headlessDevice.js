@@ -12,6 +12,7 @@ import {
   selectRefreshStatus,
   selectSyncError,
 } from "../../src/store/syncQueue/syncQueueSlice";
+import { createFakeSignal, createFakeTokenStorage } from "./memoryServices";
 
 function createMemoryStorage() {
   const values = new Map();
@@ -41,48 +42,27 @@ function createMemoryPhotoFiles() {
   };
 }
 
-function createEventSource(initialValue) {
-  let value = initialValue;
-  const listeners = new Set();
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      listener(value);
-      return () => listeners.delete(listener);
-    },
-    emit(nextValue) {
-      value = nextValue;
-      listeners.forEach((listener) => listener(value));
-    },
-  };
-}
-
 function isIdle(state) {
   return selectRefreshStatus(state) === "done" && !findNextItem(selectItems(state));
 }
 
 /** A phone without screens: the real store over in-memory storage that survives `restart`. */
 export function createHeadlessDevice({ apiUrl = "http://api.test", httpAdapter }) {
-  let token = null;
   const services = {
     apiUrl,
     httpAdapter,
     createId: randomUUID,
     storage: createMemoryStorage(),
     photoFiles: createMemoryPhotoFiles(),
-    connectivity: createEventSource(true),
-    appState: createEventSource(true),
+    connectivity: createFakeSignal(true),
+    appState: createFakeSignal(true),
     imageCache: { clear: async () => {} },
     reminders: { replaceAll: async () => {} },
     storeBilling: {
       addListener: () => ({ remove() {} }),
       getUnfinishedPurchases: async () => [],
     },
-    tokenStorage: {
-      getToken: async () => token,
-      setToken: async (value) => (token = value),
-      deleteToken: async () => (token = null),
-    },
+    tokenStorage: createFakeTokenStorage(),
   };
   let store = createStore(services);
 
