@@ -9,11 +9,15 @@ import { createVendorPattern, listVendors } from "../language/vendors.js";
 import { UnclearInputError } from "../UnclearInputError.js";
 
 const EXCLUSION_PATTERN =
-  /\b(?:exclud(?:e|ing)|except(?: for)?|not (?:counting|including)|other than|besides|apart from|aside from|without|minus|leaving out|but not)\b(.*?)(?=,? (?:how|what)\b|$)/;
+  /\b(?:exclud(?:e|ing)|except(?: for)?|not (?:counting|including)|other than|besides|apart from|aside from|without|minus|leaving out|outside of|ignoring|but(?: not)?)\b(.*?)(?=,? (?:how|what)\b|$)/;
 // "This year than last" means last year.
 const ELLIPTIC_LAST_PATTERN = /\bthis (year|month)\b(.*\b(?:than|vs|versus|or|to|with) last)\W*$/;
 const ALL_TIME_PATTERN =
   /\b(?:(?:of )?all[ -]time|over the years|in all years|since (?:the (?:start|beginning)|(?:i|we) (?:started|began)(?: tracking| logging)?)|lifetime)\b/;
+// In "did I spend over $500", the amount is compared with the total and filters no entry.
+const TOTAL_THRESHOLD_PATTERN = /\b(?:did|have) (?:i|we) (?:spen[dt]|pa(?:y|id)) (?:more|less|over|under|at least)\b/;
+const COURTESY_PATTERN =
+  /^(?:[\s,.!]|(?:so|ok|okay|hey|hi|please|(?:can|could) you|(?:tell|remind) me|check|look up|find out|do you know|(?:id|i would) like to know|i (?:want|need) to know)\b)+/;
 const LIMIT_PATTERN = new RegExp(
   `\\b(?<=(?:top|last|latest|first) )(?!a\\b|one\\b)(${COUNT})\\b|\\b(?!a\\b)(${COUNT})(?= (?:most|biggest|largest|cheapest|latest|newest|oldest|priciest)\\b)`,
 );
@@ -76,7 +80,8 @@ export function extractFilters(record, question) {
     throw new UnclearInputError("I can look up one company at a time. Which one do you mean?");
   }
 
-  const text = normalizeQuestion(vendors.rest).replace(ELLIPTIC_LAST_PATTERN, "this $1$2 $1");
+  const text = normalizeQuestion(vendors.rest).replace(COURTESY_PATTERN, "").replace(/\bthe damage\b(?= (for|in|on|so far)\b)/, "the total")
+.replace(ELLIPTIC_LAST_PATTERN, "this $1$2 $1");
   const cost = findCostRange(text)?.phrase;
   const { periods, rest } = findPeriods(
     text.replace(cost ?? "", "").replace(ALL_TIME_PATTERN, ""),
@@ -92,8 +97,8 @@ export function extractFilters(record, question) {
       .replace(/^[^\p{L}\p{N}]+| $/gu, ""),
     periods,
     vendor: vendors.names[0],
-    cost,
-    excluding,
+        cost: TOTAL_THRESHOLD_PATTERN.test(text) && !/\b(any|single|one)/.test(text) ? undefined : cost,
+ excluding,
     limit: limitText && parseCount(limitText),
   };
 }

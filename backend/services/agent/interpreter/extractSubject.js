@@ -1,7 +1,7 @@
 import { removeFiller } from "../language/fillerWords.js";
 import { UnclearInputError } from "../UnclearInputError.js";
 
-const CONJUNCTION_PATTERN = /^(and|or|plus|but|than|vs|versus|then)$/;
+const CONJUNCTION_PATTERN = /^(and|or|plus|than|vs|versus|then)$/;
 // A comma inside a list: "roof, gutters and furnace".
 const LIST_COMMA_PATTERN = /,(?=(?: \w+){1,3}(?:, \w+| and | or ))/g;
 

@@ -1,4 +1,4 @@
-const SPEND = String.raw`\b(spen[dt]|spending|pa(y|id|ying)|costs?|costing|charged?|expenses?|bills?|invested|sunk|shelled|money)\b`;
+const SPEND = String.raw`\b(spen[dt]|spending|pa(y|id|ying)|costs?|costing|charged?|expenses?|bills?|invested|sunk|shelled|money|price|tally|outlay|forked|set (me|us) back)\b`;
 const PAST_SPEND = String.raw`\b(spen[dt]|spending|pa(y|id)|charged?|expenses?)\b|\b(did|has|have)\b.*\bcost\b`;
 const VENDOR = "compan(y|ies)|contractors?|vendors?|stores?|business(es)?|pros?";
 const REPLACE = String.raw`\b(replac\w+|new (?!entr))`;
@@ -15,7 +15,9 @@ const RANK_WORDS = "single largest biggest most least expensive costly highest l
 export const ENTRY_WORDS = `spend spent spending pay paid paying payment payments cost costs costing
   charge charged charges expense expenses bill bills billed price invested invest put sunk shelled
   buy bought purchase purchased purchases run ran set add adds added end ended owned visit visits
-  project projects transaction transactions activity cash`;
+  project projects transaction transactions activity cash crew folks people man tech technician tally
+  outlay dropped drop forked wasted blown blew take took problem problems issue issues
+  trouble needed place`;
 
 function defineIntent(name, pattern, { words = "", input = {}, unless } = {}) {
   const patterns = [pattern].flat().map((source) => new RegExp(source));
@@ -52,11 +54,11 @@ export const INTENTS = [
   defineIntent("get_score_advice", /\b(score|streak|todays win|(more|earn|get|gain) points)\b/, {
     words: `score streak current raise improve boost increase better higher bump points point earn
       gain more low why not should best way ways fastest quickest easiest tips advice help right
-      long days day win s good doing bring need and next explain calculated`,
+      long days day win s good doing bring need and next explain calculated most biggest quick fast gains move increase increases improving raising boosting low lower holding keeping high stand standing rating`,
   }),
-  defineIntent("list_diagnoses", /\bdiagnos(is|es|ed)\b/, {
+  defineIntent("list_diagnoses", /\bdiagnos(is|es|ed)\b|\b(app|you) (say|said|think|thought) (was|is) wrong\b/, {
     words: `diagnosis diagnoses diagnosed last latest past previous recent recently most problem
-      problems issue issues result results run ran wrong said app earlier`,
+      problems issue issues result results run ran wrong said think thought app earlier`,
     unless: /\b(free|left|remaining|credits?)\b/,
   }),
   defineIntent("list_warranties", /warrant(y|ies)|guarantee|\bcovered\b/, {
@@ -76,7 +78,7 @@ export const INTENTS = [
 
   defineHomeFact(
     "yearBuilt",
-    /\b(built|constructed)\b|\b(how old is|age of) (my|the|our|this) (house|home|place)\b/,
+    /\b(built|constructed)\b|\bwhat year is (my|the|our|this) (house|home)\b|\b(how old is|age of) (my|the|our|this) (house|home|place)\b/,
     "built constructed year old age place",
   ),
   defineHomeFact(
@@ -98,6 +100,9 @@ export const INTENTS = [
   ),
   defineHomeFact("address", /\baddress\b/, "address"),
 
+    defineIntent("list_vendors", /^who (should|do|can) (i|we) (call|use|hire|contact)\b/, {
+    words: `${VENDOR_WORDS} should contact`,
+  }),
   defineIntent("list_due_tasks", /\b(overdue|past due|behind|late on|missed)\b/, {
     input: { status: "overdue" },
     words: "overdue past due behind late missed task tasks chores right",
@@ -113,15 +118,15 @@ export const INTENTS = [
   defineIntent(
     "forecast_replacements",
     [
-      `${REPLACE}|\\b(budget|save|saving|set(ting)? aside|forecasts?|lifespan|life|wear out|give out|die|fail)\\b|\\b(will|should|does|to) .*\\blast\\b|\\b(left|longer)\\b|\\bbig (expenses|costs)\\b`,
-      /\b(will|would|should|needs?|due|next|soon|time to|going to|have to|upcoming|coming|forecasts?|expect\w*|lifespan|life|left|longer|budget|cost to|does)\b/,
+      `${REPLACE}|\\b(budget|save|saving|set(ting)? aside|forecasts?|lifespan|life|wear out|give out|die|fail|last legs)\\b|\\b(will|should|does|to) .*\\blast\\b|\\b(left|longer)\\b|\\bbig (expenses|costs)\\b`,
+      /\b(will|would|should|needs?|due|next|soon|time to|going to|have to|upcoming|coming|forecasts?|expect\w*|lifespan|life|left|longer|budget|cost to|does|last legs)\b/,
     ],
     {
       words: `${SYSTEM_WORDS} replace replaced replacing replacement replacements need needs due next
         soon first upcoming coming forecast forecasts expect expected expectancy lifespan life left
         longer long last budget budgeting save saving set setting aside wear die fail cost costs big
         expenses plan planning likely remaining before until end useful repairs future might per
-        each month monthly ought more`,
+        each month monthly ought more legs near nearing close almost probably estimate estimated ready`,
       unless: /\b(did|spent|paid|was|were)\b|\b(has|have) (?!to).*\bcost\b/,
     },
   ),
@@ -136,16 +141,20 @@ export const INTENTS = [
   ),
   defineIntent(
     "get_system_age",
-    /\b(how (many years )?old|ages?|health|healthy|condition|shape|install(ation)? (year|date)|(oldest|newest) (system|appliance)|worr(y|ied))\b|\b(is|are) .*\b(oldest|newest|old|ok|okay)\W*$|^hows? (is |are )?(my|the|our)\b|\b(when|what year) .*\b(installed|install|put in|buy|bought|purchased?)\b/,
+    /\b(how (many years )?olds?|ages?|health|healthy|condition|shape|status|install(ation)? (year|date)|(oldest|newest) (system|appliance)|worr(y|ied))\b|\b(is|are) .*\b(oldest|newest|old|ok|okay)\W*$|^hows? (is |are )?(my|the|our)\b|\b(when|what year) .*\b(installed|install|put in|buy|bought|purchased?)\b/,
     {
-      words: `${SYSTEM_WORDS} old age ages health healthy condition shape oldest newest good bad poor
-        worst doing holding hows worry worried kind too`,
+      words: `${SYSTEM_WORDS} old olds age ages health healthy condition shape oldest newest good bad poor
+        worst status doing holding hows worry worried kind too`,
       unless: `${PAST_SPEND}|\\b(last|entry|filters?)\\b`,
     },
   ),
 
-  defineIntent(
-    "average_spending",
+  defineIntent("get_system_age", /\b(how many|what|which|list|show)( are| all| me| of| my| the)* (appliances|systems)( (do|does|are|have)\b|\W*$)/, {
+    words: "own tagged tracked tracking",
+    unless: `${SPEND}|\\b(repair|fix|servic|replac)`,
+  }),
+
+  defineIntent("average_spending",
     [
       /\b(average|avg|typical(ly)?|usually)\b|\b(spend|cost).* (a|per) (month|year)\b/,
       /\bmonth(ly)?\b/,
@@ -222,7 +231,7 @@ export const INTENTS = [
       words: "last latest most recent recently newest long since ago days weeks months years and",
     },
   ),
-  defineIntent("total_spending", `\\bhow much\\b|\\btotal\\b|\\b(add|sum) up\\b|${SPEND}`, {
+    defineIntent("total_spending", `\\bhow much\\b|\\b(totals?|sum|add up)\\b|${SPEND}`, {
     unless: /^(when|show|list|which|find|any)\b(?!.*\b(total|spending|how much)\b)/,
   }),
   defineIntent(

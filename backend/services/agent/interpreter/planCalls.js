@@ -5,8 +5,7 @@ import { UnclearInputError } from "../UnclearInputError.js";
 import { extractFilters, mergeAdjacentPeriods } from "./extractFilters.js";
 import { extractSubject } from "./extractSubject.js";
 import {
-  continueCall,
-  isContinuation,
+  continueCall, hasPronoun, isContinuation,
   omitUndefined,
   resolveReference,
   resolveRelativePeriod,
@@ -17,7 +16,10 @@ const MAX_PERIOD_COUNT = 4;
 const DEFAULT_RANKING_LENGTH = 5;
 const PLURAL_PATTERN =
   /\b(entries|repairs|expenses|costs|jobs|purchases|receipts|bills|things|items|projects)\b/;
-const BARE_CONTINUATION_PATTERN = /^(ok(ay)?\W+)?(and )?(what|how) about\b|^same for\b/;
+const CONTINUATION_LEAD_PATTERN = /^(and )?((what|how) about\b ?|same for )?/;
+const LATEST_PATTERN = /\b(last|latest|recent|recently|newest)\b/;
+const WHOLE_RECORD_PATTERN =
+  /\b(spen[dt]|spending|paid|total|sum|much\W*$|costs?|expenses|put|invested|all|everything|entries|records?|history|timeline|logged|done|recent|recently|lately)\b/;
 const SYMPTOM_PATTERN =
   /\b(is|are|keeps?|wont|isnt|doesnt|has|have|not|stopped|makes?|smells?|theres)\b|ing\b/;
 
@@ -72,7 +74,7 @@ function planFragment(question, filters, previousCall) {
   if (!isFollowUp && SYMPTOM_PATTERN.test(rest) && findGuides(question).length > 0) {
     return { name: "find_guide", input: { query: question } };
   }
-  const topic = extractSubject(rest, "same only");
+  const topic = extractSubject(rest, `same only ${ENTRY_WORDS}`);
   const input = { ...topic, vendor, cost, excluding };
   if (isFollowUp && previousCall.name === "find_guide")
     return { name: "find_guide", input: { query: question } };
@@ -86,6 +88,14 @@ function planFragment(question, filters, previousCall) {
   return isSearch ? { name: "search_entries", input: omitUndefined(input) } : null;
 }
 
+/** "When was it?" with nothing to refer to is not a question about the latest entry. */
+function lacksObject({ name, input }, { rest, periods }) {
+  if (Object.keys(input).length > 0 || periods.length > 0) return false;
+  if (name === "find_last_service") return !LATEST_PATTERN.test(rest) || hasPronoun(rest);
+  if (name === "total_spending") return !WHOLE_RECORD_PATTERN.test(rest);
+  return name === "search_entries" && !WHOLE_RECORD_PATTERN.test(rest);
+}
+
 function planCall(question, filters, previousCall) {
   const { rest, periods } = filters;
   if (
@@ -95,22 +105,15 @@ function planCall(question, filters, previousCall) {
   ) {
     return continueCall(previousCall, { period: "all time" });
   }
-  const intentText = rest
-    .replace(BARE_CONTINUATION_PATTERN, "")
-    .replace(
-      /^(\W|and\b|so\b|ok(ay)?\b|hey\b|hi\b|please\b|(can|could) you (tell|remind) me\b|(tell|remind) me\b|do you know\b)+/,
-      "",
-    );
+  const intentText = rest.replace(CONTINUATION_LEAD_PATTERN, "");
   const intent = INTENTS.find(({ matches }) => matches(intentText));
   if (!intent) return planFragment(question, filters, previousCall);
   if (intent.name === "find_guide") return { name: intent.name, input: { query: question } };
 
   const call = applyLimit({ name: intent.name, input: readIntentInput(intent, filters) }, filters);
-  return resolveReference(
-    call,
-    rest,
-    previousCall?.name === "draft_entry" ? undefined : previousCall,
-  );
+  const referent = previousCall?.name === "draft_entry" ? undefined : previousCall;
+  const resolvedCall = resolveReference(call, rest, referent);
+  return lacksObject(resolvedCall, filters) ? null : resolvedCall;
 }
 
 /**

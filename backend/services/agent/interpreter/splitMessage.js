@@ -1,4 +1,4 @@
-import { findTopics, listStems } from "../language/terms.js";
+import { findTopics, listRequiredTerms, listStems, toTerm } from "../language/terms.js";
 import { TOPICS } from "../language/vocabulary.js";
 import { hasPronoun } from "./followUps.js";
 
@@ -12,7 +12,7 @@ function extractPreamble(text) {
   const [, preamble, question] = PREAMBLE_PATTERN.exec(text) ?? [];
   if (!preamble) return { rest: text };
   const topics = [...new Set(findTopics(listStems(preamble)))];
-  if (topics.length === 1 && hasPronoun(question.toLowerCase())) {
+  if (topics.length === 1 && listRequiredTerms(listStems(preamble)).includes(toTerm(topics[0])) && hasPronoun(question.toLowerCase())) {
     const subject = TOPICS[topics[0]].names.split(",")[0];
     return { rest: question, impliedCall: { name: "search_entries", input: { subject } } };
   }

@@ -46,6 +46,8 @@ export function foldText(text) {
 export function normalizeQuestion(text) {
   return foldText(text)
     .replace(/\ba\/c\b/g, "ac")
+    .replace(/\btune[ -]up/g, "tuneup")
+    .replace(/\b(?:look(?:ed)?|a look) at\b(?! (?:my|the) (?:record|entries|history))/g, "serviced")
     .replace(
       /\b(?:heating (?:and|or) (?:cooling|air conditioning|air|ac)|heating\/cooling)\b/g,
       "hvac",

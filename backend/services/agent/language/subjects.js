@@ -41,8 +41,7 @@ function shareObject(alternatives) {
   const objectTerms = alternatives
     .find(({ terms }) => terms.some(isAction) && !terms.every(isAction))
     ?.terms.filter((term) => !isAction(term));
-  return alternatives.map(({ stems, terms }) => ({
-    stems,
+  return alternatives.map(({ stems, terms, label }) => ({ stems, label,
     terms: objectTerms && terms.every(isAction) ? [...terms, ...objectTerms] : terms,
   }));
 }
@@ -83,6 +82,12 @@ export function removeActions(subject) {
     .map(({ stems, terms }) => ({ stems, terms: terms.filter((term) => !isAction(term)) }))
     .filter(({ terms }) => terms.length > 0);
   return { ...subject, alternatives };
+}
+
+/** Any one of the subject's words, other than a kind of work. */
+export function loosenSubject(subject) {
+  const terms = removeActions(subject).alternatives.flatMap((alternative) => alternative.terms);
+  return { ...subject, alternatives: terms.map((term) => ({ stems: [], terms: [term] })) };
 }
 
 /** "furnace serviced" becomes "furnace". */

@@ -112,7 +112,10 @@ export const SYNONYMS = {
   paint: "paint, painter, repaint",
   pressure_washer: "pressure washer, power washer",
   range_hood: "range hood",
-  tune_up: "tune up, tuneup, tune",
+  remodel: "remodel, renovate, renovation, reno",
+ remove: "remove, removal",
+ treat: "treat, treatment",
+ tune_up: "tune up, tuneup, tune",
 };
 
 /** Subtypes whose topic has another key. */

@@ -8,15 +8,17 @@ import { removeFiller } from "../language/fillerWords.js";
 import { normalizeQuestion } from "../language/normalizeText.js";
 import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
 import { matchesSubject, parseSubject } from "../language/subjects.js";
-import { createTermReader } from "../language/terms.js";
+import { createTermReader, listStems } from "../language/terms.js";
 import { createGuideLink } from "./links.js";
 import { formatList, formatPriceRange, joinWords } from "./wording.js";
 
 const GUIDE_COUNT = 3;
+const MIN_PREFIX_LENGTH = 4;
 const MAX_QUERY_WORD_COUNT = 12;
 const REQUEST_WORDS = `guide guides steps step instructions diy myself fix fixing repair repairing
   replace change clean stop rid deal handle should why keeps keep wont not help cost costs price
-  fair typical typically usually and or if best way`;
+  fair typical typically usually and or if best way reset relight patch tighten adjust seal remove
+  prevent troubleshoot install`;
 
 function describePrice(issue, home) {
   const { priceLowCents, priceHighCents } = estimateLocalPrice(issue, home.state);
@@ -58,14 +60,21 @@ export const listPastDiagnoses = {
   },
 };
 
+/** The guide search matches prefixes, which would read "car" as "carbon monoxide". */
+function searchWord(word) {
+  const guides = searchGuides(word);
+  if (word.length >= MIN_PREFIX_LENGTH) return guides;
+  return guides.filter(({ name, summary }) => listStems(`${name} ${summary}`).includes(word));
+}
+
 /** The issue that the symptoms decide, or else the guides that have every word of the query. */
 export function findGuides(query) {
   const diagnosis = diagnoseSymptoms({ text: query, photoText: "", systems: [], answers: [] });
   if (diagnosis.status === "done") return [findIssue(diagnosis.issueCodes[0])];
 
-  const words = removeFiller(normalizeQuestion(query), REQUEST_WORDS);
+  const words = removeFiller(normalizeQuestion(query).replace(/\bunclog\w*/, "clog"), REQUEST_WORDS);
   if (words.length === 0 || words.length > MAX_QUERY_WORD_COUNT) return [];
-  const guidesByWord = words.map(searchGuides);
+  const guidesByWord = words.map(searchWord);
   return searchGuides(words.join(" "))
     .filter((issue) => guidesByWord.every((guides) => guides.includes(issue)))
     .slice(0, GUIDE_COUNT);

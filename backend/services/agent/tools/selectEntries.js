@@ -1,7 +1,7 @@
 import { findCostRange } from "../language/amounts.js";
 import { foldText } from "../language/normalizeText.js";
 import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
-import { matchesSubject, parseSubject, removeActions } from "../language/subjects.js";
+import { matchesSubject, parseSubject, loosenSubject } from "../language/subjects.js";
 import { createTermReader } from "../language/terms.js";
 import { createVendorPattern, getVendorKey, listVendors } from "../language/vendors.js";
 import { UnclearInputError } from "../UnclearInputError.js";
@@ -39,8 +39,20 @@ function createPeriodCondition(record, phrase) {
   return { period, label: describePeriod(period), test: ({ date }) => isInPeriod(date, period) };
 }
 
+/** In a list, a part that was misread would silently add nothing to a total. */
+function assertEveryPartMatches(record, { alternatives }) {
+  if (alternatives.length === 1) return;
+  const unmatched = alternatives.find(
+    (alternative) => !record.entries.some(createSubjectTest(record, { alternatives: [alternative] })),
+  );
+  if (unmatched) {
+    throw new UnclearInputError(`I found no entries for ${unmatched.label}. Ask again without it.`);
+  }
+}
+
 function createSubjectCondition(record, text) {
   const subject = parseSubject(text);
+  assertEveryPartMatches(record, subject);
   return { subject, label: subject.label, test: createSubjectTest(record, subject) };
 }
 
@@ -126,7 +138,7 @@ export function describeNoEntries(record, selection) {
   const text = `${joinWords("I found no entries", selection.describe("for"))} in your record.`;
   if (!selection.subject) return { text };
 
-  const isRelated = createSubjectTest(record, removeActions(selection.subject));
+  const isRelated = createSubjectTest(record, loosenSubject(selection.subject));
   const related = record.entries.filter(
     (entry) => entry.type !== "public_record" && isRelated(entry),
   );

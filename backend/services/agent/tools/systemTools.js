@@ -33,7 +33,7 @@ export const describeSystemAge = {
     const oldestFirst = systems.toSorted(
       (first, second) => getSortYear(first) - getSortYear(second),
     );
-    const result = describeEachSystem("From oldest to newest:", oldestFirst, (system) =>
+    const result = describeEachSystem(`Your record has ${systems.length}, from oldest to newest:`, oldestFirst, (system) =>
       describeAge(system, record.today),
     );
     return subject && !oldestFirst[0].installYear

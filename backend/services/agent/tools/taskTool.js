@@ -1,7 +1,7 @@
 import { getActiveTasks, groupTasks, isRecurringTask } from "@homestamp/domain/tasks";
 import { formatCount, formatDate } from "../../../views/passport/format.js";
 import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
-import { matchesSubject, parseSubject, removeActions } from "../language/subjects.js";
+import { matchesSubject, parseSubject, removeActionWords } from "../language/subjects.js";
 import { createTermReader } from "../language/terms.js";
 import { createTaskLink } from "./links.js";
 import { formatList, joinWords } from "./wording.js";
@@ -15,15 +15,21 @@ function describeTask(task, today) {
   return joinWords(`${task.title}: ${due}`, isRecurringTask(task) && `(${describeInterval(task)})`);
 }
 
-/** Prefers tasks that also name the kind of work, as "Service the furnace" does. */
-function filterBySubject(record, tasks, subject) {
+function filterBySubject(record, tasks, text) {
+  const subject = parseSubject(text);
   const readTerms = createTermReader(record.systems);
-  const filterTasks = (required) =>
-    tasks.filter((task) =>
-      matchesSubject(readTerms({ ...task, description: task.title }), required),
-    );
-  const exactTasks = filterTasks(subject);
-  return exactTasks.length > 0 ? exactTasks : filterTasks(removeActions(subject));
+  const isMatch = (task) => matchesSubject(readTerms({ ...task, description: task.title }), subject);
+  return { tasks: tasks.filter(isMatch), topic: `for ${subject.label}` };
+}
+
+/** With no task for "service the furnace", the furnace's other tasks are the answer. */
+function selectTasks(record, subjectText) {
+  const activeTasks = getActiveTasks(record.tasks);
+  if (!subjectText) return { tasks: activeTasks };
+  const selection = filterBySubject(record, activeTasks, subjectText);
+  const objectText = removeActionWords(subjectText);
+  if (selection.tasks.length > 0) return selection;
+  return objectText ? filterBySubject(record, activeTasks, objectText) : { tasks: activeTasks };
 }
 
 function chooseTasks(tasks, { subject, period, status }, today) {
@@ -51,10 +57,7 @@ export const listDueTasks = {
   },
   run(record, input) {
     const { today } = record;
-    const subject = input.subject && parseSubject(input.subject);
-    const activeTasks = getActiveTasks(record.tasks);
-    const tasks = subject ? filterBySubject(record, activeTasks, subject) : activeTasks;
-    const topic = subject && `for ${subject.label}`;
+    const { tasks, topic } = selectTasks(record, input.subject);
     if (tasks.length === 0)
       return { text: `${joinWords("You have no tasks", topic)} in your record.` };
 
@@ -68,9 +71,10 @@ export const listDueTasks = {
       const text = formatList(`${heading}:`, due, (task) => describeTask(task, today));
       return { text, links: due.map(createTaskLink) };
     }
+    const nextTask = tasks.find(({ dueOn }) => dueOn >= today) ?? tasks[0];
     return {
-      text: `${joinWords("Nothing", topic, `is ${scope}`)}. Next is ${describeTask(tasks[0], today)}.`,
-      links: [createTaskLink(tasks[0])],
+      text: `${joinWords("Nothing", topic, `is ${scope}`)}.\nNext: ${describeTask(nextTask, today)}.`,
+      links: [createTaskLink(nextTask)],
     };
   },
 };

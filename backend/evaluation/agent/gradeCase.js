@@ -1,0 +1,23 @@
+import { answerQuestion } from "../../services/agent/interpreter/answerQuestion.js";
+import { SAMPLE_RECORD } from "./sampleRecord.js";
+
+const REFUSAL_PATTERN = /^I (found no|can't|couldn't|didn't understand|can (compare|look|leave|list|add))/;
+
+/**
+ * Asks a question about the sample record.
+ * @param {object} testCase
+ * @param {string} [testCase.after] A question to ask first, for a follow-up.
+ * @param {string[]} testCase.expected Texts that the answer, or its draft as JSON, must contain.
+ *   Empty when the record has no answer.
+ * @returns `outcome` is "declined" when the agent said that it had no answer although the record
+ *   has one, and "wrong" for any other miss.
+ */
+export function gradeCase({ question, after, expected }) {
+  const previousCall = after && answerQuestion(SAMPLE_RECORD, after).toolCall;
+  const { text, draft } = answerQuestion(SAMPLE_RECORD, question, previousCall);
+  const answerText = draft ? JSON.stringify(draft) : text;
+  const isRefusal = REFUSAL_PATTERN.test(text);
+  const isRight = expected.length > 0 ? expected.every((part) => answerText.includes(part)) : isRefusal;
+  const missOutcome = isRefusal ? "declined" : "wrong";
+  return { question, answerText, outcome: isRight ? "right" : missOutcome };
+}

@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto";
+import { getButton, getField, getText } from "../support/actions";
+import { openAgentWithPlus, sendMessage } from "../support/agent";
+import { expect, test } from "../support/fixtures";
+import { captureScreen } from "../support/screenshots";
+
+const MESSAGES_URL = "**/agent/messages*";
+const LAST_YEAR = new Date().getFullYear() - 1;
+const ENTRIES = [
+  ["02-03", "repair", "Furnace igniter", 21400],
+  ["10-08", "inspection", "Furnace tune-up", 17900],
+  ["12-12", "receipt", "Furnace filters", 4500],
+  ["03-11", "repair", "Replaced the kitchen faucet and both of the shutoff valves under the sink", 32500],
+  ["05-09", "repair", "Gutter cleaning", 15000],
+  ["08-19", "repair", "Stained the deck", 64000],
+];
+
+async function addEntries({ api, home }) {
+  for (const [day, type, description, costCents] of ENTRIES) {
+    const entry = { date: `${LAST_YEAR}-${day}`, type, description, costCents };
+    await api.post("/entries", { id: randomUUID(), homeId: home.id, ...entry });
+  }
+}
+
+async function captureWithText(page, text, name) {
+  await expect(getText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test("a chat", async ({ page, owner }) => {
+  await addEntries(owner);
+  await openAgentWithPlus(page, owner);
+  await captureWithText(page, "Try asking", "agent-empty");
+
+  await sendMessage(page, "What did I spend on the furnace last year?");
+  await sendMessage(page, "I cleaned the gutters yesterday, $120");
+  await captureWithText(page, "Shall I add it?", "agent-draft");
+
+  await getButton(page, "Add entry").click();
+  await sendMessage(page, "Show me everything from last year");
+  await captureWithText(page, "2 more", "agent-list");
+
+  await owner.api.post("/dev/plan", { plan: "free" });
+  await page.reload();
+  await captureWithText(page, "New questions need Plus.", "agent-plus-ended");
+});
+
+test("sending, failed and offline", async ({ page, context, owner }) => {
+  await openAgentWithPlus(page, owner);
+  await sendMessage(page, "How can I raise my score?");
+  await expect(getText(page, /Your Home Score is/)).toBeVisible();
+
+  const heldRoute = new Promise((resolve) => page.route("**/agent/messages", resolve));
+  await sendMessage(page, "How old is my roof?");
+  await captureWithText(page, "Checking your record", "agent-sending");
+
+  await (await heldRoute).abort();
+  await captureWithText(page, "Not sent", "agent-failed");
+
+  await context.setOffline(true);
+  await captureWithText(page, "needs a connection", "agent-offline");
+});
+
+test("loading and error", async ({ page, owner: _owner }) => {
+  const heldRoute = new Promise((resolve) => page.route(MESSAGES_URL, resolve));
+  await getButton(page, /Home Agent/).click();
+  await expect(getField(page, "Ask about your home")).toBeVisible();
+  await captureScreen(page, "agent-loading");
+
+  const headers = { "Access-Control-Allow-Origin": "*" };
+  await (await heldRoute).fulfill({ status: 500, headers, json: { code: "internal_error" } });
+  await captureWithText(page, "Retry", "agent-error");
+});
+
+test("a free account", async ({ page, owner: _owner }) => {
+  await getButton(page, /Home Agent/).click();
+  await captureWithText(page, "Get Plus to ask", "agent-free");
+
+  await sendMessage(page, "I smell gas near the stove");
+  await captureWithText(page, "how to make it safe", "agent-hazard");
+});
