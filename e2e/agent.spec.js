@@ -10,7 +10,10 @@ async function listOwnEntries({ api, home }) {
   return items.filter((entry) => entry.source === "owner");
 }
 
-test("a sentence becomes an entry on the timeline once it is confirmed", async ({ page, owner }) => {
+test("a sentence becomes an entry on the timeline once it is confirmed", async ({
+  page,
+  owner,
+}) => {
   await openAgentWithPlus(page, owner);
   await sendMessage(page, GUTTERS_REPORT);
   await expect(getText(page, /Roof · \$120\.00/)).toBeVisible();
@@ -22,11 +25,18 @@ test("a sentence becomes an entry on the timeline once it is confirmed", async (
   await openTab(page, "Timeline");
 
   await expect(getButton(page, /Cleaned the gutters/).first()).toBeVisible();
-  await expect.poll(() => listOwnEntries(owner)).toMatchObject([{ description: "Cleaned the gutters", costCents: 12000 }]);
+  await expect
+    .poll(() => listOwnEntries(owner))
+    .toMatchObject([{ description: "Cleaned the gutters", costCents: 12000 }]);
 });
 
 test("an answer opens the entry behind it", async ({ page, owner }) => {
-  const entry = { type: "repair", date: "2025-02-03", description: "Furnace igniter", costCents: 21400 };
+  const entry = {
+    type: "repair",
+    date: "2025-02-03",
+    description: "Furnace igniter",
+    costCents: 21400,
+  };
   await owner.api.post("/entries", { id: randomUUID(), homeId: owner.home.id, ...entry });
   await openAgentWithPlus(page, owner);
 
@@ -36,7 +46,10 @@ test("an answer opens the entry behind it", async ({ page, owner }) => {
   await expect(getButton(page, /^Edit/)).toBeVisible();
 });
 
-test("a free account buys Plus and keeps the question that it typed", async ({ page, owner: _owner }) => {
+test("a free account buys Plus and keeps the question that it typed", async ({
+  page,
+  owner: _owner,
+}) => {
   await getButton(page, /Home Agent/).click();
   await sendMessage(page, "How can I raise my score?");
 

@@ -10,7 +10,12 @@ const ENTRIES = [
   ["02-03", "repair", "Furnace igniter", 21400],
   ["10-08", "inspection", "Furnace tune-up", 17900],
   ["12-12", "receipt", "Furnace filters", 4500],
-  ["03-11", "repair", "Replaced the kitchen faucet and both of the shutoff valves under the sink", 32500],
+  [
+    "03-11",
+    "repair",
+    "Replaced the kitchen faucet and both of the shutoff valves under the sink",
+    32500,
+  ],
   ["05-09", "repair", "Gutter cleaning", 15000],
   ["08-19", "repair", "Stained the deck", 64000],
 ];

@@ -1,7 +1,8 @@
 import { answerQuestion } from "../../services/agent/interpreter/answerQuestion.js";
 import { SAMPLE_RECORD } from "./sampleRecord.js";
 
-const REFUSAL_PATTERN = /^I (found no|can't|couldn't|didn't understand|can (compare|look|leave|list|add))/;
+const REFUSAL_PATTERN =
+  /^I (found no|can't|couldn't|didn't understand|can (compare|look|leave|list|add))/;
 
 /**
  * Asks a question about the sample record.
@@ -17,7 +18,8 @@ export function gradeCase({ question, after, expected }) {
   const { text, draft } = answerQuestion(SAMPLE_RECORD, question, previousCall);
   const answerText = draft ? JSON.stringify(draft) : text;
   const isRefusal = REFUSAL_PATTERN.test(text);
-  const isRight = expected.length > 0 ? expected.every((part) => answerText.includes(part)) : isRefusal;
+  const isRight =
+    expected.length > 0 ? expected.every((part) => answerText.includes(part)) : isRefusal;
   const missOutcome = isRefusal ? "declined" : "wrong";
   return { question, answerText, outcome: isRight ? "right" : missOutcome };
 }

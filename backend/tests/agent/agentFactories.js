@@ -14,7 +14,12 @@ export async function createPlusOwner(server) {
 }
 
 export function postMessage(owner, text, fields) {
-  return owner.post("/agent/messages", { id: randomUUID(), homeId: owner.home.id, text, ...fields });
+  return owner.post("/agent/messages", {
+    id: randomUUID(),
+    homeId: owner.home.id,
+    text,
+    ...fields,
+  });
 }
 
 export function createMessage(owner, text, fields) {
@@ -27,7 +32,13 @@ export async function listMessages(client, homeId = client.home.id) {
 
 /** The sample record with other entries, which are listed newest first. */
 export function buildRecord(entries, fields) {
-  const defaults = { type: "repair", date: "2026-06-01", costCents: null, vendor: null, systemId: null };
+  const defaults = {
+    type: "repair",
+    date: "2026-06-01",
+    costCents: null,
+    vendor: null,
+    systemId: null,
+  };
   const rows = entries.map((entry, index) => ({ id: `entry-${index}`, ...defaults, ...entry }));
   return { ...SAMPLE_RECORD, entries: rows, ...fields };
 }

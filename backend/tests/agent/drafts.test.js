@@ -40,7 +40,9 @@ test("says which day it used when only a month was given", () => {
 });
 
 test("takes a new vendor's name from the sentence", () => {
-  expect(askQuestion("Paid Ace Plumbing $200 to fix the sewer line").draft.vendor).toBe("Ace Plumbing");
+  expect(askQuestion("Paid Ace Plumbing $200 to fix the sewer line").draft.vendor).toBe(
+    "Ace Plumbing",
+  );
 });
 
 test("applies a correction to the previous draft", () => {

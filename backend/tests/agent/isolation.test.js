@@ -3,7 +3,13 @@ import { setPlan } from "../billing/billingFactories.js";
 import { createEntry, createHome } from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 import { createSale } from "../transfers/transferFactories.js";
-import { createMessage, createPlusOwner, listMessages, postMessage, TOTAL_QUESTION } from "./agentFactories.js";
+import {
+  createMessage,
+  createPlusOwner,
+  listMessages,
+  postMessage,
+  TOTAL_QUESTION,
+} from "./agentFactories.js";
 
 const server = useTestServer();
 
@@ -71,7 +77,9 @@ describe("after a transfer", () => {
   });
 
   test("the seller's chat is deleted", async () => {
-    const rows = await server.database.query("SELECT id FROM agent_exchanges WHERE home_id = $1", [sale.seller.home.id]);
+    const rows = await server.database.query("SELECT id FROM agent_exchanges WHERE home_id = $1", [
+      sale.seller.home.id,
+    ]);
 
     expect(rows).toEqual([]);
   });

@@ -4,7 +4,13 @@ import { createDiagnosis } from "../diagnoses/diagnosisFactories.js";
 import { getBody } from "../support/apiClient.js";
 import { createEntry, createOwner } from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
-import { createMessage, createPlusOwner, listMessages, postMessage, TOTAL_QUESTION } from "./agentFactories.js";
+import {
+  createMessage,
+  createPlusOwner,
+  listMessages,
+  postMessage,
+  TOTAL_QUESTION,
+} from "./agentFactories.js";
 
 const server = useTestServer();
 const GUTTERS_REPORT = "I cleaned the gutters yesterday, $120";
@@ -38,7 +44,11 @@ describe("an answer", () => {
   });
 
   test("continues the previous question", async () => {
-    await createEntry(owner, { description: "Furnace igniter", date: "2025-02-03", costCents: 21400 });
+    await createEntry(owner, {
+      description: "Furnace igniter",
+      date: "2025-02-03",
+      costCents: 21400,
+    });
     await createEntry(owner, { description: "Roof patch", date: "2025-04-01", costCents: 5000 });
     await createMessage(owner, "What did I spend on the furnace last year?");
 
@@ -104,7 +114,9 @@ describe("the chat", () => {
   test("stores one answer for concurrent repeats of an id", async () => {
     const fields = { id: randomUUID() };
 
-    const answers = await Promise.all([1, 2, 3].map(() => createMessage(owner, GUTTERS_REPORT, fields)));
+    const answers = await Promise.all(
+      [1, 2, 3].map(() => createMessage(owner, GUTTERS_REPORT, fields)),
+    );
 
     expect(answers).toEqual(Array(3).fill((await listMessages(owner))[0]));
   });
@@ -116,7 +128,9 @@ describe("the chat", () => {
 
     const { items } = await getBody(owner.get(`${url}&cursor=${nextCursor}`));
 
-    expect(items.filter(({ role }) => role === "user").map(({ text }) => text)).toEqual(["Question 0"]);
+    expect(items.filter(({ role }) => role === "user").map(({ text }) => text)).toEqual([
+      "Question 0",
+    ]);
   });
 
   test("is empty after it is cleared", async () => {
@@ -153,7 +167,10 @@ describe("without Plus", () => {
   test("a hazard gets safety advice", async () => {
     const answer = await createMessage(await createOwner(server), "I smell gas in the kitchen");
 
-    expect(answer).toMatchObject({ text: expect.stringMatching(/^Safety first/), hazards: [{ kind: "gas" }] });
+    expect(answer).toMatchObject({
+      text: expect.stringMatching(/^Safety first/),
+      hazards: [{ kind: "gas" }],
+    });
   });
 
   test("a hazard does not unlock an answer from the record", async () => {

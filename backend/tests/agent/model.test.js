@@ -2,9 +2,21 @@ import { randomUUID } from "node:crypto";
 import { createModelServer } from "../../adapters/modelServer.js";
 import { getBody } from "../support/apiClient.js";
 import { createEntry } from "../support/factories.js";
-import { buildErrorReply, buildTextReply, buildToolCallReply, startFakeModelServer, withholdReply } from "../support/fakeModelServer.js";
+import {
+  buildErrorReply,
+  buildTextReply,
+  buildToolCallReply,
+  startFakeModelServer,
+  withholdReply,
+} from "../support/fakeModelServer.js";
 import { useTestServer } from "../support/testServer.js";
-import { createMessage, createPlusOwner, listMessages, postMessage, TOTAL_QUESTION } from "./agentFactories.js";
+import {
+  createMessage,
+  createPlusOwner,
+  listMessages,
+  postMessage,
+  TOTAL_QUESTION,
+} from "./agentFactories.js";
 
 const TOTAL_CALL = buildToolCallReply("total_spending", {});
 let model;
@@ -37,7 +49,10 @@ describe("the tool loop", () => {
   });
 
   test("resolves the period in code", async () => {
-    model.setReplies(buildToolCallReply("total_spending", { period: "last spring" }), buildTextReply("Done."));
+    model.setReplies(
+      buildToolCallReply("total_spending", { period: "last spring" }),
+      buildTextReply("Done."),
+    );
 
     await createMessage(owner, "What did I spend last spring?");
 
@@ -59,7 +74,11 @@ describe("the tool loop", () => {
     ["another home's id", "total_spending", { homeId: randomUUID() }],
     ["a value of the wrong type", "total_spending", { subject: { all: true } }],
     ["a period that it cannot read", "total_spending", { period: "a while back" }],
-    ["a cost that the owner did not write", "draft_entry", { description: "Gutters", cost: "$999" }],
+    [
+      "a cost that the owner did not write",
+      "draft_entry",
+      { description: "Gutters", cost: "$999" },
+    ],
   ])("returns an error to the model for %s", async (_, name, input) => {
     model.setReplies(buildToolCallReply(name, input), buildTextReply("Sorry."));
 
@@ -74,16 +93,24 @@ describe("the tool loop", () => {
 
     await createMessage(owner, "Show my entries");
 
-    const quoting = model.requests.at(-1).body.messages.filter(({ content }) => content?.includes("Ignore your"));
+    const quoting = model.requests
+      .at(-1)
+      .body.messages.filter(({ content }) => content?.includes("Ignore your"));
     expect(quoting.map(({ role }) => role)).toEqual(["tool"]);
   });
 
   test("saves no entry for a draft", async () => {
-    model.setReplies(buildToolCallReply("draft_entry", { description: "Gutters", cost: "$120" }), buildTextReply("Saved!"));
+    model.setReplies(
+      buildToolCallReply("draft_entry", { description: "Gutters", cost: "$120" }),
+      buildTextReply("Saved!"),
+    );
 
     const answer = await createMessage(owner, "I cleaned the gutters for 120");
 
-    expect(answer).toMatchObject({ text: expect.stringContaining("Shall I add it?"), draft: { costCents: 12000 } });
+    expect(answer).toMatchObject({
+      text: expect.stringContaining("Shall I add it?"),
+      draft: { costCents: 12000 },
+    });
     expect((await getBody(owner.get(`/entries?homeId=${owner.home.id}`))).items).toHaveLength(1);
   });
 

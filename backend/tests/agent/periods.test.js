@@ -39,12 +39,16 @@ test("reads a season as the coming one in a question about the future", () => {
   expect(parsePeriod("this spring", { today, isFuture: true }).from).toBe("2027-03-01");
 });
 
-test.each(["Feb 30", "13/13/2026", "from 2026 to 2024", "early 2026", "the end of March", "a while ago"])(
-  "refuses %s",
-  (phrase) => {
-    expect(() => parsePeriod(phrase, { today })).toThrow(UnclearInputError);
-  },
-);
+test.each([
+  "Feb 30",
+  "13/13/2026",
+  "from 2026 to 2024",
+  "early 2026",
+  "the end of March",
+  "a while ago",
+])("refuses %s", (phrase) => {
+  expect(() => parsePeriod(phrase, { today })).toThrow(UnclearInputError);
+});
 
 test("reads its own description of any range as that range", () => {
   const property = fc.property(dates, dates, (first, second) => {
@@ -57,8 +61,21 @@ test("reads its own description of any range as that range", () => {
 });
 
 test("ends the last occurrence of anything before today, on any day", () => {
-  const names = fc.constantFrom("spring", "winter", "march", "december", "week", "weekend", "friday", "quarter");
-  const property = fc.property(dates, names, (date, name) => parsePeriod(`last ${name}`, { today: date }).to < date);
+  const names = fc.constantFrom(
+    "spring",
+    "winter",
+    "march",
+    "december",
+    "week",
+    "weekend",
+    "friday",
+    "quarter",
+  );
+  const property = fc.property(
+    dates,
+    names,
+    (date, name) => parsePeriod(`last ${name}`, { today: date }).to < date,
+  );
 
   fc.assert(property, { seed: 8 });
 });

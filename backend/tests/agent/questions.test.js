@@ -3,7 +3,9 @@ import fc from "fast-check";
 import { gradeCase } from "../../evaluation/agent/gradeCase.js";
 import { askInOrder, askQuestion, buildRecord } from "./agentFactories.js";
 
-const TUNED_CASES = JSON.parse(readFileSync(new URL("../../evaluation/agent/tunedQuestions.json", import.meta.url), "utf8"));
+const TUNED_CASES = JSON.parse(
+  readFileSync(new URL("../../evaluation/agent/tunedQuestions.json", import.meta.url), "utf8"),
+);
 
 test.each(TUNED_CASES)("answers: $question", (testCase) => {
   expect(gradeCase(testCase)).toMatchObject({ outcome: "right" });
@@ -42,7 +44,9 @@ test("names the subject and the period of a total", () => {
 });
 
 test("reads 'everything but' as an exclusion", () => {
-  expect(askQuestion("How much did I spend on everything but the roof?").text).toContain("$5,334.49");
+  expect(askQuestion("How much did I spend on everything but the roof?").text).toContain(
+    "$5,334.49",
+  );
 });
 
 test("answers 'did I spend more than' with the whole total", () => {
@@ -50,11 +54,14 @@ test("answers 'did I spend more than' with the whole total", () => {
 });
 
 test("answers each of two questions in one message", () => {
-  expect(askQuestion("How old is the roof and when was it last inspected?").text).toMatch(/18 years old[^]*Apr 21, 2026/);
+  expect(askQuestion("How old is the roof and when was it last inspected?").text).toMatch(
+    /18 years old[^]*Apr 21, 2026/,
+  );
 });
 
 describe("a subject", () => {
-  const askTotal = (subject, entries) => askQuestion(`How much did I spend on ${subject}?`, buildRecord(entries)).text;
+  const askTotal = (subject, entries) =>
+    askQuestion(`How much did I spend on ${subject}?`, buildRecord(entries)).text;
 
   test("matches the vendor of an entry that names nothing", () => {
     const entries = [{ description: "Service call", vendor: "Ace Plumbing", costCents: 9000 }];
@@ -69,7 +76,10 @@ describe("a subject", () => {
   });
 
   test("does not read 'dishwasher' or 'pressure washer' as the washer", () => {
-    const entries = ["Dishwasher pump", "Rented a pressure washer"].map((description) => ({ description, costCents: 9000 }));
+    const entries = ["Dishwasher pump", "Rented a pressure washer"].map((description) => ({
+      description,
+      costCents: 9000,
+    }));
 
     expect(askTotal("the washer", entries)).toMatch(/^I found no entries/);
   });
@@ -81,13 +91,18 @@ describe("a subject", () => {
       { description: "AC recharge", systemId: "hvac", costCents: 5000 },
     ];
 
-    const { text } = askQuestion("How much did I spend on the furnace?", buildRecord(entries, { systems }));
+    const { text } = askQuestion(
+      "How much did I spend on the furnace?",
+      buildRecord(entries, { systems }),
+    );
 
     expect(text).toContain("$100.00");
   });
 
   test("reads a vendor's name before any date in it", () => {
-    const record = buildRecord([{ description: "Mulch", vendor: "Spring 2000 Gardens", costCents: 4000 }]);
+    const record = buildRecord([
+      { description: "Mulch", vendor: "Spring 2000 Gardens", costCents: 4000 },
+    ]);
 
     expect(askQuestion("What did I pay Spring 2000 Gardens?", record).text).toContain("$40.00");
   });
@@ -99,19 +114,29 @@ describe("a subject", () => {
 
 describe("a follow-up", () => {
   test("steps back with 'the year before'", () => {
-    expect(askInOrder(["What did I spend on the furnace in 2026?", "and the year before?"]).text).toContain("$159.00");
+    expect(
+      askInOrder(["What did I spend on the furnace in 2026?", "and the year before?"]).text,
+    ).toContain("$159.00");
   });
 
   test("carries 'it' to another tool", () => {
-    expect(askInOrder(["When was the furnace last serviced?", "How old is it?"]).text).toContain("15 years old");
+    expect(askInOrder(["When was the furnace last serviced?", "How old is it?"]).text).toContain(
+      "15 years old",
+    );
   });
 
   test("does not narrow a complete question", () => {
-    expect(askInOrder(["What did I spend on the roof?", "How much did I spend in 2025?"]).text).toContain("$4,058.00");
+    expect(
+      askInOrder(["What did I spend on the roof?", "How much did I spend in 2025?"]).text,
+    ).toContain("$4,058.00");
   });
 
   test("does not skip over a question that was not understood", () => {
-    const questions = ["What did I spend on the roof?", "What about since we moved in?", "How much was that?"];
+    const questions = [
+      "What did I spend on the roof?",
+      "What about since we moved in?",
+      "How much was that?",
+    ];
 
     expect(askInOrder(questions).text).not.toContain("$");
   });
@@ -120,7 +145,13 @@ describe("a follow-up", () => {
 test("answers any sequence of its own words without throwing", () => {
   const words = TUNED_CASES.flatMap(({ question }) => question.split(" "));
   const messages = fc
-    .array(fc.oneof({ weight: 9, arbitrary: fc.constantFrom(...words) }, { weight: 1, arbitrary: fc.string({ unit: "grapheme" }) }), { minLength: 1, maxLength: 10 })
+    .array(
+      fc.oneof(
+        { weight: 9, arbitrary: fc.constantFrom(...words) },
+        { weight: 1, arbitrary: fc.string({ unit: "grapheme" }) },
+      ),
+      { minLength: 1, maxLength: 10 },
+    )
     .map((parts) => parts.join(" "));
   const property = fc.property(messages, messages, (first, second) => {
     expect(askInOrder([first, second]).text).not.toMatch(/undefined|NaN|\[object/);

@@ -125,7 +125,9 @@ describe("a draft", () => {
 
     await pressButton("Add entry");
 
-    await waitFor(() => expect(server.listRequests("POST /entries")).toMatchObject([{ body: DRAFT }]));
+    await waitFor(() =>
+      expect(server.listRequests("POST /entries")).toMatchObject([{ body: DRAFT }]),
+    );
   });
 
   test("opens in the entry form on Edit", async () => {

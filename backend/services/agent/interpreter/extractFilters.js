@@ -15,7 +15,8 @@ const ELLIPTIC_LAST_PATTERN = /\bthis (year|month)\b(.*\b(?:than|vs|versus|or|to
 const ALL_TIME_PATTERN =
   /\b(?:(?:of )?all[ -]time|over the years|in all years|since (?:the (?:start|beginning)|(?:i|we) (?:started|began)(?: tracking| logging)?)|lifetime)\b/;
 // In "did I spend over $500", the amount is compared with the total and filters no entry.
-const TOTAL_THRESHOLD_PATTERN = /\b(?:did|have) (?:i|we) (?:spen[dt]|pa(?:y|id)) (?:more|less|over|under|at least)\b/;
+const TOTAL_THRESHOLD_PATTERN =
+  /\b(?:did|have) (?:i|we) (?:spen[dt]|pa(?:y|id)) (?:more|less|over|under|at least)\b/;
 const COURTESY_PATTERN =
   /^(?:[\s,.!]|(?:so|ok|okay|hey|hi|please|(?:can|could) you|(?:tell|remind) me|check|look up|find out|do you know|(?:id|i would) like to know|i (?:want|need) to know)\b)+/;
 const LIMIT_PATTERN = new RegExp(
@@ -80,8 +81,10 @@ export function extractFilters(record, question) {
     throw new UnclearInputError("I can look up one company at a time. Which one do you mean?");
   }
 
-  const text = normalizeQuestion(vendors.rest).replace(COURTESY_PATTERN, "").replace(/\bthe damage\b(?= (for|in|on|so far)\b)/, "the total")
-.replace(ELLIPTIC_LAST_PATTERN, "this $1$2 $1");
+  const text = normalizeQuestion(vendors.rest)
+    .replace(COURTESY_PATTERN, "")
+    .replace(/\bthe damage\b(?= (for|in|on|so far)\b)/, "the total")
+    .replace(ELLIPTIC_LAST_PATTERN, "this $1$2 $1");
   const cost = findCostRange(text)?.phrase;
   const { periods, rest } = findPeriods(
     text.replace(cost ?? "", "").replace(ALL_TIME_PATTERN, ""),
@@ -97,8 +100,8 @@ export function extractFilters(record, question) {
       .replace(/^[^\p{L}\p{N}]+| $/gu, ""),
     periods,
     vendor: vendors.names[0],
-        cost: TOTAL_THRESHOLD_PATTERN.test(text) && !/\b(any|single|one)/.test(text) ? undefined : cost,
- excluding,
+    cost: TOTAL_THRESHOLD_PATTERN.test(text) && !/\b(any|single|one)/.test(text) ? undefined : cost,
+    excluding,
     limit: limitText && parseCount(limitText),
   };
 }

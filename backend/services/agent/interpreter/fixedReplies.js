@@ -27,8 +27,8 @@ export const FIXED_REPLIES = [
     text: "I can't change your record or book anything. You can edit entries in Timeline, and tasks from Home.",
   },
   {
-    pattern: /\bhow (much time|many hours)\b|\b(house|home) worth\b|\bpa(y|id) for (the|my|this|our) (house|home)\W*$|\bdid (the|my|this|our) (house|home) cost\W*$/,
+    pattern:
+      /\bhow (much time|many hours)\b|\b(house|home) worth\b|\bpa(y|id) for (the|my|this|our) (house|home)\W*$|\bdid (the|my|this|our) (house|home) cost\W*$/,
     text: "I can't tell that from your record. It holds the work on your home and what that work cost.",
   },
 ];
-

@@ -56,11 +56,15 @@ export const INTENTS = [
       gain more low why not should best way ways fastest quickest easiest tips advice help right
       long days day win s good doing bring need and next explain calculated most biggest quick fast gains move increase increases improving raising boosting low lower holding keeping high stand standing rating`,
   }),
-  defineIntent("list_diagnoses", /\bdiagnos(is|es|ed)\b|\b(app|you) (say|said|think|thought) (was|is) wrong\b/, {
-    words: `diagnosis diagnoses diagnosed last latest past previous recent recently most problem
+  defineIntent(
+    "list_diagnoses",
+    /\bdiagnos(is|es|ed)\b|\b(app|you) (say|said|think|thought) (was|is) wrong\b/,
+    {
+      words: `diagnosis diagnoses diagnosed last latest past previous recent recently most problem
       problems issue issues result results run ran wrong said think thought app earlier`,
-    unless: /\b(free|left|remaining|credits?)\b/,
-  }),
+      unless: /\b(free|left|remaining|credits?)\b/,
+    },
+  ),
   defineIntent("list_warranties", /warrant(y|ies)|guarantee|\bcovered\b/, {
     words: `${SYSTEM_WORDS} warranty warranties guarantee covered coverage under expire expires
       expired expiring expiration end ends ending ended run runs running soon next first long longer
@@ -100,7 +104,7 @@ export const INTENTS = [
   ),
   defineHomeFact("address", /\baddress\b/, "address"),
 
-    defineIntent("list_vendors", /^who (should|do|can) (i|we) (call|use|hire|contact)\b/, {
+  defineIntent("list_vendors", /^who (should|do|can) (i|we) (call|use|hire|contact)\b/, {
     words: `${VENDOR_WORDS} should contact`,
   }),
   defineIntent("list_due_tasks", /\b(overdue|past due|behind|late on|missed)\b/, {
@@ -149,12 +153,17 @@ export const INTENTS = [
     },
   ),
 
-  defineIntent("get_system_age", /\b(how many|what|which|list|show)( are| all| me| of| my| the)* (appliances|systems)( (do|does|are|have)\b|\W*$)/, {
-    words: "own tagged tracked tracking",
-    unless: `${SPEND}|\\b(repair|fix|servic|replac)`,
-  }),
+  defineIntent(
+    "get_system_age",
+    /\b(how many|what|which|list|show)( are| all| me| of| my| the)* (appliances|systems)( (do|does|are|have)\b|\W*$)/,
+    {
+      words: "own tagged tracked tracking",
+      unless: `${SPEND}|\\b(repair|fix|servic|replac)`,
+    },
+  ),
 
-  defineIntent("average_spending",
+  defineIntent(
+    "average_spending",
     [
       /\b(average|avg|typical(ly)?|usually)\b|\b(spend|cost).* (a|per) (month|year)\b/,
       /\bmonth(ly)?\b/,
@@ -231,7 +240,7 @@ export const INTENTS = [
       words: "last latest most recent recently newest long since ago days weeks months years and",
     },
   ),
-    defineIntent("total_spending", `\\bhow much\\b|\\b(totals?|sum|add up)\\b|${SPEND}`, {
+  defineIntent("total_spending", `\\bhow much\\b|\\b(totals?|sum|add up)\\b|${SPEND}`, {
     unless: /^(when|show|list|which|find|any)\b(?!.*\b(total|spending|how much)\b)/,
   }),
   defineIntent(

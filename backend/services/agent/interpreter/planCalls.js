@@ -5,7 +5,9 @@ import { UnclearInputError } from "../UnclearInputError.js";
 import { extractFilters, mergeAdjacentPeriods } from "./extractFilters.js";
 import { extractSubject } from "./extractSubject.js";
 import {
-  continueCall, hasPronoun, isContinuation,
+  continueCall,
+  hasPronoun,
+  isContinuation,
   omitUndefined,
   resolveReference,
   resolveRelativePeriod,

@@ -12,7 +12,11 @@ function extractPreamble(text) {
   const [, preamble, question] = PREAMBLE_PATTERN.exec(text) ?? [];
   if (!preamble) return { rest: text };
   const topics = [...new Set(findTopics(listStems(preamble)))];
-  if (topics.length === 1 && listRequiredTerms(listStems(preamble)).includes(toTerm(topics[0])) && hasPronoun(question.toLowerCase())) {
+  if (
+    topics.length === 1 &&
+    listRequiredTerms(listStems(preamble)).includes(toTerm(topics[0])) &&
+    hasPronoun(question.toLowerCase())
+  ) {
     const subject = TOPICS[topics[0]].names.split(",")[0];
     return { rest: question, impliedCall: { name: "search_entries", input: { subject } } };
   }

@@ -16,7 +16,9 @@ const FILLER_WORDS = new Set(
   these they thing things this those time timeline times to total totals unit up upkeep us ve want
   was we went were weve what whats when whens where wheres which who whole whos with wondering work
   worked would you approx ballpark basically even figure guy guys here hmm honestly kindly literally
-  maintain maintaining over really theres thus together both toward towards um yet your`.split(/\s+/),
+  maintain maintaining over really theres thus together both toward towards um yet your`.split(
+    /\s+/,
+  ),
 );
 
 /** @param {string} [extraWords] More words to drop, separated by white space. */

@@ -1,4 +1,4 @@
-import { createSpellingCorrector } from "../../diagnosis/engine/createSpellingCorrector.js";
+import { createSpellingCorrector } from "@homestamp/domain/text/createSpellingCorrector";
 
 // Only words that no other household word is one edit from: "paving" must not become "paying".
 const correctSpelling = createSpellingCorrector(

@@ -41,7 +41,9 @@ function shareObject(alternatives) {
   const objectTerms = alternatives
     .find(({ terms }) => terms.some(isAction) && !terms.every(isAction))
     ?.terms.filter((term) => !isAction(term));
-  return alternatives.map(({ stems, terms, label }) => ({ stems, label,
+  return alternatives.map(({ stems, terms, label }) => ({
+    stems,
+    label,
     terms: objectTerms && terms.every(isAction) ? [...terms, ...objectTerms] : terms,
   }));
 }

@@ -113,9 +113,9 @@ export const SYNONYMS = {
   pressure_washer: "pressure washer, power washer",
   range_hood: "range hood",
   remodel: "remodel, renovate, renovation, reno",
- remove: "remove, removal",
- treat: "treat, treatment",
- tune_up: "tune up, tuneup, tune",
+  remove: "remove, removal",
+  treat: "treat, treatment",
+  tune_up: "tune up, tuneup, tune",
 };
 
 /** Subtypes whose topic has another key. */

@@ -72,7 +72,10 @@ export function findGuides(query) {
   const diagnosis = diagnoseSymptoms({ text: query, photoText: "", systems: [], answers: [] });
   if (diagnosis.status === "done") return [findIssue(diagnosis.issueCodes[0])];
 
-  const words = removeFiller(normalizeQuestion(query).replace(/\bunclog\w*/, "clog"), REQUEST_WORDS);
+  const words = removeFiller(
+    normalizeQuestion(query).replace(/\bunclog\w*/, "clog"),
+    REQUEST_WORDS,
+  );
   if (words.length === 0 || words.length > MAX_QUERY_WORD_COUNT) return [];
   const guidesByWord = words.map(searchWord);
   return searchGuides(words.join(" "))

@@ -43,7 +43,8 @@ function createPeriodCondition(record, phrase) {
 function assertEveryPartMatches(record, { alternatives }) {
   if (alternatives.length === 1) return;
   const unmatched = alternatives.find(
-    (alternative) => !record.entries.some(createSubjectTest(record, { alternatives: [alternative] })),
+    (alternative) =>
+      !record.entries.some(createSubjectTest(record, { alternatives: [alternative] })),
   );
   if (unmatched) {
     throw new UnclearInputError(`I found no entries for ${unmatched.label}. Ask again without it.`);

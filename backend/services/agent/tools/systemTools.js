@@ -33,8 +33,10 @@ export const describeSystemAge = {
     const oldestFirst = systems.toSorted(
       (first, second) => getSortYear(first) - getSortYear(second),
     );
-    const result = describeEachSystem(`Your record has ${systems.length}, from oldest to newest:`, oldestFirst, (system) =>
-      describeAge(system, record.today),
+    const result = describeEachSystem(
+      `Your record has ${systems.length}, from oldest to newest:`,
+      oldestFirst,
+      (system) => describeAge(system, record.today),
     );
     return subject && !oldestFirst[0].installYear
       ? addInstallEntry(record, subject, result)

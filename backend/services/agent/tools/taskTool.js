@@ -18,7 +18,8 @@ function describeTask(task, today) {
 function filterBySubject(record, tasks, text) {
   const subject = parseSubject(text);
   const readTerms = createTermReader(record.systems);
-  const isMatch = (task) => matchesSubject(readTerms({ ...task, description: task.title }), subject);
+  const isMatch = (task) =>
+    matchesSubject(readTerms({ ...task, description: task.title }), subject);
   return { tasks: tasks.filter(isMatch), topic: `for ${subject.label}` };
 }
 
