@@ -7,6 +7,7 @@ const MAX_VALUE_LENGTH = 60;
 
 const MESSAGE_BY_PROBLEM = {
   extra_cells: "has more cells than the header; put text that contains the separator in quotes",
+  missing_cells: "looks like the cost, but the row has fewer cells than the header",
   missing_date: "is empty, but a date is required",
   invalid_date: "is not a date with a day, month and year, such as 2018-03-25",
   other_date_order: "has its day and month in another order than the other dates or dateOrder",

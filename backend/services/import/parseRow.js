@@ -1,6 +1,8 @@
 import { LIMITS } from "@homestamp/domain/limits";
 import { unescapeFormula } from "../formulaEscaping.js";
 
+const AMOUNT_END_PATTERN = /^\$?\d+$|\d[.,]\d\d$/;
+
 /**
  * Converts one row. Each problem names a field, or null when the row as a whole is at fault.
  *
@@ -27,6 +29,10 @@ export function parseRow(
   // An unquoted separator inside a cell shifts the cells after it into the wrong columns.
   if (cells.length > maxCellCount || cells.slice(headerCount).some(Boolean)) {
     return { values, problems: [{ field: null, code: "extra_cells" }] };
+  }
+  // Empty cells at the end may be left out, but an amount in the last cell suggests a missing separator.
+  if (cells.length <= columns.cost && AMOUNT_END_PATTERN.test(cells.at(-1))) {
+    return { values, problems: [{ field: null, code: "missing_cells" }] };
   }
   const codeByField = {
     date: findDateProblem(getText("date"), dates, date, today),

@@ -110,6 +110,7 @@ describe("invalid rows", () => {
     ["1899-12-31,Roof,5", "date", "date_too_early"],
     ["2018-03-25,Roof,1.2.3", "cost", "invalid_cost"],
     ["2018-03-25,Roof,$1,284.50", "4", "extra_cells"],
+    ["2018-03-25,61.20", "description", "missing_cells"],
     ["2018-03-25,Roof,1,", "4", "extra_cells"],
     [`2018-03-25,${"a".repeat(LIMITS.textLength + 1)},5`, "description", "description_too_long"],
   ])("names the column and the cause of invalid row %#", (line, column, code) => {
