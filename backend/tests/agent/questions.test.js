@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import fc from "fast-check";
 import { gradeCase } from "../../evaluation/agent/gradeCase.js";
+import { findIntent, INTENTS } from "../../services/agent/interpreter/intents/index.js";
 import { askInOrder, askQuestion, buildRecord } from "./agentFactories.js";
 
 const TUNED_CASES = JSON.parse(
@@ -31,6 +32,10 @@ test.each([
   "How much was that?",
 ])("gives no amount for: %s", (question) => {
   expect(askQuestion(question).text).not.toContain("$");
+});
+
+test.each(INTENTS)("no earlier intent captures: $example", (intent) => {
+  expect(findIntent(intent.example)).toBe(intent);
 });
 
 test("gives no score for a past period", () => {

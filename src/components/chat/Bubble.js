@@ -5,6 +5,7 @@ import { useTheme } from "react-native-paper";
 import { getToneStyle } from "../../styles/colors";
 import { radii, spacing } from "../../styles/tokens";
 import { Text } from "../common";
+import { AnswerText } from "./AnswerText";
 
 const TAIL_RADIUS = 6;
 
@@ -16,15 +17,12 @@ export function Bubble({ author, text, children }) {
   const colorStyle = isUser ? { backgroundColor: colors.primary } : getToneStyle(colors, "neutral");
   return (
     <View style={[styles.bubble, styles[author], colorStyle]}>
-      {Boolean(text) && (
-        <Text
-          selectable
-          accessibilityLabel={t(`agent.message.${author}`, { text })}
-          color={isUser ? "onPrimary" : "text"}
-        >
+      {isUser && (
+        <Text selectable accessibilityLabel={t("agent.message.user", { text })} color="onPrimary">
           {text}
         </Text>
       )}
+      {!isUser && Boolean(text) && <AnswerText text={text} />}
       {children}
     </View>
   );

@@ -19,6 +19,7 @@ export function Composer({ text, onChangeText, canSend, onSend }) {
     <View style={[styles.frame, { backgroundColor: colors.surface, borderColor }]}>
       <Input
         multiline
+        rows={text === "" ? 1 : undefined}
         aria-label={t("agent.composer.label")}
         placeholder={t("agent.composer.label")}
         maxLength={LIMITS.textLength}
@@ -59,6 +60,6 @@ const styles = StyleSheet.create({
     maxHeight: MAX_INPUT_HEIGHT,
     marginTop: 0,
     paddingTop: spacing.gap,
-    paddingBottom: spacing.gap,
+    paddingBottom: spacing.sm,
   },
 });

@@ -50,7 +50,7 @@ export function MessageLinks({ links }) {
   }
 
   return (
-    <Row wrap style={styles.links}>
+    <Row wrap gap={0} style={styles.links}>
       {(isExpanded ? links : links.slice(0, COLLAPSED_LINK_COUNT)).map((link) => (
         <LinkChip
           key={link.id ?? link.kind}
@@ -72,8 +72,13 @@ export function MessageLinks({ links }) {
 }
 
 const styles = StyleSheet.create({
-  links: { rowGap: 0, columnGap: 6, marginTop: spacing.xs, marginBottom: -spacing.xs },
-  target: { maxWidth: "100%", minHeight: sizes.touchTarget, justifyContent: "center" },
+  links: { marginTop: spacing.xs, marginBottom: -spacing.xs },
+  target: {
+    maxWidth: "100%",
+    paddingRight: 6,
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+  },
   chip: { minHeight: 34, paddingHorizontal: spacing.gap, borderRadius: radii.pill },
   label: { flexShrink: 1 },
 });

@@ -3,26 +3,42 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { spacing } from "../../styles/tokens";
-import { Button } from "../common";
+import { Button, Column } from "../common";
 import { AssistantMessage } from "./AssistantMessage";
 import { UserMessage } from "./UserMessage";
 
+/** Groups each question with the answer that follows it. */
+function groupExchanges(messages) {
+  const exchanges = [];
+  for (const message of messages) {
+    if (message.role === "user" || exchanges.length === 0) exchanges.push([]);
+    exchanges.at(-1).push(message);
+  }
+  return exchanges;
+}
+
 /**
+ * Keeps the latest question at the top of the view, so a long answer is read from its start.
  * @param {object[]} props.messages Oldest first; not empty.
  * @param {Function} [props.onShowEarlier] Absent when no earlier page exists.
  */
 export function MessageList({ messages, onRetry, onShowEarlier, isLoadingEarlier }) {
   const { t } = useTranslation();
   const scrollView = useRef(null);
-  const revealedKey = useRef(null);
-  const scrollToEnd = () => scrollView.current?.scrollToEnd({ animated: false });
+  const latest = useRef({ key: null, offsetY: 0 });
+  const exchanges = groupExchanges(messages);
 
-  // An earlier page and expanded links also resize the content, and must not move the reader.
-  function revealNewMessage() {
+  function revealLatestExchange() {
+    scrollView.current?.scrollTo({ y: latest.current.offsetY - spacing.sm, animated: false });
+  }
+
+  // An earlier page and expanded links also change the layout, and must not move the reader.
+  function trackLatestExchange({ nativeEvent }) {
     const { id, status } = messages.at(-1);
     const key = `${id} ${status}`;
-    if (revealedKey.current !== key) scrollToEnd();
-    revealedKey.current = key;
+    const isNew = latest.current.key !== key;
+    latest.current = { key, offsetY: nativeEvent.layout.y };
+    if (isNew) revealLatestExchange();
   }
 
   return (
@@ -33,8 +49,7 @@ export function MessageList({ messages, onRetry, onShowEarlier, isLoadingEarlier
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onContentSizeChange={revealNewMessage}
-      onLayout={scrollToEnd}
+      onLayout={revealLatestExchange}
     >
       {onShowEarlier && (
         <Button
@@ -45,13 +60,20 @@ export function MessageList({ messages, onRetry, onShowEarlier, isLoadingEarlier
           onPress={onShowEarlier}
         />
       )}
-      {messages.map((message) =>
-        message.role === "user" ? (
-          <UserMessage key={message.id} message={message} onRetry={onRetry} />
-        ) : (
-          <AssistantMessage key={message.id} message={message} />
-        ),
-      )}
+      {exchanges.map((exchange) => (
+        <Column
+          key={exchange[0].id}
+          onLayout={exchange === exchanges.at(-1) ? trackLatestExchange : undefined}
+        >
+          {exchange.map((message) =>
+            message.role === "user" ? (
+              <UserMessage key={message.id} message={message} onRetry={onRetry} />
+            ) : (
+              <AssistantMessage key={message.id} message={message} />
+            ),
+          )}
+        </Column>
+      ))}
     </ScrollView>
   );
 }

@@ -12,7 +12,8 @@ import {
   resolveReference,
   resolveRelativePeriod,
 } from "./followUps.js";
-import { ENTRY_WORDS, INTENTS } from "./intents.js";
+import { findIntent } from "./intents/index.js";
+import { ENTRY_WORDS } from "./intents/sharedWords.js";
 
 const MAX_PERIOD_COUNT = 4;
 const DEFAULT_RANKING_LENGTH = 5;
@@ -26,8 +27,8 @@ const SYMPTOM_PATTERN =
   /\b(is|are|keeps?|wont|isnt|doesnt|has|have|not|stopped|makes?|smells?|theres)\b|ing\b/;
 
 function readIntentInput(intent, { rest, vendor, cost, excluding }) {
-  const readsEntries = "vendor" in findTool(intent.name).parameters;
-  const explainedWords = readsEntries ? `${intent.words} ${ENTRY_WORDS}` : intent.words;
+  const readsEntries = "vendor" in findTool(intent.tool).parameters;
+  const explainedWords = readsEntries ? `${intent.words ?? ""} ${ENTRY_WORDS}` : intent.words;
   const topic = extractSubject(rest, explainedWords);
   return omitUndefined({ ...intent.input, ...topic, vendor, cost, excluding });
 }
@@ -108,11 +109,11 @@ function planCall(question, filters, previousCall) {
     return continueCall(previousCall, { period: "all time" });
   }
   const intentText = rest.replace(CONTINUATION_LEAD_PATTERN, "");
-  const intent = INTENTS.find(({ matches }) => matches(intentText));
+  const intent = findIntent(intentText);
   if (!intent) return planFragment(question, filters, previousCall);
-  if (intent.name === "find_guide") return { name: intent.name, input: { query: question } };
+  if (intent.tool === "find_guide") return { name: intent.tool, input: { query: question } };
 
-  const call = applyLimit({ name: intent.name, input: readIntentInput(intent, filters) }, filters);
+  const call = applyLimit({ name: intent.tool, input: readIntentInput(intent, filters) }, filters);
   const referent = previousCall?.name === "draft_entry" ? undefined : previousCall;
   const resolvedCall = resolveReference(call, rest, referent);
   return lacksObject(resolvedCall, filters) ? null : resolvedCall;

@@ -63,9 +63,9 @@ export function parseSubject(text) {
 }
 
 function matchesAlternative(row, { stems, terms }) {
-  if (!terms.every((term) => row.terms.has(term))) {
+  if (!terms.every((term) => row.hasTerm(term))) {
     // Consecutive words also match, as a company's name does.
-    return terms.length > 1 && row.stemText.includes(` ${stems.join(" ")} `);
+    return terms.length > 1 && row.hasPhrase(stems);
   }
   const replacedTopic = findReplacedTopic(terms);
   return (

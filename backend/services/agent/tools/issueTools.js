@@ -4,11 +4,12 @@ import { getLocalDate } from "@homestamp/domain/dates";
 import { estimateLocalPrice } from "@homestamp/domain/localPrice";
 import { formatCount, formatDate } from "../../../views/passport/format.js";
 import { diagnoseSymptoms } from "../../diagnosis/engine/diagnoseSymptoms.js";
+import { getTermReader } from "../language/termReader.js";
 import { removeFiller } from "../language/fillerWords.js";
 import { normalizeQuestion } from "../language/normalizeText.js";
 import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
 import { matchesSubject, parseSubject } from "../language/subjects.js";
-import { createTermReader, listStems } from "../language/terms.js";
+import { listStems } from "../language/terms.js";
 import { createGuideLink } from "./links.js";
 import { formatList, formatPriceRange, joinWords } from "./wording.js";
 
@@ -32,7 +33,7 @@ export const listPastDiagnoses = {
   run(record, input) {
     const period = input.period ? parsePeriod(input.period, record) : {};
     const subject = input.subject && parseSubject(input.subject);
-    const readTerms = createTermReader(record.systems);
+    const readTerms = getTermReader(record.systems);
     const diagnoses = record.diagnoses
       .map(({ id, issueCode, text, createdAt }) => {
         const issue = findIssue(issueCode);

@@ -1,8 +1,8 @@
 import { formatDate } from "../../../views/passport/format.js";
+import { getTermReader } from "../language/termReader.js";
 import { isInPeriod } from "../language/periods.js";
 import { findReplacedTopic } from "../language/replacements.js";
 import { findSystems, matchesSubject, removeActions } from "../language/subjects.js";
-import { createTermReader } from "../language/terms.js";
 import { describeOneEntry } from "./entryTools.js";
 import { createSystemLink, createTaskLink } from "./links.js";
 import { describeNoEntries, FILTER_PARAMETERS, selectEntries } from "./selectEntries.js";
@@ -11,7 +11,7 @@ import { joinWords } from "./wording.js";
 /** A task can be ticked off without an entry. */
 function findLastDoneTask(record, input, { subject, period }) {
   if (!subject || input.vendor || input.cost || input.type || input.excluding) return undefined;
-  const readTerms = createTermReader(record.systems);
+  const readTerms = getTermReader(record.systems);
   return record.tasks
     .filter(({ lastDoneOn }) => lastDoneOn && isInPeriod(lastDoneOn, period))
     .filter((task) => matchesSubject(readTerms({ ...task, description: task.title }), subject))

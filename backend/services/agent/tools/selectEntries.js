@@ -1,8 +1,9 @@
+import { memoize } from "../../../memoize.js";
 import { findCostRange } from "../language/amounts.js";
+import { getTermReader } from "../language/termReader.js";
 import { foldText } from "../language/normalizeText.js";
 import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
 import { matchesSubject, parseSubject, loosenSubject } from "../language/subjects.js";
-import { createTermReader } from "../language/terms.js";
 import { createVendorPattern, getVendorKey, listVendors } from "../language/vendors.js";
 import { UnclearInputError } from "../UnclearInputError.js";
 import { createEntryLinks } from "./links.js";
@@ -28,7 +29,7 @@ export const FILTER_PARAMETERS = {
 };
 
 function createSubjectTest(record, subject) {
-  const readTerms = createTermReader(record.systems);
+  const readTerms = getTermReader(record.systems);
   return (entry) => matchesSubject(readTerms(entry), subject);
 }
 
@@ -70,8 +71,9 @@ function createVendorCondition(record, name) {
   if (key === "") throw new UnclearInputError(`I couldn't read “${name}”.`);
   const knownName = listVendors(record.entries).get(key);
   const pattern = createVendorPattern(key);
+  const getKey = memoize(getVendorKey);
   function test({ vendor, description }) {
-    if (vendor && knownName) return getVendorKey(vendor) === key;
+    if (vendor && knownName) return getKey(vendor) === key;
     return pattern.test(foldText(vendor || description));
   }
   return { label: `with ${knownName ?? `“${name}”`}`, test };

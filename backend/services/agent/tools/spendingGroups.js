@@ -1,7 +1,8 @@
 import { sumSpending } from "@homestamp/domain/spending";
+import { getTermReader } from "../language/termReader.js";
 import { describePeriod } from "../language/periods.js";
 import { getUnitSpan } from "../language/spans.js";
-import { createTermReader, toTerm } from "../language/terms.js";
+import { toTerm } from "../language/terms.js";
 import { getVendorKey, listVendors } from "../language/vendors.js";
 import { TOPICS } from "../language/vocabulary.js";
 import { capitalize } from "./wording.js";
@@ -10,11 +11,11 @@ const TOP_LEVEL_TOPICS = Object.keys(TOPICS).filter((key) => !TOPICS[key].parent
 
 /** Groups by kind of system, so that an entry with no system joins the kind that it describes. */
 function createKindReader({ systems }) {
-  const readTerms = createTermReader(systems);
+  const readTerms = getTermReader(systems);
   const kindsBySystemId = new Map(systems.map(({ id, kind }) => [id, kind]));
   function findDescribedKind(entry) {
-    const { terms } = readTerms(entry);
-    return TOP_LEVEL_TOPICS.find((key) => terms.has(toTerm(key)));
+    const { hasTerm } = readTerms(entry);
+    return TOP_LEVEL_TOPICS.find((key) => hasTerm(toTerm(key)));
   }
   return (entry) => {
     const kind = kindsBySystemId.get(entry.systemId) ?? findDescribedKind(entry);

@@ -1,8 +1,8 @@
 import { getActiveTasks, groupTasks, isRecurringTask } from "@homestamp/domain/tasks";
 import { formatCount, formatDate } from "../../../views/passport/format.js";
+import { getTermReader } from "../language/termReader.js";
 import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
 import { matchesSubject, parseSubject, removeActionWords } from "../language/subjects.js";
-import { createTermReader } from "../language/terms.js";
 import { createTaskLink } from "./links.js";
 import { formatList, joinWords } from "./wording.js";
 
@@ -17,7 +17,7 @@ function describeTask(task, today) {
 
 function filterBySubject(record, tasks, text) {
   const subject = parseSubject(text);
-  const readTerms = createTermReader(record.systems);
+  const readTerms = getTermReader(record.systems);
   const isMatch = (task) =>
     matchesSubject(readTerms({ ...task, description: task.title }), subject);
   return { tasks: tasks.filter(isMatch), topic: `for ${subject.label}` };

@@ -1,0 +1,18 @@
+export const MONEY_PATTERN =
+  /\b(spen[dt]|spending|pa(y|id|ying)|costs?|costing|charged?|expenses?|bills?|invested|sunk|shelled|money|price|tally|outlay|forked|set (me|us) back)\b/;
+export const PAST_SPENDING_PATTERN =
+  /\b(spen[dt]|spending|pa(y|id)|charged?|expenses?)\b|\b(did|has|have)\b.*\bcost\b/;
+
+/** Words that narrow no question about entries. */
+export const ENTRY_WORDS = `spend spent spending pay paid paying payment payments cost costs costing
+  charge charged charges expense expenses bill bills billed price invested invest put sunk shelled
+  buy bought purchase purchased purchases run ran set add adds added end ended owned visit visits
+  project projects transaction transactions activity cash crew folks people man tech technician
+  tally outlay dropped drop forked wasted blown blew take took problem problems issue issues trouble
+  needed place`;
+
+export const VENDOR_WORDS = `company companies contractor contractors vendor vendors store stores
+  business businesses pro pros person name names called call hire hired use used`;
+
+export const SYSTEM_WORDS = `current existing major main installed install installation put new buy
+  bought purchase purchased year years will should still`;

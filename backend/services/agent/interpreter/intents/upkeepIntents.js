@@ -1,0 +1,78 @@
+// Questions about the systems' condition and about work still to do.
+
+import { MONEY_PATTERN, PAST_SPENDING_PATTERN, SYSTEM_WORDS, VENDOR_WORDS } from "./sharedWords.js";
+
+export const UPKEEP_INTENTS = [
+  {
+    example: "who should i call about the furnace",
+    tool: "list_vendors",
+    anyOf: [/^who (should|do|can) (i|we) (call|use|hire|contact)\b/],
+    words: `${VENDOR_WORDS} should contact`,
+  },
+  {
+    example: "is anything overdue",
+    tool: "list_due_tasks",
+    input: { status: "overdue" },
+    anyOf: [/\b(overdue|past due|behind|late on|missed)\b/],
+    noneOf: [PAST_SPENDING_PATTERN],
+    words: "overdue past due behind late missed task tasks chores right",
+  },
+  {
+    example: "when should i replace the furnace filter",
+    tool: "list_due_tasks",
+    anyOf: [/\b(filters?|batter(y|ies))\b/],
+    also: /\b(should|need|due|next|often)\b/,
+    noneOf: [PAST_SPENDING_PATTERN, /\b(did|have i)\b/],
+    words: "should need needs due next often will supposed",
+  },
+  {
+    example: "when will the roof need replacing",
+    tool: "forecast_replacements",
+    anyOf: [
+      /\b(replac\w+|new (?!entr))/,
+      /\b(budget|save|saving|set(ting)? aside|forecasts?|big (expenses|costs))\b/,
+      /\b(lifespan|life|left|longer|wear out|give out|die|fail|last legs)\b/,
+      /\b(will|should|does|to) .*\blast\b/,
+    ],
+    also: /\b(will|would|should|does|needs?|due|next|soon|(time|going|have|cost) to|upcoming|coming|forecasts?|expect\w*|lifespan|life|left|longer|budget|last legs)\b/,
+    noneOf: [/\b(did|spent|paid|was|were)\b/, /\b(has|have) (?!to).*\bcost\b/],
+    words: `${SYSTEM_WORDS} replace replaced replacing replacement replacements need needs due next
+      soon first upcoming coming forecast forecasts expect expected expectancy lifespan life left
+      longer long last budget budgeting save saving set setting aside wear die fail cost costs big
+      expenses plan planning likely remaining before until end useful repairs future might per each
+      month monthly ought more legs near nearing close almost probably estimate estimated ready`,
+  },
+  {
+    example: "whats due next",
+    tool: "list_due_tasks",
+    anyOf: [
+      /\b(due|upcoming|coming up|next|tasks?|chores|to-?do|scheduled?|reminders)\b/,
+      /\b(should|needs?|have to|supposed to)\b/,
+    ],
+    noneOf: [PAST_SPENDING_PATTERN, /\b(did|was|were|shape|condition|worry|worried)\b/],
+    words: `due upcoming coming task tasks chores todo scheduled schedule reminders should need needs
+      supposed next soon often doing will take care attention right working focus`,
+  },
+  {
+    example: "how old is my roof",
+    tool: "get_system_age",
+    anyOf: [
+      /\b(how (many years )?olds?|ages?|install(ation)? (year|date))\b/,
+      /\b(health|healthy|condition|shape|status|worr(y|ied))\b|^hows? (is |are )?(my|the|our)\b/,
+      /\b(oldest|newest) (system|appliance)\b|\b(is|are) .*\b(oldest|newest|old|ok|okay)\W*$/,
+      /\b(when|what year) .*\b(installed|install|put in|buy|bought|purchased?)\b/,
+    ],
+    noneOf: [PAST_SPENDING_PATTERN, /\b(last|entry|filters?)\b/],
+    words: `${SYSTEM_WORDS} old olds age ages health healthy condition shape oldest newest good bad
+      poor worst status doing holding hows worry worried kind too`,
+  },
+  {
+    example: "how many appliances do i have",
+    tool: "get_system_age",
+    anyOf: [
+      /\b(how many|what|which|list|show)( are| all| me| of| my| the)* (appliances|systems)( (do|does|are|have)\b|\W*$)/,
+    ],
+    noneOf: [MONEY_PATTERN, /\b(repair|fix|servic|replac)/],
+    words: "own tagged tracked tracking",
+  },
+];

@@ -1,0 +1,98 @@
+import { memoize } from "../../../memoize.js";
+import {
+  findTopics,
+  getSystemTerms,
+  isGeneralHvac,
+  listAncestry,
+  listGeneralHvacTerms,
+  listKeys,
+  listStems,
+  matchNames,
+  toTerm,
+} from "./terms.js";
+import { ACTIONS, TOPICS } from "./vocabulary.js";
+
+// Each request loads its own `systems` array, so a reader and its results last for one request.
+const readersBySystems = new WeakMap();
+const TRADES = Object.keys(TOPICS).filter((key) => TOPICS[key].isTrade);
+const ENTRY_TYPES_BY_TERM = new Map(
+  Object.entries(ACTIONS).map(([key, { entryTypes }]) => [toTerm(key), entryTypes]),
+);
+
+function isImpliedByType(term, type) {
+  return ENTRY_TYPES_BY_TERM.get(term)?.includes(type) ?? false;
+}
+
+function includesRun(stems, run) {
+  return stems.some((_, start) => run.every((stem, offset) => stems[start + offset] === stem));
+}
+
+function readVendor(vendor) {
+  const stems = listStems(vendor ?? "");
+  const topics = stems.includes("electric") ? ["electrical"] : findTopics(stems);
+  const kinds = topics.map((key) => listAncestry(key).at(-1));
+  const trades = TRADES.filter((trade) => kinds.includes(TOPICS[trade].parent));
+  return { stems, kindTerms: kinds.map(toTerm), terms: stems.concat(trades.map(toTerm)) };
+}
+
+function listTopicTerms(topics) {
+  return topics.flatMap(listAncestry).map(toTerm);
+}
+
+/** The system that a row is filed under decides what it is about, then its words, then its vendor. */
+function listContextTerms(stems, system, vendor) {
+  if (system && !system.isGeneralHvac) return system.terms;
+  const topics = findTopics(stems);
+  if (!system) return topics.length > 0 ? listTopicTerms(topics) : vendor.kindTerms;
+  const units = topics.filter((key) => TOPICS[key].parent);
+  return system.terms.concat(units.length > 0 ? listTopicTerms(units) : listGeneralHvacTerms());
+}
+
+function listOwnTerms(stems) {
+  const terms = [...stems];
+  for (const key of listKeys(matchNames(stems))) {
+    // A plumber who replaces the water heater does not make that job plumbing.
+    terms.push(...(TRADES.includes(key) ? [key] : listAncestry(key)).map(toTerm));
+  }
+  return terms;
+}
+
+function createTermReader(systems) {
+  const systemsById = new Map(
+    systems.map((system) => [
+      system.id,
+      { terms: getSystemTerms(system), isGeneralHvac: isGeneralHvac(system) },
+    ]),
+  );
+  const getStems = memoize(listStems);
+  const getVendor = memoize(readVendor);
+
+  return memoize(({ description, systemId, vendor: vendorName, type }) => {
+    const vendor = getVendor(vendorName);
+    // Descriptions share most of their words, and stemming is the costly step.
+    const stems = [];
+    for (const word of description.split(" ")) stems.push(...getStems(word));
+    const termLists = [
+      listOwnTerms(stems),
+      vendor.terms,
+      listContextTerms(stems, systemsById.get(systemId), vendor),
+    ];
+    return {
+      description,
+      type,
+      hasTerm: (term) =>
+        termLists.some((terms) => terms.includes(term)) || isImpliedByType(term, type),
+      hasPhrase: (phraseStems) =>
+        [stems, vendor.stems].some((list) => includesRun(list, phraseStems)),
+    };
+  });
+}
+
+/**
+ * @returns {(row: {description, systemId?, vendor?, type?}) => object} Reads an entry, a task or a
+ *   diagnosis, each once. The result has `hasTerm(term)` and `hasPhrase(stems)`.
+ */
+export function getTermReader(systems) {
+  if (!readersBySystems.has(systems)) readersBySystems.set(systems, createTermReader(systems));
+  return readersBySystems.get(systems);
+}
