@@ -25,12 +25,12 @@ export const cookingIssues = [
       {
         title: "Watch it on Bake",
         detail:
-          "An electric element should heat evenly. A gas igniter should light the burner in 90 seconds.",
+          "An electric element should heat evenly. If a gas burner hasn't lit in 90 seconds, turn it off and air the room.",
       },
       {
         title: "Remove the failed part",
         detail:
-          "With the power off, undo its two screws. Don't let the wires slip back into the wall.",
+          "With the oven cold and the power and gas off, undo its two screws. Don't let the wires slip back into the wall.",
       },
       {
         title: "Fit the same part number",

@@ -20,7 +20,7 @@ export const dishwasherIssues = [
       {
         title: "Run the disposal",
         detail:
-          "The dishwasher drains through it. On a new disposal, knock out the plug in its inlet.",
+          "The dishwasher drains through it. If the disposal is new, unplug it, knock out its inlet plug, and fish that out with tongs.",
       },
       {
         title: "Bail it out and clean the filter",
@@ -106,12 +106,12 @@ export const dishwasherIssues = [
       {
         title: "Look underneath",
         detail:
-          "Lay paper towels behind the kick plate and run a short cycle to see where it drips.",
+          "With the breaker off, lay paper towels behind the kick plate. Run a short cycle and watch without reaching in.",
       },
       {
         title: "Tighten or call",
         detail:
-          "Snug a wet hose fitting. For a wet pump, close the supply valve and call a technician.",
+          "With the breaker off again, snug a wet hose fitting. For a wet pump, close the supply valve and call a technician.",
       },
     ],
   },
@@ -144,7 +144,8 @@ export const dishwasherIssues = [
       },
       {
         title: "Test with cold water running",
-        detail: "If it turns freely but still only hums, the motor has failed.",
+        detail:
+          "Take out the hex key and tongs, then plug it in. If it turns freely but only hums, the motor has failed.",
       },
     ],
   },

@@ -33,7 +33,7 @@ export const refrigeratorIssues = [
       {
         title: "Shake the start relay",
         detail:
-          "It plugs onto the compressor. A rattle, or clicking every few minutes, means a new one.",
+          "With the fridge unplugged, pull it off the compressor without touching the terminals. A rattle means a new one.",
       },
       {
         title: "Give it a day",

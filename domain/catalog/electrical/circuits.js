@@ -31,7 +31,7 @@ export const circuitIssues = [
       {
         title: "Replace the outlet",
         detail:
-          "Black goes to brass, white to silver, bare to green. Use the screws, not the push-in holes.",
+          "Screw black to brass, white to silver and bare to green. If the old one has a red wire or a snapped side tab, call a pro.",
       },
       {
         title: "Confirm with the plug-in tester",
@@ -74,7 +74,8 @@ export const circuitIssues = [
       },
       {
         title: "Replace one that won't reset",
-        detail: "With the power off and tested, move the wires to the same Line and Load screws.",
+        detail:
+          "With the power off and tested, move the wires by the Line and Load labels, not by position. Then press Test.",
       },
     ],
   },
@@ -131,7 +132,7 @@ export const circuitIssues = [
     isDiySafe: true,
     disturbsSurfaces: true,
     emergencyCall: null,
-    tools: ["Non-contact voltage tester", "Screwdriver", "Wire stripper"],
+    tools: ["Plug-in outlet tester", "Non-contact voltage tester", "Screwdriver", "Wire stripper"],
     safetyNote:
       "Never cut off a ground pin or link ground to neutral. Stop if the insulation crumbles or the wire is aluminum.",
     steps: [
@@ -141,7 +142,8 @@ export const circuitIssues = [
       },
       {
         title: "Look for a ground wire",
-        detail: "If there is a bare or green one, an ordinary three-prong outlet will do.",
+        detail:
+          "A bare or green one goes on a three-prong outlet's green screw. Trust it only if the plug-in tester confirms it.",
       },
       {
         title: "With no ground, fit a GFCI",
@@ -183,7 +185,8 @@ export const circuitIssues = [
       },
       {
         title: "Read the date on the back",
-        detail: 'Replace a smoke alarm at 10 years, and any alarm that shows "End".',
+        detail:
+          'Replace a smoke alarm at 10 years, a carbon monoxide alarm at its marked date, and any that shows "End".',
       },
       {
         title: "Change the battery",

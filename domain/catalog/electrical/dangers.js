@@ -164,10 +164,15 @@ export const electricalDangerIssues = [
     safetyNote:
       "Even a tingle means metal is live, and the next shock could kill. Call 911 if anyone is hurt.",
     steps: [
-      { title: "Don't touch it again", detail: "Keep everyone out of showers, tubs and pools." },
+      {
+        title: "Don't touch it again",
+        detail:
+          "Don't touch anyone who is still in contact with it. Keep everyone out of showers, tubs and pools.",
+      },
       {
         title: "Switch off the power",
-        detail: "Use the appliance's breaker, or the main if the shock came from plumbing.",
+        detail:
+          "With dry hands and shoes on, use the appliance's breaker, or the main if the shock came from plumbing.",
       },
       {
         title: "Get anyone who was shocked checked",

@@ -58,7 +58,11 @@ export const fixtureIssues = [
         title: "Try a bulb that you know works",
         detail: "Stay under the fixture's wattage. A closed globe needs an enclosed-rated bulb.",
       },
-      { title: "Cut the power and test", detail: "Let the fixture cool." },
+      {
+        title: "Cut the power and test",
+        detail:
+          "Switch off the breaker, check the socket and every wire with the tester, and let the fixture cool.",
+      },
       {
         title: "Lift the socket's center tab",
         detail: "Pry it up an eighth of an inch so it presses on the bulb.",
@@ -108,7 +112,7 @@ export const fixtureIssues = [
       {
         title: "Replace a dead part",
         detail:
-          "Swap the chain switch or receiver wire for wire. A fan that only crawls needs a capacitor.",
+          "With the breaker off and the wires tested, swap the chain switch or receiver. A fan that only crawls needs a capacitor.",
       },
     ],
   },

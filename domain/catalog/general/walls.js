@@ -128,7 +128,7 @@ export const wallIssues = [
     emergencyCall: null,
     tools: ["Scraper", "Sanding sponge", "Brush and roller", "Drop cloth", "N95 mask"],
     safetyNote:
-      "Test old paint for lead before you scrape or sand, and keep children away from the chips.",
+      "Test old paint for lead before you scrape or sand. If it has lead, stop and hire a lead-safe certified painter.",
     steps: [
       {
         title: "Find out why",

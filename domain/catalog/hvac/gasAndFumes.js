@@ -29,7 +29,7 @@ export const gasAndFumeIssues = [
       {
         title: "Call from down the street",
         detail:
-          "The gas company comes at any hour. Report a struck pipe even if you smell nothing.",
+          "The gas company or propane supplier comes at any hour. Report a struck pipe even if you smell nothing.",
       },
       {
         title: "Stay out until it is cleared",
@@ -134,8 +134,9 @@ export const gasAndFumeIssues = [
       { title: "Open the windows", detail: "Let the room air out for at least 15 minutes." },
       { title: "Test your carbon monoxide alarms", detail: "Leave the house if one sounds." },
       {
-        title: "Leave the soot in place",
-        detail: "It shows the technician where the burner is short of air.",
+        title: "Call a gas technician today",
+        detail:
+          "Keep the appliance off until it is tested, and leave the soot in place to show where it comes from.",
       },
     ],
   },

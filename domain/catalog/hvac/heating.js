@@ -20,7 +20,8 @@ export const heatingIssues = [
     steps: [
       {
         title: "Check the basics",
-        detail: "Set the thermostat to Heat, and see that the furnace switch and gas valve are on.",
+        detail:
+          "Set the thermostat to Heat and check the furnace switch. Don't open a gas valve that someone shut or tagged.",
       },
       {
         title: "Read the fault code",

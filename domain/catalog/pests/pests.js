@@ -140,7 +140,8 @@ export const pestIssues = [
       },
       {
         title: "Don't seal the hole yet",
-        detail: "A trapped animal or its young will die inside. Don't light a fire either.",
+        detail:
+          "A trapped animal or its young will die inside. Never light a fire to drive one out of a chimney.",
       },
       {
         title: "Hire a licensed wildlife operator",

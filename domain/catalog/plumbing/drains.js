@@ -67,12 +67,11 @@ export const drainIssues = [
       {
         title: "Find the cleanout",
         detail:
-          "Look for a capped 4-inch pipe near the foundation. Leave it shut if it is indoors.",
+          "Look for a capped 4-inch pipe near the foundation. Leave it shut, since sewage can gush out.",
       },
       {
         title: "Ask the sewer utility",
-        detail:
-          "If the street main is blocked, they clear it free. On septic, call a pumping service.",
+        detail: "A blocked street main is theirs to clear. On septic, call a pumping service.",
       },
       {
         title: "Have the line cleared and filmed",

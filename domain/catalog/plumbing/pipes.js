@@ -37,7 +37,7 @@ export const pipeIssues = [
       {
         title: "Adjust the reducing valve",
         detail:
-          "Loosen the locknut and turn the bolt clockwise. No change means a plumber should replace it.",
+          "Loosen the locknut and turn the bolt clockwise a little at a time, up to 60 psi. No change means it needs replacing.",
       },
     ],
   },
@@ -107,7 +107,7 @@ export const pipeIssues = [
       {
         title: "Shut off the main",
         detail:
-          "If it still drips or won't close, stop the house water and open the lowest faucet.",
+          "If it still drips or won't close, turn off the water heater, close the main, and open the lowest faucet.",
       },
       {
         title: "Remove the old valve",
@@ -121,7 +121,7 @@ export const pipeIssues = [
       {
         title: "Test",
         detail:
-          "Close the new valve, open the main slowly, then open the valve and check both joints.",
+          "Close the new valve, open the main slowly, and check both joints. Restart the heater once hot faucets run with no air.",
       },
     ],
   },
@@ -147,7 +147,7 @@ export const pipeIssues = [
       {
         title: "Read the water meter",
         detail:
-          "With everything off, a moving dial means a supply pipe. A still one points to a drain.",
+          "Skip this if water is pouring. With everything off, a moving dial means a supply pipe and a still one a drain.",
       },
       {
         title: "Shut off the main",

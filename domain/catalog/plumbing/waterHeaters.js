@@ -18,13 +18,13 @@ export const waterHeaterIssues = [
     safetyNote: "The water can scald. Turn off the gas or power before you drain the tank.",
     steps: [
       {
+        title: "Turn off the heat",
+        detail: "From a dry floor, switch off the breaker or turn the gas control to Off.",
+      },
+      {
         title: "Rule out a fitting",
         detail:
           "Dry the pipes and valves. Water from under the jacket means the tank has rusted through.",
-      },
-      {
-        title: "Turn off the heat",
-        detail: "Switch off the breaker, or turn the gas control to Off.",
       },
       { title: "Close the cold inlet", detail: "The valve is on the pipe going into the top." },
       {
@@ -59,7 +59,8 @@ export const waterHeaterIssues = [
     steps: [
       {
         title: "Turn the control to Off",
-        detail: "Wait 10 minutes for any gas to clear, then sniff near the floor.",
+        detail:
+          "Wait 10 minutes, then sniff near the floor. Don't relight it near gasoline, paint or solvent fumes, or after a flood.",
       },
       {
         title: "Clean the air intake",
@@ -160,8 +161,9 @@ export const waterHeaterIssues = [
         detail: "Close the drain and open the inlet. Wait until the hot faucet runs with no air.",
       },
       {
-        title: "Set it to 120°F",
-        detail: "If hot water still runs out early, have the dip tube or lower element checked.",
+        title: "Turn the heat back on",
+        detail:
+          "Set it to 120°F. If hot water still runs out early, have the dip tube or lower element checked.",
       },
     ],
   },
@@ -184,10 +186,15 @@ export const waterHeaterIssues = [
     safetyNote: "Never cap or plug this pipe. It is what keeps the tank from bursting.",
     steps: [
       {
-        title: "Put a bucket under the pipe",
-        detail: "If steam or a steady stream comes out, turn off the heater and its cold inlet.",
+        title: "Check for steam before you go near",
+        detail:
+          "Steam means the tank is overheating. Stay back, cut its breaker or gas, leave its valves alone, and call now.",
       },
-      { title: "Lower the temperature", detail: "Set it to 120°F and see whether the drip stops." },
+      {
+        title: "Lower the temperature",
+        detail:
+          "For a drip, put a bucket under the pipe, set 120°F, and see whether it stops. A steady stream needs a plumber today.",
+      },
       {
         title: "Measure the pressure",
         detail: "Leave the gauge on a spigot through a heating cycle. It should stay below 80 psi.",
@@ -232,7 +239,8 @@ export const waterHeaterIssues = [
       },
       {
         title: "Shut down the heater",
-        detail: "Turn off the heat and cold inlet, let it cool, and drain five gallons.",
+        detail:
+          "Turn off the heat and cold inlet, let it cool, open a hot faucet to release the pressure, and drain five gallons.",
       },
       {
         title: "Unscrew the anode",
@@ -241,7 +249,7 @@ export const waterHeaterIssues = [
       {
         title: "Disinfect and fit the new rod",
         detail:
-          "Pour in two pints of peroxide for a 40-gallon tank, then tape and tighten the rod.",
+          "Pour in two pints of peroxide for a 40-gallon tank. Fit an aluminum-zinc rod, since magnesium brings the smell back.",
       },
       {
         title: "Refill and flush",

@@ -16,11 +16,12 @@ export const gutterIssues = [
     emergencyCall: null,
     tools: ["Extension ladder", "Gloves", "Gutter scoop", "Garden hose"],
     safetyNote:
-      "Set the ladder on firm ground, 10 feet from power lines. Hire out anything above one story.",
+      "Set the ladder on firm ground, at least 10 feet from power lines. Hire out anything above one story.",
     steps: [
       {
         title: "Scoop out the debris",
-        detail: "Start at the downspout. Move the ladder instead of leaning.",
+        detail:
+          "Start at the downspout. Keep one hand on the ladder, and move it instead of leaning.",
       },
       { title: "Flush toward the outlet", detail: "Run the hose from the far end." },
       {

@@ -57,7 +57,8 @@ export const concreteAndMoistureIssues = [
     steps: [
       {
         title: "Dry it within two days",
-        detail: "Vacuum the water, lift boxes off the floor, and run a dehumidifier.",
+        detail:
+          "Lift boxes and run a dehumidifier. Vacuum a small puddle from dry floor, plugged into a GFCI outlet.",
       },
       {
         title: "Deal with roof water first",

@@ -67,7 +67,8 @@ export const garageDoorIssues = [
       },
       {
         title: "Lift the door by hand",
-        detail: "Pull the red cord. If the door is heavy, stop: the spring is the problem.",
+        detail:
+          "With the door fully down, pull the red cord. If the door is heavy, stop: the spring is the problem.",
       },
       {
         title: "Reconnect the trolley",
@@ -116,7 +117,8 @@ export const garageDoorIssues = [
       },
       {
         title: "Test with a 2x4",
-        detail: "Lay it flat under the door. The door must reverse when it touches.",
+        detail:
+          "Lay it flat under the door. If the door doesn't reverse on touching it, unplug the opener and call a pro.",
       },
     ],
   },
