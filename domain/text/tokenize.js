@@ -40,6 +40,8 @@ export function tokenize(text) {
   const normalizedText = text
     .toLowerCase()
     .replace(/['’‘`]/g, "")
+    // "pssssst" and "psst" are one word.
+    .replace(/([a-z])\1{2,}/g, "$1$1")
     .replace(/\ba\/c\b/g, "ac")
     // "no smoke, sparks or smell" is one list, so its commas are not clause boundaries.
     // "no smoke, smells burnt or melted" and "no heat, smell gas or something" are two clauses.

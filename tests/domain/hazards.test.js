@@ -115,6 +115,10 @@ describe("detectHazards", () => {
     expect(detectIssueCodes(`I measured ${voltage} volts`)).toEqual(expectedCodes);
   });
 
+  test("reads a drawn-out sound as the word", () => {
+    expect(detectIssueCodes("The shovel went in and it went pssssst")).toContain("gas_leak");
+  });
+
   test("lists gas before a structural hazard", () => {
     const hazards = detectHazards("The ceiling is sagging and I smell gas");
 

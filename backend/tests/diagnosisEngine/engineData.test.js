@@ -1,8 +1,10 @@
 import { ISSUES } from "@homestamp/domain/catalog/issues";
+import { detectHazards } from "@homestamp/domain/hazards";
 import { ISSUE_CUES } from "../../services/diagnosis/engine/cues/issueCues.js";
 import { SYMPTOM_PHRASES } from "../../services/diagnosis/engine/phrases/symptomPhrases.js";
 import {
   DIAGNOSTIC_QUESTIONS,
+  isHazardCode,
   LOCATION_QUESTION,
 } from "../../services/diagnosis/engine/questions.js";
 import { BUILDING } from "../../services/diagnosis/engine/vocabulary/building.js";
@@ -38,4 +40,22 @@ test("gives each question an id of its own", () => {
   const questionIds = DIAGNOSTIC_QUESTIONS.map((question) => question.id);
 
   expect(new Set(questionIds).size).toBe(questionIds.length);
+});
+
+describe("the hazard rules", () => {
+  function calculateAlertRate(issueCodes) {
+    const phrases = issueCodes.flatMap((code) => SYMPTOM_PHRASES[code]);
+    return phrases.filter((phrase) => detectHazards(phrase).length > 0).length / phrases.length;
+  }
+
+  test("alert on at least 95% of the hazards' phrases", () => {
+    expect(calculateAlertRate([...ISSUE_CODES].filter(isHazardCode))).toBeGreaterThanOrEqual(0.95);
+  });
+
+  // A new term can share its stem with a common word: "fainted" also matches "faint".
+  test("alert on at most 1% of the other issues' phrases", () => {
+    const harmlessCodes = [...ISSUE_CODES].filter((code) => !isHazardCode(code));
+
+    expect(calculateAlertRate(harmlessCodes)).toBeLessThanOrEqual(0.01);
+  });
 });

@@ -17,7 +17,7 @@ import { scoreText } from "./scoreText.js";
 const SHOWN_ISSUE_COUNT = 3;
 
 // Low, because a missed danger costs far more than a warning that the safety question then clears.
-const MIN_HAZARD_PROBABILITY = 0.02;
+const MIN_HAZARD_PROBABILITY = 0.03;
 
 // Below this, rank order is noise, and an issue of the same equipment is the better alternative.
 const MIN_ALTERNATIVE_PROBABILITY = 0.02;

@@ -77,6 +77,8 @@ export const airflowPhrases = {
     "screen fades and flashes a battery symbol",
     "heat won't turn off unless I pull the thermostat off the wall",
     "smart thermostat reports no power on the rh, rc or c wire",
+    "dial is set to 70 but the house stays much colder",
+    "fan keeps blowing after the furnace shuts off",
   ],
   duct_airflow_uneven: [
     "one bedroom is always colder than the rest of the house",
@@ -102,5 +104,6 @@ export const airflowPhrases = {
     "attic feels air conditioned but the bedroom below doesn't",
     "closing other vents hardly helps the cold room",
     "bonus room is unbearable in summer and winter",
+    "ducts are full of holes and the bills are high",
   ],
 };

@@ -73,5 +73,6 @@ export const cookingPhrases = {
     "glass plate stopped rotating",
     "microwave takes three times as long to warm food",
     "microwave thinks the door is open",
+    "timer counts down but the plate doesn't turn and the food is cold",
   ],
 };

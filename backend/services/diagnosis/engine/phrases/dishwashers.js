@@ -45,6 +45,7 @@ export const dishwasherPhrases = {
     "egg and oatmeal stay stuck on the bowls",
     "sounds like no water is spraying around in there",
     "slimy buildup in the dishwasher and the dishes smell",
+    "have to rewash half the load",
   ],
   dishwasher_leak: [
     "dishwasher leaks onto the floor",

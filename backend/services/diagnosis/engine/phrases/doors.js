@@ -106,5 +106,6 @@ export const doorPhrases = {
     "door rattles in the wind and lets cold in",
     "vinyl flap on the door bottom is torn off",
     "curtains move in the wind with everything closed",
+    "cold air gets past the sliding glass door",
   ],
 };

@@ -55,6 +55,7 @@ export const fixturePhrases = {
     "outside motion light won't turn on",
     "bulb flutters when someone walks upstairs",
     "lamp holder is loose and the bulb goes on and off",
+    "kitchen light is broken",
   ],
   ceiling_fan_faulty: [
     "ceiling fan wobbles on high",

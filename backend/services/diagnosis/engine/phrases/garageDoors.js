@@ -47,6 +47,7 @@ export const garageDoorPhrases = {
     "sprocket on top of the opener sheared off",
     "garage opener beeps and won't run",
     "opener stops partway at random",
+    "garage door won't open or close at all",
   ],
   garage_door_reversing: [
     "garage door starts to close then goes back up",

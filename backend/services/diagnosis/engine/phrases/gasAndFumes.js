@@ -90,6 +90,8 @@ export const gasAndFumePhrases = {
     "four short beeps and a pause, over and over",
     "still alarming with a fresh battery",
     "alarm says move to fresh air",
+    "everyone is weak and ill with the heat on",
+    "confused and can't think straight and the alarm was going",
   ],
   flue_venting_failure: [
     "furnace exhaust pipe is rusted through",
@@ -134,6 +136,7 @@ export const gasAndFumePhrases = {
     "smoke from the wood stove or fireplace backs up into the house",
     "white plastic intake and exhaust pipes are buried in snow",
     "smoke rolls back into the room when we light the stove",
+    "flames seen at the top of the furnace's roof pipe",
   ],
   gas_burner_sooting: [
     "stove flames are yellow instead of blue",

@@ -26,6 +26,8 @@ export const heatingPhrases = {
     "floor heater won't light",
     "boiler locks out and there's no heat",
     "igniter glows but the burners never light up",
+    "heat only blows cool air",
+    "set to heat and the house is cold, it just stopped",
   ],
   furnace_flame_sensor_dirty: [
     "furnace lights for a few seconds then goes out",

@@ -47,6 +47,7 @@ export const pestPhrases = {
     "small beetles emerging from the hardwood",
     "woodpeckers are going after the bee tunnels",
     "ants are kicking out shavings and bits of insulation",
+    "wood bees are drilling into the porch",
   ],
   rodent_infestation: [
     "mouse droppings in the kitchen cabinets",

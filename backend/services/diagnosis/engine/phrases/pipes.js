@@ -49,6 +49,7 @@ export const pipePhrases = {
     "thin plastic tubing behind the refrigerator is squirting",
     "inlet hose blew off and flooded the laundry room",
     "crimp on the braided line is leaking",
+    "washing machine is leaking onto the floor",
   ],
   shutoff_valve_faulty: [
     "shutoff valve under the sink drips from the stem",
@@ -108,6 +109,7 @@ export const pipePhrases = {
     "pipe split after the thaw and the wall is soaked",
     "outdoor faucet leaks inside the wall when it's on",
     "swollen baseboard and wet carpet on the other side of the bathroom wall",
+    "can hear water running with every fixture off and the meter still moves",
   ],
   pipe_frozen: [
     "no water from the kitchen tap after a freezing night",

@@ -72,6 +72,8 @@ export const structuralDangerPhrases = {
     "exterior wall is split from the ground to the roof",
     "erosion has undermined the footing",
     "dirt washed away and the foundation is hanging in the air",
+    "a pencil or marble rolls across the room by itself",
+    "feels like walking uphill across the room",
   ],
   framing_damaged: [
     "floor joist is cracked",
@@ -151,6 +153,8 @@ export const structuralDangerPhrases = {
     "ceiling is cracking loudly and dust is falling",
     "bulging wet patch above the living room",
     "sheetrock is drooping off the rafters",
+    "drywall dropped when I took the light fixture down",
+    "loud pop and a long crack opened above us",
   ],
   deck_structure_failing: [
     "deck sways when we walk on it",

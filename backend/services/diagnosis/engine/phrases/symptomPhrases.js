@@ -20,6 +20,7 @@ import { pipePhrases } from "./pipes.js";
 import { pumpPhrases } from "./pumps.js";
 import { refrigeratorPhrases } from "./refrigerators.js";
 import { roofPhrases } from "./roof.js";
+import { strayCurrentPhrases } from "./strayCurrent.js";
 import { structuralDangerPhrases } from "./structuralDangers.js";
 import { toiletPhrases } from "./toilets.js";
 import { wallPhrases } from "./walls.js";
@@ -51,6 +52,7 @@ export const SYMPTOM_PHRASES = {
   ...pumpPhrases,
   ...refrigeratorPhrases,
   ...roofPhrases,
+  ...strayCurrentPhrases,
   ...structuralDangerPhrases,
   ...toiletPhrases,
   ...wallPhrases,

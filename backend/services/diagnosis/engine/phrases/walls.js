@@ -75,6 +75,7 @@ export const wallPhrases = {
     "water line along a ceiling seam",
     "roof was fixed but the ugly blotch remains",
     "damp looking shadow on the downstairs ceiling",
+    "water dripping from the ceiling under the upstairs toilet",
   ],
   paint_peeling: [
     "paint is peeling off the wall",

@@ -77,5 +77,6 @@ export const CIRCUMSTANCES = {
     how long should, how long do, how big, how deep, how high, how far, how do you, any tips,
     worth it, worth buying, pick between, difference between, pros and cons, what is this,
     planning to, would like to, we want, shopping, buy, purchase, install a, add a, convert,
-    remodel, renovate, decorate`,
+    remodel, renovate, decorate, how can i, whiten, swap, relocate, should we, anything else,
+    i want`,
 };
