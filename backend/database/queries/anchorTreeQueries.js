@@ -33,14 +33,20 @@ export function listNewHeads(transaction, { start, end }) {
 
 /** @param {{leafIndex: number, eventCount: number, inclusionPath: Buffer}[]} heads */
 export function insertAnchoredHeads(transaction, anchorId, heads) {
+  // The paths travel as one binary value, because pg would send a bytea[] as hex text.
   return transaction.query(
     `INSERT INTO anchored_heads (anchor_id, leaf_index, event_count, inclusion_path)
-     SELECT $1, * FROM unnest($2::integer[], $3::integer[], $4::bytea[])`,
+     SELECT $1, leaf_index, event_count,
+       substring($5::bytea FROM (sum(path_bytes) OVER (ORDER BY position))::integer - path_bytes + 1
+         FOR path_bytes)
+     FROM unnest($2::integer[], $3::integer[], $4::integer[])
+       WITH ORDINALITY AS heads (leaf_index, event_count, path_bytes, position)`,
     [
       anchorId,
       heads.map((head) => head.leafIndex),
       heads.map((head) => head.eventCount),
-      heads.map((head) => head.inclusionPath),
+      heads.map((head) => head.inclusionPath.length),
+      Buffer.concat(heads.map((head) => head.inclusionPath)),
     ],
   );
 }

@@ -1,7 +1,12 @@
+/** Entries are listed in bulk, so their timestamps skip the detour through Date objects. */
+function selectAsIsoString(column) {
+  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${column}`;
+}
+
 const ENTRY_COLUMNS = `
   id, home_id, system_id, parent_entry_id, type, date, cost_cents, quoted_cents, description,
-  vendor, photo_ids, source, win_date, version, hash, event_sequence, change_sequence, created_at,
-  updated_at, deleted_at`;
+  vendor, photo_ids, source, win_date, version, hash, event_sequence, change_sequence,
+  ${["created_at", "updated_at", "deleted_at"].map(selectAsIsoString).join(", ")}`;
 
 export function findEntry(database, entryId) {
   return database.queryOne(`SELECT ${ENTRY_COLUMNS} FROM entries WHERE id = $1`, [entryId]);
@@ -26,7 +31,7 @@ export function listEntries(database, homeId, { type, systemId, afterEntryId, li
        AND ($3::uuid IS NULL OR system_id = $3)
        AND ($4::uuid IS NULL OR (date, created_at, id) <
          (SELECT date, created_at, id FROM entries WHERE id = $4 AND home_id = $1))
-     ORDER BY date DESC, created_at DESC, id DESC
+     ORDER BY date DESC, entries.created_at DESC, id DESC
      LIMIT $5`,
     [homeId, type, systemId, afterEntryId, limit],
   );
