@@ -47,7 +47,7 @@ test("acceptance 7: a receipt with a photo extends the streak, and a skipped day
   expect((await owner.api.get(`/homes/${owner.home.id}`)).streakDays).toBe(4);
 
   await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
-  await page.reload();
+  await page.goto("/");
 
   await expect(getText(page, "Start a streak")).toBeVisible();
 });
@@ -59,7 +59,7 @@ test("keeps a saved photo after a reload", async ({ page }) => {
   await saveEntry(page, "Furnace filter");
   await waitUntilSynced(page, "Furnace filter");
 
-  await page.reload();
+  await page.goto("/timeline");
   await getEntryRow(page, "Furnace filter").click();
   await getButton(page, "Open photo 1").click();
 

@@ -48,7 +48,7 @@ test("sends a queued entry and its photo after a restart with no server", async 
   await addCameraPhoto(page);
   await saveEntry(page, "Sump pump");
 
-  await page.reload();
+  await page.goto("/timeline");
   await expect(getEntryRow(page, "Sump pump")).toContainText("Pending");
   await page.unroute(apiPattern);
   await reopenTimeline(page);
