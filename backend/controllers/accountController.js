@@ -10,17 +10,17 @@ export function createAccountController(dependencies) {
       response.json(user);
     },
 
-    async changeEmail({ user, body }, response) {
+    async changeEmail({ user, token, body }, response) {
       const email = parseEmail(body.email);
-      response.json(await changeEmail(dependencies, user, { ...body, email }));
+      response.json(await changeEmail(dependencies, { user, token }, { ...body, email }));
     },
 
-    async verifyEmail({ user, body }, response) {
-      response.json(await verifyEmail(dependencies, user, body));
+    async verifyEmail({ user, token, body }, response) {
+      response.json(await verifyEmail(dependencies, { user, token }, body));
     },
 
     async changePassword({ user, token, body }, response) {
-      response.json(await changePassword(dependencies, user, { ...body, token }));
+      response.json(await changePassword(dependencies, { user, token }, body));
     },
 
     async deleteAccount({ user, body }, response) {

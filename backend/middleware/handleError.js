@@ -5,9 +5,11 @@ import { commonErrors } from "../errors/commonErrors.js";
 const MALFORMED_MULTIPART =
   /^(Unexpected end of form|Malformed (part header|content type)|Unsupported content type|Request (aborted|closed))/;
 
+// For example /body/costCents. An error about the whole request has the URL as its path.
+const FIELD_PATH = /^\/(?:body|query|params)\/([^/]+)/;
+
 function toFieldErrors(validationErrors = []) {
-  // A path has the form /body/costCents or /query/homeId.
-  const pairs = validationErrors.map(({ path, message }) => [path.split("/")[2], message]);
+  const pairs = validationErrors.map(({ path, message }) => [FIELD_PATH.exec(path)?.[1], message]);
   return Object.fromEntries(pairs.filter(([fieldName]) => fieldName));
 }
 

@@ -4,11 +4,11 @@ export function findPhoto(database, photoId) {
   return database.queryOne(`SELECT ${PHOTO_COLUMNS} FROM photos WHERE id = $1`, [photoId]);
 }
 
-/** Resolves to null when the id is taken. */
+/** Resolves to null when the id is taken or the home was erased. */
 export function insertPhoto(transaction, photo) {
   return transaction.queryOne(
     `INSERT INTO photos (id, home_id, width, height, sha256, thumbnail_sha256, taken_at, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $7)
+     SELECT $1, id, $3, $4, $5, $6, $7, $7 FROM homes WHERE id = $2 FOR KEY SHARE
      ON CONFLICT (id) DO NOTHING
      RETURNING ${PHOTO_COLUMNS}`,
     [

@@ -24,6 +24,14 @@ export function lockUser(transaction, userId) {
   ]);
 }
 
+/** Resolves to null when the account no longer has `passwordHash`. */
+export function lockUserByPassword(transaction, { email, passwordHash }) {
+  return transaction.queryOne(
+    `SELECT ${USER_COLUMNS} FROM users WHERE email = $1 AND password_hash = $2 FOR SHARE`,
+    [email, passwordHash],
+  );
+}
+
 export function findUserByEmail(database, email) {
   return database.queryOne(`SELECT ${USER_COLUMNS} FROM users WHERE email = $1`, [email]);
 }

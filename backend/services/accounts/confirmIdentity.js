@@ -1,7 +1,7 @@
 import { accountErrors } from "../../errors/accountErrors.js";
 import { createFieldError } from "../../errors/fieldError.js";
 import { consumeEmailCode } from "./emailCodes.js";
-import { checkPassword } from "./passwords.js";
+import { findMatchingHash } from "./passwords.js";
 
 /** Throws 403 unless a signed-in `user` gives a mailed `code` or else the `password`. */
 export async function confirmIdentity(dependencies, { email }, { password = "", code }) {
@@ -10,6 +10,6 @@ export async function confirmIdentity(dependencies, { email }, { password = "", 
     if (!isCodeCorrect) throw createFieldError(accountErrors.wrongConfirmationCode, "code");
     return;
   }
-  const isPasswordCorrect = await checkPassword(dependencies, { email, password });
-  if (!isPasswordCorrect) throw createFieldError(accountErrors.wrongPassword, "password");
+  const passwordHash = await findMatchingHash(dependencies, { email, password });
+  if (!passwordHash) throw createFieldError(accountErrors.wrongPassword, "password");
 }

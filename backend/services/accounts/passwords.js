@@ -11,12 +11,14 @@ export function hashPassword(password) {
   return hash(normalizePassword(password));
 }
 
-/** Resolves to whether `password` belongs to the account of `email`. Failures are rate limited. */
-export async function checkPassword({ database, rateLimiter }, { email, password }) {
+/**
+ * Resolves to the stored hash when `password` belongs to the account of `email`, and otherwise to
+ * null. Failures are rate limited.
+ */
+export async function findMatchingHash({ database, rateLimiter }, { email, password }) {
   await rateLimiter.consume(PASSWORD_FAILURE_LIMIT, email);
   const passwordHash = await findPasswordHash(database, email);
-  const isCorrect =
-    passwordHash !== null && (await verify(passwordHash, normalizePassword(password)));
-  if (isCorrect) await rateLimiter.refund(PASSWORD_FAILURE_LIMIT, email);
-  return isCorrect;
+  if (!passwordHash || !(await verify(passwordHash, normalizePassword(password)))) return null;
+  await rateLimiter.refund(PASSWORD_FAILURE_LIMIT, email);
+  return passwordHash;
 }

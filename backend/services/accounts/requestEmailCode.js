@@ -6,11 +6,11 @@ const CODE_LIMITS = [
   { name: "codes-per-day", count: 20, windowSeconds: 24 * 60 * 60 },
 ];
 
-export async function consumeCodeAllowance({ rateLimiter }, email) {
+export async function consumeCodeLimits({ rateLimiter }, email) {
   for (const limit of CODE_LIMITS) await rateLimiter.consume(limit, email);
 }
 
 export async function requestEmailCode(dependencies, email) {
-  await consumeCodeAllowance(dependencies, email);
+  await consumeCodeLimits(dependencies, email);
   await dependencies.jobQueue.enqueue(sendCodeJob, { email });
 }

@@ -2,6 +2,7 @@ import { deleteUserTokens } from "../../database/queries/tokenQueries.js";
 import {
   findUserByEmail,
   insertUser,
+  lockUserByPassword,
   updateEmail,
   updatePasswordHash,
 } from "../../database/queries/userQueries.js";
@@ -10,8 +11,11 @@ import { ApiError } from "../../errors/ApiError.js";
 import { createFieldError } from "../../errors/fieldError.js";
 import { sendCodeJob } from "../../jobs/sendCodeJob.js";
 import { consumeEmailCode } from "./emailCodes.js";
-import { checkPassword, hashPassword } from "./passwords.js";
+import { findMatchingHash, hashPassword } from "./passwords.js";
 import { createSession } from "./tokens.js";
+
+// Each sign-up mails a new code with 5 more guesses, and a deletion frees the address again.
+const SIGN_UP_LIMIT = { name: "sign-ups-per-address", count: 20, windowSeconds: 24 * 60 * 60 };
 
 async function assertEmailCode(dependencies, { email, code }) {
   const isCorrect = await consumeEmailCode(dependencies, { email, code });
@@ -20,12 +24,15 @@ async function assertEmailCode(dependencies, { email, code }) {
 
 /** Marks the address verified, sets or removes the password, and revokes every token. */
 async function replaceCredentials(transaction, { id, email }, passwordHash) {
-  await deleteUserTokens(transaction, id);
+  // The update locks the row first, so the deletion also sees the token of a concurrent sign-in.
   await updateEmail(transaction, id, { email, isEmailVerified: true });
+  await deleteUserTokens(transaction, id);
   return updatePasswordHash(transaction, id, passwordHash);
 }
 
-export async function signUp({ database, clock, jobQueue }, { email, password, role = "owner" }) {
+export async function signUp(dependencies, { email, password, role = "owner" }) {
+  const { database, clock, jobQueue, rateLimiter } = dependencies;
+  await rateLimiter.consume(SIGN_UP_LIMIT, email);
   const now = clock.now();
   const passwordHash = await hashPassword(password);
   return database.withTransaction(async (transaction) => {
@@ -39,9 +46,14 @@ export async function signUp({ database, clock, jobQueue }, { email, password, r
 
 export async function signInWithPassword(dependencies, { email, password }) {
   const { database, clock } = dependencies;
-  const isCorrect = await checkPassword(dependencies, { email, password });
-  if (!isCorrect) throw new ApiError(accountErrors.wrongCredentials);
-  return createSession(database, await findUserByEmail(database, email), clock.now());
+  const passwordHash = await findMatchingHash(dependencies, { email, password });
+  if (!passwordHash) throw new ApiError(accountErrors.wrongCredentials);
+  return database.withTransaction(async (transaction) => {
+    // The password can be revoked while its hash is being verified.
+    const user = await lockUserByPassword(transaction, { email, passwordHash });
+    if (!user) throw new ApiError(accountErrors.wrongCredentials);
+    return createSession(transaction, user, clock.now());
+  });
 }
 
 export async function signInWithCode(dependencies, { email, code, role = "owner" }) {

@@ -19,7 +19,7 @@ import { addEntries } from "../entries/addEntries.js";
 import { assertNotFutureYear } from "../entries/dateRules.js";
 import { pickGivenFields } from "../fields.js";
 import { addSystem } from "../systems/createSystem.js";
-import { assertHomeAccess } from "./homeAccess.js";
+import { assertHomeAccess, requireRow } from "./homeAccess.js";
 import { assertBelowHomeLimit } from "./homeLimit.js";
 import { storeDailyScore } from "./homeScore.js";
 import { createPublicRecordEntry } from "./publicRecordEntry.js";
@@ -67,7 +67,7 @@ export async function createHome({ database, clock }, user, input) {
     input.systems ?? createMajorSystems(facts).map((system) => ({ ...system, id: randomUUID() }));
 
   return database.withTransaction(async (transaction) => {
-    await lockUser(transaction, user.id);
+    requireRow(await lockUser(transaction, user.id));
     const existingHome = await findExistingHome(transaction, user, draft);
     if (existingHome) return existingHome;
 

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { jest } from "@jest/globals";
 import sharp from "sharp";
+import { deleteHome } from "../../database/queries/homeQueries.js";
 import { getBody } from "../support/apiClient.js";
+import { commitDuringRequest } from "../support/commitDuringRequest.js";
 import {
   buildEntry,
   createJpeg,
@@ -99,4 +101,14 @@ test("leaves no photo to attach when the storage write fails", async () => {
   const response = await owner.post("/entries", buildEntry(owner, { photoIds: [id] }));
 
   expect(response.body.code).toBe("photo_not_found");
+});
+
+test("returns 404 when the home is erased during the upload", async () => {
+  const request = postPhoto(owner, await createJpeg());
+
+  const response = await commitDuringRequest(server, request, (transaction) =>
+    deleteHome(transaction, owner.home.id),
+  );
+
+  expect(response.status).toBe(404);
 });
