@@ -6,7 +6,6 @@ import { OperatorError } from "./errors/OperatorError.js";
 // Both end before the app stops waiting, at 30 s.
 const DIAGNOSIS_TIMEOUT_MS = 25_000;
 const AGENT_TIMEOUT_MS = 25_000;
-const OPTIONAL = { default: undefined };
 
 const VARIABLES = {
   DATABASE_URL: url({ desc: "PostgreSQL's address: postgres://user:password@host:5432/database" }),
@@ -19,25 +18,35 @@ const VARIABLES = {
   RATE_LIMIT_MULTIPLIER: num({ default: 1 }),
   DATABASE_POOL_SIZE: num({ default: 10 }),
   PHOTO_DIRECTORY: str({ default: path.join(import.meta.dirname, "storage", "photos") }),
-  S3_ENDPOINT: url(OPTIONAL),
   LEDGER_CALENDAR_URLS: str({ default: ledgerDefaults.calendarUrls.join(",") }),
   LEDGER_UPGRADE_URLS: str({ default: ledgerDefaults.upgradeUrls.join(",") }),
   LEDGER_HEADER_SOURCE_URL: url({ default: ledgerDefaults.headerSourceUrl }),
-  MODEL_SERVER_URL: url(OPTIONAL),
-  MODEL_NAME: str(OPTIONAL),
-  MODEL_API_KEY: str(OPTIONAL),
-  APPLE_BUNDLE_ID: str(OPTIONAL),
-  APPLE_APP_ID: num(OPTIONAL),
-  APPLE_ROOT_CERTIFICATE_PATH: str(OPTIONAL),
-  GOOGLE_PACKAGE_NAME: str(OPTIONAL),
-  GOOGLE_SERVICE_ACCOUNT_PATH: str(OPTIONAL),
 };
 
+// Each of the following groups is optional as a whole.
 const S3_VARIABLES = {
-  S3_BUCKET: str({ desc: "The bucket for photos; required with S3_ENDPOINT" }),
-  S3_ACCESS_KEY_ID: str({ desc: "The bucket's access key; required with S3_ENDPOINT" }),
-  S3_SECRET_ACCESS_KEY: str({ desc: "The bucket's secret key; required with S3_ENDPOINT" }),
+  S3_ENDPOINT: url({ desc: "The address of the S3-compatible server for photos" }),
+  S3_BUCKET: str({ desc: "The bucket for photos" }),
+  S3_ACCESS_KEY_ID: str({ desc: "The bucket's access key" }),
+  S3_SECRET_ACCESS_KEY: str({ desc: "The bucket's secret key" }),
   S3_REGION: str({ default: "us-east-1" }),
+};
+
+const MODEL_VARIABLES = {
+  MODEL_SERVER_URL: url({ desc: "The model server's address" }),
+  MODEL_NAME: str({ desc: "The model's name on the model server" }),
+  MODEL_API_KEY: str({ default: undefined }),
+};
+
+const APPLE_VARIABLES = {
+  APPLE_BUNDLE_ID: str({ desc: "The app's bundle id" }),
+  APPLE_APP_ID: num({ desc: "The app's numeric id in App Store Connect" }),
+  APPLE_ROOT_CERTIFICATE_PATH: str({ desc: "The file of Apple Root CA - G3" }),
+};
+
+const GOOGLE_VARIABLES = {
+  GOOGLE_PACKAGE_NAME: str({ desc: "The app's package name" }),
+  GOOGLE_SERVICE_ACCOUNT_PATH: str({ desc: "The JSON key file of the service account" }),
 };
 
 /** The database that the README sets up, for development, tests and operator commands. */
@@ -64,14 +73,44 @@ function parseVariables(environment, variables) {
   return cleanEnv(Object.fromEntries(givenEntries), variables, { reporter: throwInvalidVariables });
 }
 
-function parseS3Settings(environment, endpoint) {
+function parseS3Settings(environment) {
+  if (!environment.S3_ENDPOINT) return undefined;
   const env = parseVariables(environment, S3_VARIABLES);
   return {
-    endpoint,
+    endpoint: env.S3_ENDPOINT,
     bucket: env.S3_BUCKET,
     region: env.S3_REGION,
     accessKeyId: env.S3_ACCESS_KEY_ID,
     secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+  };
+}
+
+function parseModelSettings(environment) {
+  if (!environment.MODEL_SERVER_URL) return {};
+  const env = parseVariables(environment, MODEL_VARIABLES);
+  return { url: env.MODEL_SERVER_URL, name: env.MODEL_NAME, apiKey: env.MODEL_API_KEY };
+}
+
+function hasAnyVariable(environment, variables) {
+  return Object.keys(variables).some((name) => environment[name]);
+}
+
+function parseAppleSettings(environment) {
+  if (!hasAnyVariable(environment, APPLE_VARIABLES)) return undefined;
+  const env = parseVariables(environment, APPLE_VARIABLES);
+  return {
+    bundleId: env.APPLE_BUNDLE_ID,
+    appAppleId: env.APPLE_APP_ID,
+    rootCertificatePath: env.APPLE_ROOT_CERTIFICATE_PATH,
+  };
+}
+
+function parseGoogleSettings(environment) {
+  if (!hasAnyVariable(environment, GOOGLE_VARIABLES)) return undefined;
+  const env = parseVariables(environment, GOOGLE_VARIABLES);
+  return {
+    packageName: env.GOOGLE_PACKAGE_NAME,
+    serviceAccountPath: env.GOOGLE_SERVICE_ACCOUNT_PATH,
   };
 }
 
@@ -87,29 +126,16 @@ export function parseConfig(environment) {
     trustedProxyCount: env.TRUSTED_PROXY_COUNT,
     rateLimitMultiplier: env.RATE_LIMIT_MULTIPLIER,
     mail: { smtpUrl: env.SMTP_URL, from: env.MAIL_FROM },
-    photos: {
-      directory: env.PHOTO_DIRECTORY,
-      s3: env.S3_ENDPOINT && parseS3Settings(environment, env.S3_ENDPOINT),
-    },
+    photos: { directory: env.PHOTO_DIRECTORY, s3: parseS3Settings(environment) },
     ledger: {
       calendarUrls: splitList(env.LEDGER_CALENDAR_URLS),
       upgradeUrls: splitList(env.LEDGER_UPGRADE_URLS),
       headerSourceUrl: env.LEDGER_HEADER_SOURCE_URL,
     },
-    modelServer: { url: env.MODEL_SERVER_URL, name: env.MODEL_NAME, apiKey: env.MODEL_API_KEY },
+    modelServer: parseModelSettings(environment),
     diagnosisTimeoutMs: DIAGNOSIS_TIMEOUT_MS,
     agentTimeoutMs: AGENT_TIMEOUT_MS,
-    stores: {
-      apple: {
-        bundleId: env.APPLE_BUNDLE_ID,
-        appAppleId: env.APPLE_APP_ID,
-        rootCertificatePath: env.APPLE_ROOT_CERTIFICATE_PATH,
-      },
-      google: {
-        packageName: env.GOOGLE_PACKAGE_NAME,
-        serviceAccountPath: env.GOOGLE_SERVICE_ACCOUNT_PATH,
-      },
-    },
+    stores: { apple: parseAppleSettings(environment), google: parseGoogleSettings(environment) },
   };
 }
 

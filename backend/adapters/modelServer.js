@@ -18,7 +18,6 @@ export class ModelServerError extends Error {
  */
 export function createModelServer({ url, name, apiKey }) {
   if (!url) return null;
-  if (!name) throw new Error("MODEL_NAME must be set when MODEL_SERVER_URL is set");
   const endpoint = `${url.replace(/(\/v1)?\/*$/, "")}/v1/chat/completions`;
 
   async function postCompletion(parameters, signal) {

@@ -54,7 +54,7 @@ describe("certificate chains", () => {
     const rootCertificatePath = getVectorPath("AppleRootCA-G3.der");
     const apple = { bundleId: "com.example", appAppleId: 1234, rootCertificatePath };
 
-    expect(createStores({ apple, google: {} })).toHaveProperty("apple");
+    expect(createStores({ apple })).toHaveProperty("apple");
   });
 });
 

@@ -1,5 +1,6 @@
 import { X509Certificate } from "node:crypto";
 import { readFileSync } from "node:fs";
+import { OperatorError } from "../../errors/OperatorError.js";
 import { createAppleStore } from "./appleStore.js";
 import { createGooglePlayClient } from "./googlePlayClient.js";
 import { createGoogleStore } from "./googleStore.js";
@@ -29,14 +30,14 @@ const APPLE_ROOT_CA_G3_FINGERPRINT =
 /** Builds the stores that have settings, keyed by the `store` field of a receipt. */
 export function createStores({ apple, google }, clock) {
   const stores = {};
-  if (isConfigured("apple", apple)) {
+  if (apple) {
     stores.apple = createAppleStore({
       rootCertificate: readAppleRootCertificate(apple.rootCertificatePath),
       bundleId: apple.bundleId,
       appAppleId: apple.appAppleId,
     });
   }
-  if (isConfigured("google", google)) {
+  if (google) {
     const serviceAccount = JSON.parse(readFileSync(google.serviceAccountPath, "utf8"));
     const client = createGooglePlayClient(
       { packageName: google.packageName, serviceAccount },
@@ -47,20 +48,10 @@ export function createStores({ apple, google }, clock) {
   return stores;
 }
 
-function isConfigured(storeName, settings) {
-  const names = Object.keys(settings);
-  const missingNames = names.filter((name) => !settings[name]);
-  if (missingNames.length === names.length) return false;
-  if (missingNames.length > 0) {
-    throw new Error(`stores.${storeName} is partly configured; missing ${missingNames.join(", ")}`);
-  }
-  return true;
-}
-
 function readAppleRootCertificate(path) {
   const certificate = new X509Certificate(readFileSync(path));
   if (certificate.fingerprint256 !== APPLE_ROOT_CA_G3_FINGERPRINT) {
-    throw new Error(
+    throw new OperatorError(
       `${path} must be Apple Root CA - G3; its SHA-256 fingerprint is ${certificate.fingerprint256}`,
     );
   }

@@ -20,8 +20,11 @@ test("does not print the value of an invalid variable", () => {
   );
 });
 
-test("requires the bucket when S3_ENDPOINT is set", () => {
-  expect(() => parseConfig({ ...EXAMPLE, S3_ENDPOINT: "http://127.0.0.1:8333" })).toThrow(
-    "S3_BUCKET is missing",
-  );
+test.each([
+  ["S3_BUCKET", { S3_ENDPOINT: "http://127.0.0.1:8333" }],
+  ["MODEL_NAME", { MODEL_SERVER_URL: "http://127.0.0.1:8080" }],
+  ["APPLE_BUNDLE_ID", { APPLE_APP_ID: "1234" }],
+  ["GOOGLE_SERVICE_ACCOUNT_PATH", { GOOGLE_PACKAGE_NAME: "com.example" }],
+])("requires %s with %j", (name, variables) => {
+  expect(() => parseConfig({ ...EXAMPLE, ...variables })).toThrow(`${name} is missing`);
 });
