@@ -40,7 +40,8 @@ export function up(knex) {
       id uuid PRIMARY KEY,
       home_id uuid NOT NULL REFERENCES homes ON DELETE CASCADE,
       system_id uuid REFERENCES systems DEFERRABLE INITIALLY DEFERRED,
-      parent_entry_id uuid REFERENCES entries DEFERRABLE INITIALLY DEFERRED,
+      -- Hashed, so it outlives a deleted parent that a transfer erases.
+      parent_entry_id uuid,
       type text NOT NULL,
       date date NOT NULL,
       cost_cents integer,
@@ -65,7 +66,6 @@ export function up(knex) {
     CREATE INDEX ON entries (home_id, date DESC, created_at DESC, id DESC) WHERE deleted_at IS NULL;
     CREATE INDEX ON entries (home_id, change_sequence);
     CREATE INDEX ON entries (system_id, date) WHERE system_id IS NOT NULL;
-    CREATE INDEX ON entries (parent_entry_id) WHERE parent_entry_id IS NOT NULL;
 
     CREATE TABLE tasks (
       id uuid PRIMARY KEY,

@@ -10,6 +10,6 @@ import { changeOwnedRecord } from "./changeRecord.js";
 export async function changeOwnedRow(dependencies, { user, findRow, id }, applyChange) {
   const { homeId } = requireRow(await findRow(dependencies.database, id));
   return changeOwnedRecord(dependencies, { user, homeId }, async (change) =>
-    applyChange(change, await findRow(change.transaction, id)),
+    applyChange(change, requireRow(await findRow(change.transaction, id))),
   );
 }
