@@ -10,7 +10,7 @@ export function createBillingController(dependencies) {
 
     async receiveAppleNotification({ body }, response) {
       await receiveAppleNotification(dependencies, body.signedPayload);
-      response.status(204).end();
+      response.sendStatus(204);
     },
   };
 }

@@ -4,6 +4,7 @@ import { createDiagnosis } from "../services/diagnosis/createDiagnosis.js";
 import { getOwnedDiagnosis } from "../services/diagnosis/diagnosisAccess.js";
 import { presentDiagnosis } from "../services/diagnosis/presentDiagnosis.js";
 import { getOwnedHome } from "../services/homes/homeAccess.js";
+import { readPage } from "./readPage.js";
 
 const PAGE_SIZE = 25;
 
@@ -13,10 +14,10 @@ export function createDiagnosisController(dependencies) {
   return {
     async listDiagnoses({ user, query }, response) {
       const home = await getOwnedHome(database, user, query.homeId);
-      const filter = { afterDiagnosisId: query.cursor, limit: PAGE_SIZE + 1 };
-      const rows = await listDiagnoses(database, home.id, filter);
-      const items = rows.slice(0, PAGE_SIZE).map((row) => presentDiagnosis(row, home));
-      response.json({ items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1).id : null });
+      const { items, nextCursor } = await readPage(PAGE_SIZE, (limit) =>
+        listDiagnoses(database, home.id, { afterDiagnosisId: query.cursor, limit }),
+      );
+      response.json({ items: items.map((row) => presentDiagnosis(row, home)), nextCursor });
     },
 
     async getDiagnosis({ user, params }, response) {

@@ -10,7 +10,7 @@ const LIST_LIMIT = 100;
 
 export function createShareLinkController(dependencies) {
   const { database, clock } = dependencies;
-  const present = (link) => presentShareLink(dependencies, link);
+  const presentLink = (link) => presentShareLink(dependencies, link);
 
   return {
     async listShareLinks({ user, query }, response) {
@@ -21,15 +21,15 @@ export function createShareLinkController(dependencies) {
         now: clock.now(),
         limit: LIST_LIMIT,
       });
-      response.json({ items: links.map(present), nextCursor: null });
+      response.json({ items: links.map(presentLink), nextCursor: null });
     },
 
     async createShareLink({ user, body }, response) {
-      response.json(present(await createShareLink(dependencies, user, body)));
+      response.json(presentLink(await createShareLink(dependencies, user, body)));
     },
 
     async revokeShareLink({ user, params }, response) {
-      response.json(present(await revokeShareLink(dependencies, user, params.id)));
+      response.json(presentLink(await revokeShareLink(dependencies, user, params.id)));
     },
   };
 }

@@ -36,7 +36,7 @@ async function resolvePort(port) {
   return resolvedPort;
 }
 
-async function startStandIns(config, mailInbox) {
+async function createDevDependencies(config, mailInbox) {
   await mkdir(config.photos.directory, { recursive: true });
   const blockFile = path.join(config.photos.directory, "test-ledger-blocks");
   const calendar = await startFakeCalendar({ blockFile });
@@ -52,7 +52,7 @@ async function runDevServer() {
 
   const mailInbox = await startMailInbox();
   const port = await resolvePort(readDevConfig(mailInbox, 0).port);
-  const dependencies = await startStandIns(readDevConfig(mailInbox, port), mailInbox);
+  const dependencies = await createDevDependencies(readDevConfig(mailInbox, port), mailInbox);
   logUnhandledRejections(dependencies);
   await dependencies.jobQueue.start(jobs);
   await addSampleData(dependencies);

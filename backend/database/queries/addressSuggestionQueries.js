@@ -5,7 +5,7 @@ const SUGGESTION_COLUMNS = `street, city_name, state, zip,
  * Rows that agree with every typed part, where the last may be unfinished. The street name is
  * a range up to the highest code point, because a prepared LIKE cannot use the index.
  */
-export function selectAddressesByPrefix(database, typed, limit) {
+export function listAddressesByPrefix(database, typed, limit) {
   return database.query(
     `SELECT ${SUGGESTION_COLUMNS} FROM record_addresses
      WHERE base_number = $1 AND street_name >= $3 AND street_name < $3 || chr(1114111)
@@ -35,7 +35,7 @@ export function selectAddressesByPrefix(database, typed, limit) {
  * Rows with the typed house number and a street name that is within `maxDistance` edits
  * of the typed one or among `otherNames`. Closer agreement with the other parts ranks first.
  */
-export function selectSimilarAddresses(database, typed, { otherNames, maxDistance }, limit) {
+export function listSimilarAddresses(database, typed, { otherNames, maxDistance }, limit) {
   return database.query(
     `WITH similar_names AS (
        SELECT DISTINCT street_name FROM record_addresses

@@ -1,5 +1,5 @@
 /** The rows, in any city, with the number, street name and unit of `address`. */
-export function selectAddressCandidates(database, address) {
+export function listAddressCandidates(database, address) {
   return database.query(
     `SELECT record_addresses.*, record_sources.name AS source_name, is_sample
      FROM record_addresses
@@ -11,7 +11,7 @@ export function selectAddressCandidates(database, address) {
 }
 
 /** The rows of one record; the first is its published address. */
-export function selectRecordAddresses(database, { sourceId, recordId }) {
+export function listRecordAddresses(database, { sourceId, recordId }) {
   return database.query(
     `SELECT * FROM record_addresses
      WHERE source_id = $1 AND record_id = $2
@@ -21,7 +21,7 @@ export function selectRecordAddresses(database, { sourceId, recordId }) {
 }
 
 /** The members of `addressKeys` that a home holds, oldest home first. */
-export async function selectClaimedKeys(database, addressKeys) {
+export async function listClaimedKeys(database, addressKeys) {
   const rows = await database.query(
     `SELECT address_key FROM homes
      WHERE address_key = ANY($1) ORDER BY created_at`,

@@ -68,7 +68,7 @@ export async function insertJoinRows(transaction, alias, rows) {
 }
 
 /** @returns {Promise<Array<{joinKey: string, matches: string[][][]}>>} Matches in file order. */
-export function selectJoinRows(transaction, alias, joinKeys) {
+export function listJoinRows(transaction, alias, joinKeys) {
   return transaction.query(
     `SELECT join_key, json_agg(entries ORDER BY row_number) AS matches
      FROM join_rows WHERE alias = $1 AND join_key = ANY($2) GROUP BY join_key`,

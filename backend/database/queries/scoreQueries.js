@@ -1,5 +1,5 @@
 /** The SQL counterpart of `summarizeEntries` in the domain package, for a record of any size. */
-export function selectEntrySummary(database, homeId, { windowStart, serviceTypes }) {
+export function readEntrySummary(database, homeId, { windowStart, serviceTypes }) {
   return database.queryOne(
     `SELECT
        count(*) FILTER (WHERE date >= $2) AS recent_entry_count,

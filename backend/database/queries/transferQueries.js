@@ -29,7 +29,7 @@ export function listUserTransfers(database, userId, verifiedEmail) {
   );
 }
 
-export function listAcceptedPurchases(database, buyerId) {
+export function listAcceptedTransfers(database, buyerId) {
   return database.query(`${SELECT_TRANSFERS} WHERE buyer_id = $1 AND status = 'accepted'`, [
     buyerId,
   ]);

@@ -5,6 +5,7 @@ import { ApiError } from "../../errors/ApiError.js";
 import { commonErrors } from "../../errors/commonErrors.js";
 import { authenticateRequest } from "../../middleware/authenticate.js";
 import { presentUser } from "../../services/accounts/users.js";
+import { updateDiagnosisCounts } from "../devQueries.js";
 import { SUBSCRIPTION_PERIOD_MS } from "../fakeStore.js";
 
 function assertValidBody({ plan, freeDiagnosesUsed = 0, diagnosisCredits = 0 }) {
@@ -26,12 +27,7 @@ export function createPlanRoutes(dependencies) {
     const endsAt =
       body.plan === "plus" ? new Date(clock.now().getTime() + SUBSCRIPTION_PERIOD_MS) : null;
     await updatePlusPeriod(database, user.id, { plusExpiresAt: endsAt, planRenewsAt: endsAt });
-    await database.query(
-      `UPDATE users SET free_diagnoses_used = coalesce($2, free_diagnoses_used),
-         diagnosis_credits = coalesce($3, diagnosis_credits)
-       WHERE id = $1`,
-      [user.id, body.freeDiagnosesUsed, body.diagnosisCredits],
-    );
+    await updateDiagnosisCounts(database, user.id, body);
     response.json(presentUser(await findUser(database, user.id), clock.now()));
   });
 }

@@ -1,6 +1,6 @@
 import {
-  selectClaimedKeys,
-  selectRecordAddresses,
+  listClaimedKeys,
+  listRecordAddresses,
 } from "../../database/queries/publicRecordQueries.js";
 import { findRecordAddress, isSameRecord } from "./findRecordAddress.js";
 import { createAddressKey } from "./normalizer/createAddressKey.js";
@@ -22,11 +22,11 @@ function listSpellings(rows) {
  * @param {object} matchedRow A row from `findRecordAddress`.
  */
 export async function chooseRecordKey(database, matchedRow) {
-  const rows = await selectRecordAddresses(database, matchedRow);
+  const rows = await listRecordAddresses(database, matchedRow);
   const spellingsByKey = new Map(
     listSpellings(rows).map((spelling) => [createRecordKey(spelling), spelling]),
   );
-  for (const key of await selectClaimedKeys(database, [...spellingsByKey.keys()])) {
+  for (const key of await listClaimedKeys(database, [...spellingsByKey.keys()])) {
     // The claimed spelling can belong to a neighbor, as "9" inside "7-13" does.
     const row = await findRecordAddress(database, spellingsByKey.get(key));
     if (row && isSameRecord(row, matchedRow)) return key;

@@ -1,4 +1,4 @@
-import { selectAddressCandidates } from "../../database/queries/publicRecordQueries.js";
+import { listAddressCandidates } from "../../database/queries/publicRecordQueries.js";
 import { getBaseNumber } from "./normalizer/houseNumbers.js";
 import { findCityZips, findZip } from "./zipTable.js";
 
@@ -48,7 +48,7 @@ export function isSameRecord(row, otherRow) {
  * @returns {Promise<object | null>} Null when no record or several records match.
  */
 export async function findRecordAddress(database, typed) {
-  const candidates = await selectAddressCandidates(database, {
+  const candidates = await listAddressCandidates(database, {
     ...typed,
     baseNumber: getBaseNumber(typed.houseNumber),
   });

@@ -1,5 +1,5 @@
 import { addressErrors } from "../../errors/addressErrors.js";
-import { ApiError } from "../../errors/ApiError.js";
+import { createFieldError } from "../../errors/fieldError.js";
 import { chooseRecordKey } from "./chooseRecordKey.js";
 import { findRecordAddress } from "./findRecordAddress.js";
 import { locateAddress } from "./locate.js";
@@ -86,7 +86,5 @@ export async function findAddress(database, addressText) {
 export async function resolveAddress(database, addressText) {
   const resolvedAddress = await findAddress(database, addressText);
   if (resolvedAddress) return resolvedAddress;
-  throw new ApiError(addressErrors.addressIncomplete, {
-    fieldErrors: { address: addressErrors.addressIncomplete.message },
-  });
+  throw createFieldError(addressErrors.addressIncomplete, "address");
 }

@@ -1,6 +1,6 @@
 import {
-  selectAddressesByPrefix,
-  selectSimilarAddresses,
+  listAddressesByPrefix,
+  listSimilarAddresses,
 } from "../../database/queries/addressSuggestionQueries.js";
 import { formatAddress, formatLocality } from "./normalizer/formatAddress.js";
 import { getBaseNumber } from "./normalizer/houseNumbers.js";
@@ -76,7 +76,7 @@ async function findRows(database, query) {
   if (readings.length === 0) return [];
   for (const typed of generatePrefixReadings(query, readings)) {
     if (!typed) continue;
-    const rows = await selectAddressesByPrefix(database, createSearch(typed), ROW_LIMIT);
+    const rows = await listAddressesByPrefix(database, createSearch(typed), ROW_LIMIT);
     if (rows.length > 0) return rows;
   }
   const [typed] = readings;
@@ -85,7 +85,7 @@ async function findRows(database, query) {
     otherNames: listOtherNames(typed),
     maxDistance: getMaxDistance(typed.streetName),
   };
-  return selectSimilarAddresses(database, createSearch(typed), tolerance, ROW_LIMIT);
+  return listSimilarAddresses(database, createSearch(typed), tolerance, ROW_LIMIT);
 }
 
 /**

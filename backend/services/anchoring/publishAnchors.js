@@ -21,15 +21,16 @@ export async function confirmPendingAnchors(dependencies) {
   const anchors = await listPendingAnchors(dependencies.database);
   for (const anchor of anchors.filter(({ ledgerProof }) => ledgerProof)) {
     // One anchor that can never be confirmed must not hold back the later ones.
-    await confirmAnchor(dependencies, anchor).catch((err) =>
-      dependencies.logger.warn({ err, anchorId: anchor.id }, "anchor confirmation failed"),
+    await confirmAnchor(dependencies, anchor).catch((error) =>
+      dependencies.logger.warn({ err: error, anchorId: anchor.id }, "anchor confirmation failed"),
     );
   }
 }
 
 async function confirmAnchor({ database, ledger, logger }, anchor) {
   const { proof, errors } = await ledger.upgradeProof(anchor.ledgerProof);
-  for (const err of errors) logger.warn({ err, anchorId: anchor.id }, "proof upgrade failed");
+  for (const error of errors)
+    logger.warn({ err: error, anchorId: anchor.id }, "proof upgrade failed");
 
   const block = await ledger.findAttestingBlock(proof, calculateCheckpointDigest(anchor));
   if (!block) return;

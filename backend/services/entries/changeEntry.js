@@ -1,3 +1,4 @@
+import { EDITABLE_FIELD_NAMES } from "@homestamp/domain/editableFields";
 import {
   findEntry,
   findLastMutationId,
@@ -11,16 +12,6 @@ import { assertHomeSystem } from "../systems/assertHomeSystem.js";
 import { appendEntryRevision, assertBelowEntryLimit } from "./addEntries.js";
 import { assertAnnotationType } from "./createEntry.js";
 import { assertNotFutureDate } from "./dateRules.js";
-
-const EDITABLE_FIELD_NAMES = [
-  "type",
-  "date",
-  "description",
-  "vendor",
-  "costCents",
-  "systemId",
-  "photoIds",
-];
 
 function changeOwnEntry(dependencies, user, id, applyChange) {
   return changeOwnedRow(dependencies, { user, findRow: findEntry, id }, (change, entry) => {
@@ -55,7 +46,7 @@ export function updateEntry(dependencies, user, entryId, input) {
     if (isRetry) return entry;
     assertEditable(entry, version);
 
-    const fields = pickGivenFields(input, EDITABLE_FIELD_NAMES);
+    const fields = pickGivenFields(input, EDITABLE_FIELD_NAMES.entry);
     if (!hasChanges(entry, fields)) return entry;
 
     const edited = { ...entry, ...fields };

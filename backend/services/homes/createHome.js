@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { EDITABLE_FIELD_NAMES } from "@homestamp/domain/editableFields";
 import { getHomeParts } from "@homestamp/domain/hashedFields";
 import { createMajorSystems } from "@homestamp/domain/systemTypes";
 import { insertHomeChain } from "../../database/queries/chainQueries.js";
@@ -23,9 +24,8 @@ import { assertHomeAccess, requireRow } from "./homeAccess.js";
 import { assertBelowHomeLimit } from "./homeLimit.js";
 import { storeDailyScore } from "./homeScore.js";
 import { createPublicRecordEntry } from "./publicRecordEntry.js";
-import { FACT_NAMES } from "./updateHome.js";
 
-const DRAFT_FACT_NAMES = [...FACT_NAMES, "roofYear", "hvacYear"];
+const DRAFT_FACT_NAMES = [...EDITABLE_FIELD_NAMES.home, "roofYear", "hvacYear"];
 
 /** Resolves to the caller's own home with that id or address, or to null when both are free. */
 async function findExistingHome(transaction, user, { id, addressKey }) {

@@ -9,7 +9,7 @@ import { findHome } from "../../database/queries/homeQueries.js";
 import {
   insertDailyScore,
   listHomesMissingScore,
-  selectEntrySummary,
+  readEntrySummary,
 } from "../../database/queries/scoreQueries.js";
 import { listSystems } from "../../database/queries/systemQueries.js";
 
@@ -19,7 +19,7 @@ const LOWEST_UUID = "00000000-0000-0000-0000-000000000000";
 /** @returns {Promise<{score: number, streakDays: number, lastWinDate: string | null}>} */
 export async function readHomeScore(database, home, today) {
   const systems = await listSystems(database, home.id);
-  const entrySummary = await selectEntrySummary(database, home.id, {
+  const entrySummary = await readEntrySummary(database, home.id, {
     windowStart: getScoreWindowStart(today),
     serviceTypes: SERVICE_ENTRY_TYPES,
   });

@@ -1,3 +1,4 @@
+import { EDITABLE_FIELD_NAMES } from "@homestamp/domain/editableFields";
 import { getHomeParts } from "@homestamp/domain/hashedFields";
 import { findHome, updateHomeFacts } from "../../database/queries/homeQueries.js";
 import { changeOwnedRecord } from "../chain/changeRecord.js";
@@ -5,11 +6,9 @@ import { createRevision } from "../chain/hashes.js";
 import { assertNotFutureYear } from "../entries/dateRules.js";
 import { hasChanges, pickGivenFields } from "../fields.js";
 
-export const FACT_NAMES = ["yearBuilt", "sqft", "beds", "baths", "heating"];
-
 export function updateHome(dependencies, user, homeId, input) {
   return changeOwnedRecord(dependencies, { user, homeId }, async (change) => {
-    const facts = pickGivenFields(input, FACT_NAMES);
+    const facts = pickGivenFields(input, EDITABLE_FIELD_NAMES.home);
     assertNotFutureYear(facts, "yearBuilt", change.now);
     if (hasChanges(change.home, facts)) {
       const home = { ...change.home, ...facts };

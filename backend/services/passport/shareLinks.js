@@ -16,7 +16,7 @@ import { ApiError } from "../../errors/ApiError.js";
 import { shareLinkErrors } from "../../errors/shareLinkErrors.js";
 import { assertHomeAccess, getOwnedHome, requireHomeRow, requireRow } from "../homes/homeAccess.js";
 
-const MAX_ACTIVE_LINKS = 50;
+const MAX_ACTIVE_LINK_COUNT = 50;
 const DAY_MS = 24 * 60 * 60 * 1000;
 const UNKNOWN_CODE_LIMIT = { name: "unknown-share-codes", count: 20, windowSeconds: 15 * 60 };
 
@@ -44,7 +44,7 @@ export function createShareLink({ database, clock }, user, input) {
 
     const storedLink = await findShareLink(transaction, input.id, user.id);
     if (storedLink) return requireHomeRow(storedLink, home);
-    if ((await countActiveShareLinks(transaction, home.id, now)) >= MAX_ACTIVE_LINKS) {
+    if ((await countActiveShareLinks(transaction, home.id, now)) >= MAX_ACTIVE_LINK_COUNT) {
       throw new ApiError(shareLinkErrors.limitReached);
     }
     const link = await insertShareLink(transaction, {

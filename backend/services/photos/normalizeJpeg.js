@@ -10,6 +10,11 @@ function throwNotJpeg() {
   throw createFieldError(photoErrors.notJpeg, "file");
 }
 
+/** Call before decoding, so that no other format's decoder ever sees an upload. */
+export function assertJpegSignature(upload) {
+  if (!upload.subarray(0, 3).equals(JPEG_SIGNATURE)) throwNotJpeg();
+}
+
 function encodeWithin(image, edgePixels) {
   return image
     .resize(edgePixels, edgePixels, { fit: "inside", withoutEnlargement: true })
@@ -22,8 +27,7 @@ function encodeWithin(image, edgePixels) {
  * @returns {Promise<{bytes: Buffer, width: number, height: number}>}
  */
 export async function normalizeJpeg(upload) {
-  // Checked first, so that no other format's decoder ever sees an upload.
-  if (!upload.subarray(0, 3).equals(JPEG_SIGNATURE)) throwNotJpeg();
+  assertJpegSignature(upload);
 
   // Phone cameras write harmless irregularities that the default, "warning", refuses.
   const image = sharp(upload, { limitInputPixels: false, failOn: "error", autoOrient: true });

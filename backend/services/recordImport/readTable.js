@@ -2,7 +2,7 @@ import path from "node:path";
 import {
   insertJoinRows,
   resetJoinRows,
-  selectJoinRows,
+  listJoinRows,
 } from "../../database/queries/recordImportQueries.js";
 import { readCsvRows } from "./readCsvRows.js";
 
@@ -55,7 +55,7 @@ async function stageJoin(transaction, table, join, { mapping, directory, reporte
 /** A left join: values without a match stay, and lack the joined columns. */
 async function applyJoin(transaction, join, rows) {
   const joinKeys = rows.flatMap((row) => row.joinedValues.map((values) => values[join.equals]));
-  const joinRows = await selectJoinRows(transaction, join.as, joinKeys);
+  const joinRows = await listJoinRows(transaction, join.as, joinKeys);
   const matchesByKey = new Map(joinRows.map((row) => [row.joinKey, row.matches]));
   return rows.map((row) => ({
     ...row,

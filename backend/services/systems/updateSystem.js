@@ -1,3 +1,4 @@
+import { EDITABLE_FIELD_NAMES } from "@homestamp/domain/editableFields";
 import { getSystemParts } from "@homestamp/domain/hashedFields";
 import { findSystem, updateSystemRow } from "../../database/queries/systemQueries.js";
 import { changeOwnedRow } from "../chain/changeOwnedRow.js";
@@ -6,23 +7,9 @@ import { assertNotFutureYear } from "../entries/dateRules.js";
 import { hasChanges, pickGivenFields } from "../fields.js";
 import { presentSystem } from "./presentSystem.js";
 
-const EDITABLE_FIELD_NAMES = [
-  "kind",
-  "subtype",
-  "label",
-  "installYear",
-  "expectedLifeYears",
-  "nextServiceDue",
-  "brand",
-  "model",
-  "serialNumber",
-  "warrantyEndsOn",
-  "isArchived",
-];
-
 export function updateSystem(dependencies, user, id, input) {
   return changeOwnedRow(dependencies, { user, findRow: findSystem, id }, async (change, system) => {
-    const fields = pickGivenFields(input, EDITABLE_FIELD_NAMES);
+    const fields = pickGivenFields(input, EDITABLE_FIELD_NAMES.system);
     assertNotFutureYear(fields, "installYear", change.now);
     if (!hasChanges(system, fields)) return presentSystem(system, change.today);
 

@@ -1,3 +1,4 @@
+import { EDITABLE_FIELD_NAMES } from "@homestamp/domain/editableFields";
 import { LIMITS } from "@homestamp/domain/limits";
 import {
   countActiveTasks,
@@ -16,18 +17,6 @@ import { requireHomeRow } from "../homes/homeAccess.js";
 import { assertHomeSystem } from "../systems/assertHomeSystem.js";
 
 // Tasks are plans, not history: they join the change feed but append no event.
-
-const EDITABLE_FIELD_NAMES = [
-  "systemId",
-  "templateCode",
-  "title",
-  "notes",
-  "intervalCount",
-  "intervalUnit",
-  "dueOn",
-  "lastDoneOn",
-  "isArchived",
-];
 
 function assertCompleteInterval({ intervalCount, intervalUnit }) {
   if (Boolean(intervalCount) === Boolean(intervalUnit)) return;
@@ -57,7 +46,7 @@ export function createTask(dependencies, user, input) {
 
 export function updateTask(dependencies, user, id, input) {
   return changeOwnedRow(dependencies, { user, findRow: findTask, id }, async (change, task) => {
-    const fields = pickGivenFields(input, EDITABLE_FIELD_NAMES);
+    const fields = pickGivenFields(input, EDITABLE_FIELD_NAMES.task);
     if (!hasChanges(task, fields)) return task;
 
     const edited = { ...task, ...fields, changeSequence: change.takeChangeSequence() };

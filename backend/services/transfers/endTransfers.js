@@ -1,4 +1,4 @@
-import { findLiveTransfer, listAcceptedPurchases } from "../../database/queries/transferQueries.js";
+import { findLiveTransfer, listAcceptedTransfers } from "../../database/queries/transferQueries.js";
 import { ApiError } from "../../errors/ApiError.js";
 import { transferErrors } from "../../errors/transferErrors.js";
 import { changeTransfer } from "./transferAccess.js";
@@ -15,7 +15,7 @@ export async function withdrawHomeTransfer(dependencies, transaction, homeId) {
 /** Before a buyer's account is deleted: cancels the transfers that it accepted. */
 export async function cancelAcceptedPurchases(dependencies, transaction, buyerId) {
   const now = dependencies.clock.now();
-  for (const { id } of await listAcceptedPurchases(transaction, buyerId)) {
+  for (const { id } of await listAcceptedTransfers(transaction, buyerId)) {
     await changeTransfer(transaction, { transferId: id, now }, async (change, transfer) => {
       if (transfer.status !== "accepted") return;
       await markTransferCancelled(dependencies, transaction, transfer, "seller");

@@ -19,7 +19,7 @@ export async function findDisputedHome(database, addressText) {
   return { home, holder: await findUser(database, home.ownerId) };
 }
 
-function settle(dependencies, { home, holder }, { isErased }, applyOutcome) {
+function settleDispute(dependencies, { home, holder }, { isErased }, applyOutcome) {
   const { database, clock, jobQueue } = dependencies;
   return database.withTransaction((transaction) =>
     changeRecord(transaction, { homeId: home.id, now: clock.now() }, async (change) => {
@@ -42,7 +42,7 @@ export async function reassignDisputedHome(dependencies, dispute, email) {
   ) {
     throw new OperatorError(`${email} must be another owner account with a verified address`);
   }
-  await settle(dependencies, dispute, { isErased: false }, async (change) => {
+  await settleDispute(dependencies, dispute, { isErased: false }, async (change) => {
     await handOverHome(dependencies, change, claimant.id);
     const mail = { to: claimant.email, ...transferMail.completed.buyer(dispute.home) };
     await dependencies.jobQueue.enqueue(sendMailJob, mail, { transaction: change.transaction });
@@ -51,7 +51,7 @@ export async function reassignDisputedHome(dependencies, dispute, email) {
 
 /** Erases a record that is not the home's true one, which frees the address. */
 export function eraseDisputedHome(dependencies, dispute) {
-  return settle(dependencies, dispute, { isErased: true }, ({ transaction, home }) =>
+  return settleDispute(dependencies, dispute, { isErased: true }, ({ transaction, home }) =>
     eraseHome(dependencies, transaction, { user: dispute.holder, homeId: home.id }),
   );
 }

@@ -2,7 +2,7 @@ import { findTransfer } from "../../database/queries/transferQueries.js";
 import { changeRecord } from "../chain/changeRecord.js";
 import { requireRow } from "../homes/homeAccess.js";
 
-export function isLive({ status }) {
+export function isLiveTransfer({ status }) {
   return status === "pending" || status === "accepted";
 }
 
@@ -24,7 +24,7 @@ export function getSide(transfer, user) {
 export function presentTransfer(transfer, user) {
   const { sellerId, buyerId, ...fields } = transfer;
   const side = requireRow(getSide(transfer, user));
-  return { ...fields, side, entryCount: isLive(transfer) ? transfer.entryCount : null };
+  return { ...fields, side, entryCount: isLiveTransfer(transfer) ? transfer.entryCount : null };
 }
 
 /**

@@ -8,7 +8,7 @@ import { assertBelowHomeLimit } from "../homes/homeLimit.js";
 import { completeTransferIfDue } from "./completeTransfer.js";
 import { assertClosingDate } from "./createTransfer.js";
 import { notifyTransfer } from "./notifyTransfer.js";
-import { changeTransfer, getSide, isLive } from "./transferAccess.js";
+import { changeTransfer, getSide, isLiveTransfer } from "./transferAccess.js";
 
 /** Runs `applyChange(change, transfer, side)` for a user who is on one side of the transfer. */
 function changeOwnTransfer({ database, clock }, user, transferId, applyChange) {
@@ -21,7 +21,7 @@ function changeOwnTransfer({ database, clock }, user, transferId, applyChange) {
   });
 }
 
-async function saveAndNotify(dependencies, change, transfer, notice) {
+async function saveTransfer(dependencies, change, transfer, notice) {
   await updateTransfer(change.transaction, transfer);
   const isCompleted = await completeTransferIfDue(dependencies, change, transfer);
   if (!isCompleted) await notifyTransfer(dependencies, change.transaction, transfer, notice);
@@ -37,7 +37,7 @@ export function acceptTransfer(dependencies, user, transferId) {
     await assertBelowHomeLimit(change.transaction, user);
 
     const accepted = { ...transfer, status: "accepted", buyerId: user.id };
-    await saveAndNotify(dependencies, change, accepted, { event: "accepted", side: "seller" });
+    await saveTransfer(dependencies, change, accepted, { event: "accepted", side: "seller" });
   });
 }
 
@@ -46,11 +46,11 @@ export function changeClosingDate(dependencies, user, transferId, closingDate) {
   return changeOwnTransfer(dependencies, user, transferId, async (change, transfer, side) => {
     if (side !== "seller") throw new ApiError(transferErrors.sellerRequired);
     if (closingDate === transfer.closingDate) return;
-    if (!isLive(transfer)) throw new ApiError(transferErrors.closed);
+    if (!isLiveTransfer(transfer)) throw new ApiError(transferErrors.closed);
     assertClosingDate(closingDate, change.today);
 
     const notice = { event: "rescheduled", side: "buyer" };
-    await saveAndNotify(dependencies, change, { ...transfer, closingDate }, notice);
+    await saveTransfer(dependencies, change, { ...transfer, closingDate }, notice);
   });
 }
 

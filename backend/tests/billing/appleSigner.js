@@ -3,8 +3,8 @@ import { PRODUCT_IDS } from "@homestamp/domain/plan";
 import { BasicConstraintsExtension, Extension, X509CertificateGenerator } from "@peculiar/x509";
 import { CompactSign } from "jose";
 
-export const BUNDLE_ID = "com.example.homestamp";
-export const APP_APPLE_ID = 1234;
+const BUNDLE_ID = "com.example.homestamp";
+const APP_APPLE_ID = 1234;
 
 const ALGORITHM = { name: "ECDSA", namedCurve: "P-256", hash: "SHA-256" };
 const DER_NULL = new Uint8Array([5, 0]);

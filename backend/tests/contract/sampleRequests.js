@@ -33,7 +33,7 @@ function createSampleValue(unflattenedSchema) {
 }
 
 /** A path field is known by the segment before it, as in "entries/id"; another field by its name. */
-export function getFieldKey(operation, field) {
+function getFieldKey(operation, field) {
   if (field.in !== "path") return field.name;
   const segments = operation.path.split("/");
   return `${segments[segments.indexOf(`{${field.name}}`) - 1]}/${field.name}`;
