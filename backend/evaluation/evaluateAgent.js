@@ -20,6 +20,7 @@ console.log(
     questionCount: grades.length,
     rightCount: countOutcome("right"),
     declinedCount: countOutcome("declined"),
-    wrongCount: countOutcome("wrong"),
+    offTargetCount: countOutcome("off_target"),
+    wrongNumberCount: countOutcome("wrong_number"),
   }),
 );

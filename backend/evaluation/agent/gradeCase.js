@@ -11,7 +11,7 @@ const REFUSAL_PATTERN =
  * @param {string[]} testCase.expected Texts that the answer, or its draft as JSON, must contain.
  *   Empty when the record has no answer.
  * @returns `outcome` is "declined" when the agent said that it had no answer although the record
- *   has one, and "wrong" for any other miss.
+ *   has one. Any other miss is "wrong_number" when it has a digit, and else "off_target".
  */
 export function gradeCase({ question, after, expected }) {
   const previousCall = after && answerQuestion(SAMPLE_RECORD, after).toolCall;
@@ -20,6 +20,7 @@ export function gradeCase({ question, after, expected }) {
   const isRefusal = REFUSAL_PATTERN.test(text);
   const isRight =
     expected.length > 0 ? expected.every((part) => answerText.includes(part)) : isRefusal;
-  const missOutcome = isRefusal ? "declined" : "wrong";
-  return { question, answerText, outcome: isRight ? "right" : missOutcome };
+  if (isRight) return { question, answerText, outcome: "right" };
+  if (isRefusal) return { question, answerText, outcome: "declined" };
+  return { question, answerText, outcome: /\d/.test(answerText) ? "wrong_number" : "off_target" };
 }

@@ -30,6 +30,11 @@ test.each([
   "How much time did I spend on the gutters?",
   "How much will I spend next year?",
   "How much was that?",
+  "How much did I spend on the roof in 2025 and the furnace in 2026?",
+  "How much did I spend in the last month of 2026?",
+  "How much did I spend in the summer of 2025 and 2026?",
+  "How much did I spend this time last year?",
+  "How much did I get back from Home Depot?",
 ])("gives no amount for: %s", (question) => {
   expect(askQuestion(question).text).not.toContain("$");
 });

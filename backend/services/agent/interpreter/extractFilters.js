@@ -1,24 +1,21 @@
-import { addDays } from "@homestamp/domain/dates";
 import { findCostRange } from "../language/amounts.js";
 import { COUNT, parseCount } from "../language/counts.js";
 import { removeFiller } from "../language/fillerWords.js";
-import { foldText, normalizeQuestion } from "../language/normalizeText.js";
+import { foldText } from "../language/normalizeText.js";
 import { findPeriods } from "../language/periods.js";
 import { listRequiredTerms, listStems } from "../language/terms.js";
 import { createVendorPattern, listVendors } from "../language/vendors.js";
 import { UnclearInputError } from "../UnclearInputError.js";
+import { assertPeriodsAreListed } from "./periodLists.js";
+import { rephraseQuestion } from "./rephraseQuestion.js";
 
 const EXCLUSION_PATTERN =
   /\b(?:exclud(?:e|ing)|except(?: for)?|not (?:counting|including)|other than|besides|apart from|aside from|without|minus|leaving out|outside of|ignoring|but(?: not)?)\b(.*?)(?=,? (?:how|what)\b|$)/;
-// "This year than last" means last year.
-const ELLIPTIC_LAST_PATTERN = /\bthis (year|month)\b(.*\b(?:than|vs|versus|or|to|with) last)\W*$/;
 const ALL_TIME_PATTERN =
-  /\b(?:(?:of )?all[ -]time|over the years|in all years|since (?:the (?:start|beginning)|(?:i|we) (?:started|began)(?: tracking| logging)?)|lifetime)\b/;
+  /\b(?:(?:of )?all[ -]time|over the years|in all years|since (?:the (?:start|beginning)|(?:i|we) (?:started|began)(?: tracking| logging| keeping (?:track|records))?|(?:ive|weve) been (?:tracking|logging|keeping (?:track|records)))|lifetime)\b/;
 // In "did I spend over $500", the amount is compared with the total and filters no entry.
 const TOTAL_THRESHOLD_PATTERN =
-  /\b(?:did|have) (?:i|we) (?:spen[dt]|pa(?:y|id)) (?:more|less|over|under|at least)\b/;
-const COURTESY_PATTERN =
-  /^(?:[\s,.!]|(?:so|ok|okay|hey|hi|please|(?:can|could) you|(?:tell|remind) me|check|look up|find out|do you know|(?:id|i would) like to know|i (?:want|need) to know)\b)+/;
+  /\b(?:did|have) (?:i|we) (?:spen[dt]|pa(?:y|id)) (?:more|less|over|under|at least)\b(?!.*\b(?:any|single|one))/;
 const LIMIT_PATTERN = new RegExp(
   `\\b(?<=(?:top|last|latest|first) )(?!a\\b|one\\b)(${COUNT})\\b|\\b(?!a\\b)(${COUNT})(?= (?:most|biggest|largest|cheapest|latest|newest|oldest|priciest)\\b)`,
 );
@@ -46,17 +43,6 @@ export function extractVendors(entries, text) {
   return { names, rest };
 }
 
-/** "In 2025 and 2026" is one period when nothing lies between the two. */
-export function mergeAdjacentPeriods(periods) {
-  const sorted = periods.toSorted((first, second) => first.from?.localeCompare(second.from));
-  const isContinuous = sorted.every(
-    ({ from, to }, index) =>
-      from && to && (index === 0 || addDays(sorted[index - 1].to, 1) === from),
-  );
-  if (periods.length < 2 || !isContinuous) return periods;
-  return [{ phrase: `from ${sorted[0].from} to ${sorted.at(-1).to}` }];
-}
-
 function extractExclusion(record, text) {
   const [clause, excludedText] = EXCLUSION_PATTERN.exec(text) ?? [];
   if (!clause) return { rest: text };
@@ -81,15 +67,13 @@ export function extractFilters(record, question) {
     throw new UnclearInputError("I can look up one company at a time. Which one do you mean?");
   }
 
-  const text = normalizeQuestion(vendors.rest)
-    .replace(COURTESY_PATTERN, "")
-    .replace(/\bthe damage\b(?= (for|in|on|so far)\b)/, "the total")
-    .replace(ELLIPTIC_LAST_PATTERN, "this $1$2 $1");
+  const text = rephraseQuestion(vendors.rest);
   const cost = findCostRange(text)?.phrase;
   const { periods, rest } = findPeriods(
     text.replace(cost ?? "", "").replace(ALL_TIME_PATTERN, ""),
     record,
   );
+  assertPeriodsAreListed(text, periods);
   if (ALL_TIME_PATTERN.test(text)) periods.push({ phrase: "all time" });
 
   const limitText = LIMIT_PATTERN.exec(rest)?.[0];
@@ -100,7 +84,7 @@ export function extractFilters(record, question) {
       .replace(/^[^\p{L}\p{N}]+| $/gu, ""),
     periods,
     vendor: vendors.names[0],
-    cost: TOTAL_THRESHOLD_PATTERN.test(text) && !/\b(any|single|one)/.test(text) ? undefined : cost,
+    cost: TOTAL_THRESHOLD_PATTERN.test(text) ? undefined : cost,
     excluding,
     limit: limitText && parseCount(limitText),
   };

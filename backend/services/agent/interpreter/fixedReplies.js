@@ -28,7 +28,7 @@ export const FIXED_REPLIES = [
   },
   {
     pattern:
-      /\bhow (much time|many hours)\b|\b(house|home) worth\b|\bpa(y|id) for (the|my|this|our) (house|home)\W*$|\bdid (the|my|this|our) (house|home) cost\W*$/,
+      /\bhow (much time|many hours)\b|\b(get|got|gotten) back\b|\b(house|home) worth\b|\bpa(y|id) for (the|my|this|our) (house|home)\W*$|\bdid (the|my|this|our) (house|home) cost\W*$/,
     text: "I can't tell that from your record. It holds the work on your home and what that work cost.",
   },
 ];

@@ -46,6 +46,7 @@ export function foldText(text) {
 export function normalizeQuestion(text) {
   return foldText(text)
     .replace(/\ba\/c\b/g, "ac")
+    .replace(/^((?:when|what year|who)\b.*)\b(?:put (?:in|on|up)|go in|went in)\b/, "$1installed")
     .replace(/\btune[ -]up/g, "tuneup")
     .replace(/\b(?:look(?:ed)?|a look) at\b(?! (?:my|the) (?:record|entries|history))/g, "serviced")
     .replace(

@@ -26,7 +26,7 @@ const RANGE_PATTERN = new RegExp(
   "gi",
 );
 const BOUNDED_PATTERN = new RegExp(
-  `(?:\\b(since|after|before|prior to|until|through|by|up to|(?:back )?in|on|during|over|within|for|from|of) )?${ARTICLE}((?:start|beginning|end) of ${ARTICLE})?(${MARKER})`,
+  `(?:\\b(since|after|before|prior to|until|through|by|up to|as of|(?:back )?in|on|during|over|within|for|from|of) )?${ARTICLE}((?:start|beginning|end) of ${ARTICLE})?(${MARKER})`,
   "gi",
 );
 const LIST_PATTERN = new RegExp(`(${MARKER})(?=,? (?:and|or|vs|versus) (${MARKER}))`, "g");
@@ -45,7 +45,8 @@ function applyPreposition(preposition = "in", edge, { from, to }) {
   if (name === "since") return { from: isEnd ? addDays(to, 1) : from };
   if (name === "after") return { from: isStart ? from : addDays(to, 1) };
   if (["before", "prior to"].includes(name)) return { to: isEnd ? to : addDays(from, -1) };
-  if (["until", "through", "by", "up to"].includes(name)) return { to: isStart ? from : to };
+  if (["until", "through", "by", "up to", "as of"].includes(name))
+    return { to: isStart ? from : to };
   return edge ? null : { from, to };
 }
 

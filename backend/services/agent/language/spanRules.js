@@ -153,7 +153,7 @@ export const SPAN_RULES = [
     (context) => resolveOffset(context, "day", -1),
   ],
   [
-    "(?:earlier )?today|tonight|this (?:morning|afternoon|evening)",
+    "(?:earlier )?today|(?<=(?:to|until) )now|tonight|this (?:morning|afternoon|evening)",
     (context) => resolveOffset(context, "day", 0),
   ],
   ["tomorrow", (context) => resolveOffset(context, "day", 1)],

@@ -19,6 +19,8 @@ const ENTRY_TYPES_BY_TERM = new Map(
   Object.entries(ACTIONS).map(([key, { entryTypes }]) => [toTerm(key), entryTypes]),
 );
 
+const listAncestryTerms = memoize((key) => listAncestry(key).map(toTerm));
+
 function isImpliedByType(term, type) {
   return ENTRY_TYPES_BY_TERM.get(term)?.includes(type) ?? false;
 }
@@ -36,23 +38,23 @@ function readVendor(vendor) {
 }
 
 function listTopicTerms(topics) {
-  return topics.flatMap(listAncestry).map(toTerm);
+  return topics.flatMap(listAncestryTerms);
 }
 
 /** The system that a row is filed under decides what it is about, then its words, then its vendor. */
-function listContextTerms(stems, system, vendor) {
+function listContextTerms({ stems, namedKeys }, system, vendor) {
   if (system && !system.isGeneralHvac) return system.terms;
-  const topics = findTopics(stems);
+  const topics = findTopics(stems, namedKeys);
   if (!system) return topics.length > 0 ? listTopicTerms(topics) : vendor.kindTerms;
   const units = topics.filter((key) => TOPICS[key].parent);
   return system.terms.concat(units.length > 0 ? listTopicTerms(units) : listGeneralHvacTerms());
 }
 
-function listOwnTerms(stems) {
+function listOwnTerms({ stems, namedKeys }) {
   const terms = [...stems];
-  for (const key of listKeys(matchNames(stems))) {
+  for (const key of namedKeys) {
     // A plumber who replaces the water heater does not make that job plumbing.
-    terms.push(...(TRADES.includes(key) ? [key] : listAncestry(key)).map(toTerm));
+    terms.push(...(TRADES.includes(key) ? [toTerm(key)] : listAncestryTerms(key)));
   }
   return terms;
 }
@@ -72,10 +74,11 @@ function createTermReader(systems) {
     // Descriptions share most of their words, and stemming is the costly step.
     const stems = [];
     for (const word of description.split(" ")) stems.push(...getStems(word));
+    const words = { stems, namedKeys: listKeys(matchNames(stems)) };
     const termLists = [
-      listOwnTerms(stems),
+      listOwnTerms(words),
       vendor.terms,
-      listContextTerms(stems, systemsById.get(systemId), vendor),
+      listContextTerms(words, systemsById.get(systemId), vendor),
     ];
     return {
       description,

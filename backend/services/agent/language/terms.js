@@ -25,7 +25,13 @@ export function listStems(text) {
   return tokenize(unaccented).filter((token) => token !== CLAUSE_BOUNDARY);
 }
 
-export const listKeys = (matches) => matches.flatMap((match) => match.concepts);
+// A loop, because this runs for every entry and `flatMap` is several times slower.
+export function listKeys(matches) {
+  const keys = [];
+  for (const { concepts } of matches) keys.push(...concepts);
+  return keys;
+}
+
 const isTopic = (key) => key in TOPICS;
 
 export function listAncestry(key) {
@@ -43,8 +49,8 @@ export function listRequiredTerms(stems) {
 }
 
 /** The topics that a text names, or else those that its parts suggest. */
-export function findTopics(stems) {
-  const named = listKeys(matchNames(stems)).filter(isTopic);
+export function findTopics(stems, namedKeys = listKeys(matchNames(stems))) {
+  const named = namedKeys.filter(isTopic);
   return named.length > 0 ? named : listKeys(matchParts(stems));
 }
 

@@ -77,7 +77,8 @@ export const TOPICS = {
 export const ACTIONS = {
   replace: {
     label: "replacing",
-    names: "replace, replacement, change, swap, swap out, install, installation, new, put in",
+    names:
+      "replace, replacement, change, swap, swap out, install, installation, added, new, put in",
     entryTypes: ["appliance"],
   },
   repair: {

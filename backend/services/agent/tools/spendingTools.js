@@ -117,8 +117,8 @@ export const compareSpending = {
     };
     const sides = [input, otherInput].map((sideInput) => selectSpending(record, sideInput));
     // A subject with no entry may be a word that was not understood, so it is not a zero.
-    const unknownSide = otherSubject && sides.find((side) => side.entries.length === 0);
-    if (unknownSide) return unknownSide.emptyResult;
+    const emptySides = sides.filter((side) => side.entries.length === 0);
+    if (emptySides.length >= (otherSubject ? 1 : 2)) return emptySides[0].emptyResult;
 
     const [lower, higher] = sides.toSorted((first, second) => first.totalCents - second.totalCents);
     const differenceCents = higher.totalCents - lower.totalCents;

@@ -5,11 +5,14 @@ export const PAST_SPENDING_PATTERN =
 
 /** Words that narrow no question about entries. */
 export const ENTRY_WORDS = `spend spent spending pay paid paying payment payments cost costs costing
-  charge charged charges expense expenses bill bills billed price invested invest put sunk shelled
-  buy bought purchase purchased purchases run ran set add adds added end ended owned visit visits
-  project projects transaction transactions activity cash crew folks people man tech technician
-  tally outlay dropped drop forked wasted blown blew take took problem problems issue issues trouble
+  charge charged charges expense expenses bill bills billed price buy bought purchase purchased
+  purchases add added visit visits project projects transaction transactions activity crew folks
+  people man tech technician use used hire hired call called problem problems issue issues trouble
   needed place`;
+
+/** Verbs that are filler only beside an amount: "put into the house", but not "put on the roof". */
+export const AMOUNT_WORDS = `invested invest put sunk shelled run ran set adds end ended owned cash
+  tally outlay dropped drop forked wasted blown blew take took keep keeping`;
 
 export const VENDOR_WORDS = `company companies contractor contractors vendor vendors store stores
   business businesses pro pros person name names called call hire hired use used`;
