@@ -1,0 +1,77 @@
+import { getButton, getField, openTab, signInToTabs } from "../support/actions";
+import { createAccount } from "../support/api";
+import { LEAK_TEXT } from "../support/diagnosis";
+import { test } from "../support/fixtures";
+import { acceptQuote, createNeighborhood, sendQuote, sendRequest, uploadPhoto } from "../support/pros";
+import { captureQueryStates, captureText } from "../support/requestScreens";
+
+test("pro set-up", async ({ page }) => {
+  await signInToTabs(page, await createAccount({ role: "pro" }));
+  await captureText(page, "Set up your business", "pro-setup");
+  await getButton(page, "Get started").click();
+  await getButton(page, "Save").click();
+  await captureText(page, "Choose at least one trade", "pro-profile-invalid");
+
+  await getField(page, "Business name").fill("Riverside Plumbing");
+  await getField(page, "Phone").fill("541 555 0142");
+  await getField(page, "Base ZIP or address").fill("97801");
+  await page.getByRole("checkbox", { name: "Plumbing" }).click();
+  await captureText(page, "Your trades", "pro-profile");
+  await getButton(page, "Save").click();
+  await captureText(page, "Verify your e-mail", "pro-verify");
+});
+
+test("pro tabs with no work", async ({ page }) => {
+  const { pros } = await createNeighborhood("97501", 1);
+  await signInToTabs(page, pros[0]);
+  await captureText(page, "No open requests", "pro-inbox-empty");
+  await openTab(page, "Jobs");
+  await captureText(page, "No jobs scheduled", "pro-jobs-empty");
+  await openTab(page, "Account");
+  await captureText(page, "Accepting jobs", "pro-account");
+  await page.getByRole("switch", { name: "Accepting jobs" }).click();
+  await openTab(page, "Inbox");
+  await captureText(page, "Resume", "pro-inbox-paused");
+  await captureQueryStates(page, { path: "/inbox", apiPath: "/pro/requests", name: "pro-inbox" });
+});
+
+test("from lead to completed job", async ({ page }) => {
+  const { owner, pros } = await createNeighborhood("97401");
+  const urgentFields = { issueCode: "water_heater_tank_leak", window: "As soon as possible" };
+  const lostRequest = await sendRequest(owner, urgentFields);
+  const request = await sendRequest(owner, {
+    description: LEAK_TEXT,
+    notes: "We have a friendly dog.",
+    contactPhone: "541 555 0199",
+    photoIds: [await uploadPhoto(owner)],
+  });
+  await signInToTabs(page, pros[0]);
+  await captureText(page, "Weekday mornings", "pro-inbox");
+  await getButton(page, /^View and quote: Leaking sink/).click();
+  await captureText(page, "From the homeowner", "pro-request");
+  await getButton(page, "Write a quote").click();
+  await getField(page, "Total price").fill("185");
+  await captureText(page, "Earliest date", "pro-quote-form");
+  await getButton(page, "Send quote").click();
+  await captureText(page, "Revise quote", "pro-request-quoted");
+
+  await acceptQuote(owner, (await owner.api.get(`/requests/${request.id}`)).quotes[0]);
+  await acceptQuote(owner, await sendQuote(pros[1], lostRequest, 150_000));
+  await page.goto("/jobs");
+  await captureText(page, "418 Alder", "pro-jobs");
+  await getButton(page, /Leaking sink/).click();
+  await captureText(page, "Complete job", "pro-job");
+  await getButton(page, "Complete job").click();
+  await getField(page, "Final cost").fill("214.50");
+  await getField(page, "Why it cost more").fill("The shutoff valve was seized.");
+  await getField(page, "Work done").fill("Replaced the trap and one valve");
+  await captureText(page, "Invoice photo", "pro-complete-job");
+  await getButton(page, "Add to the record").click();
+  await captureText(page, "Quoted", "pro-job-done");
+
+  await page.goto("/jobs");
+  await page.getByRole("radio", { name: "Past" }).click();
+  await captureText(page, "Went to another pro", "pro-jobs-past");
+  await getButton(page, /Went to another pro/).click();
+  await captureText(page, "The homeowner chose another pro", "pro-request-lost");
+});

@@ -1,0 +1,92 @@
+import { randomUUID } from "node:crypto";
+import { getButton, getField, openTab, pickOption, signInToTabs } from "../support/actions";
+import { addSinkPhoto, LEAK_TEXT, submitProblem } from "../support/diagnosis";
+import { test } from "../support/fixtures";
+import { acceptQuote, createNeighborhood, sendQuote, sendRequest } from "../support/pros";
+import { captureQueryStates, captureText } from "../support/requestScreens";
+
+test("request form", async ({ page, context }) => {
+  const { owner } = await createNeighborhood("98901");
+  const homeId = owner.home.id;
+  const system = { kind: "plumbing", label: "Plumbing", installYear: 1989 };
+  const { id: systemId } = await owner.api.post("/systems", { id: randomUUID(), homeId, ...system });
+  for (const [date, description] of [
+    ["2025-03-14", "Snaked the kitchen drain"],
+    ["2024-08-02", "Replaced both shutoff valves"],
+  ]) {
+    const entry = { type: "repair", date, description, systemId, costCents: 14_500 };
+    await owner.api.post("/entries", { id: randomUUID(), homeId, ...entry });
+  }
+  await signInToTabs(page, owner);
+  await openTab(page, "Diagnose");
+  await addSinkPhoto(page);
+  await submitProblem(page, LEAK_TEXT);
+  await getButton(page, "Get a pro").click();
+  await captureText(page, "Goes to 3 pros", "request-form");
+  await captureText(page, "When suits you?", "request-form-history");
+  await captureText(page, "Only for the pro you accept", "request-form-notes");
+  await getButton(page, "Choose entries").click();
+  await captureText(page, "History to share", "request-form-history-sheet");
+
+  await page.goto("/requests");
+  await captureText(page, "Need a hand?", "requests-empty");
+  await getButton(page, "Describe a job").click();
+  await getButton(page, "Send request").click();
+  await captureText(page, "Please fill this in", "request-form-describe");
+  await getField(page, "What needs doing?").fill("Patch the porch roof");
+  await pickOption(page, "Kind of work", "Roof and gutters");
+  await captureText(page, "No pro for this work", "request-form-no-pros");
+  await context.setOffline(true);
+  await pickOption(page, "Kind of work", "Electrical");
+  await captureText(page, "Couldn't reach Homestamp", "request-form-offline");
+});
+
+test("request detail", async ({ page }) => {
+  const { owner, pros } = await createNeighborhood("97701");
+  const request = await sendRequest(owner, { description: LEAK_TEXT });
+  const reopen = () => page.goto(`/requests/${request.id}`);
+  await signInToTabs(page, owner);
+  await reopen();
+  await captureText(page, "Waiting to hear from", "request-waiting");
+
+  const quote = await sendQuote(pros[0], request, 18_500, "I can replace the trap today.");
+  await sendQuote(pros[1], request, 36_000, "Includes a new tailpiece.");
+  await reopen();
+  await captureText(page, "2 quotes", "request-quotes");
+  await getButton(page, "Accept quote from Riverside Plumbing").click();
+  await captureText(page, "They get your address", "request-accept");
+
+  await acceptQuote(owner, quote);
+  await reopen();
+  await captureText(page, "Agree on a time", "request-scheduled");
+
+  await pros[0].api.post(`/requests/${request.id}/complete`, {
+    finalCostCents: 21_450,
+    costReason: "The shutoff valve was seized.",
+    workDone: "Replaced the trap and one valve",
+  });
+  await reopen();
+  await captureText(page, "View on timeline", "request-done");
+
+  const declined = await sendRequest(owner, { issueCode: "water_hammer", proIds: [pros[2].user.id] });
+  await pros[2].api.post(`/requests/${declined.id}/decline`);
+  await page.goto(`/requests/${declined.id}`);
+  await captureText(page, "None of these pros", "request-unanswered");
+  await getButton(page, "Cancel request").click();
+  await getButton(page, "Yes, cancel").click();
+  await captureText(page, "You cancelled this request", "request-cancelled");
+});
+
+test("request list and activity", async ({ page, sampleOwner: _sampleOwner }) => {
+  await page.goto("/requests");
+  await captureText(page, "In progress", "requests");
+  await page.goto("/activity");
+  await captureText(page, "finished the job", "activity");
+  await captureQueryStates(page, { path: "/requests", apiPath: "/requests", name: "requests" });
+});
+
+test("empty activity", async ({ page, owner: _owner }) => {
+  await page.goto("/activity");
+  await captureText(page, "Nothing new", "activity-empty");
+  await captureQueryStates(page, { path: "/activity", apiPath: "/activities", name: "activity" });
+});
