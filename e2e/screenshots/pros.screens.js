@@ -67,7 +67,7 @@ test("from lead to completed job", async ({ page }) => {
   await getField(page, "Work done").fill("Replaced the trap and one valve");
   await captureText(page, "Invoice photo", "pro-complete-job");
   await getButton(page, "Add to the record").click();
-  await captureText(page, "Quoted", "pro-job-done");
+  await captureText(page, /^Quoted$/, "pro-job-done");
 
   await page.goto("/jobs");
   await page.getByRole("radio", { name: "Past" }).click();

@@ -4,12 +4,12 @@ import { createAccount, waitForCode } from "./api";
 const BUSINESS_NAMES = ["Riverside Plumbing", "Northwest Drain", "Tabor Pipe Works"];
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export async function createPro(zip, businessName) {
+async function createPro(zip, businessName) {
   const pro = await createAccount({ role: "pro" });
   const profile = { businessName, phone: "208 555 0142", trades: ["plumbing"], base: zip };
   await pro.api.put("/pro/profile", profile);
   await pro.api.post("/me/email/verification", { code: await waitForCode(pro.email) });
-  return { ...pro, businessName };
+  return pro;
 }
 
 /**
@@ -17,10 +17,11 @@ export async function createPro(zip, businessName) {
  * those of the other tests and from the sample pros in Portland.
  */
 export async function createNeighborhood(zip, proCount = 3) {
-  const [account, ...pros] = await Promise.all([
-    createAccount(),
-    ...BUSINESS_NAMES.slice(0, proCount).map((businessName) => createPro(zip, businessName)),
-  ]);
+  const account = await createAccount();
+  const pros = [];
+  for (const businessName of BUSINESS_NAMES.slice(0, proCount)) {
+    pros.push(await createPro(zip, businessName));
+  }
   const home = await account.api.post("/homes", {
     id: randomUUID(),
     address: `418 Alder Street, ${zip}`,

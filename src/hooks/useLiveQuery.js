@@ -1,5 +1,7 @@
-import { useFocusEffect, useIsFocused } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+
+import { useRefetchOnScreenFocus } from "./useRefetchOnScreenFocus";
 
 const POLLING_INTERVAL_MS = 10_000;
 
@@ -17,16 +19,11 @@ export function useLiveQuery(useQuery, queryArgument, intervalMs = POLLING_INTER
     refetchOnMountOrArgChange: true,
   });
 
-  const { refetch } = query;
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
+  useRefetchOnScreenFocus(query);
 
   async function onRefresh() {
     setIsRefreshing(true);
-    await refetch();
+    await query.refetch();
     setIsRefreshing(false);
   }
 

@@ -59,7 +59,7 @@ export function createRequest(dependencies, user, input) {
     const pros = await chooseRecipients(change, search);
 
     const request = {
-      ...{ id, homeId, diagnosisId, systemId, ...job },
+      ...job, id, homeId, diagnosisId, systemId,
       ownerId: user.id,
       window: input.window ?? "",
       notes: input.notes ?? "",

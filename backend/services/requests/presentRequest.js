@@ -1,4 +1,5 @@
 import { isTakingQuotes } from "@homestamp/domain/proRequests";
+import { pickGivenFields } from "../fields.js";
 import { roundToMiles } from "../pros/geography.js";
 import { presentNearbyPro } from "../pros/matchPros.js";
 import { findProQuote, findRecipient, isHiredPro } from "./requestAccess.js";
@@ -6,6 +7,7 @@ import { findProQuote, findRecipient, isHiredPro } from "./requestAccess.js";
 /** The empty value of each snapshot field that the owner wrote or that comes from the record. */
 export const EMPTY_PRIVATE_FIELDS = { description: "", system: null, photoIds: [], history: [] };
 
+const COMMON_FIELD_NAMES = ["id", "status", "cancelReason", "isInherited", "trade", "title", "snapshot", "window", "notes", "createdAt"];
 const STAGES_WITH_DETAILS = ["new", "quoted", "scheduled", "completed"];
 
 /** Where one recipient stands on a request. */
@@ -23,12 +25,7 @@ function presentJob({ invoicePhotoId, ...job }, homeId) {
 }
 
 function getCommonFields(request) {
-  const { id, status, cancelReason, isInherited, trade, title, snapshot, window, notes } = request;
-  return {
-    ...{ id, status, cancelReason, isInherited, trade, title, snapshot, window, notes },
-    proCount: request.recipients.length,
-    createdAt: request.createdAt,
-  };
+  return { ...pickGivenFields(request, COMMON_FIELD_NAMES), proCount: request.recipients.length };
 }
 
 function presentToOwner(request) {
@@ -37,7 +34,7 @@ function presentToOwner(request) {
   const recipients = isInherited ? [] : request.recipients;
   return {
     ...getCommonFields(request),
-    ...{ homeId, diagnosisId, systemId, contactPhone },
+    homeId, diagnosisId, systemId, contactPhone,
     proIds: recipients.map((pro) => pro.id),
     pros: recipients.map(presentNearbyPro),
     quotes: isInherited ? [] : request.quotes,

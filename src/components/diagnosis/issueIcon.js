@@ -1,5 +1,7 @@
 import { findIssue } from "@homestamp/domain/catalog/issues";
 
+import { TRADE_ICONS } from "../requests/tradeIcons";
+
 const ICONS_BY_CODE_PREFIX = {
   toilet: "toilet",
   faucet: "faucet",
@@ -16,19 +18,6 @@ const ICONS_BY_CODE_PREFIX = {
   oven: "stove",
   door: "door",
   garage: "garage-variant",
-};
-
-const TRADE_ICONS = {
-  plumbing: "pipe-leak",
-  electrical: "lightning-bolt",
-  hvac: "hvac",
-  appliance: "washing-machine",
-  roofing: "home-roof",
-  handyman: "hammer-screwdriver",
-  windows_doors: "window-closed-variant",
-  structural: "wall",
-  waterproofing: "water-alert-outline",
-  pest_control: "bug-outline",
 };
 
 /** The icon of the issue's fixture, else of its trade. A newer server may name an unknown issue. */

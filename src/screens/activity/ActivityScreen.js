@@ -1,8 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, ListCard, Screen } from "../../components/common";
-import { PagedQuery } from "../../components/requests/PagedQuery";
+import { EmptyState, ListCard, PagedQuery, Screen } from "../../components/common";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import {
   useListActivitiesInfiniteQuery,

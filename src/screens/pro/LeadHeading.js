@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Badge, IconTile, Row } from "../../components/common";
-import { TRADE_ICONS } from "../../components/requests/tradeIcons";
+import { getRequestIcon } from "../../components/requests/requestIcon";
 import { UrgencyBadge } from "../../components/diagnosis/UrgencyBadge";
 import { RecordPhoto } from "../../components/photos/RecordPhoto";
 import { CardHeading } from "../../components/requests/CardHeading";
@@ -16,7 +16,7 @@ const PICTURE_SIZE = 60;
 
 function Picture({ request }) {
   const [photoId] = request.snapshot.photoIds;
-  if (!photoId) return <IconTile icon={TRADE_ICONS[request.trade]} size={PICTURE_SIZE} />;
+  if (!photoId) return <IconTile icon={getRequestIcon(request)} size={PICTURE_SIZE} />;
   const path = getRequestPhotoPath(request.id, photoId);
   return <RecordPhoto photoId={photoId} path={path} style={styles.photo} />;
 }

@@ -146,7 +146,7 @@ describe("the history", () => {
         : { items: [buildDiagnosis()], nextCursor: "cursor" },
     );
 
-    await pressButton("Show older");
+    await pressButton("Show more");
 
     expect(await screen.findByText(/Needs an answer/)).toBeOnTheScreen();
   });

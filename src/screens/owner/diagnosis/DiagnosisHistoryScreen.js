@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { Button, EmptyState, ListCard, QueryState, Screen } from "../../../components/common";
+import { EmptyState, ListCard, PagedQuery, Screen } from "../../../components/common";
 import { useListDiagnosesInfiniteQuery } from "../../../store/diagnosis/diagnosisApi";
 import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
 import { DiagnosisRow } from "./DiagnosisRow";
@@ -23,16 +23,7 @@ export function DiagnosisHistoryScreen({ navigation }) {
 
   return (
     <Screen title={t("diagnosis.history.title")} onRefresh={query.refetch}>
-      <QueryState
-        query={query}
-        isEmpty={({ pages }) => pages[0].items.length === 0}
-        empty={emptyState}
-      >
-        {({ pages }) => (
-          <ListCard>
-            {pages
-              .flatMap((page) => page.items)
-              .map((diagnosis) => (
+      <PagedQuery query={query} empty={emptyState}>{(diagnoses) => (<ListCard>{diagnoses.map((diagnosis) => (
                 <DiagnosisRow
                   key={diagnosis.id}
                   diagnosis={diagnosis}
@@ -41,15 +32,6 @@ export function DiagnosisHistoryScreen({ navigation }) {
               ))}
           </ListCard>
         )}
-      </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="tonal"
-          label={t("diagnosis.history.showMore")}
-          loading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
-    </Screen>
+      </PagedQuery></Screen>
   );
 }

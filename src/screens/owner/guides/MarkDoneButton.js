@@ -1,3 +1,4 @@
+import { findIssueSystem } from "@homestamp/domain/requestDefaults";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,12 +11,6 @@ import { selectToday } from "../../../store/device/deviceSlice";
 import { selectEntryById, selectSystems } from "../../../store/record/recordSelectors";
 import { createEntry } from "../../../store/record/recordWrites";
 import { getGuideKind } from "./guideKind";
-
-/** Null unless exactly one system can be meant. A home's only tagged appliance may be another one. */
-function findRepairedSystemId(systems, { systemKind }) {
-  const matches = systems.filter((system) => system.kind === systemKind);
-  return matches.length === 1 && systemKind !== "appliance" ? matches[0].id : null;
-}
 
 /** @param {string[]} props.photoIds Uploaded photos of the problem, to attach to the entry. */
 export function MarkDoneButton({ issue, photoIds }) {
@@ -35,7 +30,7 @@ export function MarkDoneButton({ issue, photoIds }) {
       type: "repair",
       date: today,
       description: t(`guides.entry.${getGuideKind(issue)}`, { name: issue.name }),
-      systemId: findRepairedSystemId(systems, issue),
+      systemId: findIssueSystem(issue, systems)?.id ?? null,
       photos: photoIds.map((id) => ({ id })),
     };
     return saveWithFeedback(() => dispatch(createEntry(entry)), t("guides.markedDone"));

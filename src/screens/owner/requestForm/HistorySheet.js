@@ -55,7 +55,7 @@ function EntryChoices({ entries, systemId, selectedIds, onChange }) {
       {rowCount < entries.length && (
         <Button
           variant="text"
-          label={t("requests.showMore")}
+          label={t("common.showMore")}
           onPress={() => setRowCount(rowCount * 2)}
         />
       )}

@@ -3,9 +3,8 @@ import { REQUEST_LIMITS } from "@homestamp/domain/proRequests";
 import { TRADES } from "@homestamp/domain/trades";
 import { useTranslation } from "react-i18next";
 
-import { PickerField, TextField } from "../../../components/common";
+import { PickerField, RequiredTextField, TextField } from "../../../components/common";
 import { PhotoField } from "../../../components/photos/PhotoField";
-import { RequiredTextField } from "../../../components/requests/RequiredTextField";
 
 const TRADE_OPTIONS = TRADES.map(({ code, name }) => ({ value: code, label: name }));
 

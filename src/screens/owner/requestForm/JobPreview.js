@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { IconTile, SectionHeader, Text } from "../../../components/common";
-import { TRADE_ICONS } from "../../../components/requests/tradeIcons";
+import { getIssueIcon } from "../../../components/diagnosis/issueIcon";
 import { UrgencyBadge } from "../../../components/diagnosis/UrgencyBadge";
 import { CardHeading } from "../../../components/requests/CardHeading";
 import { JobDetails } from "../../../components/requests/JobDetails";
@@ -19,7 +19,7 @@ export function JobPreview({ values, snapshot, source }) {
         {source.issue && (
           <>
             <CardHeading
-              left={<IconTile icon={TRADE_ICONS[values.trade]} />}
+              left={<IconTile icon={getIssueIcon(source.issue.code)} />}
               title={values.title}
             />
             <UrgencyBadge urgency={snapshot.urgency} />

@@ -2,7 +2,7 @@ import { findIssue } from "@homestamp/domain/catalog/issues";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { LoadingGate } from "../../../components/requests/LoadingGate";
+import { LoadingGate } from "../../../components/common";
 import { useGetDiagnosisQuery } from "../../../store/diagnosis/diagnosisApi";
 import { selectCurrentHome } from "../../../store/record/recordSelectors";
 import { useGetRequestQuery } from "../../../store/requests/requestsApi";

@@ -1,9 +1,10 @@
+import { isTakingQuotes } from "@homestamp/domain/proRequests";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { Card, Column, IconTile, Row, Text } from "../../../components/common";
-import { TRADE_ICONS } from "../../../components/requests/tradeIcons";
+import { getRequestIcon } from "../../../components/requests/requestIcon";
 import { CardHeading } from "../../../components/requests/CardHeading";
 import { radii, spacing } from "../../../styles/tokens";
 import { formatDate } from "../../../utils/format";
@@ -45,15 +46,15 @@ function Steps({ status }) {
 
 export function RequestProgress({ request }) {
   const { t } = useTranslation();
-  const { trade, title, status, proCount, createdAt } = request;
+  const { title, status, proCount, createdAt } = request;
   const subtitle =
-    status === "open" || status === "quoted"
+    isTakingQuotes(request)
       ? t("requests.detail.sentTo", { count: proCount })
       : t("requests.detail.sentOn", { date: formatDate(createdAt) });
   return (
     <Card>
       <CardHeading
-        left={<IconTile icon={TRADE_ICONS[trade]} />}
+        left={<IconTile icon={getRequestIcon(request)} />}
         title={title}
         subtitle={subtitle}
       />

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../components/common";
-import { TRADE_ICONS } from "../../../components/requests/tradeIcons";
+import { getRequestIcon } from "../../../components/requests/requestIcon";
 import { formatTimeAgo, joinDetails } from "../../../utils/format";
 import { formatPrice, isUnanswerable } from "../../../utils/requestDisplay";
 
@@ -18,7 +18,7 @@ const TONES = {
 export function RequestRow({ request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, trade, title, quotes, job, createdAt } = request;
+  const { id, title, quotes, job, createdAt } = request;
   const status = isUnanswerable(request) ? "unanswerable" : request.status;
   const details = job
     ? [job.businessName, formatPrice(job.finalCostCents ?? job.quotedCents)]
@@ -29,7 +29,7 @@ export function RequestRow({ request }) {
       ];
   return (
     <ListRow
-      icon={TRADE_ICONS[trade]}
+      icon={getRequestIcon(request)}
       tone={TONES[status]}
       overline={t(`requests.status.${status}`, { count: quotes.length })}
       title={title}

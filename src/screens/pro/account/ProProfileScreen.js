@@ -2,10 +2,8 @@ import { LIMITS } from "@homestamp/domain/limits";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "../../../components/auth/FormScreen";
-import { TextField } from "../../../components/common";
-import { LoadingGate } from "../../../components/requests/LoadingGate";
+import { LoadingGate, RequiredTextField, TextField } from "../../../components/common";
 import { PhoneField } from "../../../components/requests/PhoneField";
-import { RequiredTextField } from "../../../components/requests/RequiredTextField";
 import { useGetProProfileQuery, useSaveProProfileMutation } from "../../../store/pros/prosApi";
 import { useProForm } from "../useProForm";
 import { TradesField } from "./TradesField";

@@ -1,9 +1,9 @@
 import { TRADES } from "@homestamp/domain/trades";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Chip, FieldMessage, Row, SectionHeader } from "../../../components/common";
+import { Chip, FieldMessage, SectionHeader } from "../../../components/common";
 import { TRADE_ICONS } from "../../../components/requests/tradeIcons";
 import { spacing } from "../../../styles/tokens";
 
@@ -25,7 +25,7 @@ export function TradesField({ control }) {
     <>
       <SectionHeader title={t("pros.profile.trades")} />
       <FieldMessage errorMessage={fieldState.error?.message} />
-      <Row wrap role="group" aria-label={t("pros.profile.trades")} gap={0} style={styles.chips}>
+      <View role="group" aria-label={t("pros.profile.trades")}  style={styles.chips}>
         {TRADES.map(({ code, name }) => {
           const isSelected = selectedCodes.includes(code);
           return (
@@ -40,11 +40,11 @@ export function TradesField({ control }) {
             />
           );
         })}
-      </Row>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: spacing.sm },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 });

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { ActivityButton } from "../../../components/activity/ActivityButton";
-import { Badge, Banner, EmptyState, Screen } from "../../../components/common";
-import { PagedQuery } from "../../../components/requests/PagedQuery";
+import { Badge, Banner, EmptyState, PagedQuery, Screen } from "../../../components/common";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
 import { useListProRequestsInfiniteQuery } from "../../../store/requests/requestsApi";
 import { ProGate } from "../ProGate";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../components/common";
-import { TRADE_ICONS } from "../../../components/requests/tradeIcons";
+import { getRequestIcon } from "../../../components/requests/requestIcon";
 import { formatDate, formatWeekdayDate, joinDetails, splitAddress } from "../../../utils/format";
 import { formatPrice } from "../../../utils/requestDisplay";
 import { STAGE_TONES } from "../stageTones";
@@ -10,14 +10,14 @@ import { STAGE_TONES } from "../stageTones";
 export function JobRow({ request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, trade, title, stage, job, contact, snapshot, createdAt } = request;
+  const { id, title, stage, job, contact, snapshot, createdAt } = request;
   const isScheduled = stage === "scheduled";
   const overline = isScheduled
     ? t("requests.quotes.earliest", { date: formatWeekdayDate(job.earliestDate) })
     : t(`pros.stages.${stage}`);
   return (
     <ListRow
-      icon={TRADE_ICONS[trade]}
+      icon={getRequestIcon(request)}
       tone={STAGE_TONES[stage]}
       overline={overline}
       title={title}

@@ -2,8 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActivityButton } from "../../../components/activity/ActivityButton";
-import { ChipRow, EmptyState, ListCard, Screen } from "../../../components/common";
-import { PagedQuery } from "../../../components/requests/PagedQuery";
+import { ChipRow, EmptyState, ListCard, PagedQuery, Screen } from "../../../components/common";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
 import { useListProRequestsInfiniteQuery } from "../../../store/requests/requestsApi";
 import { ProGate } from "../ProGate";

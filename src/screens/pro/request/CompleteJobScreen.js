@@ -3,10 +3,8 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "../../../components/auth/FormScreen";
-import { Banner, MoneyField, SectionHeader } from "../../../components/common";
+import { Banner, LoadingGate, MoneyField, RequiredTextField, SectionHeader } from "../../../components/common";
 import { PhotoField } from "../../../components/photos/PhotoField";
-import { LoadingGate } from "../../../components/requests/LoadingGate";
-import { RequiredTextField } from "../../../components/requests/RequiredTextField";
 import { useCompleteJobMutation, useGetRequestQuery } from "../../../store/requests/requestsApi";
 import { formatPrice } from "../../../utils/requestDisplay";
 import { useProForm } from "../useProForm";

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, QueryState } from "../common";
+import { Button } from "./Button";
+import { QueryState } from "./QueryState";
 
 /**
  * Renders an infinite query's state, its items and a button for the next page.
@@ -16,7 +17,7 @@ export function PagedQuery({ query, empty, children }) {
       {query.hasNextPage && (
         <Button
           variant="tonal"
-          label={t("requests.showMore")}
+          label={t("common.showMore")}
           loading={query.isFetchingNextPage}
           onPress={() => query.fetchNextPage()}
         />

@@ -1,4 +1,5 @@
-import { QueryState, Screen } from "../common";
+import { QueryState } from "./QueryState";
+import { Screen } from "./Screen";
 
 /**
  * Shows a screen with the loading or error state of `query`, and then `children(data)`.

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { TextField } from "../common";
+import { TextField } from "./TextField";
 
 /** A text field that also refuses white space alone. */
 export function RequiredTextField({ maxLength, ...fieldProps }) {
