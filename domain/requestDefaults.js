@@ -18,16 +18,23 @@ const SUBTYPES_BY_CODE_PREFIX = {
   microwave_: ["microwave"],
 };
 
-/**
- * The system that `issue` is about. Undefined when several could be meant, and for an appliance
- * of another type than the issue's.
- */
-export function findIssueSystem(issue, systems) {
+const SPECIFIC_SUBTYPES = Object.values(SUBTYPES_BY_CODE_PREFIX).flat();
+
+function listCandidates(issue, systems) {
   const prefix = Object.keys(SUBTYPES_BY_CODE_PREFIX).find((key) => issue.code.startsWith(key));
-  const subtypes = SUBTYPES_BY_CODE_PREFIX[prefix] ?? [];
+  const subtypes = SUBTYPES_BY_CODE_PREFIX[prefix];
+  const ofSubtype = systems.filter(({ subtype }) => subtypes?.includes(subtype));
+  // A home's only tagged appliance may be another one.
+  if (ofSubtype.length > 0 || issue.systemKind === "appliance") return ofSubtype;
+  if (subtypes) return systems.filter(({ subtype }) => !subtype);
+  if (systems.length === 1) return systems;
+  return systems.filter(({ subtype }) => !SPECIFIC_SUBTYPES.includes(subtype));
+}
+
+/** The system that `issue` is about, or undefined unless exactly one can be meant. */
+export function findIssueSystem(issue, systems) {
   const ofKind = systems.filter(({ kind }) => kind === issue.systemKind);
-  const ofSubtype = ofKind.filter(({ subtype }) => subtypes.includes(subtype));
-  const candidates = ofSubtype.length > 0 || issue.systemKind === "appliance" ? ofSubtype : ofKind;
+  const candidates = listCandidates(issue, ofKind);
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 

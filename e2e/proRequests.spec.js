@@ -57,7 +57,9 @@ test("acceptance 8: accepting one of three quotes declines the others, and the c
   await expect(getButton(page, "Open photo 1")).toBeVisible();
 });
 
-test("a new pro signs up, sets up a business, verifies and receives a request", async ({ page }) => {
+test("a new pro signs up, sets up a business, verifies and receives a request", async ({
+  page,
+}) => {
   const { owner } = await createNeighborhood("59801", 0);
   const email = await takeEmail();
   await page.goto("/");

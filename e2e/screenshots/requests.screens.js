@@ -8,8 +8,8 @@ import { captureQueryStates, captureText } from "../support/requestScreens";
 test("request form", async ({ page, context }) => {
   const { owner } = await createNeighborhood("98901");
   const homeId = owner.home.id;
-  const system = { kind: "plumbing", label: "Plumbing", installYear: 1989 };
-  const { id: systemId } = await owner.api.post("/systems", { id: randomUUID(), homeId, ...system });
+  const { items: systems } = await owner.api.get(`/systems?homeId=${homeId}`);
+  const systemId = systems.find(({ kind }) => kind === "plumbing").id;
   for (const [date, description] of [
     ["2025-03-14", "Snaked the kitchen drain"],
     ["2024-08-02", "Replaced both shutoff valves"],
@@ -23,7 +23,7 @@ test("request form", async ({ page, context }) => {
   await submitProblem(page, LEAK_TEXT);
   await getButton(page, "Get a pro").click();
   await captureText(page, "Goes to 3 pros", "request-form");
-  await captureText(page, "When suits you?", "request-form-history");
+  await captureText(page, "Replaced both shutoff valves", "request-form-history");
   await captureText(page, "Only for the pro you accept", "request-form-notes");
   await getButton(page, "Choose entries").click();
   await captureText(page, "History to share", "request-form-history-sheet");
@@ -68,7 +68,10 @@ test("request detail", async ({ page }) => {
   await reopen();
   await captureText(page, "View on timeline", "request-done");
 
-  const declined = await sendRequest(owner, { issueCode: "water_hammer", proIds: [pros[2].user.id] });
+  const declined = await sendRequest(owner, {
+    issueCode: "water_hammer",
+    proIds: [pros[2].user.id],
+  });
   await pros[2].api.post(`/requests/${declined.id}/decline`);
   await page.goto(`/requests/${declined.id}`);
   await captureText(page, "None of these pros", "request-unanswered");

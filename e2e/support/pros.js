@@ -43,14 +43,3 @@ export function sendQuote(pro, request, amountCents, message = "") {
 export function acceptQuote(owner, { id, version }) {
   return owner.api.post(`/quotes/${id}/accept`, { version });
 }
-
-/** Adds a drawn receipt as a photo of the owner's home, and resolves to its id. */
-export async function uploadPhoto(owner) {
-  const { drawReceipt } = await import("../../backend/dev/sampleData/owner/drawReceipt.js");
-  const receipt = { vendor: "Hardware", date: "2026-05-04", description: "Trap", costCents: 1299 };
-  const form = new FormData();
-  form.append("id", randomUUID());
-  form.append("homeId", owner.home.id);
-  form.append("file", new Blob([await drawReceipt(receipt)]), "photo.jpg");
-  return (await owner.api.post("/photos", form)).id;
-}

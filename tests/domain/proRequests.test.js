@@ -43,6 +43,7 @@ describe("findIssueSystem", () => {
   const furnace = { kind: "hvac", subtype: "gas_furnace" };
   const airConditioner = { kind: "hvac", subtype: "central_air" };
   const dishwasher = { kind: "appliance", subtype: "dishwasher" };
+  const sumpPump = { kind: "plumbing", subtype: "sump_pump" };
   const plumbing = { kind: "plumbing", subtype: null };
 
   test.each([
@@ -53,9 +54,13 @@ describe("findIssueSystem", () => {
     ["washer_vibration", undefined],
     ["drywall_hole", undefined],
   ])("links %s to %j", (issueCode, expectedSystem) => {
-    const systems = [furnace, airConditioner, dishwasher, plumbing];
+    const systems = [furnace, airConditioner, dishwasher, plumbing, sumpPump];
 
     expect(findIssueSystem(findIssue(issueCode), systems)).toBe(expectedSystem);
+  });
+
+  test("does not link a cooling fault to a home's only furnace", () => {
+    expect(findIssueSystem(findIssue("ac_capacitor_failed"), [furnace])).toBeUndefined();
   });
 });
 
@@ -76,12 +81,14 @@ describe("listRelatedEntryIds", () => {
 });
 
 describe("normalizePhoneNumber", () => {
-  test.each(["5035550142", "+1 (503) 555-0142", "503.555.0142", "\u202a503\u2011555\u20110142\u202c"])(
-    "reads %j",
-    (text) => {
-      expect(normalizePhoneNumber(text)).toBe("(503) 555-0142");
-    },
-  );
+  test.each([
+    "5035550142",
+    "+1 (503) 555-0142",
+    "503.555.0142",
+    "\u202a503\u2011555\u20110142\u202c",
+  ])("reads %j", (text) => {
+    expect(normalizePhoneNumber(text)).toBe("(503) 555-0142");
+  });
 
   test.each(["", "555-0142", "+44 20 7946 0958", "503 555 0142 x12"])("refuses %j", (text) => {
     expect(normalizePhoneNumber(text)).toBeNull();

@@ -59,7 +59,11 @@ export function createRequest(dependencies, user, input) {
     const pros = await chooseRecipients(change, search);
 
     const request = {
-      ...job, id, homeId, diagnosisId, systemId,
+      ...job,
+      id,
+      homeId,
+      diagnosisId,
+      systemId,
       ownerId: user.id,
       window: input.window ?? "",
       notes: input.notes ?? "",

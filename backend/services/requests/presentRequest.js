@@ -7,7 +7,18 @@ import { findProQuote, findRecipient, isHiredPro } from "./requestAccess.js";
 /** The empty value of each snapshot field that the owner wrote or that comes from the record. */
 export const EMPTY_PRIVATE_FIELDS = { description: "", system: null, photoIds: [], history: [] };
 
-const COMMON_FIELD_NAMES = ["id", "status", "cancelReason", "isInherited", "trade", "title", "snapshot", "window", "notes", "createdAt"];
+const COMMON_FIELD_NAMES = [
+  "id",
+  "status",
+  "cancelReason",
+  "isInherited",
+  "trade",
+  "title",
+  "snapshot",
+  "window",
+  "notes",
+  "createdAt",
+];
 const STAGES_WITH_DETAILS = ["new", "quoted", "scheduled", "completed"];
 
 /** Where one recipient stands on a request. */
@@ -29,17 +40,24 @@ function getCommonFields(request) {
 }
 
 function presentToOwner(request) {
-  const { homeId, diagnosisId, systemId, contactPhone, isInherited, job } = request;
-  // The quotes and their messages were addressed to the earlier owner.
-  const recipients = isInherited ? [] : request.recipients;
+  const { homeId, diagnosisId, systemId, contactPhone, recipients, quotes, job } = request;
   return {
     ...getCommonFields(request),
-    homeId, diagnosisId, systemId, contactPhone,
+    homeId,
+    diagnosisId,
+    systemId,
+    contactPhone,
     proIds: recipients.map((pro) => pro.id),
     pros: recipients.map(presentNearbyPro),
-    quotes: isInherited ? [] : request.quotes,
+    quotes,
     job: job && presentJob(job, homeId),
   };
+}
+
+/** Leaves out what an earlier owner and the pros wrote to each other. */
+function presentToLaterOwner(request) {
+  const snapshot = { ...request.snapshot, description: "", history: [] };
+  return presentToOwner({ ...request, snapshot, recipients: [], quotes: [] });
 }
 
 /** A later owner never chose this pro, so the pro gets only the address. */
@@ -66,5 +84,6 @@ function presentToPro(request, proId) {
 
 /** Turns a request's row into the API's ProRequest, for a user with access to it. */
 export function presentRequest(request, user) {
-  return request.ownerId === user.id ? presentToOwner(request) : presentToPro(request, user.id);
+  if (request.ownerId !== user.id) return presentToPro(request, user.id);
+  return request.isInherited ? presentToLaterOwner(request) : presentToOwner(request);
 }

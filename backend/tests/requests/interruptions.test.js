@@ -67,11 +67,12 @@ describe("a transfer", () => {
       expect(items.filter(({ requestId }) => requestId)).toEqual([]);
     });
 
-    test("gives the buyer the job without the seller's notes, phone or quotes", async () => {
+    test("gives the buyer the job without the seller's text, phone or quotes", async () => {
       expect(await getRequest(buyer, job.request)).toMatchObject({
         isInherited: true,
         job: { businessName: "Plumber 1", phone: "(503) 555-0142" },
         notes: "",
+        snapshot: { description: "" },
         contactPhone: null,
         quotes: [],
       });

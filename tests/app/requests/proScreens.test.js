@@ -38,7 +38,9 @@ describe("inbox", () => {
 describe("quote form", () => {
   test("keeps the typed price when another quote was accepted first", async () => {
     const { server } = await renderProApp({ route: REQUEST_ROUTE });
-    server.on("POST /quotes", () => Promise.reject(new FakeApiError(409, "quote_already_accepted")));
+    server.on("POST /quotes", () =>
+      Promise.reject(new FakeApiError(409, "quote_already_accepted")),
+    );
     await pressButton("Write a quote");
     await fillField("Total price", "185.50");
 

@@ -36,7 +36,9 @@ test("explains a revision and shows the new price", async () => {
   await screen.findByText("$185");
   const quotes = [{ ...QUOTE, amountCents: 25_000, version: 3 }];
   server.on("GET /requests/:id", () => buildRequest({ status: "quoted", quotes }));
-  server.on("POST /quotes/:id/accept", () => Promise.reject(new FakeApiError(409, "quote_revised")));
+  server.on("POST /quotes/:id/accept", () =>
+    Promise.reject(new FakeApiError(409, "quote_revised")),
+  );
 
   await acceptQuote();
 

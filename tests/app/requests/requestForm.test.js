@@ -38,7 +38,9 @@ test("sends the previewed pros and related history in one press", async () => {
 test("leaves out an entry that the owner unchecks", async () => {
   const { getSentBody } = await renderForm();
   await pressButton("Choose entries");
-  await act(async () => fireEvent.press(screen.getByRole("checkbox", { name: "Snaked the drain" })));
+  await act(async () =>
+    fireEvent.press(screen.getByRole("checkbox", { name: "Snaked the drain" })),
+  );
   await pressButton("Done");
 
   await pressButton("Send to 1 pro");

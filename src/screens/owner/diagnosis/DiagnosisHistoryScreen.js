@@ -23,15 +23,19 @@ export function DiagnosisHistoryScreen({ navigation }) {
 
   return (
     <Screen title={t("diagnosis.history.title")} onRefresh={query.refetch}>
-      <PagedQuery query={query} empty={emptyState}>{(diagnoses) => (<ListCard>{diagnoses.map((diagnosis) => (
-                <DiagnosisRow
-                  key={diagnosis.id}
-                  diagnosis={diagnosis}
-                  onPress={() => navigation.navigate("Diagnosis", { diagnosisId: diagnosis.id })}
-                />
-              ))}
+      <PagedQuery query={query} empty={emptyState}>
+        {(diagnoses) => (
+          <ListCard>
+            {diagnoses.map((diagnosis) => (
+              <DiagnosisRow
+                key={diagnosis.id}
+                diagnosis={diagnosis}
+                onPress={() => navigation.navigate("Diagnosis", { diagnosisId: diagnosis.id })}
+              />
+            ))}
           </ListCard>
         )}
-      </PagedQuery></Screen>
+      </PagedQuery>
+    </Screen>
   );
 }

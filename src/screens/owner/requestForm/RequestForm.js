@@ -1,9 +1,8 @@
 import { LIMITS } from "@homestamp/domain/limits";
 import { isTakingQuotes } from "@homestamp/domain/proRequests";
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Banner, ChipRow, Screen, SectionHeader, TextField } from "../../../components/common";
+import { Banner, PickerField, Screen, SectionHeader, TextField } from "../../../components/common";
 import { HazardBanner } from "../../../components/diagnosis/HazardBanner";
 import { PhoneField } from "../../../components/requests/PhoneField";
 import { HistorySection } from "./HistorySection";
@@ -13,22 +12,6 @@ import { MatchedPros } from "./MatchedPros";
 import { listWindowOptions } from "./requestFormValues";
 import { SendFooter } from "./SendFooter";
 import { useRequestForm } from "./useRequestForm";
-
-function WindowField({ control }) {
-  const { t } = useTranslation();
-  const { field } = useController({ control, name: "window" });
-  return (
-    <>
-      <SectionHeader title={t("requests.form.window")} />
-      <ChipRow
-        label={t("requests.form.window")}
-        options={listWindowOptions()}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </>
-  );
-}
 
 export function RequestForm({ source }) {
   const { t } = useTranslation();
@@ -54,7 +37,13 @@ export function RequestForm({ source }) {
       <JobPreview values={values} snapshot={snapshot} source={source} />
       {issue && !diagnosis && <JobFields control={control} hasIssue />}
       <HistorySection control={control} record={record} history={snapshot.history} />
-      <WindowField control={control} />
+      <SectionHeader title={t("requests.form.visit")} />
+      <PickerField
+        control={control}
+        name="window"
+        label={t("requests.form.window")}
+        options={listWindowOptions()}
+      />
       <TextField
         multiline
         control={control}

@@ -16,7 +16,11 @@ const toPhotos = (photoIds) => photoIds.map((id) => ({ id }));
 function copyRequest({ trade, title, systemId, window, notes, contactPhone, snapshot }) {
   const { description, photoIds, history } = snapshot;
   return {
-    trade, title, description, systemId, notes,
+    trade,
+    title,
+    description,
+    systemId,
+    notes,
     ...(window !== "" && { window }),
     photos: toPhotos(photoIds),
     entryIds: history.map((entry) => entry.id),

@@ -47,10 +47,9 @@ function Steps({ status }) {
 export function RequestProgress({ request }) {
   const { t } = useTranslation();
   const { title, status, proCount, createdAt } = request;
-  const subtitle =
-    isTakingQuotes(request)
-      ? t("requests.detail.sentTo", { count: proCount })
-      : t("requests.detail.sentOn", { date: formatDate(createdAt) });
+  const subtitle = isTakingQuotes(request)
+    ? t("requests.detail.sentTo", { count: proCount })
+    : t("requests.detail.sentOn", { date: formatDate(createdAt) });
   return (
     <Card>
       <CardHeading

@@ -2,7 +2,14 @@ import { isLiveRequest } from "@homestamp/domain/proRequests";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { EmptyState, IconButton, ListCard, PagedQuery, Screen, SectionHeader } from "../../../components/common";
+import {
+  EmptyState,
+  IconButton,
+  ListCard,
+  PagedQuery,
+  Screen,
+  SectionHeader,
+} from "../../../components/common";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
 import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
 import { useListOwnerRequestsInfiniteQuery } from "../../../store/requests/requestsApi";

@@ -25,7 +25,7 @@ export function TradesField({ control }) {
     <>
       <SectionHeader title={t("pros.profile.trades")} />
       <FieldMessage errorMessage={fieldState.error?.message} />
-      <View role="group" aria-label={t("pros.profile.trades")}  style={styles.chips}>
+      <View role="group" aria-label={t("pros.profile.trades")} style={styles.chips}>
         {TRADES.map(({ code, name }) => {
           const isSelected = selectedCodes.includes(code);
           return (

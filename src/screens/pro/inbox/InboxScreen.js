@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { ActivityButton } from "../../../components/activity/ActivityButton";
 import { Badge, Banner, EmptyState, PagedQuery, Screen } from "../../../components/common";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
 import { useListProRequestsInfiniteQuery } from "../../../store/requests/requestsApi";
 import { ProGate } from "../ProGate";
@@ -10,12 +11,15 @@ import { LeadCard } from "./LeadCard";
 
 function Inbox({ profile }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const query = useLiveQuery(useListProRequestsInfiniteQuery, "inbox");
   const { isAcceptingJobs, setIsAcceptingJobs } = useAvailability(profile);
 
   const headerItems = (
     <>
-      {isAcceptingJobs && <Badge tone="success" icon="check" label={t("pros.availability.on")} />}
+      {isAcceptingJobs && !isLargeText && (
+        <Badge tone="success" icon="check" label={t("pros.availability.on")} />
+      )}
       <ActivityButton />
     </>
   );
@@ -23,7 +27,7 @@ function Inbox({ profile }) {
     <EmptyState
       icon="inbox-outline"
       title={t("pros.inbox.emptyTitle")}
-      message={t("pros.inbox.emptyMessage", { base: profile.base })}
+      message={isAcceptingJobs && t("pros.inbox.emptyMessage", { base: profile.base })}
     />
   );
 

@@ -3,7 +3,13 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "../../../components/auth/FormScreen";
-import { Banner, LoadingGate, MoneyField, RequiredTextField, SectionHeader } from "../../../components/common";
+import {
+  Banner,
+  LoadingGate,
+  MoneyField,
+  RequiredTextField,
+  SectionHeader,
+} from "../../../components/common";
 import { PhotoField } from "../../../components/photos/PhotoField";
 import { useCompleteJobMutation, useGetRequestQuery } from "../../../store/requests/requestsApi";
 import { formatPrice } from "../../../utils/requestDisplay";

@@ -6,7 +6,14 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { FormScreen } from "../../../components/auth/FormScreen";
-import { Card, DateField, LoadingGate, MoneyField, Text, TextField } from "../../../components/common";
+import {
+  Card,
+  DateField,
+  LoadingGate,
+  MoneyField,
+  Text,
+  TextField,
+} from "../../../components/common";
 import { PriceBadge } from "../../../components/requests/PriceBadge";
 import { useServices } from "../../../context/ServicesContext";
 import { selectToday } from "../../../store/device/deviceSlice";
