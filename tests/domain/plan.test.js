@@ -1,7 +1,7 @@
 import { choosePaymentSource, countFreeDiagnosesLeft } from "@homestamp/domain/plan";
 
 describe("choosePaymentSource", () => {
-  it.each([
+  test.each([
     { plan: "plus", freeDiagnosesUsed: 0, diagnosisCredits: 2, expected: "plus" },
     { plan: "free", freeDiagnosesUsed: 4, diagnosisCredits: 2, expected: "free" },
     { plan: "free", freeDiagnosesUsed: 5, diagnosisCredits: 1, expected: "credit" },
@@ -15,11 +15,11 @@ describe("choosePaymentSource", () => {
 });
 
 describe("countFreeDiagnosesLeft", () => {
-  it("subtracts the used diagnoses from 5", () => {
+  test("subtracts the used diagnoses from 5", () => {
     expect(countFreeDiagnosesLeft({ freeDiagnosesUsed: 2 })).toBe(3);
   });
 
-  it("never returns a negative count", () => {
+  test("never returns a negative count", () => {
     expect(countFreeDiagnosesLeft({ freeDiagnosesUsed: 6 })).toBe(0);
   });
 });

@@ -1,7 +1,9 @@
 import sharp from "sharp";
 import { createModelServer } from "../../adapters/modelServer.js";
+import { lockUser } from "../../database/queries/userQueries.js";
 import { getUser, setPlan } from "../billing/billingFactories.js";
 import { getBody } from "../support/apiClient.js";
+import { commitDuringRequest } from "../support/commitDuringRequest.js";
 import { createOwner, createPhoto } from "../support/factories.js";
 import {
   buildErrorReply,
@@ -169,6 +171,20 @@ describe("a failure", () => {
       status: "failed",
       paidBy: null,
     });
+  });
+
+  test("is free when the reply came in time but the timeout passed before the charge", async () => {
+    const timeoutMs = 1000;
+    server.dependencies.config.diagnosisTimeoutMs = timeoutMs;
+
+    const { body } = await commitDuringRequest(
+      server,
+      postDiagnosis(owner),
+      (transaction) => lockUser(transaction, owner.user.id),
+      { delayMs: timeoutMs },
+    );
+
+    expect(body).toMatchObject({ status: "failed", paidBy: null });
   });
 
   test("still reports a hazard in the text", async () => {

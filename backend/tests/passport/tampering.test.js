@@ -1,14 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { getEntryParts } from "@homestamp/domain/hashedFields";
 import { auditPhotosJob } from "../../jobs/auditPhotosJob.js";
-import { createRevision, hashEvent } from "../../services/chain/hashes.js";
-import { createJpeg, createPhoto } from "../support/factories.js";
+import { createEntry, createPhoto } from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
+import { forgeChain, forgeEvent, forgeRevision, replacePhotoFile } from "./forgeries.js";
 import {
   anchorNextDay,
   createAnchoredRecord,
   downloadBundleFiles,
-  findById,
   getPassport,
   verifyBundleFiles,
 } from "./passportFactories.js";
@@ -27,43 +25,11 @@ async function getBundleVerdict(link) {
   return verdict;
 }
 
-/** Changes the cost of an entry with no photos, and stores a secret and hash that agree with it. */
-async function forgeRevision(entry) {
-  const { secret, contentHash } = createRevision(getEntryParts({ ...entry, costCents: 1 }, []));
-  await runSql(
-    "UPDATE entries SET cost_cents = 1, secret = $2, hash = $3 WHERE id = $1",
-    entry.id,
-    secret,
-    contentHash,
-  );
-  return contentHash;
-}
-
-/** Also rewrites the entry's event, which has to be the last, and the chain's head. */
-async function forgeChain(entry) {
-  const [event] = await runSql(
-    `UPDATE home_events SET content_hash = $2 FROM home_chains
-     WHERE subject_id = $1 AND home_chains.home_id = home_events.home_id
-     RETURNING home_events.*, leaf_index`,
-    entry.id,
-    await forgeRevision(entry),
-  );
-  const headHash = hashEvent({ ...event, recordedAt: event.recordedAt.toISOString() });
-  await runSql("UPDATE home_chains SET head_hash = $2 WHERE home_id = $1", entry.homeId, headHash);
-}
-
-async function replacePhotoFile(photo) {
-  await server.dependencies.photoStorage.write(
-    photo.storageKey,
-    await createJpeg({ color: "red" }),
-  );
-}
-
 describe.each([
   ["the server", getServerVerdict],
   ["the bundle check", getBundleVerdict],
 ])("%s", (_verifierName, getVerdict) => {
-  const mismatch = (counts = {}) => ({ status: "altered", reason: "mismatch", counts });
+  const buildMismatch = (counts = {}) => ({ status: "altered", reason: "mismatch", counts });
 
   test("accepts a record that nobody tampered with", async () => {
     const { link } = await createAnchoredRecord(server);
@@ -71,12 +37,19 @@ describe.each([
     expect(await getVerdict(link)).toMatchObject({ status: "authentic", counts: { authentic: 2 } });
   });
 
-  test("detects a changed cost", async () => {
+  test.each([
+    ["cost", "cost_cents = 1"],
+    ["quoted cost", "quoted_cents = 1"],
+    ["date", "date = '2020-01-01'"],
+    ["description", "description = 'New roof'"],
+    ["vendor", "vendor = 'Another Roofer'"],
+    ["source", "source = 'pro'"],
+  ])("detects a changed %s", async (_fieldName, assignment) => {
     const { link, entry } = await createAnchoredRecord(server);
 
-    await runSql("UPDATE entries SET cost_cents = 1 WHERE id = $1", entry.id);
+    await runSql(`UPDATE entries SET ${assignment} WHERE id = $1`, entry.id);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 1, mismatched: 1 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 1, mismatched: 1 }));
   });
 
   test("detects a changed cost that the link withholds", async () => {
@@ -84,32 +57,42 @@ describe.each([
 
     await runSql("UPDATE entries SET cost_cents = 1 WHERE id = $1", entry.id);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 1, mismatched: 1 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 1, mismatched: 1 }));
   });
 
   test("detects a changed cost with a recomputed hash", async () => {
     const { link, otherEntry } = await createAnchoredRecord(server);
 
-    await forgeRevision(otherEntry);
+    await forgeRevision(server, otherEntry);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 1, mismatched: 1 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 1, mismatched: 1 }));
   });
 
   test("detects a changed cost with a recomputed chain", async () => {
     const { link, otherEntry } = await createAnchoredRecord(server);
 
-    await forgeChain(otherEntry);
+    await forgeChain(server, otherEntry);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 0 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 0 }));
+  });
+
+  test("detects a changed cost with a rewritten event before the head", async () => {
+    const { link, owner, otherEntry } = await createAnchoredRecord(server);
+    await createEntry(owner);
+    await anchorNextDay(server);
+
+    await forgeEvent(server, otherEntry);
+
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 0 }));
   });
 
   test("detects a recomputed chain after it is anchored again", async () => {
     const { link, otherEntry } = await createAnchoredRecord(server);
 
-    await forgeChain(otherEntry);
+    await forgeChain(server, otherEntry);
     await anchorNextDay(server);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 0 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 0 }));
   });
 
   test("detects a deleted row", async () => {
@@ -117,7 +100,7 @@ describe.each([
 
     await runSql("DELETE FROM entries WHERE id = $1", entry.id);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 1, mismatched: 1 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 1, mismatched: 1 }));
   });
 
   test("detects a row that is marked as deleted with no event", async () => {
@@ -125,7 +108,7 @@ describe.each([
 
     await runSql("UPDATE entries SET deleted_at = created_at WHERE id = $1", entry.id);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ mismatched: 1, removed: 0 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ mismatched: 1, removed: 0 }));
   });
 
   test.each([
@@ -137,7 +120,7 @@ describe.each([
     await runSql("DELETE FROM entries WHERE id = $1", record[entryName].id);
     await runSql("DELETE FROM home_events WHERE subject_id = $1", record[entryName].id);
 
-    expect(await getVerdict(record.link)).toMatchObject(mismatch());
+    expect(await getVerdict(record.link)).toMatchObject(buildMismatch());
   });
 
   test("detects an inserted row", async () => {
@@ -149,7 +132,7 @@ describe.each([
       { id: randomUUID() },
     );
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 2, mismatched: 1 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 2, mismatched: 1 }));
   });
 
   test("detects a photo swapped for another upload", async () => {
@@ -158,16 +141,16 @@ describe.each([
 
     await runSql("UPDATE entries SET photo_ids = $2 WHERE id = $1", entry.id, [otherPhoto.id]);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 1, mismatched: 1 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 1, mismatched: 1 }));
   });
 
   test("detects a swapped photo file after the audit", async () => {
     const { link, photo } = await createAnchoredRecord(server);
 
-    await replacePhotoFile(photo);
+    await replacePhotoFile(server, photo);
     await auditPhotosJob.run(server.dependencies);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 1, mismatched: 1 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 1, mismatched: 1 }));
   });
 
   test("detects a deleted photo row", async () => {
@@ -175,7 +158,7 @@ describe.each([
 
     await runSql("DELETE FROM photos WHERE id = $1", photo.id);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 1, mismatched: 1 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 1, mismatched: 1 }));
   });
 
   test("detects a changed roof year", async () => {
@@ -186,7 +169,7 @@ describe.each([
       owner.home.id,
     );
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 2 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 2 }));
   });
 
   test("detects a changed address", async () => {
@@ -194,28 +177,6 @@ describe.each([
 
     await runSql("UPDATE homes SET address = '1 Other Road' WHERE id = $1", owner.home.id);
 
-    expect(await getVerdict(link)).toMatchObject(mismatch({ authentic: 2 }));
+    expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 2 }));
   });
-});
-
-test("a swapped photo file is not served, and the request marks its entry as altered", async () => {
-  const { link, entry, photo } = await createAnchoredRecord(server);
-  await replacePhotoFile(photo);
-
-  await server.guest.get(`/verify/${link.code}/photos/${photo.id}`).expect(404);
-
-  expect(findById((await getPassport(server, link)).entries, entry).status).toBe("altered");
-});
-
-test("an entry is authentic again once the audit finds its photo restored", async () => {
-  const { link, photo } = await createAnchoredRecord(server);
-  const { photoStorage } = server.dependencies;
-  const originalBytes = await photoStorage.read(photo.storageKey);
-  await photoStorage.delete(photo.storageKey);
-  await auditPhotosJob.run(server.dependencies);
-
-  await photoStorage.write(photo.storageKey, originalBytes);
-  await auditPhotosJob.run(server.dependencies);
-
-  expect((await getPassport(server, link)).status).toBe("authentic");
 });

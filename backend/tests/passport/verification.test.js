@@ -117,6 +117,15 @@ describe("a change after the anchor", () => {
     });
   });
 
+  test("does not report only newer entries when a system is new too", async () => {
+    const { owner, link } = await createAnchoredRecord(server);
+
+    await createEntry(owner);
+    await createSystem(owner);
+
+    expect((await getPassport(server, link)).reason).toBe("newer_changes");
+  });
+
   test("is not authentic with a new system", async () => {
     const { owner, link } = await createAnchoredRecord(server);
 

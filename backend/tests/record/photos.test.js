@@ -103,6 +103,12 @@ test("leaves no photo to attach when the storage write fails", async () => {
   expect(response.body.code).toBe("photo_not_found");
 });
 
+test("returns 404 for the id of another home's photo", async () => {
+  const { id } = await createPhoto(await createOwner(server));
+
+  expect((await postPhoto(owner, await createJpeg(), { id })).status).toBe(404);
+});
+
 test("returns 404 when the home is erased during the upload", async () => {
   const request = postPhoto(owner, await createJpeg());
 

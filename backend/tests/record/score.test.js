@@ -3,7 +3,7 @@ import { calculateHomeScore, summarizeEntries } from "@homestamp/domain/score";
 import fc from "fast-check";
 import { storeDailyScoresJob } from "../../jobs/storeDailyScoresJob.js";
 import { getBody } from "../support/apiClient.js";
-import { createEntry, createOwner } from "../support/factories.js";
+import { createEntry, createOwner, createSystem } from "../support/factories.js";
 import { DAY_MS, TODAY } from "../support/fakeClock.js";
 import { useTestServer } from "../support/testServer.js";
 
@@ -29,6 +29,22 @@ describe("streak", () => {
     expect((await getHome(await createOwnerWithWins([-5, -4, -3, -2, -1]))).streakDays).toBe(5);
   });
 
+  test("counts today at the home for an entry with no capturedOn", async () => {
+    const owner = await createOwner(server);
+
+    await createEntry(owner, { date: "2026-01-01", costCents: 100 });
+
+    expect((await getHome(owner)).lastWinDate).toBe(TODAY);
+  });
+
+  test("holds until the next day ends at the home, not in UTC", async () => {
+    const owner = await createOwnerWithWins([0]);
+
+    server.clock.set("2027-01-11T23:59:00-08:00");
+
+    expect((await getHome(owner)).streakDays).toBe(1);
+  });
+
   test("is 0 after a skipped day", async () => {
     const owner = await createOwnerWithWins([-1, 0]);
 
@@ -45,6 +61,18 @@ describe("streak", () => {
 
     expect((await getHome(owner)).streakDays).toBe(0);
   });
+});
+
+test.each([
+  ["2026-01-11", 33],
+  ["2026-01-10", 0],
+])("a repair of the only system on %s gives a score of %i", async (date, expectedScore) => {
+  const owner = await createOwner(server, { systems: [] });
+  const system = await createSystem(owner);
+
+  await createEntry(owner, { date, systemId: system.id });
+
+  expect((await getHome(owner)).score).toBe(expectedScore);
 });
 
 test("the server's score equals the phone's for any entries", async () => {

@@ -27,6 +27,14 @@ describe.each([
     expect(await listItems(resource)).toEqual([row]);
   });
 
+  test("a create with the id of another home's row returns 404", async () => {
+    const otherRow = await createRow(await createOwner(server));
+
+    const response = await owner.post(`/${resource}`, { ...otherRow, homeId: owner.home.id });
+
+    expect(response.status).toBe(404);
+  });
+
   test("an archived row leaves the list", async () => {
     const row = await createRow(owner);
 
@@ -42,6 +50,24 @@ describe.each([
 
     expect(edited).toEqual(row);
   });
+});
+
+test.each([
+  ["systems", createSystem, 500, "system_limit_reached"],
+  ["tasks", createTask, 1000, "task_limit_reached"],
+])("POST /%s returns 409 at the limit", async (resource, createRow, limit, expectedCode) => {
+  const row = await createRow(owner);
+  await server.database.query(
+    `INSERT INTO ${resource}
+     SELECT copy.* FROM ${resource} original, generate_series(2, $2) AS number,
+       json_populate_record(original, json_build_object('id', md5(number::text)::uuid)) AS copy
+     WHERE original.id = $1`,
+    [row.id, limit],
+  );
+
+  const response = await owner.post(`/${resource}`, { ...row, id: randomUUID() });
+
+  expect(response.body.code).toBe(expectedCode);
 });
 
 test("a system takes its expected life from its subtype", async () => {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { waitUntil } from "./waitUntil.js";
 
 function findBlockedSession(database) {
@@ -8,15 +9,21 @@ function findBlockedSession(database) {
 
 /**
  * Reproduces a race: runs `applyChange(transaction)`, sends `request`, and commits once the request
- * waits for one of the changed rows. Resolves to the response.
+ * has waited `delayMs` for one of the changed rows. Resolves to the response.
  */
-export async function commitDuringRequest({ database }, request, applyChange) {
+export async function commitDuringRequest(
+  { database },
+  request,
+  applyChange,
+  { delayMs = 0 } = {},
+) {
   let pendingResponse;
   await database.withTransaction(async (transaction) => {
     await applyChange(transaction);
     // Supertest sends a request when it is first awaited.
     pendingResponse = Promise.resolve(request);
     await waitUntil("the request waits for a lock", () => findBlockedSession(database));
+    await sleep(delayMs);
   });
   return pendingResponse;
 }

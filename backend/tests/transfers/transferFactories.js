@@ -26,3 +26,7 @@ export async function createSale(server, fields) {
 export async function listHomeIds(client) {
   return (await getBody(client.get("/homes"))).items.map(({ id }) => id);
 }
+
+export async function listTransfers(client) {
+  return (await getBody(client.get("/transfers"))).items;
+}

@@ -1,71 +1,15 @@
-import { randomUUID } from "node:crypto";
 import { completeTransfersJob } from "../../jobs/completeTransfersJob.js";
+import { createShareLink } from "../passport/passportFactories.js";
 import { getBody } from "../support/apiClient.js";
-import {
-  createEmail,
-  createEntry,
-  createOwner,
-  createPhoto,
-  createUser,
-  PASSWORD,
-} from "../support/factories.js";
+import { createEntry, createPhoto, PASSWORD } from "../support/factories.js";
 import { TODAY } from "../support/fakeClock.js";
 import { useTestServer } from "../support/testServer.js";
-import { createSale, listHomeIds, postTransfer } from "./transferFactories.js";
+import { createSale, listHomeIds, listTransfers } from "./transferFactories.js";
 
 const server = useTestServer();
 const LATER_DATE = "2027-01-15";
 
-const listTransfers = async (client) => (await getBody(client.get("/transfers"))).items;
 const deleteAccount = (client) => client.post("/me/deletion", { password: PASSWORD });
-
-describe("an offer", () => {
-  test("invites a buyer who has no account by mail", async () => {
-    const seller = await createOwner(server);
-    const buyerEmail = createEmail();
-
-    await getBody(postTransfer(seller, { buyerEmail: buyerEmail.toUpperCase() }));
-
-    expect((await server.readMail(buyerEmail))[0].text).toContain(seller.home.address);
-  });
-
-  test("shows to both sides", async () => {
-    const { seller, buyer, transfer } = await createSale(server);
-
-    expect(await listTransfers(seller)).toEqual([{ ...transfer, side: "seller" }]);
-    expect(await listTransfers(buyer)).toEqual([{ ...transfer, side: "buyer" }]);
-  });
-
-  test("is hidden from an account that has not verified the buyer's address", async () => {
-    const impostor = await createUser(server, { isEmailVerified: false });
-    const { accept } = await createSale(server, { buyerEmail: impostor.user.email });
-
-    expect(await listTransfers(impostor)).toEqual([]);
-    expect((await accept(impostor)).body.code).toBe("email_not_verified");
-  });
-
-  test("is refused while another is live", async () => {
-    const { seller } = await createSale(server);
-
-    expect((await postTransfer(seller, { buyerEmail: createEmail() })).body.code).toBe(
-      "transfer_exists",
-    );
-  });
-
-  test("is refused for the seller's own address", async () => {
-    const seller = await createOwner(server);
-
-    expect((await postTransfer(seller, { buyerEmail: seller.user.email })).body.code).toBe(
-      "transfer_to_self",
-    );
-  });
-
-  test("cannot be accepted by the seller", async () => {
-    const { seller, accept } = await createSale(server);
-
-    expect((await accept(seller)).status).toBe(403);
-  });
-});
 
 describe("acceptance on the closing date", () => {
   test("gives the buyer the entries and their photos", async () => {
@@ -101,9 +45,7 @@ describe("acceptance on the closing date", () => {
 
   test("revokes the seller's share links", async () => {
     const { seller, accept } = await createSale(server);
-    const link = await getBody(
-      seller.post("/share-links", { id: randomUUID(), homeId: seller.home.id, expiresInDays: 30 }),
-    );
+    const link = await createShareLink(seller);
 
     await getBody(accept());
 
@@ -117,9 +59,7 @@ describe("acceptance on the closing date", () => {
 
     await getBody(accept());
 
-    const link = await getBody(
-      buyer.post("/share-links", { id: randomUUID(), homeId: seller.home.id, expiresInDays: 30 }),
-    );
+    const link = await createShareLink({ ...buyer, home: seller.home });
     expect((await getBody(server.guest.get(`/verify/${link.code}`))).status).toBe("authentic");
   });
 
@@ -208,11 +148,4 @@ describe("acceptance before the closing date", () => {
 
     expect((await listTransfers(sale.seller))[0].status).toBe("cancelled");
   });
-});
-
-test("a cancelled offer cannot be accepted", async () => {
-  const { seller, accept, cancel } = await createSale(server);
-  await getBody(cancel(seller));
-
-  expect((await accept()).body.code).toBe("transfer_closed");
 });
