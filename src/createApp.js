@@ -39,7 +39,9 @@ export function createApp(services) {
       <AppProviders services={services} store={store}>
         <SplashGate>
           <ErrorBoundary>
-            <RootNavigator>{children}</RootNavigator>
+            {({ isReopened }) => (
+              <RootNavigator opensLaunchUrl={!isReopened}>{children}</RootNavigator>
+            )}
           </ErrorBoundary>
         </SplashGate>
       </AppProviders>

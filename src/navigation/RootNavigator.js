@@ -1,24 +1,23 @@
-import { NavigationContainer } from "@react-navigation/native";
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { useTheme } from "react-native-paper";
 import { OverlayProviders } from "../context/OverlayProviders";
-import { useServices } from "../context/ServicesContext";
 import { DraftRejectionToast } from "../screens/onboarding/DraftRejectionToast";
 import { createNavigationTheme } from "../styles/theme";
-import { createLinking } from "./linking";
 import { routeTable, TABS_ROUTE_NAME } from "./routeTable";
 import { TabNavigator } from "./TabNavigator";
+import { useLinking } from "./useLinking";
 import { useNavigationMode } from "./useNavigationMode";
 
 const Stack = createNativeStackNavigator();
 
-export function RootNavigator({ children }) {
+export function RootNavigator({ opensLaunchUrl, children }) {
   const theme = useTheme();
-  const { reminders } = useServices();
+  const navigationRef = useNavigationContainerRef();
   const mode = useNavigationMode();
   const { rootName, tabs, screens } = routeTable[mode];
-  const linking = useMemo(() => createLinking(routeTable[mode], reminders), [mode, reminders]);
+  const linking = useLinking(navigationRef, { mode, opensLaunchUrl });
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   // A stack starts at its first screen.
@@ -28,7 +27,7 @@ export function RootNavigator({ children }) {
   ];
 
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
       <OverlayProviders>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {/* A new navigationKey closes every screen of the previous mode. */}

@@ -23,9 +23,11 @@ function CrashNotice({ onReopen }) {
   );
 }
 
-/** Remounts its children after a render error. The store is outside it and keeps syncing. */
+/**
+ * Remounts `children({isReopened})` after a render error. The store is outside it and keeps syncing.
+ */
 export class ErrorBoundary extends Component {
-  state = { hasError: false };
+  state = { hasError: false, isReopened: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
@@ -33,9 +35,9 @@ export class ErrorBoundary extends Component {
 
   render() {
     if (this.state.hasError) {
-      return <CrashNotice onReopen={() => this.setState({ hasError: false })} />;
+      return <CrashNotice onReopen={() => this.setState({ hasError: false, isReopened: true })} />;
     }
-    return this.props.children;
+    return this.props.children({ isReopened: this.state.isReopened });
   }
 }
 

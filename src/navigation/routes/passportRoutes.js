@@ -1,4 +1,3 @@
-import { PhotoViewerScreen } from "../../screens/owner/entry/PhotoViewerScreen";
 import { PassportScreen } from "../../screens/owner/passport/PassportScreen";
 import { ShareLinkFormScreen } from "../../screens/owner/passport/ShareLinkFormScreen";
 import { TransferOfferScreen } from "../../screens/owner/transfer/TransferOfferScreen";
@@ -8,7 +7,7 @@ import { VerifyScreen } from "../../screens/verifier/VerifyScreen";
 const verifyRoute = { name: "Verify", component: VerifyScreen, path: "verify/:code?" };
 
 export const passportRoutes = {
-  guest: [verifyRoute, { name: "PhotoViewer", component: PhotoViewerScreen }],
+  guest: [verifyRoute],
   ownerTabs: [{ name: "Passport", component: PassportScreen, path: "passport" }],
   owner: [
     verifyRoute,

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { getInitialURL } from "expo-linking";
+import { signOut, startSession } from "../../../src/store/session/sessionThunks";
 import { createFakeServer } from "../../support/fakeServer";
 import { pressButton, renderApp, renderOwnerApp } from "../../support/renderApp";
 
@@ -53,4 +54,61 @@ test("opens the path of a reminder while the app is running", async () => {
   await act(async () => services.reminders.open("account"));
 
   expect(await findHeading("Account")).toBeOnTheScreen();
+});
+
+describe("a link opened while signed out", () => {
+  async function openLinkAndSignIn(url) {
+    getInitialURL.mockResolvedValueOnce(url);
+    const { server, store } = await renderApp();
+    const session = server.addUser();
+    server.addHome(session.user);
+    const signIn = () => act(() => store.dispatch(startSession(server.addSession(session.user))));
+    await signIn();
+    return { store, signIn };
+  }
+
+  test("opens after sign-in", async () => {
+    await openLinkAndSignIn("homestamp://account/appearance");
+
+    expect(await findHeading("Appearance")).toBeOnTheScreen();
+  });
+
+  test("does not open again after a second sign-in", async () => {
+    const { store, signIn } = await openLinkAndSignIn("homestamp://account/appearance");
+    await findHeading("Appearance");
+    await act(() => store.dispatch(signOut()));
+
+    await signIn();
+
+    expect(await screen.findByRole("tab", { name: "Home", selected: true })).toBeOnTheScreen();
+  });
+});
+
+test("opens the emergency page for a guest", async () => {
+  getInitialURL.mockResolvedValueOnce("homestamp://emergency");
+
+  await renderApp();
+
+  expect(await screen.findByRole("button", { name: "Call 911" })).toBeOnTheScreen();
+});
+
+describe("an owner who has no home", () => {
+  function renderWithoutHome(url) {
+    getInitialURL.mockResolvedValueOnce(url);
+    const server = createFakeServer();
+    return renderApp({ server, session: server.addUser() });
+  }
+
+  test("stays at address entry when a link needs a home", async () => {
+    await renderWithoutHome("homestamp://export");
+
+    expect(await screen.findByLabelText("Home address")).toBeOnTheScreen();
+  });
+
+  test("reads a guide without the actions that need a home", async () => {
+    await renderWithoutHome("homestamp://guides/drain_clogged");
+
+    expect(await screen.findByText("Always free")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /Mark done|Get a pro/ })).toBeNull();
+  });
 });

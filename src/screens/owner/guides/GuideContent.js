@@ -55,7 +55,7 @@ export function GuideContent({ issue, hazards, onGetPro }) {
       <Text variant="secondary" align="center">
         {t("guides.disclaimer")}
       </Text>
-      {hazards.length === 0 && (
+      {onGetPro && hazards.length === 0 && (
         <Button
           variant="text"
           icon="account-hard-hat"

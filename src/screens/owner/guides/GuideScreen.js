@@ -3,8 +3,10 @@ import { addIssueHazard } from "@homestamp/domain/issueHazards";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useTranslation } from "react-i18next";
 
+import { useSelector } from "react-redux";
 import { Badge, EmptyState, Screen } from "../../../components/common";
 import { useGetDiagnosisQuery } from "../../../store/diagnosis/diagnosisApi";
+import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
 import { GuideContent } from "./GuideContent";
 import { MarkDoneButton } from "./MarkDoneButton";
 
@@ -14,6 +16,12 @@ export function GuideScreen({ navigation, route }) {
   const { issueCode, diagnosisId } = route.params;
   const issue = findIssue(issueCode);
   const { data: diagnosis } = useGetDiagnosisQuery(diagnosisId ?? skipToken);
+
+  const hasHome = useSelector(selectCurrentHomeId) !== null;
+
+  function openRequestForm() {
+    navigation.navigate("RequestForm", diagnosisId ? { diagnosisId } : { issueCode });
+  }
 
   if (!issue) {
     return (
@@ -33,14 +41,12 @@ export function GuideScreen({ navigation, route }) {
       title={t("guides.title")}
       right={<Badge tone="success" label={t("guides.alwaysFree")} />}
       offlineMessage={null}
-      footer={<MarkDoneButton issue={issue} photoIds={diagnosis?.photoIds ?? []} />}
+      footer={hasHome && <MarkDoneButton issue={issue} photoIds={diagnosis?.photoIds ?? []} />}
     >
       <GuideContent
         issue={issue}
         hazards={addIssueHazard(diagnosis?.hazards ?? [], issue)}
-        onGetPro={() =>
-          navigation.navigate("RequestForm", diagnosisId ? { diagnosisId } : { issueCode })
-        }
+        onGetPro={hasHome ? openRequestForm : undefined}
       />
     </Screen>
   );
