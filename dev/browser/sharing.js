@@ -17,6 +17,7 @@ export function createSharing({ apiUrl, tokenStorage }) {
     },
 
     shareFile: async (uri) => downloadUrl(uri, ""),
+    removeDownloads: async () => {},
 
     async shareDownload({ path, fileName }) {
       const token = await tokenStorage.getToken();

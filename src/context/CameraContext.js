@@ -1,4 +1,5 @@
 import { createContext, useCallback, useContext, useState } from "react";
+import { Keyboard } from "react-native";
 import { CameraModal } from "../components/common/CameraModal";
 import { useServices } from "./ServicesContext";
 
@@ -9,6 +10,7 @@ export function CameraProvider({ children }) {
   const [request, setRequest] = useState(null);
 
   const takePhoto = useCallback(async () => {
+    Keyboard.dismiss();
     const isGranted = await camera.requestPermission();
     if (!isGranted) {
       return { status: "denied" };

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState } from "react";
-import { Toast } from "../components/common/Toast";
+import { ToastHost } from "../components/common/Toast";
 
 const ToastContext = createContext(null);
 
@@ -16,7 +16,7 @@ export function ToastProvider({ children }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <Toast key={toast.id} {...toast} onDismiss={dismissToast} />}
+      <ToastHost toast={toast} onDismiss={dismissToast} />
     </ToastContext>
   );
 }

@@ -58,6 +58,7 @@ export function createFakeServices(server) {
       shareText: mockResolved(),
       shareFile: mockResolved(),
       shareDownload: mockResolved(),
+      removeDownloads: mockResolved(),
     },
     reminders: {
       hasPermission: mockResolved(true),

@@ -57,6 +57,7 @@ export function createHeadlessDevice({ apiUrl = "http://api.test", httpAdapter }
     connectivity: createFakeSignal(true),
     appState: createFakeSignal(true),
     imageCache: { clear: async () => {} },
+    sharing: { removeDownloads: async () => {} },
     reminders: { replaceAll: async () => {} },
     storeBilling: {
       addListener: () => ({ remove() {} }),

@@ -1,7 +1,8 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import {
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -54,16 +55,20 @@ export function SheetFrame({ title, onClose, children }) {
 
 /** Renders in a portal: pass `route` and form `control` to its content as props. */
 export function BottomSheet({ visible, onClose, ...frameProps }) {
+  const closeSheet = useEffectEvent(onClose);
+
   useEffect(() => {
     if (!visible) {
       return undefined;
     }
+    // An open keyboard would cover the sheet.
+    Keyboard.dismiss();
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [visible, onClose]);
+  }, [visible]);
 
   if (!visible) {
     return null;

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { useRevealFocusedInput } from "../../hooks/useRevealFocusedInput";
 import { spacing } from "../../styles/tokens";
 import { Banner } from "./Banner";
 import { ScreenHeader } from "./ScreenHeader";
@@ -30,6 +31,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const scrollProps = useRevealFocusedInput();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
   const refreshControl = onRefresh && (
@@ -61,6 +63,7 @@ export function Screen({
         </View>
         {scroll ? (
           <ScrollView
+            {...scrollProps}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={styles.content}

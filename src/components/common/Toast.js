@@ -7,31 +7,38 @@ import { Text } from "./Text";
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-export function Toast({ message, actionLabel, onAction, onDismiss }) {
+/** Must stay mounted: a `KeyboardAvoidingView` ignores a keyboard that opened before it mounted. */
+export function ToastHost({ toast, onDismiss }) {
+  return (
+    <Portal>
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents={toast?.onAction ? "box-none" : "none"}
+        style={styles.container}
+      >
+        {toast && <Toast key={toast.id} {...toast} onDismiss={onDismiss} />}
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+function Toast({ message, actionLabel, onAction, onDismiss }) {
   const action = onAction && {
     label: actionLabel,
     labelStyle: typography.rowTitle,
     onPress: () => onAction(),
   };
   return (
-    <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents={action ? "box-none" : "none"}
-        style={styles.container}
-      >
-        <Snackbar
-          visible
-          action={action}
-          duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-          onDismiss={onDismiss}
-          style={styles.snackbar}
-          wrapperStyle={styles.wrapper}
-        >
-          <Text color="inverseOnSurface">{message}</Text>
-        </Snackbar>
-      </KeyboardAvoidingView>
-    </Portal>
+    <Snackbar
+      visible
+      action={action}
+      duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+      onDismiss={onDismiss}
+      style={styles.snackbar}
+      wrapperStyle={styles.wrapper}
+    >
+      <Text color="inverseOnSurface">{message}</Text>
+    </Snackbar>
   );
 }
 

@@ -1,14 +1,16 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
+import { useCallback } from "react";
 import { Platform } from "react-native";
 
 const isDialog = Platform.OS === "android";
 
 function Calendar({ onChange, ...pickerProps }) {
+  const handleValueChange = useCallback((_event, date) => onChange(date), [onChange]);
   return (
     <DateTimePicker
       mode="date"
       display={isDialog ? "default" : "inline"}
-      onValueChange={(_event, date) => onChange(date)}
+      onValueChange={handleValueChange}
       {...pickerProps}
     />
   );

@@ -8,13 +8,16 @@ export const photoResizer = {
   async resize({ uri }) {
     const context = ImageManipulator.manipulate(uri);
     // The decoded size has the EXIF orientation applied; the size that a picker reports may not.
-    const { width, height } = await context.renderAsync();
+    const original = await context.renderAsync();
+    const { width, height } = original;
     const longEdge = LIMITS.photoLongEdgePixels;
     if (Math.max(width, height) > longEdge) {
       context.resize(width >= height ? { width: longEdge } : { height: longEdge });
     }
-    const image = await context.renderAsync();
-    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const resized = await context.renderAsync();
+    const jpeg = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    // A 48-megapixel bitmap holds about 190 MB of native memory until garbage collection.
+    [original, resized, context].forEach((nativeObject) => nativeObject.release());
     return { uri: jpeg.uri, width: jpeg.width, height: jpeg.height };
   },
 };

@@ -27,5 +27,6 @@ export function signOut() {
     await eraseAccount(documents, session.user.id);
     await removePhotoFiles(services, syncQueue.items);
     await services.imageCache.clear();
+    await services.sharing.removeDownloads();
   };
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { StatusBar } from "expo-status-bar";
 import { createEntry } from "../../../src/store/record/recordWrites";
 import { FakeApiError } from "../../support/fakeServer";
@@ -65,4 +65,12 @@ test("tells a Plus member that deletion does not cancel the subscription", async
   await renderOwnerApp({ user: { plan: "plus" }, route: ["DeleteAccount"] });
 
   expect(await screen.findByText(/doesn't cancel Plus/)).toBeOnTheScreen();
+});
+
+test("removes downloaded exports at sign-out", async () => {
+  const { services } = await renderOwnerApp({ route: ["Account"] });
+
+  await pressButton("Sign out");
+
+  await waitFor(() => expect(services.sharing.removeDownloads).toHaveBeenCalled());
 });

@@ -1,6 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { Picker } from "@react-native-picker/picker";
-import { act, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
 import { Platform } from "react-native";
 import { PaperProvider } from "react-native-paper";
@@ -85,6 +85,17 @@ describe("DateField", () => {
     await pressButton("Value");
 
     expect(getPickerProps().value).toEqual(new Date(2020, 0, 1));
+  });
+
+  test("keeps the picker's handlers when the form renders again", async () => {
+    renderField(DateField, { required: true });
+    await pressButton("Value");
+    const { onValueChange, onDismiss } = getPickerProps();
+
+    fireEvent.press(screen.getByText("Save", { includeHiddenElements: true }));
+    await screen.findByRole("alert", { includeHiddenElements: true });
+
+    expect(getPickerProps()).toMatchObject({ onValueChange, onDismiss });
   });
 
   test("saves the local calendar date that was picked", async () => {

@@ -18,9 +18,11 @@ jest.mock("expo-location", () => ({
 function stubDecodedImage(size) {
   const resize = jest.fn();
   const saveAsync = jest.fn(async () => ({ uri: "file:///cache/resized.jpg" }));
+  const release = jest.fn();
   ImageManipulator.manipulate.mockReturnValue({
     resize,
-    renderAsync: async () => ({ ...size, saveAsync }),
+    release,
+    renderAsync: async () => ({ ...size, saveAsync, release }),
   });
   return { resize, saveAsync };
 }

@@ -1,6 +1,6 @@
-import { format } from "date-fns/format";
+import { getLocalDate } from "@homestamp/domain/dates";
 import { parseISO } from "date-fns/parseISO";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
 import { useServices } from "../../../context/ServicesContext";
@@ -9,8 +9,6 @@ import { BottomSheet } from "../BottomSheet";
 import { Button } from "../Button";
 import { SelectFrame } from "./SelectFrame";
 import { useField } from "./useField";
-
-const toCalendarDate = (date) => format(date, "yyyy-MM-dd");
 
 /** The value and both bounds are "YYYY-MM-DD". Android needs both bounds to go before 1970. */
 export function DateField({
@@ -28,18 +26,20 @@ export function DateField({
   const [shownDate, setShownDate] = useState(null);
 
   function openCalendar() {
-    const [, nearestDate] = [minimumDate, toCalendarDate(new Date()), maximumDate].sort();
+    const [, nearestDate] = [minimumDate, getLocalDate(new Date()), maximumDate].sort();
     setShownDate(parseISO(field.value || nearestDate));
   }
 
-  function closeCalendar() {
-    setShownDate(null);
-  }
-
-  function selectDate(date) {
-    closeCalendar();
-    field.onChange(toCalendarDate(date));
-  }
+  // Android's open dialog returns to `shownDate` whenever one of its handlers changes identity.
+  const closeCalendar = useCallback(() => setShownDate(null), []);
+  const { onChange } = field;
+  const selectDate = useCallback(
+    (date) => {
+      setShownDate(null);
+      onChange(getLocalDate(date));
+    },
+    [onChange],
+  );
 
   const calendar = shownDate && (
     <Calendar

@@ -54,5 +54,11 @@ export function PickerField({ label, options, placeholder, hint, ...fieldOptions
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", inset: 0, height: "100%", opacity: 0 },
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    height: "100%",
+    // TalkBack skips a view whose opacity is 0.
+    opacity: Platform.OS === "android" ? 0.01 : 0,
+  },
 });
