@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { getButton, getField, getText, openTab } from "./support/actions";
+import { getButton, getField, getText, openTab, signInToTabs } from "./support/actions";
 import { openAgentWithPlus, sendMessage } from "./support/agent";
+import { createOwner } from "./support/api";
 import { expect, test } from "./support/fixtures";
 
 const GUTTERS_REPORT = "I cleaned the gutters yesterday, $120";
@@ -46,10 +47,8 @@ test("an answer opens the entry behind it", async ({ page, owner }) => {
   await expect(getButton(page, /^Edit/)).toBeVisible();
 });
 
-test("a free account buys Plus and keeps the question that it typed", async ({
-  page,
-  owner: _owner,
-}) => {
+test("a free account buys Plus and keeps the question that it typed", async ({ page }) => {
+  await signInToTabs(page, await createOwner());
   await getButton(page, /Home Agent/).click();
   await sendMessage(page, "How can I raise my score?");
 

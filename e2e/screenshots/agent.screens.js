@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { getButton, getField, getText } from "../support/actions";
+import { getButton, getField, getText, signInToTabs } from "../support/actions";
 import { openAgentWithPlus, sendMessage } from "../support/agent";
+import { createOwner } from "../support/api";
 import { expect, test } from "../support/fixtures";
 import { captureScreen } from "../support/screenshots";
 
@@ -66,7 +67,8 @@ test("sending, failed and offline", async ({ page, context, owner }) => {
   await captureWithText(page, "needs a connection", "agent-offline");
 });
 
-test("loading and error", async ({ page, owner: _owner }) => {
+test("loading and error", async ({ page }) => {
+  await signInToTabs(page, await createOwner());
   const heldRoute = new Promise((resolve) => page.route(MESSAGES_URL, resolve));
   await getButton(page, /Home Agent/).click();
   await expect(getField(page, "Ask about your home")).toBeVisible();
@@ -77,7 +79,8 @@ test("loading and error", async ({ page, owner: _owner }) => {
   await captureWithText(page, "Retry", "agent-error");
 });
 
-test("a free account", async ({ page, owner: _owner }) => {
+test("a free account", async ({ page }) => {
+  await signInToTabs(page, await createOwner());
   await getButton(page, /Home Agent/).click();
   await captureWithText(page, "Get Plus to ask", "agent-free");
 

@@ -2,7 +2,7 @@ import { formatCents, parseCents } from "@homestamp/domain/money";
 import { UnclearInputError } from "../UnclearInputError.js";
 
 export const NUMBER = String.raw`\d(?:[\d.,]*\d)?k?\b`;
-export const CURRENCY_WORD = String.raw`(?:dollars?|bucks|usd)\b`;
+const CURRENCY_WORD = String.raw`(?:dollars?|bucks|usd)\b`;
 /** A number with a currency sign or word. */
 export const MARKED_AMOUNT = String.raw`\$ ?${NUMBER}(?: ${CURRENCY_WORD})?|\b${NUMBER} ?(?:\$|${CURRENCY_WORD})`;
 
