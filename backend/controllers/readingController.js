@@ -3,6 +3,7 @@ import { OcrError } from "../adapters/ocr/OcrError.js";
 import { ApiError } from "../errors/ApiError.js";
 import { readingErrors } from "../errors/readingErrors.js";
 import { getUploadedFile } from "../middleware/uploadedFile.js";
+import { assertJpegSignature } from "../services/photos/normalizeJpeg.js";
 import { parseLabel } from "../services/reading/parseLabel.js";
 import { parseReceipt } from "../services/reading/parseReceipt.js";
 
@@ -10,8 +11,10 @@ export function createReadingController({ ocr, clock }) {
   const getToday = () => getLocalDate(clock.now(), "UTC");
 
   async function readUploadedText(request) {
+    const upload = getUploadedFile(request);
+    assertJpegSignature(upload);
     try {
-      return await ocr.readText(getUploadedFile(request));
+      return await ocr.readText(upload);
     } catch (error) {
       throw error instanceof OcrError ? new ApiError(readingErrors[error.reason]) : error;
     }

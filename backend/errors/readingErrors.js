@@ -3,7 +3,7 @@ export const readingErrors = {
   invalidPhoto: {
     status: 400,
     code: "reading_invalid_photo",
-    message: "file must be an image of at most 50 megapixels",
+    message: "file must be a complete JPEG image of at most 50 megapixels",
   },
   busy: {
     status: 503,

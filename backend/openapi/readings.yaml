@@ -4,8 +4,8 @@ paths:
       operationId: readReceipt
       summary: Reads the total, date and vendor from a photo of a receipt, storing nothing
       description: >-
-        A field that is not legible is null. 400 reading_invalid_photo; 429 rate_limited;
-        503 reading_busy, reading_timeout.
+        A field that is not legible is null. 400 photo_not_jpeg, reading_invalid_photo;
+        429 rate_limited; 503 reading_busy, reading_timeout.
       requestBody:
         required: true
         content:

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { OperatorError } from "../../errors/OperatorError.js";
 import { fetchTimestamp, isAllowedCalendar, submitDigest } from "./calendarClient.js";
 import { fetchBlockHeader } from "./headerSource.js";
 import { parseProof, serializeProof } from "./proofCodec.js";
@@ -32,7 +33,7 @@ export function createLedger({
   const allowedUrls = [...calendarUrls, ...upgradeUrls];
   const insecureUrl = allowedUrls.find((url) => new URL(url).protocol !== "https:");
   if (insecureUrl && !isTestLedger) {
-    throw new Error(`calendar URLs must use HTTPS; received ${insecureUrl}`);
+    throw new OperatorError(`calendar URLs must use HTTPS; received ${insecureUrl}`);
   }
 
   /** Returns a pending proof for `digest`. The calendars receive only a salted hash of it. */

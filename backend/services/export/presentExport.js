@@ -1,32 +1,10 @@
+import { EDITABLE_FIELD_NAMES } from "@homestamp/domain/editableFields";
 import { getPhotoFile } from "../bundle/bundleFormat.js";
 import { pickGivenFields } from "../fields.js";
 
-const HOME_FIELDS = ["id", "address", "yearBuilt", "sqft", "beds", "baths", "heating", "score"];
-const SYSTEM_FIELDS = [
-  "id",
-  "kind",
-  "subtype",
-  "label",
-  "installYear",
-  "expectedLifeYears",
-  "nextServiceDue",
-  "brand",
-  "model",
-  "serialNumber",
-  "warrantyEndsOn",
-  "isArchived",
-];
-const TASK_FIELDS = [
-  "id",
-  "systemId",
-  "title",
-  "notes",
-  "intervalCount",
-  "intervalUnit",
-  "dueOn",
-  "lastDoneOn",
-  "isArchived",
-];
+const HOME_FIELDS = ["id", "address", ...EDITABLE_FIELD_NAMES.home, "score"];
+const SYSTEM_FIELDS = ["id", ...EDITABLE_FIELD_NAMES.system];
+const TASK_FIELDS = ["id", ...EDITABLE_FIELD_NAMES.task];
 const ENTRY_FIELDS = [
   "id",
   "type",

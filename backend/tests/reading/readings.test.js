@@ -67,6 +67,13 @@ test.each([
   expect(await postReading(owner, "receipt")).toMatchObject({ status, body: { code } });
 });
 
+test("returns 400 for an SVG image without decoding it", async () => {
+  photo = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>');
+
+  expect((await postReading(owner, "receipt")).body.code).toBe("photo_not_jpeg");
+  expect(readText).not.toHaveBeenCalled();
+});
+
 test("returns 401 without a token", async () => {
   expect((await postReading(server.guest, "receipt")).status).toBe(401);
 });
