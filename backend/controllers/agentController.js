@@ -2,6 +2,7 @@ import { deleteHomeChat, listExchanges } from "../database/queries/agentQueries.
 import { createMessage } from "../services/agent/createMessage.js";
 import { presentExchange } from "../services/agent/presentMessages.js";
 import { getOwnedHome } from "../services/homes/homeAccess.js";
+import { readPage } from "./readPage.js";
 
 const EXCHANGES_PER_PAGE = 25;
 
@@ -11,11 +12,10 @@ export function createAgentController(dependencies) {
   return {
     async listMessages({ user, query }, response) {
       const home = await getOwnedHome(database, user, query.homeId);
-      const filter = { afterExchangeId: query.cursor, limit: EXCHANGES_PER_PAGE + 1 };
-      const rows = await listExchanges(database, home, filter);
-      const items = rows.slice(0, EXCHANGES_PER_PAGE).flatMap(presentExchange);
-      const nextCursor = rows.length > EXCHANGES_PER_PAGE ? items.at(-1).id : null;
-      response.json({ items, nextCursor });
+      const { items, nextCursor } = await readPage(EXCHANGES_PER_PAGE, (limit) =>
+        listExchanges(database, home, { afterExchangeId: query.cursor, limit }),
+      );
+      response.json({ items: items.flatMap(presentExchange), nextCursor });
     },
 
     async createMessage({ user, body }, response) {
@@ -25,7 +25,7 @@ export function createAgentController(dependencies) {
     async deleteMessages({ user, query }, response) {
       const home = await getOwnedHome(database, user, query.homeId);
       await deleteHomeChat(database, home.id);
-      response.status(204).end();
+      response.sendStatus(204);
     },
   };
 }

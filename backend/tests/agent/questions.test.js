@@ -69,6 +69,21 @@ test("answers each of two questions in one message", () => {
   );
 });
 
+test("forecasts a replacement that is more than ten years away", () => {
+  const roof = {
+    id: "roof",
+    kind: "roof",
+    label: "Roof",
+    installYear: 2024,
+    expectedLifeYears: 25,
+  };
+
+  const { text } = askQuestion("What needs replacing next?", buildRecord([], { systems: [roof] }));
+
+  expect(text).toContain("expected to last until 2049");
+  expect(text).not.toContain("no install year");
+});
+
 describe("a subject", () => {
   const askTotal = (subject, entries) =>
     askQuestion(`How much did I spend on ${subject}?`, buildRecord(entries)).text;

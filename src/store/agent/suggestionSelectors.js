@@ -1,11 +1,9 @@
 import { getYear } from "@homestamp/domain/dates";
-import { getForecasts } from "@homestamp/domain/forecast";
 import { SERVICE_ENTRY_TYPES } from "@homestamp/domain/score";
 import { createSelector } from "@reduxjs/toolkit";
 
 import { i18n } from "../../locales/i18n";
 import { formatLabelInSentence } from "../../utils/systemDisplay";
-import { selectToday } from "../device/deviceSlice";
 import { selectEntries, selectSystems, selectTasks } from "../record/recordSelectors";
 
 function suggest(key, values) {
@@ -18,20 +16,20 @@ function suggestAbout(key, system) {
 
 /** Questions that the current home's record can answer. */
 export const selectSuggestedQuestions = createSelector(
-  [selectEntries, selectSystems, selectTasks, selectToday],
-  (entries, systems, tasks, today) => {
+  [selectEntries, selectSystems, selectTasks],
+  (entries, systems, tasks) => {
     const paidEntry = entries.find((entry) => entry.costCents > 0);
     const serviceEntry = entries.find(
       (entry) => entry.systemId && SERVICE_ENTRY_TYPES.includes(entry.type),
     );
     const servicedSystem = systems.find((system) => system.id === serviceEntry?.systemId);
-    const forecasts = getForecasts(systems, today);
+    const datedSystem = systems.find((system) => system.installYear);
     return [
       tasks.length > 0 && suggest("due"),
       paidEntry && suggest("spending", { year: getYear(paidEntry.date) }),
       suggestAbout("lastService", servicedSystem),
-      suggestAbout("age", forecasts[0]?.system),
-      forecasts.length > 0 && suggest("forecast"),
+      suggestAbout("age", datedSystem),
+      datedSystem && suggest("forecast"),
       systems.some((system) => system.warrantyEndsOn) && suggest("warranties"),
       suggest("score"),
       suggest("help"),

@@ -38,7 +38,7 @@ function resolveCost(text) {
   return costCents;
 }
 
-export const draftEntry = {
+export const draftEntryTool = {
   name: "draft_entry",
   description: "Drafts an entry for the owner to confirm. Saves nothing.",
   parameters: {

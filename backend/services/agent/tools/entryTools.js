@@ -2,7 +2,7 @@ import { formatCount } from "../../../views/passport/format.js";
 import { getVendorKey } from "../language/vendors.js";
 import { createEntryLinks } from "./links.js";
 import { describeNoEntries, FILTER_PARAMETERS, selectEntries } from "./selectEntries.js";
-import { countEntries, describeEntry, formatList, joinWords } from "./wording.js";
+import { formatEntryCount, describeEntry, formatList, joinWords } from "./wording.js";
 
 function sortByCost(entries, direction) {
   return entries
@@ -25,7 +25,7 @@ export function describeOneEntry(heading, entry) {
   };
 }
 
-export const searchEntries = {
+export const searchEntriesTool = {
   name: "search_entries",
   description: "Lists entries with date, vendor and cost.",
   parameters: {
@@ -50,7 +50,7 @@ export const searchEntries = {
             `Your ${formatCount(entries.length, `${adjective} entry`, `${adjective} entries`)}`,
             scope,
           )
-        : joinWords(`I found ${countEntries(entries.length)}`, scope);
+        : joinWords(`I found ${formatEntryCount(entries.length)}`, scope);
     return {
       text: formatList(`${heading}:`, entries, describeEntry),
       links: createEntryLinks(entries),
@@ -58,7 +58,7 @@ export const searchEntries = {
   },
 };
 
-export const countMatchingEntries = {
+export const countEntriesTool = {
   name: "count_entries",
   description: "Counts entries.",
   parameters: FILTER_PARAMETERS,
@@ -70,13 +70,13 @@ export const countMatchingEntries = {
     const hasPublicRecord = record.entries.some(({ type }) => type === "public_record");
     const suffix = scope || (hasPublicRecord ? "besides the public record" : "in all");
     return {
-      text: `You have ${countEntries(entries.length)} ${suffix}.`,
+      text: `You have ${formatEntryCount(entries.length)} ${suffix}.`,
       links: createEntryLinks(entries),
     };
   },
 };
 
-export const findVendors = {
+export const listVendorsTool = {
   name: "list_vendors",
   description: "Who did the work or sold the item.",
   parameters: FILTER_PARAMETERS,

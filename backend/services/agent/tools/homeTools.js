@@ -20,7 +20,7 @@ function describeAction(action) {
   return `${ACTION_WORDING[action.type](action)} (${isUpperBound ? `up to ${gain}` : gain})`;
 }
 
-export const getScoreAdvice = {
+export const getScoreAdviceTool = {
   name: "get_score_advice",
   description: "Today's Home Score and streak, and how to raise the score.",
   parameters: {},
@@ -61,7 +61,7 @@ const HOME_FACTS = {
   address: { name: "address", describe: (address) => `Your address is ${address}.` },
 };
 
-export const getHomeFacts = {
+export const getHomeFactsTool = {
   name: "get_home_facts",
   description: "Facts about the home; all of them without fact.",
   parameters: { fact: { type: "string", enum: Object.keys(HOME_FACTS) } },

@@ -1,37 +1,37 @@
 import { UnclearInputError } from "../UnclearInputError.js";
-import { draftEntry } from "./draftTool.js";
-import { countMatchingEntries, findVendors, searchEntries } from "./entryTools.js";
-import { getHomeFacts, getScoreAdvice } from "./homeTools.js";
-import { findGuide, listPastDiagnoses } from "./issueTools.js";
-import { findLastService } from "./lastServiceTool.js";
-import { averageSpending, compareSpending, totalSpending } from "./spendingTools.js";
+import { draftEntryTool } from "./draftTool.js";
+import { countEntriesTool, listVendorsTool, searchEntriesTool } from "./entryTools.js";
+import { getHomeFactsTool, getScoreAdviceTool } from "./homeTools.js";
+import { findGuideTool, listDiagnosesTool } from "./issueTools.js";
+import { findLastServiceTool } from "./lastServiceTool.js";
+import { averageSpendingTool, compareSpendingTool, totalSpendingTool } from "./spendingTools.js";
 import {
-  describeSystemAge,
-  describeSystemLabel,
-  forecastReplacements,
-  listWarranties,
+  getSystemAgeTool,
+  getSystemLabelTool,
+  forecastReplacementsTool,
+  listWarrantiesTool,
 } from "./systemTools.js";
-import { listDueTasks } from "./taskTool.js";
+import { listDueTasksTool } from "./taskTool.js";
 
 /** Each is `{name, description, parameters, run(record, input)}`; `run` is synchronous and only reads. */
 export const TOOLS = [
-  searchEntries,
-  countMatchingEntries,
-  findLastService,
-  findVendors,
-  totalSpending,
-  averageSpending,
-  compareSpending,
-  describeSystemAge,
-  describeSystemLabel,
-  forecastReplacements,
-  listWarranties,
-  listDueTasks,
-  getScoreAdvice,
-  getHomeFacts,
-  listPastDiagnoses,
-  findGuide,
-  draftEntry,
+  searchEntriesTool,
+  countEntriesTool,
+  findLastServiceTool,
+  listVendorsTool,
+  totalSpendingTool,
+  averageSpendingTool,
+  compareSpendingTool,
+  getSystemAgeTool,
+  getSystemLabelTool,
+  forecastReplacementsTool,
+  listWarrantiesTool,
+  listDueTasksTool,
+  getScoreAdviceTool,
+  getHomeFactsTool,
+  listDiagnosesTool,
+  findGuideTool,
+  draftEntryTool,
 ];
 
 export function findTool(name) {

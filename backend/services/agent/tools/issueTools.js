@@ -26,7 +26,7 @@ function describePrice(issue, home) {
   return `A pro would charge an estimated ${formatPriceRange(priceLowCents, priceHighCents)}.`;
 }
 
-export const listPastDiagnoses = {
+export const listDiagnosesTool = {
   name: "list_diagnoses",
   description: "Past diagnoses, newest first.",
   parameters: { subject: { type: "string" }, period: { type: "string" } },
@@ -84,7 +84,7 @@ export function findGuides(query) {
     .slice(0, GUIDE_COUNT);
 }
 
-export const findGuide = {
+export const findGuideTool = {
   name: "find_guide",
   description: "A DIY guide and a price estimate for a problem.",
   parameters: { query: { type: "string" } },

@@ -28,7 +28,7 @@ function describeInstallYear(record, input, { subject }) {
   return { text, links: [createSystemLink(system)] };
 }
 
-export const findLastService = {
+export const findLastServiceTool = {
   name: "find_last_service",
   description: "When something was last done, by whom and for how much.",
   parameters: FILTER_PARAMETERS,

@@ -6,7 +6,7 @@ import { describePeriod } from "../language/periods.js";
 import { createEntryLinks, getEntryTitle } from "./links.js";
 import { describeNoEntries, FILTER_PARAMETERS, selectEntries } from "./selectEntries.js";
 import { GROUP_READERS, groupSpending } from "./spendingGroups.js";
-import { countEntries, formatList, joinWords } from "./wording.js";
+import { formatEntryCount, formatList, joinWords } from "./wording.js";
 
 /** Adds `paidEntries` and `totalCents`, and `emptyResult` when no entry has a cost. */
 function selectSpending(record, input) {
@@ -18,7 +18,7 @@ function selectSpending(record, input) {
   }
   if (paidEntries.length > 0) return spending;
   const found = joinWords(
-    `I found ${countEntries(selection.entries.length)}`,
+    `I found ${formatEntryCount(selection.entries.length)}`,
     selection.describe("for"),
   );
   const text = `${found}, with no cost recorded.`;
@@ -35,7 +35,7 @@ function describeTotal(spending) {
   const basis =
     paidEntries.length === 1
       ? `in 1 entry: “${getEntryTitle(first)}” on ${formatDate(first.date)}`
-      : `across ${countEntries(paidEntries.length)}`;
+      : `across ${formatEntryCount(paidEntries.length)}`;
   const unpricedCount = entries.filter((entry) => entry.costCents === null).length;
   return joinWords(
     `You spent ${formatCents(totalCents)} ${describeScope(spending)}, ${basis}.`,
@@ -44,7 +44,7 @@ function describeTotal(spending) {
   );
 }
 
-export const totalSpending = {
+export const totalSpendingTool = {
   name: "total_spending",
   description: "Adds up costs, optionally split by groupBy.",
   parameters: {
@@ -63,7 +63,7 @@ export const totalSpending = {
       heading,
       groups,
       ({ label, entries, costCents }) =>
-        `${label}: ${formatCents(costCents)} (${countEntries(entries.length)})`,
+        `${label}: ${formatCents(costCents)} (${formatEntryCount(entries.length)})`,
     );
     return { text, links };
   },
@@ -80,7 +80,7 @@ function measurePeriod({ period, paidEntries }, unit, today) {
   return { from, to, count: (unit === "year" ? yearCount : monthCount) + 1 };
 }
 
-export const averageSpending = {
+export const averageSpendingTool = {
   name: "average_spending",
   description: "Average cost per entry, month or year.",
   parameters: { ...FILTER_PARAMETERS, per: { type: "string", enum: ["entry", "month", "year"] } },
@@ -92,7 +92,7 @@ export const averageSpending = {
     const count = span?.count ?? paidEntries.length;
     const basis = span
       ? `the ${formatCount(count, `calendar ${per}`, `calendar ${per}s`)} ${describePeriod(span)}`
-      : `${countEntries(count)} with a cost`;
+      : `${formatEntryCount(count)} with a cost`;
     const average = formatCents(Math.round(totalCents / count));
     return {
       text: `You averaged ${average} per ${per} ${describeScope(spending)}: ${formatCents(totalCents)} over ${basis}.`,
@@ -101,7 +101,7 @@ export const averageSpending = {
   },
 };
 
-export const compareSpending = {
+export const compareSpendingTool = {
   name: "compare_spending",
   description: "Compares two totals that differ by otherPeriod or otherSubject.",
   parameters: {

@@ -1,5 +1,5 @@
 import { getYear } from "@homestamp/domain/dates";
-import { createTenYearPlan, getForecasts, getSystemForecast } from "@homestamp/domain/forecast";
+import { createTenYearPlan, getSystemForecast } from "@homestamp/domain/forecast";
 import { getSystemAge, getSystemHealth } from "@homestamp/domain/health";
 import { formatWholeDollars } from "@homestamp/domain/money";
 import { getReplacementCost } from "@homestamp/domain/systemTypes";
@@ -22,7 +22,7 @@ function describeAge(system, today) {
   return `${age} old, installed in ${system.installYear}. Its health is “${health}”, for an expected life of ${system.expectedLifeYears} years.`;
 }
 
-export const describeSystemAge = {
+export const getSystemAgeTool = {
   name: "get_system_age",
   description: "Age, install year and health of a system or appliance, or of all.",
   parameters: SUBJECT,
@@ -49,7 +49,7 @@ function describeLabel({ brand, model, serialNumber }) {
   return `${fields.map(([name, value]) => `${name} ${value ?? "not recorded"}`).join(", ")}.`;
 }
 
-export const describeSystemLabel = {
+export const getSystemLabelTool = {
   name: "get_system_label",
   description: "Brand, model and serial number.",
   parameters: SUBJECT,
@@ -77,7 +77,7 @@ function describeSetAside(systems, today) {
   return `\nSetting aside ${formatWholeDollars(monthlySetAsideCents)} a month covers the typical cost of the next 10 years.`;
 }
 
-export const forecastReplacements = {
+export const forecastReplacementsTool = {
   name: "forecast_replacements",
   description: "When systems will need replacing, the typical cost, and what to save.",
   parameters: { ...SUBJECT, ...PERIOD },
@@ -89,7 +89,10 @@ export const forecastReplacements = {
     if (subject) return describeEachSystem("Expected replacements:", systems, describeSystem);
 
     const { to } = phrase ? parsePeriod(phrase, { today, isFuture: true }) : {};
-    const forecasts = getForecasts(systems, today);
+    const forecasts = systems
+      .filter((system) => system.installYear)
+      .map((system) => getSystemForecast(system, today))
+      .sort((first, second) => first.year - second.year);
     const dueSystems = forecasts
       .filter(({ year }) => !to || year <= getYear(to))
       .map(({ system }) => system);
@@ -121,7 +124,7 @@ function describeWarranty(system, today) {
   return status === "ended" ? `the warranty ended on ${date}.` : `under warranty until ${date}.`;
 }
 
-export const listWarranties = {
+export const listWarrantiesTool = {
   name: "list_warranties",
   description: "Warranty end dates.",
   parameters: { ...SUBJECT, ...PERIOD },

@@ -48,7 +48,7 @@ function chooseTasks(tasks, { subject, period, status }, today) {
   return { due: [...overdue, ...soon], scope: "overdue or due within 30 days" };
 }
 
-export const listDueTasks = {
+export const listDueTasksTool = {
   name: "list_due_tasks",
   description: "Maintenance tasks with due dates.",
   parameters: {

@@ -12,7 +12,7 @@ export function capitalize(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function countEntries(count) {
+export function formatEntryCount(count) {
   return formatCount(count, "entry", "entries");
 }
 
