@@ -2,19 +2,19 @@ import { findEntry, listEntries } from "../database/queries/entryQueries.js";
 import { deleteEntry, restoreEntry, updateEntry } from "../services/entries/changeEntry.js";
 import { createEntry } from "../services/entries/createEntry.js";
 import { getOwnedHome, requireRow } from "../services/homes/homeAccess.js";
+import { readPage } from "./readPage.js";
 
 export function createEntryController(dependencies) {
   const { database } = dependencies;
 
   return {
     async listEntries({ user, query }, response) {
-      const { homeId, type, systemId, cursor, limit } = query;
+      const { homeId, type, systemId, cursor } = query;
       await getOwnedHome(database, user, homeId);
-      // The extra row shows whether another page follows.
-      const filter = { type, systemId, afterEntryId: cursor, limit: limit + 1 };
-      const entries = await listEntries(database, homeId, filter);
-      const items = entries.slice(0, limit);
-      response.json({ items, nextCursor: entries.length > limit ? items.at(-1).id : null });
+      const filter = { type, systemId, afterEntryId: cursor };
+      response.json(
+        await readPage(query.limit, (limit) => listEntries(database, homeId, { ...filter, limit })),
+      );
     },
 
     async getEntry({ user, params }, response) {

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import pg from "pg";
+import { memoize } from "../memoize.js";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -8,14 +9,6 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
-function memoize(calculate) {
-  const results = new Map();
-  return (key) => {
-    if (!results.has(key)) results.set(key, calculate(key));
-    return results.get(key);
-  };
-}
 
 const getStatementName = memoize((sql) => hash("sha1", sql));
 const toCamelCase = memoize((name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase()));
