@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
+import testAccounts from "../../dev/testAccounts.json";
 import { getButton, getField, openTab, pickOption, signInToTabs } from "../support/actions";
+import { createOwner } from "../support/api";
 import { addSinkPhoto, LEAK_TEXT, submitProblem } from "../support/diagnosis";
 import { test } from "../support/fixtures";
 import { acceptQuote, createNeighborhood, sendQuote, sendRequest } from "../support/pros";
@@ -80,7 +82,8 @@ test("request detail", async ({ page }) => {
   await captureText(page, "You cancelled this request", "request-cancelled");
 });
 
-test("request list and activity", async ({ page, sampleOwner: _sampleOwner }) => {
+test("request list and activity", async ({ page }) => {
+  await signInToTabs(page, testAccounts.owner);
   await page.goto("/requests");
   await captureText(page, "In progress", "requests");
   await page.goto("/activity");
@@ -88,7 +91,8 @@ test("request list and activity", async ({ page, sampleOwner: _sampleOwner }) =>
   await captureQueryStates(page, { path: "/requests", apiPath: "/requests", name: "requests" });
 });
 
-test("empty activity", async ({ page, owner: _owner }) => {
+test("empty activity", async ({ page }) => {
+  await signInToTabs(page, await createOwner());
   await page.goto("/activity");
   await captureText(page, "Nothing new", "activity-empty");
   await captureQueryStates(page, { path: "/activity", apiPath: "/activities", name: "activity" });

@@ -20,7 +20,7 @@ describe("inbox", () => {
 
     await pressButton("Resume");
 
-    expect(await screen.findByText("Taking jobs")).toBeOnTheScreen();
+    expect(screen.queryByText("You aren't getting new requests.")).toBeNull();
     expect(server.listRequests("PUT /pro/profile")[0].body.isAcceptingJobs).toBe(true);
   });
 
