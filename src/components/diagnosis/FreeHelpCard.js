@@ -1,8 +1,8 @@
-import { ISSUES } from "@homestamp/domain/catalog/issues";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListCard, ListRow } from "../common";
+import { GuideLibraryRow } from "./GuideLibraryRow";
 
 /** Links to the guide library and the emergency page, after any rows in `children`. */
 export function FreeHelpCard({ children }) {
@@ -11,13 +11,7 @@ export function FreeHelpCard({ children }) {
   return (
     <ListCard>
       {children}
-      <ListRow
-        icon="hammer-wrench"
-        tone="success"
-        title={t("diagnosis.links.guides")}
-        subtitle={t("diagnosis.links.guidesDetail", { count: ISSUES.length })}
-        onPress={() => navigation.navigate("GuideLibrary")}
-      />
+      <GuideLibraryRow />
       <ListRow
         icon="alarm-light-outline"
         tone="error"

@@ -16,6 +16,7 @@ import {
   Screen,
   Text,
 } from "../../../components/common";
+import { EmergencyLink } from "../../../components/diagnosis/EmergencyLink";
 import { FreeHelpCard } from "../../../components/diagnosis/FreeHelpCard";
 import { HazardBanner } from "../../../components/diagnosis/HazardBanner";
 import { useIsOnline } from "../../../hooks/useIsOnline";
@@ -72,7 +73,8 @@ export function DiagnoseScreen({ navigation }) {
           message={t("diagnosis.hazard.summary", hazards[0])}
         />
       )}
-      <DiagnosisErrorBanner error={error} />
+      {isOnline && <DiagnosisErrorBanner error={error} />}
+      {(Boolean(error) || !isOnline) && <EmergencyLink />}
       <Button label={t("diagnosis.capture.submit")} disabled={!isOnline} onPress={submit} />
     </>
   );
@@ -83,7 +85,7 @@ export function DiagnoseScreen({ navigation }) {
       title={t("diagnosis.capture.title")}
       right={<QuotaBadge />}
       offlineMessage={t("diagnosis.capture.offline")}
-      footer={!isDiagnosing && footer}
+      footer={isDiagnosing ? <EmergencyLink /> : footer}
     >
       {hasFullBanner && <HazardBanner hazards={hazards} />}
       {isDiagnosing ? (

@@ -2,8 +2,8 @@ import { LIMITS } from "@homestamp/domain/limits";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, Column, IconTile, Text, TextField } from "../../../components/common";
-import { FreeHelpCard } from "../../../components/diagnosis/FreeHelpCard";
+import { Button, Column, IconTile, ListCard, Text, TextField } from "../../../components/common";
+import { GuideLibraryRow } from "../../../components/diagnosis/GuideLibraryRow";
 import { useRetryDiagnosisMutation } from "../../../store/diagnosis/diagnosisApi";
 import { spacing } from "../../../styles/tokens";
 import { DiagnosisErrorBanner } from "./DiagnosisErrorBanner";
@@ -45,7 +45,9 @@ export function DiagnosisFailure({ diagnosis: { id, homeId, photoIds, text, fail
         label={t("diagnosis.failure.retry")}
         onPress={handleSubmit(sendRetry)}
       />
-      <FreeHelpCard />
+      <ListCard>
+        <GuideLibraryRow />
+      </ListCard>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { QuotaBadge } from "../../../components/billing/QuotaBadge";
-import { Button, QueryState, Row, Screen } from "../../../components/common";
+import { Button, FieldRow, QueryState, Screen } from "../../../components/common";
+import { EmergencyLink } from "../../../components/diagnosis/EmergencyLink";
 import { HazardBanner } from "../../../components/diagnosis/HazardBanner";
 import { useGetDiagnosisQuery } from "../../../store/diagnosis/diagnosisApi";
 import { DiagnosisFailure } from "./DiagnosisFailure";
@@ -22,21 +23,19 @@ export function DiagnosisScreen({ navigation, route }) {
   const StatusView = VIEWS_BY_STATUS[status];
 
   const resultActions = status === "done" && (
-    <Row>
+    <FieldRow>
       <Button
-        fill
         variant="tonal"
         icon={urgency === "hazard" ? "shield-check-outline" : "hammer-wrench"}
         label={t("diagnosis.result.guide")}
         onPress={() => navigation.navigate("Guide", { issueCode, diagnosisId })}
       />
       <Button
-        fill
         icon="account-hard-hat"
         label={t("diagnosis.getPro")}
         onPress={() => navigation.navigate("RequestForm", { diagnosisId })}
       />
-    </Row>
+    </FieldRow>
   );
 
   return (
@@ -45,7 +44,12 @@ export function DiagnosisScreen({ navigation, route }) {
       key={query.currentData?.answerCount}
       title={t("diagnosis.title")}
       right={<QuotaBadge />}
-      footer={resultActions}
+      footer={
+        <>
+          <EmergencyLink />
+          {resultActions}
+        </>
+      }
     >
       <QueryState query={query}>
         {(diagnosis) => (

@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { sizes, spacing } from "../../styles/tokens";
+import { Icon, Text, Touchable } from "../common";
+
+/** For a screen's footer. Hazard detection has false negatives, so it shows with every outcome. */
+export function EmergencyLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate("Emergency")} style={styles.link}>
+      <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+        {t("guides.hazardCaveat")}
+      </Text>
+      <Icon name="alarm-light-outline" size={18} color="error" />
+      <Text variant="notice" color="error" maxFontSizeMultiplier={1.3}>
+        {t("diagnosis.links.emergency")}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    // The footer's own padding and gap already separate the link from its neighbors.
+    marginVertical: -spacing.sm,
+  },
+});
