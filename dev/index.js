@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { createApp } from "../src/createApp";
 import { createDeviceServices } from "../src/services/device/createDeviceServices";
 import { createBrowserServices } from "./browser/createBrowserServices";
+import { simulateFontScale } from "./browser/fontScale";
 import { DevMenu } from "./DevMenu";
 import { createFakeBilling } from "./fakeBilling";
 
@@ -24,6 +25,10 @@ const services = {
   storeBilling: createFakeBilling(),
 };
 globalThis.devServices = services;
+
+if (globalThis.HOMESTAMP_FONT_SCALE) {
+  simulateFontScale(globalThis.HOMESTAMP_FONT_SCALE);
+}
 
 const { App } = createApp(services);
 

@@ -5,6 +5,7 @@ import { expect } from "@playwright/test";
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
+const TALL_PHONE = { width: 390, height: 1500 };
 const SERIOUS_IMPACTS = ["serious", "critical"];
 
 function waitForPaint(page) {
@@ -24,6 +25,18 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
+async function saveScreenshot(page, viewport, fileName) {
+  await page.setViewportSize(viewport);
+  await waitForPaint(page);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: "disabled" });
+}
+
+/** Saves screenshots/<name>.png in a viewport that is tall enough to show scrolled content. */
+export async function captureFullHeight(page, name) {
+  await saveScreenshot(page, TALL_PHONE, `${name}.png`);
+  expect.soft(await listSeriousViolations(page), name).toEqual([]);
+}
+
 /**
  * Saves the current state as screenshots/<name>-<scheme>-<width>.png, light and dark at both
  * widths, and fails the test on a serious accessibility violation.
@@ -32,13 +45,7 @@ export async function captureScreen(page, name) {
   for (const colorScheme of ["dark", "light"]) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of [SMALL_PHONE, PHONE]) {
-      await page.setViewportSize(viewport);
-      await waitForPaint(page);
-      const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, fileName),
-        animations: "disabled",
-      });
+      await saveScreenshot(page, viewport, `${name}-${colorScheme}-${viewport.width}.png`);
     }
     expect.soft(await listSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
