@@ -91,7 +91,7 @@ test("systems", async ({ page }) => {
   await getButton(page, "Edit system").click();
   await captureAfter(page, getField(page, "Name"), "system-form");
   await goBack(page);
-  await getButton(page, "Replaced").click();
+  await getButton(page, "I replaced it").click();
   await captureAfter(page, getText(page, "The new one"), "system-replaced");
   await goBack(page);
   await goBack(page);

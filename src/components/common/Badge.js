@@ -13,7 +13,7 @@ export function Badge({ label, tone = "primary", icon, style }) {
     <View style={[styles.container, style]}>
       <View style={[styles.pill, getToneStyle(colors, tone)]}>
         {icon && <Icon name={icon} size={14} color={content} />}
-        <Text variant="label" color={content} style={styles.label}>
+        <Text variant="label" color={content} maxFontSizeMultiplier={1.5} style={styles.label}>
           {label}
         </Text>
       </View>

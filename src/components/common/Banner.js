@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { getToneStyle, tones } from "../../styles/colors";
 import { sizes, spacing } from "../../styles/tokens";
 import { getErrorMessage } from "../../utils/errors";
@@ -16,6 +17,8 @@ const DEFAULT_ICONS = {
 export function Banner({ message, tone = "primary", icon, actionLabel, onAction }) {
   const { colors } = useTheme();
   const { content } = tones[tone];
+  const isLargeText = useIsLargeText();
+  const action = onAction && <TextLink label={actionLabel} color={content} onPress={onAction} />;
   return (
     <View
       role={tone === "error" ? "alert" : undefined}
@@ -23,10 +26,13 @@ export function Banner({ message, tone = "primary", icon, actionLabel, onAction 
       style={[styles.banner, getToneStyle(colors, tone)]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? "information-outline"} size={19} color={content} />
-      <Text variant="notice" color={content} style={styles.message}>
-        {message}
-      </Text>
-      {onAction && <TextLink label={actionLabel} color={content} onPress={onAction} />}
+      <View style={styles.message}>
+        <Text variant="notice" color={content} style={styles.messageText}>
+          {message}
+        </Text>
+        {isLargeText && action}
+      </View>
+      {!isLargeText && action}
     </View>
   );
 }
@@ -46,5 +52,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 18,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  message: { flex: 1, alignItems: "flex-start" },
+  messageText: { alignSelf: "stretch", paddingVertical: 10 },
 });

@@ -1,12 +1,14 @@
 import { StyleSheet } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { spacing } from "../../styles/tokens";
 import { Row } from "./Layout";
 import { Text } from "./Text";
 import { TextLink } from "./TextLink";
 
 export function SectionHeader({ title, detail, actionLabel, onAction }) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row style={styles.header}>
+    <Row wrap={isLargeText} style={styles.header}>
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
@@ -18,7 +20,7 @@ export function SectionHeader({ title, detail, actionLabel, onAction }) {
 
 const styles = StyleSheet.create({
   header: { marginTop: spacing.sm, marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   // The touch target overflows the row, so a header has one height with or without an action.
   action: { marginVertical: -spacing.gap },
 });

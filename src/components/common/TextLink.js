@@ -1,7 +1,8 @@
 import { Fragment } from "react";
 import { StyleSheet } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { sizes, spacing } from "../../styles/tokens";
-import { Row } from "./Layout";
+import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -17,6 +18,16 @@ export function TextLink({ label, color = "link", style, ...touchableProps }) {
 
 /** @param {{label: string, onPress: Function}[]} props.links */
 export function LinkRow({ links }) {
+  const isLargeText = useIsLargeText();
+  if (isLargeText) {
+    return (
+      <Column gap={0}>
+        {links.map((link) => (
+          <TextLink key={link.label} {...link} />
+        ))}
+      </Column>
+    );
+  }
   return (
     <Row wrap justify="center" gap={0}>
       {links.map((link, index) => (

@@ -6,7 +6,7 @@ import { useTheme } from "react-native-paper";
 
 import { useToast } from "../../context/ToastContext";
 import { radii, spacing } from "../../styles/tokens";
-import { Button, Column, Icon, Row, Text } from "../common";
+import { Button, Column, FieldRow, Icon, Row, Text } from "../common";
 
 const { phoneNumber } = EMERGENCY_CALLS[911];
 
@@ -31,19 +31,18 @@ export function StopPanel({ title, onGetPro, children }) {
         </Text>
       </Row>
       {children}
-      <Row>
+      <FieldRow>
         {onGetPro && (
-          <Button compact fill variant="inverse" label={t("diagnosis.getPro")} onPress={onGetPro} />
+          <Button compact variant="inverse" label={t("diagnosis.getPro")} onPress={onGetPro} />
         )}
         <Button
           compact
-          fill
           variant={onGetPro ? "inverseOutline" : "inverse"}
           icon="phone"
           label={t("diagnosis.hazard.call", { phoneNumber })}
           onPress={callEmergencyNumber}
         />
-      </Row>
+      </FieldRow>
     </Column>
   );
 }

@@ -12,7 +12,7 @@ export function WorkFields({ control, dateLabel, photoHint }) {
   const today = useSelector(selectToday);
   return (
     <>
-      <FieldRow>
+      <FieldRow weights={[3, 4]}>
         <MoneyField control={control} name="costCents" label={t("entries.form.cost")} />
         <DateField control={control} name="date" label={dateLabel} maximumDate={today} />
       </FieldRow>

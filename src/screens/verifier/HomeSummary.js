@@ -39,7 +39,7 @@ export function HomeSummary({ passport }) {
         <Stat
           align="center"
           value={formatNumber(proEntryCount)}
-          label={t("passport.stats.byPros")}
+          label={t("passport.stats.proJobs", { count: proEntryCount })}
         />
       </Row>
     </Card>

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { spacing } from "../../../styles/tokens";
 import { Card } from "../Card";
 import { Icon } from "../Icon";
@@ -10,6 +11,7 @@ import { useField } from "./useField";
 const ICON_SIZE = 24;
 
 export function RadioCard({ label, description, selected, right, children, ...cardProps }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card
       role="radio"
@@ -27,8 +29,9 @@ export function RadioCard({ label, description, selected, right, children, ...ca
         <Column fill gap={0}>
           <Text variant="button">{label}</Text>
           {Boolean(description) && <Text variant="secondary">{description}</Text>}
+          {isLargeText && right}
         </Column>
-        {right}
+        {!isLargeText && right}
       </Row>
       {Boolean(children) && (
         <Column gap={spacing.xs} style={styles.details}>

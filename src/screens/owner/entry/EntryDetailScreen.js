@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { Badge, Button, IconButton, Row, Screen, Text } from "../../../components/common";
+import { Badge, Button, FieldRow, IconButton, Screen, Text } from "../../../components/common";
 import { useDeleteEntry } from "../../../hooks/useDeleteEntry";
 import { selectEntryById } from "../../../store/record/recordSelectors";
 import { ENTRY_ICONS, getEntryTitle, isEntryEditable } from "../../../utils/entries";
@@ -63,22 +63,20 @@ export function EntryDetailScreen({ navigation, route }) {
     />
   );
   const actions = (
-    <Row>
+    <FieldRow>
       <Button
-        fill
         variant="tonal"
         label={t("entries.detail.addNote")}
         onPress={() => setIsWritingNote(true)}
       />
       {isEditable && (
         <Button
-          fill
           icon="pencil-outline"
           label={t("entries.edit")}
           onPress={() => navigation.navigate("EntryForm", { entryId: entry.id })}
         />
       )}
-    </Row>
+    </FieldRow>
   );
 
   return (

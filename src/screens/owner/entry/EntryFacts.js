@@ -4,18 +4,25 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import { Icon, ListCard, Row, Text, Touchable } from "../../../components/common";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { selectEntryById, selectSystemById } from "../../../store/record/recordSelectors";
 import { spacing } from "../../../styles/tokens";
 import { getEntryTitle } from "../../../utils/entries";
 import { formatLongDate, formatMoney } from "../../../utils/format";
 
 function Fact({ label, value, onPress }) {
+  const isLargeText = useIsLargeText();
   const row = (
-    <Row style={styles.fact}>
-      <Text color="textSecondary" style={styles.label}>
+    <Row wrap={isLargeText} style={styles.fact}>
+      <Text color="textSecondary" style={isLargeText ? styles.stackedLabel : styles.label}>
         {label}
       </Text>
-      <Text variant="rowTitle" align="right" color={onPress && "link"} style={styles.value}>
+      <Text
+        variant="rowTitle"
+        align={isLargeText ? "left" : "right"}
+        color={onPress && "link"}
+        style={styles.value}
+      >
         {value}
       </Text>
       {onPress && <Icon name="chevron-right" size={20} color="link" />}
@@ -68,5 +75,6 @@ export function EntryFacts({ entry }) {
 const styles = StyleSheet.create({
   fact: { gap: spacing.xs, paddingVertical: spacing.gap },
   label: { flexShrink: 1, marginRight: spacing.sm },
+  stackedLabel: { width: "100%" },
   value: { flex: 1, minWidth: "40%" },
 });

@@ -24,7 +24,9 @@ function Greeting() {
   // Subscribing renders the greeting again when the app returns to the foreground.
   useSelector(selectIsForeground);
   return (
-    <Text variant="secondary">{t(`home.greetings.${getDayPeriod(new Date().getHours())}`)}</Text>
+    <Text variant="secondary" maxFontSizeMultiplier={1.5}>
+      {t(`home.greetings.${getDayPeriod(new Date().getHours())}`)}
+    </Text>
   );
 }
 

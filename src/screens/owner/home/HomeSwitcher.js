@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
-import { Badge, BottomSheet, ListCard, ListRow } from "../../../components/common";
+import { BottomSheet, Icon, ListCard, ListRow } from "../../../components/common";
 import { selectCurrentHomeId, selectHomes } from "../../../store/record/recordSelectors";
 import { currentHomeChanged } from "../../../store/settings/settingsSlice";
 import { splitAddress } from "../../../utils/format";
@@ -36,7 +36,8 @@ export function HomeSwitcher({ visible, onClose }) {
               icon={isCurrent ? "home" : "home-outline"}
               title={street}
               subtitle={locality}
-              right={isCurrent ? <Badge icon="check" label={t("home.switcher.current")} /> : null}
+              overline={isCurrent && t("home.switcher.current")}
+              right={isCurrent ? <Icon name="check" color="link" /> : null}
               onPress={() => switchHome(id)}
             />
           );

@@ -4,6 +4,7 @@ import { useTheme } from "react-native-paper";
 import { useSelector } from "react-redux";
 import { Badge, Column, HeroPanel, Icon, Row, Stat, Text } from "../../../components/common";
 import { getVerdictAppearance } from "../../../components/passport/verdictText";
+import { useIsNarrowWindow } from "../../../hooks/useIsNarrowWindow";
 import { selectAnchors, selectEntries } from "../../../store/record/recordSelectors";
 import { radii, spacing } from "../../../styles/tokens";
 import { formatNumber, formatShortDate, joinDetails, splitAddress } from "../../../utils/format";
@@ -27,6 +28,7 @@ function Seal({ verdict }) {
 /** Without a `verdict`, as when offline, it shows what the phone's copy of the record knows. */
 export function PassportHero({ home, verdict }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const entries = useSelector(selectEntries);
   const storedAnchor = useSelector(selectAnchors).at(-1);
   const anchorDate = verdict?.anchorDate ?? storedAnchor?.date;
@@ -41,7 +43,11 @@ export function PassportHero({ home, verdict }) {
           <Text variant="overline" color="onPrimary">
             {t("passport.name")}
           </Text>
-          <Text variant="heading" color="onPrimary">
+          <Text
+            variant={isNarrow ? "section" : "heading"}
+            color="onPrimary"
+            maxFontSizeMultiplier={1.5}
+          >
             {street}
           </Text>
           <Text variant="secondary" color="onPrimary">

@@ -12,11 +12,13 @@ import {
   Card,
   Column,
   Divider,
+  FieldRow,
   ListRow,
   Row,
   Text,
 } from "../../../components/common";
 import { DISCLOSURE_FIELDS } from "../../../components/passport/disclosure";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { spacing } from "../../../styles/tokens";
 import { ShareLinkSheet } from "./ShareLinkSheet";
@@ -40,6 +42,7 @@ function LinkQrCode({ url }) {
 
 export function ShareLinkCard({ link }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const today = useSelector(selectToday);
   const { shareLink, revokeLink, isRevoking } = useShareLinkActions(link);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -50,7 +53,7 @@ export function ShareLinkCard({ link }) {
     <Card style={styles.card}>
       <Row wrap>
         <LinkQrCode url={link.url} />
-        <Column gap={2} style={styles.details}>
+        <Column gap={2} style={isLargeText ? styles.stackedDetails : styles.details}>
           <Text variant="secondary" numberOfLines={2}>
             {link.label ?? t("passport.links.unnamed")}
           </Text>
@@ -69,9 +72,8 @@ export function ShareLinkCard({ link }) {
           <Badge key={field} icon="eye-outline" label={t(`passport.disclosure.${field}`)} />
         ))}
       </Row>
-      <Row>
+      <FieldRow>
         <Button
-          fill
           compact
           variant="tonal"
           icon="share-variant"
@@ -79,14 +81,13 @@ export function ShareLinkCard({ link }) {
           onPress={shareLink}
         />
         <Button
-          fill
           compact
           variant="dangerText"
           label={t("passport.links.revoke")}
           loading={isRevoking}
           onPress={revokeLink}
         />
-      </Row>
+      </FieldRow>
       <View>
         <Divider />
         <ListRow title={t("passport.links.more")} onPress={() => setIsSheetOpen(true)} />
@@ -99,5 +100,6 @@ export function ShareLinkCard({ link }) {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
   qrCode: { padding: spacing.sm, borderRadius: spacing.gap },
+  stackedDetails: { width: "100%" },
   details: { flexGrow: 1, flexBasis: 130 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useDispatch, useSelector } from "react-redux";
 
-import { Button, Row, Text } from "../../../components/common";
+import { Button, FieldRow, Text } from "../../../components/common";
 import { selectAccountSystems } from "../../../store/record/accountSelectors";
 import { overrideConflict } from "../../../store/syncQueue/syncQueueThunks";
 import { radii, spacing } from "../../../styles/tokens";
@@ -36,21 +36,19 @@ export function ConflictChoice({ row, onKeepTheirs }) {
     <>
       <Version label={t("sync.conflict.mine")} lines={describeFields(localRow, fields, systems)} />
       <Version label={t("sync.conflict.theirs")} lines={serverLines} />
-      <Row gap={spacing.sm}>
+      <FieldRow>
         <Button
           compact
-          fill
           variant="tonal"
           label={t("sync.conflict.keepTheirs")}
           onPress={onKeepTheirs}
         />
         <Button
           compact
-          fill
           label={t("sync.conflict.keepMine")}
           onPress={() => dispatch(overrideConflict(failedItem))}
         />
-      </Row>
+      </FieldRow>
     </>
   );
 }

@@ -2,10 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
-import { Button, Row } from "../../../components/common";
+import { Button, FieldRow } from "../../../components/common";
 import { currentHomeChanged } from "../../../store/settings/settingsSlice";
 import { retryRow } from "../../../store/syncQueue/syncQueueThunks";
-import { spacing } from "../../../styles/tokens";
 
 const EDIT_ROUTES = {
   entry: (entryId) => ["EntryForm", { entryId }],
@@ -27,18 +26,17 @@ export function RetryActions({ row, onDiscard }) {
   }
 
   return (
-    <Row gap={spacing.sm}>
-      {isEditable && <Button compact fill label={t("sync.edit")} onPress={editRow} />}
+    <FieldRow>
+      {isEditable && <Button compact label={t("sync.edit")} onPress={editRow} />}
       {row.failedItem && (
         <Button
           compact
-          fill
           variant="tonal"
           label={t("common.retry")}
           onPress={() => dispatch(retryRow(row.id))}
         />
       )}
-      <Button compact fill variant="dangerText" label={t("sync.discard")} onPress={onDiscard} />
-    </Row>
+      <Button compact variant="dangerText" label={t("sync.discard")} onPress={onDiscard} />
+    </FieldRow>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Button, Row } from "../../../components/common";
+import { Button, FieldRow, Row } from "../../../components/common";
 import { RecordPhoto } from "../../../components/photos/RecordPhoto";
 import { useServices } from "../../../context/ServicesContext";
 import { radii, spacing } from "../../../styles/tokens";
@@ -28,17 +28,16 @@ export function ShareActions({ row, onDiscard }) {
           />
         </Row>
       ))}
-      <Row gap={spacing.sm}>
+      <FieldRow>
         <Button
           compact
-          fill
           variant="tonal"
           icon="share-variant-outline"
           label={t("sync.share")}
           onPress={() => sharing.shareText(getShareText(row))}
         />
-        <Button compact fill variant="dangerText" label={t("sync.discard")} onPress={onDiscard} />
-      </Row>
+        <Button compact variant="dangerText" label={t("sync.discard")} onPress={onDiscard} />
+      </FieldRow>
     </>
   );
 }
