@@ -9,7 +9,7 @@ import { selectEntryById, selectSystemById } from "../../store/record/recordSele
 import { createEntry } from "../../store/record/recordWrites";
 import { ENTRY_ICONS, formatEntryDate, getEntryTitle } from "../../utils/entries";
 import { formatMoney, joinDetails } from "../../utils/format";
-import { Banner, Button, Card, ListRow, Row } from "../common";
+import { Banner, Button, Card, FieldRow, ListRow } from "../common";
 
 function EntrySummary({ entry }) {
   const today = useSelector(selectToday);
@@ -44,10 +44,10 @@ export function DraftCard({ draft }) {
     <Card style={styles.card}>
       <EntrySummary entry={savedEntry ?? draft} />
       {!savedEntry && (
-        <Row gap={10}>
-          <Button compact fill variant="tonal" label={t("agent.draft.edit")} onPress={editDraft} />
-          <Button compact fill label={t("agent.draft.add")} onPress={addEntry} />
-        </Row>
+        <FieldRow>
+          <Button compact variant="tonal" label={t("agent.draft.edit")} onPress={editDraft} />
+          <Button compact label={t("agent.draft.add")} onPress={addEntry} />
+        </FieldRow>
       )}
       {savedEntry?.deletedAt && <Banner icon="delete-outline" message={t("agent.draft.deleted")} />}
       {savedEntry && !savedEntry.deletedAt && (
