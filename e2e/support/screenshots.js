@@ -1,8 +1,9 @@
 import path from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import { getText } from "./actions";
 
-const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
+export const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const TALL_PHONE = { width: 390, height: 1500 };
@@ -49,4 +50,22 @@ export async function captureScreen(page, name) {
     }
     expect.soft(await listSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
+}
+
+/** Waits for `locator`, and then captures the screen. */
+export async function captureLocator(locator, name) {
+  await locator.first().waitFor();
+  await captureScreen(locator.page(), name);
+}
+
+/** Waits for `text` and scrolls to it, and then captures the screen. */
+export async function captureText(page, text, name) {
+  await getText(page, text).first().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+/** Scrolls `locator` to the top of the screen, and then captures the screen. */
+export async function captureFrom(locator, name) {
+  await locator.first().evaluate((element) => element.scrollIntoView());
+  await captureScreen(locator.page(), name);
 }
