@@ -3,7 +3,7 @@ import { getButton, getField, getText, signInToTabs } from "../support/actions";
 import { openAgentWithPlus, sendMessage } from "../support/agent";
 import { createOwner } from "../support/api";
 import { expect, test } from "../support/fixtures";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, captureText } from "../support/screenshots";
 
 const MESSAGES_URL = "**/agent/messages*";
 const LAST_YEAR = new Date().getFullYear() - 1;
@@ -28,27 +28,22 @@ async function addEntries({ api, home }) {
   }
 }
 
-async function captureWithText(page, text, name) {
-  await expect(getText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test("a chat", async ({ page, owner }) => {
   await addEntries(owner);
   await openAgentWithPlus(page, owner);
-  await captureWithText(page, "Try asking", "agent-empty");
+  await captureText(page, "Try asking", "agent-empty");
 
   await sendMessage(page, "What did I spend on the furnace last year?");
   await sendMessage(page, "I cleaned the gutters yesterday, $120");
-  await captureWithText(page, "Shall I add it?", "agent-draft");
+  await captureText(page, "Shall I add it?", "agent-draft");
 
   await getButton(page, "Add entry").click();
   await sendMessage(page, "Show me everything from last year");
-  await captureWithText(page, "2 more", "agent-list");
+  await captureText(page, "2 more", "agent-list");
 
   await owner.api.post("/dev/plan", { plan: "free" });
   await page.reload();
-  await captureWithText(page, "New questions need Plus.", "agent-plus-ended");
+  await captureText(page, "New questions need Plus.", "agent-plus-ended");
 });
 
 test("sending, failed and offline", async ({ page, context, owner }) => {
@@ -58,13 +53,13 @@ test("sending, failed and offline", async ({ page, context, owner }) => {
 
   const heldRoute = new Promise((resolve) => page.route("**/agent/messages", resolve));
   await sendMessage(page, "How old is my roof?");
-  await captureWithText(page, "Checking your record", "agent-sending");
+  await captureText(page, "Checking your record", "agent-sending");
 
   await (await heldRoute).abort();
-  await captureWithText(page, "Not sent", "agent-failed");
+  await captureText(page, "Not sent", "agent-failed");
 
   await context.setOffline(true);
-  await captureWithText(page, "needs a connection", "agent-offline");
+  await captureText(page, "needs a connection", "agent-offline");
 });
 
 test("loading and error", async ({ page }) => {
@@ -76,14 +71,14 @@ test("loading and error", async ({ page }) => {
 
   const headers = { "Access-Control-Allow-Origin": "*" };
   await (await heldRoute).fulfill({ status: 500, headers, json: { code: "internal_error" } });
-  await captureWithText(page, "Retry", "agent-error");
+  await captureText(page, "Retry", "agent-error");
 });
 
 test("a free account", async ({ page }) => {
   await signInToTabs(page, await createOwner());
   await getButton(page, /Home Agent/).click();
-  await captureWithText(page, "Get Plus to ask", "agent-free");
+  await captureText(page, "Get Plus to ask", "agent-free");
 
   await sendMessage(page, "I smell gas near the stove");
-  await captureWithText(page, "how to make it safe", "agent-hazard");
+  await captureText(page, "how to make it safe", "agent-hazard");
 });

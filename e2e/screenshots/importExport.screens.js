@@ -1,6 +1,6 @@
-import { getButton, getText } from "../support/actions";
+import { getButton } from "../support/actions";
 import { test } from "../support/fixtures";
-import { captureScreen } from "../support/screenshots";
+import { captureText } from "../support/screenshots";
 import { chooseCsv } from "../support/uploads";
 
 const HISTORY = `Date,Work done,Cost,Company,System,Invoice no.
@@ -24,46 +24,41 @@ const REFUSED_FILES = [
   },
 ];
 
-async function captureState(page, text, name) {
-  await getText(page, text).waitFor();
-  await captureScreen(page, name);
-}
-
 test("import", async ({ page, context, owner }) => {
   await page.goto("/import");
-  await captureState(page, "Bring in years", "import");
+  await captureText(page, "Bring in years", "import");
   await context.setOffline(true);
-  await captureState(page, "Importing needs a connection", "import-offline");
+  await captureText(page, "Importing needs a connection", "import-offline");
   await context.setOffline(false);
 
   for (const { name, content, text } of REFUSED_FILES) {
     await chooseCsv(page, content);
-    await captureState(page, text, name);
+    await captureText(page, text, name);
   }
 
   await page.route(`**/homes/${owner.home.id}/imports`, (route) => route.abort(), { times: 1 });
   await chooseCsv(page, HISTORY);
-  await captureState(page, "Retry", "import-error");
+  await captureText(page, "Retry", "import-error");
   await getButton(page, "Retry").click();
-  await captureState(page, "Furnace tune-up", "import-preview");
+  await captureText(page, "Furnace tune-up", "import-preview");
   await getButton(page, /Columns/).click();
-  await captureState(page, "Use these columns", "import-columns");
+  await captureText(page, "Use these columns", "import-columns");
   await getButton(page, "Use these columns").click();
   await getButton(page, "Import 4 entries").click();
-  await captureState(page, "4 entries added", "import-result");
+  await captureText(page, "4 entries added", "import-result");
 });
 
 test("export", async ({ page, context, sampleOwner }) => {
   await page.goto("/export");
-  await captureState(page, "What's inside", "export");
+  await captureText(page, "What's inside", "export");
 
   const heldRoute = new Promise((resolve) =>
     page.route(`**/homes/${sampleOwner.home.id}/export`, resolve),
   );
   await getButton(page, "Export ZIP file").click();
-  await captureState(page, "Downloading", "export-downloading");
+  await captureText(page, "Downloading", "export-downloading");
   await (await heldRoute).abort();
-  await captureState(page, "didn't finish", "export-error");
+  await captureText(page, "didn't finish", "export-error");
   await context.setOffline(true);
-  await captureState(page, "Exporting needs a connection", "export-offline");
+  await captureText(page, "Exporting needs a connection", "export-offline");
 });

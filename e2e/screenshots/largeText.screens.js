@@ -58,7 +58,9 @@ test("help screens at 200% text", async ({ page, sampleOwner: _sampleOwner }) =>
   await openTab(page, "Diagnose");
   await captureLargeText(page, "What's wrong?", "diagnose");
   await getButton(page, /^Past diagnoses/).click();
-  await getButton(page, /^Leaking sink/).click();
+  await getButton(page, /^Leaking sink/)
+    .first()
+    .click();
   await captureLargeText(page, "Fair price", "diagnosis");
   await getButton(page, "Get a pro").click();
   await captureLargeText(page, "Goes to", "request-form");
