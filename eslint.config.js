@@ -37,7 +37,7 @@ module.exports = defineConfig([
       "import/no-unresolved": "off",
       "import/namespace": "off",
       "no-empty": "error",
-      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "prefer-const": "error",
     },
   },
