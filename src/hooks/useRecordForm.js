@@ -8,7 +8,7 @@ import { useUnsavedChangesGuard } from "./useUnsavedChangesGuard";
 
 /**
  * A form that writes to the record and then closes its screen. It asks before discarding input.
- * @returns react-hook-form's result, plus `saveAndClose`, which takes the arguments of
+ * @returns react-hook-form's result, plus `save` and `saveAndClose`, which take the arguments of
  *   `useRecordWrite`'s function, and `newRowId`, which is stable so that a retry adds no second row.
  */
 export function useRecordForm(defaultValues) {
@@ -30,5 +30,5 @@ export function useRecordForm(defaultValues) {
     if (await writeRecord(thunk, feedback)) close();
   }
 
-  return { ...form, newRowId, close, saveAndClose };
+  return { ...form, newRowId, close, save: writeRecord, saveAndClose };
 }

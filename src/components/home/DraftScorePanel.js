@@ -1,19 +1,17 @@
 import { calculateDraftScore } from "@homestamp/domain/score";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { selectToday } from "../../store/device/deviceSlice";
 import { spacing } from "../../styles/tokens";
 import { splitAddress } from "../../utils/format";
 import { Column, HeroPanel, Row, ScoreDial, Text } from "../common";
 
-const NARROW_SCREEN_WIDTH = 360;
-
 export function DraftScorePanel({ draft }) {
   const { t } = useTranslation();
   const { score } = calculateDraftScore(draft, useSelector(selectToday));
   const { street, locality } = splitAddress(draft.address);
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <HeroPanel>
       <Row gap={spacing.md}>

@@ -32,29 +32,40 @@ async function cacheReply({ id }, { dispatch, queryFulfilled }) {
 
 const WRITE_OPTIONS = { onQueryStarted: cacheReply, invalidatesTags: ["DiagnosisList"] };
 
-const diagnosisApi = baseApi.enhanceEndpoints({ addTagTypes: ["DiagnosisList"] }).injectEndpoints({
-  endpoints: (build) => ({
-    listDiagnoses: build.infiniteQuery({
-      query: ({ queryArg: homeId, pageParam: cursor }) => ({
-        url: "/diagnoses",
-        params: { homeId, cursor },
+const diagnosisApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ["Diagnosis", "DiagnosisList"] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listDiagnoses: build.infiniteQuery({
+        query: ({ queryArg: homeId, pageParam: cursor }) => ({
+          url: "/diagnoses",
+          params: { homeId, cursor },
+        }),
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: (page) => page.nextCursor,
+        },
+        providesTags: ["DiagnosisList"],
       }),
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
-      providesTags: ["DiagnosisList"],
+      getDiagnosis: build.query({
+        query: (id) => ({ url: `/diagnoses/${encodeURIComponent(id)}` }),
+        providesTags: ["Diagnosis"],
+      }),
+      createDiagnosis: build.mutation({ queryFn: uploadAndDiagnose, ...WRITE_OPTIONS }),
+      retryDiagnosis: build.mutation({ query: buildCreateRequest, ...WRITE_OPTIONS }),
+      answerQuestion: build.mutation({
+        query: ({ id, ...data }) => ({ url: `/diagnoses/${id}/answers`, method: "post", data }),
+        ...WRITE_OPTIONS,
+        // An earlier answer whose reply was lost has moved the diagnosis on.
+        invalidatesTags: (_diagnosis, error) =>
+          error?.code === "question_not_open" ? ["Diagnosis", "DiagnosisList"] : ["DiagnosisList"],
+      }),
+      switchIssue: build.mutation({
+        query: ({ id, ...data }) => ({ url: `/diagnoses/${id}`, method: "patch", data }),
+        ...WRITE_OPTIONS,
+      }),
     }),
-    getDiagnosis: build.query({ query: (id) => ({ url: `/diagnoses/${encodeURIComponent(id)}` }) }),
-    createDiagnosis: build.mutation({ queryFn: uploadAndDiagnose, ...WRITE_OPTIONS }),
-    retryDiagnosis: build.mutation({ query: buildCreateRequest, ...WRITE_OPTIONS }),
-    answerQuestion: build.mutation({
-      query: ({ id, ...data }) => ({ url: `/diagnoses/${id}/answers`, method: "post", data }),
-      ...WRITE_OPTIONS,
-    }),
-    switchIssue: build.mutation({
-      query: ({ id, ...data }) => ({ url: `/diagnoses/${id}`, method: "patch", data }),
-      ...WRITE_OPTIONS,
-    }),
-  }),
-});
+  });
 
 export const {
   useListDiagnosesInfiniteQuery,

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 
 import { UnsettledPurchaseBanner } from "../../../components/billing/UnsettledPurchaseBanner";
 import { Button, ErrorBanner, ListCard, ListRow, Screen } from "../../../components/common";
+import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import {
   useGetEntitlementQuery,
   useOpenSubscriptionSettingsMutation,
@@ -17,6 +18,7 @@ export function PlanScreen({ navigation }) {
   // The stored user shows at once, also offline. The query replaces it with the server's.
   const user = useSelector(selectUser);
   const entitlement = useGetEntitlementQuery(undefined, { refetchOnMountOrArgChange: true });
+  const refreshProps = usePullToRefresh(entitlement.refetch);
   const { restorePurchases, isRestoring } = useRestorePurchases();
   const [openSubscriptionSettings, settingsRequest] = useOpenSubscriptionSettingsMutation();
 
@@ -29,7 +31,7 @@ export function PlanScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t("billing.plan.title")} footer={upgradeButton} onRefresh={entitlement.refetch}>
+    <Screen title={t("billing.plan.title")} footer={upgradeButton} {...refreshProps}>
       <UnsettledPurchaseBanner />
       {!entitlement.error?.isNetworkError && <ErrorBanner error={entitlement.error} />}
       <PlanSummary user={user} />

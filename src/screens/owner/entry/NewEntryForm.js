@@ -1,18 +1,16 @@
 import { LIMITS } from "@homestamp/domain/limits";
 import { qualifiesForStreak } from "@homestamp/domain/streak";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 
 import { StreakHint } from "../../../components/cards/StreakHint";
-import { Button, Screen } from "../../../components/common";
+import { Button } from "../../../components/common";
 import { PhotoField } from "../../../components/photos/PhotoField";
 import { ReceiptReader } from "../../../components/reading/ReceiptReader";
-import { useServices } from "../../../context/ServicesContext";
-import { useSaveFeedback } from "../../../hooks/useSaveFeedback";
-import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
+import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
+import { useRecordForm } from "../../../hooks/useRecordForm";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
 import { createEntry } from "../../../store/record/recordWrites";
@@ -28,44 +26,27 @@ function FormStreakHint({ control }) {
 /** @param {(savedValues: object) => void} props.onAddAnother */
 export function NewEntryForm({ initialValues, startWithCamera, onAddAnother }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const dispatch = useDispatch();
-  const { createId } = useServices();
-  const saveWithFeedback = useSaveFeedback();
   const today = useSelector(selectToday);
-  const currentHomeId = useSelector(selectCurrentHomeId);
-  // Fixed for the life of the form: a double tap saves one entry, to the home that was showing.
-  const [ids] = useState(() => ({ id: initialValues.id ?? createId(), homeId: currentHomeId }));
-  const form = useForm({ defaultValues: toFormValues(initialValues, today) });
-  const { control, formState, handleSubmit } = form;
-  const allowExit = useUnsavedChangesGuard(formState.isDirty);
+  const form = useRecordForm(toFormValues(initialValues, today));
+  const { control } = form;
+  // The entry goes to the home that was showing when the form opened.
+  const [homeId] = useState(useSelector(selectCurrentHomeId));
+  const id = initialValues.id ?? form.newRowId;
+  const feedback = { message: t("entries.form.saved") };
 
-  function saveEntry(values) {
-    const write = () => dispatch(createEntry({ ...ids, ...toEntryValues(values) }));
-    return saveWithFeedback(write, t("entries.form.saved"));
-  }
-
-  async function saveAndClose(values) {
-    if (!(await saveEntry(values)) || !navigation.isFocused()) return;
-    allowExit();
-    navigation.goBack();
-  }
+  const buildWrite = (values) => createEntry({ id, homeId, ...toEntryValues(values) });
+  const saveAndClose = (values) => form.saveAndClose(buildWrite(values), feedback);
 
   async function saveAndAddAnother(values) {
-    if (await saveEntry(values)) onAddAnother(values);
+    if (await form.save(buildWrite(values), feedback)) onAddAnother(values);
   }
 
   return (
-    <Screen
+    <RecordFormScreen
       title={t("entries.form.addTitle")}
-      offlineMessage={t("entries.form.offline")}
-      footer={
-        <Button
-          label={t("entries.form.save")}
-          loading={formState.isSubmitting}
-          onPress={handleSubmit(saveAndClose)}
-        />
-      }
+      form={form}
+      saveLabel={t("entries.form.save")}
+      onSave={saveAndClose}
     >
       <PhotoField
         control={control}
@@ -81,9 +62,9 @@ export function NewEntryForm({ initialValues, startWithCamera, onAddAnother }) {
         variant="text"
         icon="plus"
         label={t("entries.form.saveAndAddAnother")}
-        disabled={formState.isSubmitting}
-        onPress={handleSubmit(saveAndAddAnother)}
+        disabled={form.formState.isSubmitting}
+        onPress={form.handleSubmit(saveAndAddAnother)}
       />
-    </Screen>
+    </RecordFormScreen>
   );
 }

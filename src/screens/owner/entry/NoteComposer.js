@@ -2,11 +2,11 @@ import { LIMITS } from "@homestamp/domain/limits";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 
-import { Button, Row, TextField } from "../../../components/common";
+import { Button, RequiredTextField, Row } from "../../../components/common";
 import { useServices } from "../../../context/ServicesContext";
-import { useSaveFeedback } from "../../../hooks/useSaveFeedback";
+import { useRecordWrite } from "../../../hooks/useRecordWrite";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { createEntry } from "../../../store/record/recordWrites";
@@ -14,8 +14,7 @@ import { createEntry } from "../../../store/record/recordWrites";
 /** Writes an annotation, which is a note entry whose parent is `entry`. */
 export function NoteComposer({ entry, onClose }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const saveWithFeedback = useSaveFeedback();
+  const writeRecord = useRecordWrite();
   const today = useSelector(selectToday);
   const [noteId] = useState(useServices().createId);
   const { control, formState, handleSubmit } = useForm({ defaultValues: { description: "" } });
@@ -30,22 +29,18 @@ export function NoteComposer({ entry, onClose }) {
       systemId: entry.systemId,
       parentEntryId: entry.id,
     };
-    const write = () => dispatch(createEntry(note));
-    if (await saveWithFeedback(write, t("entries.detail.noteSaved"))) onClose();
+    if (await writeRecord(createEntry(note), { message: t("entries.detail.noteSaved") })) onClose();
   }
 
   return (
     <>
-      <TextField
+      <RequiredTextField
         autoFocus
         multiline
         control={control}
         name="description"
         label={t("entries.detail.noteLabel")}
-        rules={{
-          maxLength: LIMITS.textLength,
-          validate: (text) => text.trim() !== "" || t("common.field.required"),
-        }}
+        maxLength={LIMITS.textLength}
       />
       <Row>
         <Button compact fill variant="tonal" label={t("common.cancel")} onPress={onClose} />

@@ -2,8 +2,9 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { RouteRow } from "../../../components/account/RouteRow";
-import { Button, ListCard, ListRow, Screen, SectionHeader } from "../../../components/common";
+import { ListCard, ListRow, Screen, SectionHeader } from "../../../components/common";
 import { HomeFactsFields } from "../../../components/home/HomeFactsFields";
+import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { useRecordForm } from "../../../hooks/useRecordForm";
 import { pickFields } from "../../../store/record/fieldChanges";
 import { selectCurrentHome } from "../../../store/record/recordSelectors";
@@ -24,16 +25,11 @@ export function HomeDetailsScreen() {
     form.saveAndClose(updateHome(facts), { message: t("home.details.saved") });
 
   return (
-    <Screen
+    <RecordFormScreen
       title={t("home.details.title")}
-      offlineMessage={t("entries.form.offline")}
-      footer={
-        <Button
-          label={t("home.details.save")}
-          loading={form.formState.isSubmitting}
-          onPress={form.handleSubmit(save)}
-        />
-      }
+      form={form}
+      saveLabel={t("home.details.save")}
+      onSave={save}
     >
       <ListCard>
         <ListRow icon="map-marker-outline" title={street} subtitle={locality} />
@@ -50,6 +46,6 @@ export function HomeDetailsScreen() {
         />
       </ListCard>
       <DeleteHomeButton home={home} onDeleted={form.close} />
-    </Screen>
+    </RecordFormScreen>
   );
 }

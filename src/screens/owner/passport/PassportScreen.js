@@ -1,8 +1,8 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { Screen } from "../../../components/common";
 import { SyncBanner } from "../../../components/sync/SyncBanner";
+import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useRefetchOnScreenFocus } from "../../../hooks/useRefetchOnScreenFocus";
 import {
   useGetPassportStatusQuery,
@@ -20,22 +20,12 @@ function HomePassport({ home }) {
   const isSynced = useSelector(selectUnsyncedCount) === 0;
   const statusQuery = useRefetchOnScreenFocus(useGetPassportStatusQuery(home.id), isSynced);
   const linksQuery = useRefetchOnScreenFocus(useListShareLinksQuery(home.id));
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refresh() {
-    setIsRefreshing(true);
-    await Promise.all([statusQuery.refetch(), linksQuery.refetch()]);
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([statusQuery.refetch(), linksQuery.refetch()]),
+  );
 
   return (
-    <Screen
-      large
-      title={t("passport.title")}
-      offlineMessage={null}
-      onRefresh={refresh}
-      isRefreshing={isRefreshing}
-    >
+    <Screen large title={t("passport.title")} offlineMessage={null} {...refreshProps}>
       <SyncBanner />
       <PassportHero home={home} verdict={statusQuery.currentData} />
       <StatusBanner query={statusQuery} />

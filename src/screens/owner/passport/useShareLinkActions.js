@@ -1,21 +1,18 @@
 import { formatShareCode } from "@homestamp/domain/shareCode";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import { useConfirm } from "../../../context/ConfirmContext";
 import { useServices } from "../../../context/ServicesContext";
-import { useToast } from "../../../context/ToastContext";
+import { useConfirmedMutation } from "../../../hooks/useConfirmedMutation";
 import { useRevokeShareLinkMutation } from "../../../store/passport/passportApi";
 import { selectCurrentHome } from "../../../store/record/recordSelectors";
-import { getErrorMessage } from "../../../utils/errors";
 import { splitAddress } from "../../../utils/format";
 
 export function useShareLinkActions(link) {
   const { t } = useTranslation();
   const { sharing } = useServices();
-  const confirm = useConfirm();
-  const showToast = useToast();
+
   const home = useSelector(selectCurrentHome);
-  const [revokeShareLink, { isLoading: isRevoking }] = useRevokeShareLinkMutation();
+  const revocation = useConfirmedMutation(useRevokeShareLinkMutation);
 
   function shareLink() {
     const { street } = splitAddress(home.address);
@@ -24,17 +21,15 @@ export function useShareLinkActions(link) {
     );
   }
 
-  async function revokeLink() {
-    const isConfirmed = await confirm({
+  function revokeLink() {
+    return revocation.run(link.id, {
       title: t("passport.revoke.title"),
       message: t("passport.revoke.message"),
       confirmLabel: t("passport.revoke.confirm"),
+      doneMessage: t("passport.revoke.done"),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    const { error } = await revokeShareLink(link.id);
-    showToast(error ? getErrorMessage(error) : t("passport.revoke.done"));
   }
 
-  return { shareLink, revokeLink, isRevoking };
+  return { shareLink, revokeLink, isRevoking: revocation.isLoading };
 }

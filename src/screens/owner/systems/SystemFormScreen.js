@@ -5,15 +5,14 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import {
-  Button,
   FieldRow,
   NumberField,
   PickerField,
-  Screen,
+  RequiredTextField,
   SectionHeader,
   YearField,
 } from "../../../components/common";
-import { NameField } from "../../../components/record/NameField";
+import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { useRecordForm } from "../../../hooks/useRecordForm";
 import { selectSystemById } from "../../../store/record/recordSelectors";
 import { saveSystem } from "../../../store/systems/systemThunks";
@@ -54,16 +53,11 @@ export function SystemFormScreen({ route }) {
   }
 
   return (
-    <Screen
+    <RecordFormScreen
       title={t(system ? "systems.form.editTitle" : "systems.form.addTitle")}
-      offlineMessage={t("entries.form.offline")}
-      footer={
-        <Button
-          label={t("systems.form.save")}
-          loading={form.formState.isSubmitting}
-          onPress={form.handleSubmit(save)}
-        />
-      }
+      form={form}
+      saveLabel={t("systems.form.save")}
+      onSave={save}
     >
       {!system && (
         <PickerField
@@ -75,7 +69,12 @@ export function SystemFormScreen({ route }) {
         />
       )}
       <SubtypeField control={control} kind={kind} rules={{ onChange: applyTypeDefaults }} />
-      <NameField control={control} name="label" label={t("systems.form.label")} />
+      <RequiredTextField
+        control={control}
+        name="label"
+        label={t("systems.form.label")}
+        maxLength={LIMITS.nameLength}
+      />
       <FieldRow>
         <YearField control={control} name="installYear" label={t("systems.form.installYear")} />
         <NumberField
@@ -89,6 +88,6 @@ export function SystemFormScreen({ route }) {
       </FieldRow>
       <SectionHeader title={t("systems.form.labelSection")} />
       <UnitFields control={control} />
-    </Screen>
+    </RecordFormScreen>
   );
 }

@@ -2,7 +2,8 @@ import { getYear } from "@homestamp/domain/dates";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { Banner, Button, Screen, SectionHeader } from "../../../components/common";
+import { Banner, Screen, SectionHeader } from "../../../components/common";
+import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { WorkFields } from "../../../components/record/WorkFields";
 import { useRecordForm } from "../../../hooks/useRecordForm";
 import { selectToday } from "../../../store/device/deviceSlice";
@@ -58,16 +59,11 @@ export function SystemReplacementScreen({ route }) {
   }
 
   return (
-    <Screen
+    <RecordFormScreen
       title={t("systems.replace.title")}
-      offlineMessage={t("entries.form.offline")}
-      footer={
-        <Button
-          label={t("systems.replace.save")}
-          loading={form.formState.isSubmitting}
-          onPress={form.handleSubmit(save)}
-        />
-      }
+      form={form}
+      saveLabel={t("systems.replace.save")}
+      onSave={save}
     >
       <Banner
         icon="autorenew"
@@ -77,6 +73,6 @@ export function SystemReplacementScreen({ route }) {
       <SectionHeader title={t("systems.replace.newUnit")} />
       <SubtypeField control={control} kind={system.kind} />
       <UnitFields control={control} />
-    </Screen>
+    </RecordFormScreen>
   );
 }

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { StreakHint } from "../../../components/cards/StreakHint";
-import { Button, Screen, YearField } from "../../../components/common";
+import { RequiredTextField, YearField } from "../../../components/common";
 import { PhotoField } from "../../../components/photos/PhotoField";
 import { LabelReader } from "../../../components/reading/LabelReader";
-import { NameField } from "../../../components/record/NameField";
+import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { useServices } from "../../../context/ServicesContext";
 import { useRecordForm } from "../../../hooks/useRecordForm";
 import { selectToday } from "../../../store/device/deviceSlice";
@@ -63,16 +63,11 @@ export function TagApplianceScreen({ route }) {
   }
 
   return (
-    <Screen
+    <RecordFormScreen
       title={t("systems.tag.title")}
-      offlineMessage={t("entries.form.offline")}
-      footer={
-        <Button
-          label={t("systems.tag.save")}
-          loading={form.formState.isSubmitting}
-          onPress={form.handleSubmit(save)}
-        />
-      }
+      form={form}
+      saveLabel={t("systems.tag.save")}
+      onSave={save}
     >
       <PhotoField
         control={control}
@@ -82,10 +77,15 @@ export function TagApplianceScreen({ route }) {
       />
       <LabelReader form={form} />
       <SubtypeField control={control} kind={kind} rules={{ onChange: applyDefaultLabel }} />
-      <NameField control={control} name="label" label={t("systems.form.label")} />
+      <RequiredTextField
+        control={control}
+        name="label"
+        label={t("systems.form.label")}
+        maxLength={LIMITS.nameLength}
+      />
       <YearField control={control} name="installYear" label={t("systems.form.installYear")} />
       <UnitFields control={control} />
       <StreakHint qualifies />
-    </Screen>
+    </RecordFormScreen>
   );
 }

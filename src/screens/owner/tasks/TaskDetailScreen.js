@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { Button, FieldRow, IconButton, Screen, SectionHeader } from "../../../components/common";
+import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { WorkFields } from "../../../components/record/WorkFields";
 import { useRecordForm } from "../../../hooks/useRecordForm";
 import { selectToday } from "../../../store/device/deviceSlice";
@@ -27,7 +28,7 @@ export function TaskDetailScreen({ navigation, route }) {
   }
 
   return (
-    <Screen
+    <RecordFormScreen
       title={t("tasks.detail.title")}
       right={
         <IconButton
@@ -36,15 +37,10 @@ export function TaskDetailScreen({ navigation, route }) {
           onPress={() => navigation.navigate("TaskForm", { taskId })}
         />
       }
-      offlineMessage={t("entries.form.offline")}
-      footer={
-        <Button
-          icon="check"
-          label={t("tasks.detail.done")}
-          loading={form.formState.isSubmitting}
-          onPress={form.handleSubmit((entry) => actions.markDone({ id: form.newRowId, ...entry }))}
-        />
-      }
+      form={form}
+      saveIcon="check"
+      saveLabel={t("tasks.detail.done")}
+      onSave={(entry) => actions.markDone({ id: form.newRowId, ...entry })}
     >
       <TaskSummary task={task}>
         <FieldRow>
@@ -71,6 +67,6 @@ export function TaskDetailScreen({ navigation, route }) {
           onClose={() => setIsRescheduling(false)}
         />
       )}
-    </Screen>
+    </RecordFormScreen>
   );
 }

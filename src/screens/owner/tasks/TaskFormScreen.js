@@ -3,8 +3,8 @@ import { LIMITS } from "@homestamp/domain/limits";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { Button, DateField, PickerField, Screen, TextField } from "../../../components/common";
-import { NameField } from "../../../components/record/NameField";
+import { DateField, PickerField, RequiredTextField, TextField } from "../../../components/common";
+import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { useRecordForm } from "../../../hooks/useRecordForm";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { selectSystems, selectTaskById } from "../../../store/record/recordSelectors";
@@ -58,18 +58,18 @@ export function TaskFormScreen({ route }) {
   }
 
   return (
-    <Screen
+    <RecordFormScreen
       title={t(task ? "tasks.form.editTitle" : "tasks.add")}
-      offlineMessage={t("entries.form.offline")}
-      footer={
-        <Button
-          label={t("tasks.form.save")}
-          loading={form.formState.isSubmitting}
-          onPress={form.handleSubmit(save)}
-        />
-      }
+      form={form}
+      saveLabel={t("tasks.form.save")}
+      onSave={save}
     >
-      <NameField control={control} name="title" label={t("tasks.form.title")} />
+      <RequiredTextField
+        control={control}
+        name="title"
+        label={t("tasks.form.title")}
+        maxLength={LIMITS.nameLength}
+      />
       <PickerField
         control={control}
         name="systemId"
@@ -85,6 +85,6 @@ export function TaskFormScreen({ route }) {
         label={t("tasks.form.notes")}
         rules={{ maxLength: LIMITS.textLength }}
       />
-    </Screen>
+    </RecordFormScreen>
   );
 }
