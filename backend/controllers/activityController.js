@@ -3,17 +3,17 @@ import {
   markActivitiesRead,
   summarizeActivities,
 } from "../database/queries/activityQueries.js";
+import { readPage } from "./readPage.js";
 
 const PAGE_SIZE = 30;
 
 export function createActivityController({ database }) {
   return {
     async listActivities({ user, query }, response) {
-      const page = { beforeId: query.cursor, limit: PAGE_SIZE + 1 };
-      const activities = await listActivities(database, user.id, page);
-      const items = activities.slice(0, PAGE_SIZE);
-      const nextCursor = activities.length > PAGE_SIZE ? String(items.at(-1).id) : null;
-      response.json({ items, nextCursor });
+      const page = await readPage(PAGE_SIZE, (limit) =>
+        listActivities(database, user.id, { beforeId: query.cursor, limit }),
+      );
+      response.json(page);
     },
 
     async getSummary({ user }, response) {

@@ -1,7 +1,7 @@
-import { sendDownload } from "../middleware/sendDownload.js";
 import { createZipStream } from "../services/createZipStream.js";
 import { generateExportFiles, loadExport } from "../services/export/exportFiles.js";
 import { getOwnedHome } from "../services/homes/homeAccess.js";
+import { sendDownload } from "./sendDownload.js";
 
 export function createExportController(dependencies) {
   return {

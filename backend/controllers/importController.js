@@ -1,6 +1,6 @@
-import { getUploadedFile } from "../middleware/uploadedFile.js";
 import { FIELDS } from "../services/import/headerNames.js";
 import { importEntries } from "../services/import/importEntries.js";
+import { getUploadedFile } from "./getUploadedFile.js";
 
 function getChosenColumns(body) {
   const pairs = FIELDS.map((field) => [field, body[`${field}Column`]])

@@ -1,7 +1,6 @@
 import { findEntryPhoto } from "../database/queries/passportQueries.js";
 import { ApiError } from "../errors/ApiError.js";
 import { photoErrors } from "../errors/photoErrors.js";
-import { sendDownload } from "../middleware/sendDownload.js";
 import { generateBundleFiles } from "../services/bundle/bundleFiles.js";
 import { createZipStream } from "../services/createZipStream.js";
 import { getOwnedHome } from "../services/homes/homeAccess.js";
@@ -12,6 +11,7 @@ import {
 } from "../services/passport/loadPassport.js";
 import { createReportStream } from "../services/passport/report.js";
 import { readPhoto } from "../services/photos/readPhoto.js";
+import { sendDownload } from "./sendDownload.js";
 
 export function createPassportController(dependencies) {
   const { database } = dependencies;

@@ -1,8 +1,8 @@
 import { findPhoto } from "../database/queries/photoQueries.js";
-import { getUploadedFile } from "../middleware/uploadedFile.js";
 import { getOwnedHome, requireRow } from "../services/homes/homeAccess.js";
 import { readPhoto } from "../services/photos/readPhoto.js";
 import { presentPhoto, storePhoto } from "../services/photos/storePhoto.js";
+import { getUploadedFile } from "./getUploadedFile.js";
 
 export function createPhotoController(dependencies) {
   const { database } = dependencies;

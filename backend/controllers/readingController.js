@@ -2,10 +2,10 @@ import { getLocalDate } from "@homestamp/domain/dates";
 import { OcrError } from "../adapters/ocr/OcrError.js";
 import { ApiError } from "../errors/ApiError.js";
 import { readingErrors } from "../errors/readingErrors.js";
-import { getUploadedFile } from "../middleware/uploadedFile.js";
 import { assertJpegSignature } from "../services/photos/normalizeJpeg.js";
 import { parseLabel } from "../services/reading/parseLabel.js";
 import { parseReceipt } from "../services/reading/parseReceipt.js";
+import { getUploadedFile } from "./getUploadedFile.js";
 
 export function createReadingController({ ocr, clock }) {
   const getToday = () => getLocalDate(clock.now(), "UTC");

@@ -1,5 +1,4 @@
 import { listOwnerRequests, listProRequests } from "../database/queries/requestQueries.js";
-import { getUploadedFile } from "../middleware/uploadedFile.js";
 import { getOwnedHome } from "../services/homes/homeAccess.js";
 import { assertWorkingPro } from "../services/pros/proProfile.js";
 import { cancelRequest, declineRequest } from "../services/requests/cancelRequest.js";
@@ -8,12 +7,14 @@ import { createRequest } from "../services/requests/createRequest.js";
 import { presentRequest } from "../services/requests/presentRequest.js";
 import { readRequestPhoto } from "../services/requests/readRequestPhoto.js";
 import { getVisibleRequest } from "../services/requests/requestAccess.js";
+import { getUploadedFile } from "./getUploadedFile.js";
+import { readPage } from "./readPage.js";
 
 const PAGE_SIZE = 20;
 
-function presentPage(requests, user) {
-  const items = requests.slice(0, PAGE_SIZE).map((request) => presentRequest(request, user));
-  return { items, nextCursor: requests.length > PAGE_SIZE ? items.at(-1).id : null };
+async function readRequestPage(user, listRequests) {
+  const { items, nextCursor } = await readPage(PAGE_SIZE, listRequests);
+  return { items: items.map((request) => presentRequest(request, user)), nextCursor };
 }
 
 export function createRequestController(dependencies) {
@@ -22,14 +23,19 @@ export function createRequestController(dependencies) {
   return {
     async listOwnerRequests({ user, query }, response) {
       const home = await getOwnedHome(database, user, query.homeId);
-      const page = { afterRequestId: query.cursor, limit: PAGE_SIZE + 1 };
-      response.json(presentPage(await listOwnerRequests(database, home, page), user));
+      const page = await readRequestPage(user, (limit) =>
+        listOwnerRequests(database, home, { afterRequestId: query.cursor, limit }),
+      );
+      response.json(page);
     },
 
     async listProRequests({ user, query }, response) {
       await assertWorkingPro(database, user);
-      const page = { group: query.group, afterRequestId: query.cursor, limit: PAGE_SIZE + 1 };
-      response.json(presentPage(await listProRequests(database, user.id, page), user));
+      const filter = { group: query.group, afterRequestId: query.cursor };
+      const page = await readRequestPage(user, (limit) =>
+        listProRequests(database, user.id, { ...filter, limit }),
+      );
+      response.json(page);
     },
 
     async createRequest({ user, body }, response) {

@@ -16,7 +16,7 @@ export async function startMailInbox({ port = 0 } = {}) {
       }, callback);
     },
   });
-  // A sender that dies mid-message raises an error event, which would otherwise end the process.
+  // A sender that disconnects mid-message raises an error event, which would otherwise end the process.
   server.on("error", (error) => console.warn(`Mail inbox: ${error.message}`));
   await once(server.listen(port, "127.0.0.1"), "listening");
 

@@ -61,18 +61,19 @@ export function updateTransfer(transaction, { id, status, buyerId, closingDate }
   );
 }
 
-/**
- * Also clears the win dates, since the streak was the seller's, and erases the soft-deleted entries,
- * which the new owner could otherwise read. Their events still show each removal.
- */
 export function updateHomeOwner(transaction, homeId, ownerId) {
+  return transaction.query("UPDATE homes SET owner_id = $2 WHERE id = $1", [homeId, ownerId]);
+}
+
+export function clearWinDates(transaction, homeId) {
   return transaction.query(
-    `WITH erased AS (DELETE FROM entries WHERE home_id = $1 AND deleted_at IS NOT NULL),
-     cleared AS (
-       UPDATE entries SET win_date = NULL
-       WHERE home_id = $1 AND deleted_at IS NULL AND win_date IS NOT NULL
-     )
-     UPDATE homes SET owner_id = $2 WHERE id = $1`,
-    [homeId, ownerId],
+    "UPDATE entries SET win_date = NULL WHERE home_id = $1 AND win_date IS NOT NULL",
+    [homeId],
   );
+}
+
+export function eraseDeletedEntries(transaction, homeId) {
+  return transaction.query("DELETE FROM entries WHERE home_id = $1 AND deleted_at IS NOT NULL", [
+    homeId,
+  ]);
 }

@@ -1,6 +1,6 @@
 import { sendCodeJob } from "../../jobs/sendCodeJob.js";
 
-// Each code allows 5 guesses, so these limits also bound guessing: 100 a day in a million.
+// Each code allows 5 attempts, so these limits also bound a brute-force search: 100 a day.
 const CODE_LIMITS = [
   { name: "codes-per-quarter-hour", count: 5, windowSeconds: 15 * 60 },
   { name: "codes-per-day", count: 20, windowSeconds: 24 * 60 * 60 },

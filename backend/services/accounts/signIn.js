@@ -14,7 +14,7 @@ import { consumeEmailCode } from "./emailCodes.js";
 import { findMatchingHash, hashPassword } from "./passwords.js";
 import { createSession } from "./tokens.js";
 
-// Each sign-up mails a new code with 5 more guesses, and a deletion frees the address again.
+// Each sign-up mails a new code with 5 more attempts, and a deletion frees the address again.
 const SIGN_UP_LIMIT = { name: "sign-ups-per-address", count: 20, windowSeconds: 24 * 60 * 60 };
 
 async function assertEmailCode(dependencies, { email, code }) {

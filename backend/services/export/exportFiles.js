@@ -8,7 +8,7 @@ import { formatEntriesCsv, formatSystemsCsv, formatTasksCsv } from "./csvFiles.j
 import { presentExport } from "./presentExport.js";
 
 const README_URL = new URL("../../views/exportReadme.txt", import.meta.url);
-// The bundle's photos are also the export's, so the bundle sits at the root and each is stored once.
+// The bundle's photos are also the export's, so the bundle is at the root and each is stored once.
 const RENAMED_BUNDLE_FILES = { "README.txt": "README-proof.txt" };
 
 /** Reads every row before the download starts, so that a failure can still be an error response. */

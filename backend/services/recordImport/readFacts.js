@@ -4,9 +4,6 @@ import { OperatorError } from "../../errors/OperatorError.js";
 /** "1840", "1,840", "-71.1" and "4.2E+01". A decimal comma is refused, not guessed. */
 const NUMBER = /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[+-]?\d+)?$/i;
 
-/** Permits are published before a home is finished. */
-const FUTURE_YEAR_COUNT = 2;
-
 function findHeatingType(text, heatingTypes = {}) {
   const simplify = (name) => name.toUpperCase().replace(/[^A-Z0-9]/g, "");
   const name = Object.keys(heatingTypes).find((key) => simplify(key) === simplify(text));
@@ -46,20 +43,19 @@ export function readFacts(cells, { position, heatingTypes, currentYear, onWarnin
     return heating ?? null;
   }
 
-  const latestYear = currentYear + FUTURE_YEAR_COUNT;
   const fullBathCount = readNumber("baths", 0, LIMITS.maxRoomCount);
   const halfBathCount = readNumber("halfBaths", 0, LIMITS.maxRoomCount) ?? 0;
   const baths = fullBathCount && Math.min(fullBathCount + halfBathCount / 2, LIMITS.maxRoomCount);
   const beds = readInteger("beds", 0, LIMITS.maxRoomCount);
   const [lat, lng] = [readNumber("lat", -90, 90), readNumber("lng", -180, 180)];
   return {
-    yearBuilt: readInteger("yearBuilt", LIMITS.earliestYear, latestYear) || null,
+    yearBuilt: readInteger("yearBuilt", LIMITS.earliestYear, currentYear) || null,
     sqft: readInteger("sqft", 1, LIMITS.maxSqft) || null,
     // Beside a known bath count, 0 bedrooms is a studio.
     beds: baths ? beds : beds || null,
     baths: baths || null,
     heating: readHeating(),
-    roofYear: readInteger("roofYear", LIMITS.earliestYear, latestYear) || null,
+    roofYear: readInteger("roofYear", LIMITS.earliestYear, currentYear) || null,
     lat: lat && lng ? lat : null,
     lng: lat && lng ? lng : null,
   };

@@ -23,7 +23,7 @@ function listTransferNotices({ job, ownerId }, newOwnerId) {
 }
 
 /** At a transfer of a locked home: scheduled jobs move to the new owner, other requests end. */
-export async function handOverRequests(dependencies, transaction, homeId, newOwnerId) {
+export async function transferHomeRequests(dependencies, transaction, homeId, newOwnerId) {
   for (const request of await listLiveHomeRequests(transaction, homeId)) {
     if (isTakingQuotes(request)) {
       await markRequestCancelled(dependencies, transaction, request, "transferred");

@@ -22,7 +22,7 @@ const COMMON_FIELD_NAMES = [
 const STAGES_WITH_DETAILS = ["new", "quoted", "scheduled", "completed"];
 
 /** Where one recipient stands on a request. */
-export function getProStage(request, proId) {
+function getProStage(request, proId) {
   if (isHiredPro(request, proId)) {
     return request.status === "accepted" ? "scheduled" : request.status;
   }

@@ -1,5 +1,5 @@
 import { listDueTransfers, updateTransfer } from "../../database/queries/transferQueries.js";
-import { handOverHome } from "./handOverHome.js";
+import { transferHome } from "./transferHome.js";
 import { notifyTransfer } from "./notifyTransfer.js";
 import { changeTransfer } from "./transferAccess.js";
 
@@ -7,7 +7,7 @@ import { changeTransfer } from "./transferAccess.js";
 export async function completeTransferIfDue(dependencies, change, transfer) {
   if (transfer.status !== "accepted" || transfer.closingDate > change.today) return false;
   await updateTransfer(change.transaction, { ...transfer, status: "completed" });
-  await handOverHome(dependencies, change, transfer.buyerId);
+  await transferHome(dependencies, change, transfer.buyerId);
   for (const side of ["seller", "buyer"]) {
     await notifyTransfer(dependencies, change.transaction, transfer, { event: "completed", side });
   }

@@ -13,7 +13,7 @@ export async function withdrawHomeTransfer(dependencies, transaction, homeId) {
 }
 
 /** Before a buyer's account is deleted: cancels the transfers that it accepted. */
-export async function cancelAcceptedPurchases(dependencies, transaction, buyerId) {
+export async function cancelAcceptedTransfers(dependencies, transaction, buyerId) {
   const now = dependencies.clock.now();
   for (const { id } of await listAcceptedTransfers(transaction, buyerId)) {
     await changeTransfer(transaction, { transferId: id, now }, async (change, transfer) => {

@@ -2,7 +2,7 @@ import { insertActivity } from "../../database/queries/activityQueries.js";
 import { findUserByEmail } from "../../database/queries/userQueries.js";
 import { sendMailJob } from "../../jobs/sendMailJob.js";
 import { transferMail } from "../../views/transferMail.js";
-import { getSide } from "./transferAccess.js";
+import { getTransferSide } from "./transferAccess.js";
 
 /**
  * Tells one side about a transfer, if the transaction commits: by mail, and in the activity list
@@ -15,7 +15,7 @@ export async function notifyTransfer({ clock, jobQueue }, transaction, transfer,
   await jobQueue.enqueue(sendMailJob, { to, ...mail }, { transaction });
 
   const user = await findUserByEmail(transaction, to);
-  if (user?.role !== "owner" || getSide(transfer, user) !== side) return;
+  if (user?.role !== "owner" || getTransferSide(transfer, user) !== side) return;
   await insertActivity(transaction, {
     userId: user.id,
     kind: `transfer_${event}_${side}`,

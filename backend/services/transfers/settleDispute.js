@@ -8,7 +8,7 @@ import { renderDisputeMail, transferMail } from "../../views/transferMail.js";
 import { findAddress } from "../addresses/resolveAddress.js";
 import { changeRecord } from "../chain/changeRecord.js";
 import { eraseHome } from "../homes/eraseHome.js";
-import { handOverHome } from "./handOverHome.js";
+import { transferHome } from "./transferHome.js";
 import { markTransferCancelled } from "./updateTransfer.js";
 
 /** Resolves to the home at `addressText` and the account that holds it. */
@@ -43,7 +43,7 @@ export async function reassignDisputedHome(dependencies, dispute, email) {
     throw new OperatorError(`${email} must be another owner account with a verified address`);
   }
   await settleDispute(dependencies, dispute, { isErased: false }, async (change) => {
-    await handOverHome(dependencies, change, claimant.id);
+    await transferHome(dependencies, change, claimant.id);
     const mail = { to: claimant.email, ...transferMail.completed.buyer(dispute.home) };
     await dependencies.jobQueue.enqueue(sendMailJob, mail, { transaction: change.transaction });
   });

@@ -12,7 +12,7 @@ export function getVerifiedEmail(user) {
 }
 
 /** @returns {"seller" | "buyer" | null} */
-export function getSide(transfer, user) {
+export function getTransferSide(transfer, user) {
   if (transfer.sellerId === user.id) return "seller";
   const isBuyer = transfer.buyerId
     ? transfer.buyerId === user.id
@@ -23,7 +23,7 @@ export function getSide(transfer, user) {
 /** Turns a row of `transfers` into the API's Transfer, or throws 404 when `user` is on no side. */
 export function presentTransfer(transfer, user) {
   const { sellerId, buyerId, ...fields } = transfer;
-  const side = requireRow(getSide(transfer, user));
+  const side = requireRow(getTransferSide(transfer, user));
   return { ...fields, side, entryCount: isLiveTransfer(transfer) ? transfer.entryCount : null };
 }
 

@@ -8,7 +8,7 @@ import { assertBelowHomeLimit } from "../homes/homeLimit.js";
 import { completeTransferIfDue } from "./completeTransfer.js";
 import { assertClosingDate } from "./createTransfer.js";
 import { notifyTransfer } from "./notifyTransfer.js";
-import { changeTransfer, getSide, isLiveTransfer } from "./transferAccess.js";
+import { changeTransfer, getTransferSide, isLiveTransfer } from "./transferAccess.js";
 
 /** Runs `applyChange(change, transfer, side)` for a user who is on one side of the transfer. */
 function changeOwnTransfer({ database, clock }, user, transferId, applyChange) {
@@ -16,7 +16,7 @@ function changeOwnTransfer({ database, clock }, user, transferId, applyChange) {
     // Always the user first and the home second, so that no two transactions deadlock.
     await lockUser(transaction, user.id);
     return changeTransfer(transaction, { transferId, now: clock.now() }, (change, transfer) =>
-      applyChange(change, transfer, requireRow(getSide(transfer, user))),
+      applyChange(change, transfer, requireRow(getTransferSide(transfer, user))),
     );
   });
 }

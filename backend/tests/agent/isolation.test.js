@@ -46,19 +46,19 @@ describe("between two homes of one owner", () => {
 
 describe("another user", () => {
   test("gets 404 for a question about the home", async () => {
-    const [owner, stranger] = [await createPlusOwner(server), await createPlusOwner(server)];
+    const [owner, otherOwner] = [await createPlusOwner(server), await createPlusOwner(server)];
 
-    const response = await postMessage(stranger, TOTAL_QUESTION, { homeId: owner.home.id });
+    const response = await postMessage(otherOwner, TOTAL_QUESTION, { homeId: owner.home.id });
 
     expect(response.status).toBe(404);
   });
 
   test("gets 404 for repeating the id of the owner's message", async () => {
-    const [owner, stranger] = [await createPlusOwner(server), await createPlusOwner(server)];
+    const [owner, otherOwner] = [await createPlusOwner(server), await createPlusOwner(server)];
     const id = randomUUID();
     await createMessage(owner, TOTAL_QUESTION, { id });
 
-    expect((await postMessage(stranger, TOTAL_QUESTION, { id })).status).toBe(404);
+    expect((await postMessage(otherOwner, TOTAL_QUESTION, { id })).status).toBe(404);
   });
 });
 

@@ -44,7 +44,7 @@ function createPurchasesRouter(state) {
   return router;
 }
 
-/** A loopback stand-in for Google's OAuth and Play Developer endpoints. Tests edit its `state`. */
+/** A loopback fake of Google's OAuth and Play Developer endpoints. Tests edit its `state`. */
 export async function startFakeGooglePlay() {
   const { publicKey, privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
   const state = {};

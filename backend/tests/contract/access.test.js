@@ -33,21 +33,25 @@ test.each(PROTECTED_OPERATIONS)(
 );
 
 describe("with another user's ids", () => {
-  let stranger;
+  let otherOwner;
 
   beforeAll(async () => {
-    stranger = await createOwnerWithResources(server);
+    otherOwner = await createOwnerWithResources(server);
   });
 
   test.each(OPERATIONS_ON_IDS)("$operationId returns 404", async (operation) => {
     const owner = await createOwnerWithResources(server, operation);
     const request = createSampleRequest(operation, owner.knownValues);
 
-    const strangerResponse = await sendRequest(getCaller(stranger, operation), operation, request);
+    const otherOwnerResponse = await sendRequest(
+      getCaller(otherOwner, operation),
+      operation,
+      request,
+    );
     const ownerResponse = await sendRequest(getCaller(owner, operation), operation, request);
 
-    expect(strangerResponse.status).toBe(404);
-    // The ids exist, so it was the access check that refused the stranger.
+    expect(otherOwnerResponse.status).toBe(404);
+    // The ids exist, so it was the access check that refused the other owner.
     expect(ownerResponse.status).not.toBe(404);
   });
 });

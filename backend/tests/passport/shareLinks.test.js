@@ -3,6 +3,7 @@ import { getBody } from "../support/apiClient.js";
 import { createOwner } from "../support/factories.js";
 import { DAY_MS } from "../support/fakeClock.js";
 import { useTestServer } from "../support/testServer.js";
+import { createSale } from "../transfers/transferFactories.js";
 import { buildShareLink, createShareLink, getPassport } from "./passportFactories.js";
 
 const server = useTestServer();
@@ -111,6 +112,14 @@ test("DELETE /share-links/:id returns 404 for another user's link", async () => 
   const otherOwner = await createOwner(server);
 
   expect((await otherOwner.delete(`/share-links/${link.id}`)).status).toBe(404);
+});
+
+test("DELETE /share-links/:id returns 404 to the link's creator after a transfer", async () => {
+  const { seller, accept } = await createSale(server);
+  const link = await createShareLink(seller);
+  await getBody(accept());
+
+  expect((await seller.delete(`/share-links/${link.id}`)).status).toBe(404);
 });
 
 test("revokeHomeShareLinks revokes the links of that home only", async () => {

@@ -76,12 +76,13 @@ describe.each([
     expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 0 }));
   });
 
-  test("detects a changed cost with a rewritten event before the head", async () => {
-    const { link, owner, otherEntry } = await createAnchoredRecord(server);
+  test("detects a changed cost with a rewritten event between two anchored heads", async () => {
+    const { link, owner } = await createAnchoredRecord(server);
+    const entry = await createEntry(owner);
     await createEntry(owner);
     await anchorNextDay(server);
 
-    await forgeEvent(server, otherEntry);
+    await forgeEvent(server, entry);
 
     expect(await getVerdict(link)).toMatchObject(buildMismatch({ authentic: 0 }));
   });

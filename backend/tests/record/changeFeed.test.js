@@ -1,5 +1,5 @@
-import { createOwnerWithEntries } from "../../benchmarks/seedRecord.js";
 import { getBody } from "../support/apiClient.js";
+import { createOwnerWithEntries } from "../support/createOwnerWithEntries.js";
 import { createEntry, createOwner, createSystem, createTask } from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 

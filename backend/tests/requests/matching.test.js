@@ -2,7 +2,7 @@ import { getBody } from "../support/apiClient.js";
 import { createUser } from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 import {
-  createNeighborhood,
+  createOwnerWithPros,
   createPro,
   createRemoteOwner,
   KM_PER_DEGREE,
@@ -38,13 +38,13 @@ test.each([
 });
 
 test("takes the nearest three of four new pros", async () => {
-  const { owner, pros } = await createNeighborhood(server, 4);
+  const { owner, pros } = await createOwnerWithPros(server, 4);
 
   expect(await listMatchIds(owner)).toEqual([pros[0].id, pros[1].id, pros[2].id]);
 });
 
 test("puts the least recently offered pro before nearer ones", async () => {
-  const { owner, pros } = await createNeighborhood(server, 3);
+  const { owner, pros } = await createOwnerWithPros(server, 3);
   await sendRequest(owner, { proIds: [pros[1].id] });
   server.clock.advance(1000);
   await sendRequest(owner, { proIds: [pros[0].id] });
@@ -76,7 +76,7 @@ test.each([
 });
 
 test("leaves out a pro who declined the request being replaced", async () => {
-  const { owner, pros } = await createNeighborhood(server);
+  const { owner, pros } = await createOwnerWithPros(server);
   const request = await sendRequest(owner);
   await getBody(pros[0].post(`/requests/${request.id}/decline`));
 
@@ -85,7 +85,7 @@ test("leaves out a pro who declined the request being replaced", async () => {
 
 test("returns 404 for another user's home", async () => {
   const owner = await createRemoteOwner(server);
-  const stranger = await createUser(server);
+  const otherOwner = await createUser(server);
 
-  await stranger.post("/pro-matches", { homeId: owner.home.id, trade: "plumbing" }).expect(404);
+  await otherOwner.post("/pro-matches", { homeId: owner.home.id, trade: "plumbing" }).expect(404);
 });

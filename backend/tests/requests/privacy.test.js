@@ -2,7 +2,7 @@ import { getBody } from "../support/apiClient.js";
 import { createEntry, createOwner, createPhoto } from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 import {
-  createNeighborhood,
+  createOwnerWithPros,
   createQuotedRequest,
   createScheduledJob,
   getRequest,
@@ -36,7 +36,7 @@ describe("a fourth pro", () => {
   let request;
 
   beforeAll(async () => {
-    const neighborhood = await createNeighborhood(server, 4);
+    const neighborhood = await createOwnerWithPros(server, 4);
     pros = neighborhood.pros;
     request = await sendRequest(neighborhood.owner, await createPrivateFields(neighborhood.owner));
   });
@@ -106,7 +106,7 @@ test("the accepted pro loses the address when the job is cancelled", async () =>
 
 describe("history", () => {
   async function sendHistory(sharing) {
-    const { owner, pros } = await createNeighborhood(server, 1);
+    const { owner, pros } = await createOwnerWithPros(server, 1);
     const photo = await createPhoto(owner);
     const entry = await createEntry(owner, { costCents: 4500, photoIds: [photo.id] });
     const request = await sendRequest(owner, { entryIds: [entry.id], ...sharing });

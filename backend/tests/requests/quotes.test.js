@@ -1,7 +1,7 @@
 import { getBody } from "../support/apiClient.js";
 import { useTestServer } from "../support/testServer.js";
 import {
-  createNeighborhood,
+  createOwnerWithPros,
   createQuotedRequest,
   createScheduledJob,
   expectError,
@@ -16,7 +16,7 @@ import {
 const server = useTestServer();
 
 async function createOpenRequest() {
-  const { owner, pros } = await createNeighborhood(server);
+  const { owner, pros } = await createOwnerWithPros(server);
   return { owner, pros, request: await sendRequest(owner) };
 }
 

@@ -41,7 +41,7 @@ export async function createPro(server, owner, options = {}) {
 }
 
 /** An owner and `proCount` plumbers, nearest first. */
-export async function createNeighborhood(server, proCount = 2) {
+export async function createOwnerWithPros(server, proCount = 2) {
   const owner = await createRemoteOwner(server);
   const pros = [];
   for (let number = 1; number <= proCount; number += 1) {
@@ -87,7 +87,7 @@ export function postCompletion(pro, request, fields) {
  * @param {(owner: object) => object | Promise<object>} [createFields] Fields of the request.
  */
 export async function createQuotedRequest(server, createFields = () => ({})) {
-  const { owner, pros } = await createNeighborhood(server);
+  const { owner, pros } = await createOwnerWithPros(server);
   const request = await sendRequest(owner, await createFields(owner));
   const quotes = [
     await sendQuote(pros[0], request),

@@ -3,7 +3,7 @@ import { getBody } from "../support/apiClient.js";
 import { createEntry, createOwner, createPhoto, createSystem } from "../support/factories.js";
 import { useTestServer } from "../support/testServer.js";
 import {
-  createNeighborhood,
+  createOwnerWithPros,
   createScheduledJob,
   expectError,
   getRequest,
@@ -22,7 +22,7 @@ function createDiagnosis(owner) {
 }
 
 test("sends a diagnosis with its text and fair range", async () => {
-  const { owner, pros } = await createNeighborhood(server, 1);
+  const { owner, pros } = await createOwnerWithPros(server, 1);
   const diagnosis = await createDiagnosis(owner);
 
   const request = await sendRequest(owner, { diagnosisId: diagnosis.id });
@@ -35,7 +35,7 @@ test("sends a diagnosis with its text and fair range", async () => {
 });
 
 test("sends a job that the owner describes, with no fair range", async () => {
-  const { owner } = await createNeighborhood(server, 1);
+  const { owner } = await createOwnerWithPros(server, 1);
 
   const request = await sendRequest(owner, {
     issueCode: null,
@@ -47,13 +47,13 @@ test("sends a job that the owner describes, with no fair range", async () => {
 });
 
 test("returns 400 for a request that names no job", async () => {
-  const { owner } = await createNeighborhood(server, 1);
+  const { owner } = await createOwnerWithPros(server, 1);
 
   expectError(await postRequest(owner, { issueCode: "unknown" }), 400, "job_undescribed");
 });
 
 test("goes only to the pros that the preview showed", async () => {
-  const { owner, pros } = await createNeighborhood(server);
+  const { owner, pros } = await createOwnerWithPros(server);
 
   const request = await sendRequest(owner, { proIds: [pros[1].id] });
 
@@ -61,7 +61,7 @@ test("goes only to the pros that the preview showed", async () => {
 });
 
 test("returns 409 when a previewed pro stopped accepting jobs", async () => {
-  const { owner, pros } = await createNeighborhood(server);
+  const { owner, pros } = await createOwnerWithPros(server);
   await getBody(pros[0].put("/pro/profile", { ...PROFILE, isAcceptingJobs: false }));
 
   const response = await postRequest(owner, { proIds: pros.map(({ id }) => id) });
@@ -70,13 +70,13 @@ test("returns 409 when a previewed pro stopped accepting jobs", async () => {
 });
 
 test("returns 409 when no pro is in range", async () => {
-  const { owner } = await createNeighborhood(server, 0);
+  const { owner } = await createOwnerWithPros(server, 0);
 
   expectError(await postRequest(owner), 409, "no_pros_in_range");
 });
 
 test("notifies a pro once when the request is repeated", async () => {
-  const { owner, pros } = await createNeighborhood(server, 1);
+  const { owner, pros } = await createOwnerWithPros(server, 1);
   const { id } = await sendRequest(owner);
 
   await sendRequest(owner, { id });
@@ -85,7 +85,7 @@ test("notifies a pro once when the request is repeated", async () => {
 });
 
 test("returns 409 for a second live request on one diagnosis", async () => {
-  const { owner } = await createNeighborhood(server, 1);
+  const { owner } = await createOwnerWithPros(server, 1);
   const { id: diagnosisId } = await createDiagnosis(owner);
   const request = await sendRequest(owner, { diagnosisId });
 
@@ -95,7 +95,7 @@ test("returns 409 for a second live request on one diagnosis", async () => {
 });
 
 test("cancels the first request when it is sent again", async () => {
-  const { owner } = await createNeighborhood(server, 1);
+  const { owner } = await createOwnerWithPros(server, 1);
   const { id: diagnosisId } = await createDiagnosis(owner);
   const request = await sendRequest(owner, { diagnosisId });
 
@@ -108,7 +108,7 @@ test("cancels the first request when it is sent again", async () => {
 });
 
 test("keeps the first request when sending again fails", async () => {
-  const { owner } = await createNeighborhood(server, 1);
+  const { owner } = await createOwnerWithPros(server, 1);
   const request = await sendRequest(owner);
 
   await postRequest(owner, { replacesRequestId: request.id, proIds: [randomUUID()] }).expect(409);
@@ -130,14 +130,14 @@ test.each([
   ["entryIds", async (other) => [(await createEntry(other)).id]],
   ["photoIds", async (other) => [(await createPhoto(other)).id]],
 ])("returns 404 when %s names another home's row", async (fieldName, createValue) => {
-  const { owner } = await createNeighborhood(server, 1);
+  const { owner } = await createOwnerWithPros(server, 1);
   const value = await createValue(await createOwner(server));
 
   await postRequest(owner, { [fieldName]: value }).expect(404);
 });
 
 test("pages an owner's requests without gaps or repeats", async () => {
-  const { owner } = await createNeighborhood(server, 1);
+  const { owner } = await createOwnerWithPros(server, 1);
   const requests = await Promise.all(Array.from({ length: 21 }, () => sendRequest(owner)));
   const path = `/requests?homeId=${owner.home.id}`;
 
@@ -146,4 +146,12 @@ test("pages an owner's requests without gaps or repeats", async () => {
 
   const listedIds = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
   expect(listedIds.sort()).toEqual(requests.map(({ id }) => id).sort());
+});
+
+test("returns 404 when entryIds names a deleted entry", async () => {
+  const { owner } = await createOwnerWithPros(server);
+  const { id } = await createEntry(owner);
+  await getBody(owner.delete(`/entries/${id}`));
+
+  expectError(await postRequest(owner, { entryIds: [id] }), 404, "history_not_found");
 });

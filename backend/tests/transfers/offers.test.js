@@ -24,11 +24,11 @@ describe("an offer", () => {
   });
 
   test("is hidden from an account that has not verified the buyer's address", async () => {
-    const impostor = await createUser(server, { isEmailVerified: false });
-    const { accept } = await createSale(server, { buyerEmail: impostor.user.email });
+    const unverifiedUser = await createUser(server, { isEmailVerified: false });
+    const { accept } = await createSale(server, { buyerEmail: unverifiedUser.user.email });
 
-    expect(await listTransfers(impostor)).toEqual([]);
-    expect((await accept(impostor)).body.code).toBe("email_not_verified");
+    expect(await listTransfers(unverifiedUser)).toEqual([]);
+    expect((await accept(unverifiedUser)).body.code).toBe("email_not_verified");
   });
 
   test("is refused while another is live", async () => {

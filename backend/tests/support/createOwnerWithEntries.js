@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { addDays } from "@homestamp/domain/dates";
-import { changeOwnedRecord } from "../services/chain/changeRecord.js";
-import { addEntries } from "../services/entries/addEntries.js";
-import { createOwner } from "../tests/support/factories.js";
+import { changeOwnedRecord } from "../../services/chain/changeRecord.js";
+import { addEntries } from "../../services/entries/addEntries.js";
+import { createOwner } from "./factories.js";
 
-/** An owner (as in the test factories) whose home has `entryCount` chained entries, one a day. */
+/** An owner whose home has `entryCount` chained entries, one a day. */
 export async function createOwnerWithEntries(environment, entryCount) {
   const owner = await createOwner(environment);
   const target = { user: owner.user, homeId: owner.home.id };
@@ -21,13 +21,4 @@ export async function createOwnerWithEntries(environment, entryCount) {
     return addEntries(change, drafts);
   });
   return { ...owner, entries };
-}
-
-/** The baseline statement that selects a home's newest `rowCount` entries. */
-export function selectEntriesBaseline(homeId, rowCount) {
-  return {
-    sql: `SELECT * FROM entries WHERE home_id = $1 AND deleted_at IS NULL
-          ORDER BY date DESC, created_at DESC, id DESC LIMIT $2`,
-    values: [homeId, rowCount],
-  };
 }
