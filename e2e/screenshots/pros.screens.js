@@ -3,7 +3,8 @@ import { createAccount } from "../support/api";
 import { addSinkPhoto, LEAK_TEXT, submitProblem } from "../support/diagnosis";
 import { test } from "../support/fixtures";
 import { acceptQuote, createNeighborhood, sendQuote, sendRequest } from "../support/pros";
-import { captureQueryStates, captureText } from "../support/requestScreens";
+import { captureQueryStates } from "../support/queryStates";
+import { captureText } from "../support/screenshots";
 
 async function diagnoseLeak(page, owner) {
   await signInToTabs(page, owner);
@@ -38,8 +39,8 @@ test("pro tabs with no work", async ({ page }) => {
   await openTab(page, "Jobs");
   await captureText(page, "No jobs scheduled", "pro-jobs-empty");
   await openTab(page, "Account");
-  await captureText(page, "Accepting jobs", "pro-account");
-  await page.getByRole("switch", { name: "Accepting jobs" }).click();
+  await captureText(page, "Taking jobs", "pro-account");
+  await page.getByRole("switch", { name: "Taking jobs" }).click();
   await openTab(page, "Inbox");
   await captureText(page, "Resume", "pro-inbox-paused");
   await captureQueryStates(page, { path: "/inbox", apiPath: "/pro/requests", name: "pro-inbox" });

@@ -5,7 +5,8 @@ import { createOwner } from "../support/api";
 import { addSinkPhoto, LEAK_TEXT, submitProblem } from "../support/diagnosis";
 import { test } from "../support/fixtures";
 import { acceptQuote, createNeighborhood, sendQuote, sendRequest } from "../support/pros";
-import { captureQueryStates, captureText } from "../support/requestScreens";
+import { captureQueryStates } from "../support/queryStates";
+import { captureText } from "../support/screenshots";
 
 test("request form", async ({ page, context }) => {
   const { owner } = await createNeighborhood("98901");
