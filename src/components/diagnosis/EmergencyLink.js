@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { sizes, spacing } from "../../styles/tokens";
 import { Icon, Text, Touchable } from "../common";
 
-/** For a screen's footer. Hazard detection has false negatives, so it shows with every outcome. */
+/** Hazard detection has false negatives, so this shows whether or not a hazard was detected. */
 export function EmergencyLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     columnGap: spacing.xs,
     minHeight: sizes.touchTarget,
-    // The footer's own padding and gap already separate the link from its neighbors.
+    // The touch target overlaps the parent's gap, so the link adds little height.
     marginVertical: -spacing.sm,
   },
 });

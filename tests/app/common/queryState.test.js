@@ -8,7 +8,11 @@ const NOT_FOUND_ERROR = { status: 404, code: "not_found" };
 test.each([
   ["data", { currentData: ["Quote"] }, "Quote"],
   ["the empty state", { currentData: [] }, "No quotes"],
-  ["the offline state when nothing was loaded", { error: NETWORK_ERROR }, "You're offline"],
+  [
+    "the offline state when nothing was loaded",
+    { error: NETWORK_ERROR },
+    "This needs a connection",
+  ],
   ["earlier data while offline", { currentData: ["Quote"], error: NETWORK_ERROR }, "Quote"],
   ["a refusal over earlier data", { currentData: ["Quote"], error: NOT_FOUND_ERROR }, /removed/],
 ])("shows %s", async (_title, query, expectedText) => {

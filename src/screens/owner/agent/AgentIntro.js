@@ -11,6 +11,7 @@ import {
   SectionHeader,
   Text,
 } from "../../../components/common";
+import { EmergencyLink } from "../../../components/diagnosis/EmergencyLink";
 import { selectSuggestedQuestions } from "../../../store/agent/suggestionSelectors";
 import { spacing } from "../../../styles/tokens";
 
@@ -43,6 +44,7 @@ export function AgentIntro({ canSend, onAsk }) {
           />
         ))}
       </ListCard>
+      <EmergencyLink />
     </>
   );
 }

@@ -74,7 +74,7 @@ export function EntryFacts({ entry }) {
 
 const styles = StyleSheet.create({
   fact: { gap: spacing.xs, paddingVertical: spacing.gap },
-  label: { flexShrink: 1, marginRight: spacing.sm },
+  label: { maxWidth: "40%", marginRight: spacing.sm },
   stackedLabel: { width: "100%" },
-  value: { flex: 1, minWidth: "40%" },
+  value: { flex: 1 },
 });

@@ -36,14 +36,18 @@ export function TodaysWinCard() {
       <WinRow
         win={win}
         overline={t(isDayWon ? "home.win.next" : "home.win.today")}
-        icon={isDayWon ? "check-bold" : "star-four-points"}
-        tone={isDayWon ? "success" : "accent"}
+        icon="star-four-points"
+        tone="accent"
       />
-      {streakDays > 0 && !isDayWon && (
+      {streakDays > 0 && (
         <Row gap={spacing.sm} style={styles.streakNotice}>
-          <Icon name="fire" size={18} color="accent" />
+          {isDayWon ? (
+            <Icon name="check-bold" size={18} color="success" />
+          ) : (
+            <Icon name="fire" size={18} color="accent" />
+          )}
           <Text variant="secondary" style={styles.streakText}>
-            {t("home.win.keepStreak")}
+            {t(isDayWon ? "home.win.streakKept" : "home.win.keepStreak")}
           </Text>
         </Row>
       )}
