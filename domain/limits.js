@@ -19,6 +19,7 @@ export const LIMITS = {
   maxRoomCount: 99,
   maxLifeYears: 200,
   entriesPerHome: 10_000,
+  changesPerHome: 100_000,
   systemsPerHome: 500,
   tasksPerHome: 1000,
   homesPerAccount: 20,

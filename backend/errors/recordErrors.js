@@ -29,6 +29,11 @@ export const recordErrors = {
     code: "entry_limit_reached",
     message: `A home holds at most ${LIMITS.entriesPerHome} entries`,
   },
+  changeLimitReached: {
+    status: 409,
+    code: "change_limit_reached",
+    message: `A home's record takes at most ${LIMITS.changesPerHome} changes`,
+  },
   systemLimitReached: {
     status: 409,
     code: "system_limit_reached",

@@ -38,7 +38,7 @@ paths:
   /me/email/verification:
     post:
       operationId: verifyEmail
-      summary: Verifies the address and keeps the password
+      summary: Verifies the pending address, or else the current one, and keeps the password
       description: 403 wrong_confirmation_code.
       requestBody:
         required: true
@@ -110,6 +110,7 @@ schemas:
         id,
         email,
         isEmailVerified,
+        pendingEmail,
         hasPassword,
         role,
         plan,
@@ -126,6 +127,9 @@ schemas:
         type: string
       isEmailVerified:
         type: boolean
+      pendingEmail:
+        description: Replaces a verified address once it is verified too
+        type: [string, "null"]
       hasPassword:
         type: boolean
       role: { $ref: "./auth.yaml#/schemas/Role" }

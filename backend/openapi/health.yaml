@@ -18,3 +18,13 @@ paths:
                     type: string
                     enum: [ok]
         default: { $ref: "./common.yaml#/responses/Error" }
+    head:
+      operationId: checkHealth
+      summary: The same with no body, for load balancers
+      security: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json: {}
+        default: { $ref: "./common.yaml#/responses/Error" }

@@ -6,7 +6,7 @@ import { limitRate } from "../middleware/limitRate.js";
 import { requireShareLink } from "../middleware/requireShareLink.js";
 
 // Each of these requests hashes a whole record.
-const VERIFICATION_LIMIT = { name: "passport-verifications", count: 60, windowSeconds: 60 };
+const VERIFICATION_LIMIT = { name: "passport-verifications", count: 240, windowSeconds: 60 };
 const DOWNLOAD_LIMIT = { name: "passport-downloads", count: 60, windowSeconds: 10 * 60 };
 
 // The pages have no script.

@@ -4,6 +4,8 @@ export function up(knex) {
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       email text NOT NULL UNIQUE,
       is_email_verified boolean NOT NULL DEFAULT false,
+      -- Replaces a verified address once it is verified too.
+      pending_email text,
       password_hash text,
       role text NOT NULL CHECK (role IN ('owner', 'pro')),
       plus_expires_at timestamptz,

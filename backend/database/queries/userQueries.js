@@ -1,7 +1,7 @@
 const USER_COLUMNS = `
   users.id, email, is_email_verified, password_hash IS NOT NULL AS has_password, role,
   plus_expires_at, plan_renews_at, free_diagnoses_used, diagnosis_credits, billing_account_id,
-  users.created_at`;
+  pending_email, users.created_at`;
 
 /** Resolves to null when the address is taken. */
 export function insertUser(database, { email, passwordHash, role, isEmailVerified, createdAt }) {
@@ -49,17 +49,27 @@ export async function findPasswordHash(database, email) {
   return row?.passwordHash ?? null;
 }
 
+/** Also drops a pending address, which whoever knew the earlier password may have set. */
 export function updatePasswordHash(database, userId, passwordHash) {
   return database.queryOne(
-    `UPDATE users SET password_hash = $2 WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+    `UPDATE users SET password_hash = $2, pending_email = NULL WHERE id = $1
+     RETURNING ${USER_COLUMNS}`,
     [userId, passwordHash],
   );
 }
 
 export function updateEmail(database, userId, { email, isEmailVerified }) {
   return database.queryOne(
-    `UPDATE users SET email = $2, is_email_verified = $3 WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+    `UPDATE users SET email = $2, is_email_verified = $3, pending_email = NULL WHERE id = $1
+     RETURNING ${USER_COLUMNS}`,
     [userId, email, isEmailVerified],
+  );
+}
+
+export function updatePendingEmail(database, userId, email) {
+  return database.queryOne(
+    `UPDATE users SET pending_email = $2 WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+    [userId, email],
   );
 }
 

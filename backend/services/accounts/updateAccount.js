@@ -1,5 +1,11 @@
 import { isUniqueViolation } from "../../database/postgresErrors.js";
-import { lockUser, updateEmail, updatePasswordHash } from "../../database/queries/userQueries.js";
+import {
+  findUserByEmail,
+  lockUser,
+  updateEmail,
+  updatePasswordHash,
+  updatePendingEmail,
+} from "../../database/queries/userQueries.js";
 import { accountErrors } from "../../errors/accountErrors.js";
 import { ApiError } from "../../errors/ApiError.js";
 import { commonErrors } from "../../errors/commonErrors.js";
@@ -24,28 +30,38 @@ function changeAccount({ database, clock }, { user, token }, updateRow) {
   });
 }
 
-export async function verifyEmail(dependencies, { user, token }, { code }) {
-  await confirmIdentity(dependencies, user, { code });
-  return changeAccount(dependencies, { user, token }, (transaction) =>
-    updateEmail(transaction, user.id, { email: user.email, isEmailVerified: true }),
-  );
+function rethrowAsEmailTaken(error) {
+  if (!isUniqueViolation(error, "users_email_key")) throw error;
+  throw createFieldError(accountErrors.emailTaken, "email");
 }
 
+/** Verifies the pending address, which then replaces the current one, or else the current one. */
+export async function verifyEmail(dependencies, { user, token }, { code }) {
+  const email = user.pendingEmail ?? user.email;
+  await confirmIdentity(dependencies, { email }, { code });
+  return changeAccount(dependencies, { user, token }, (transaction) =>
+    updateEmail(transaction, user.id, { email, isEmailVerified: true }),
+  ).catch(rethrowAsEmailTaken);
+}
+
+/**
+ * A verified address stays until the new one is verified. Otherwise the holder of a mistyped
+ * address could take the account with a code sign-in.
+ */
 export async function changeEmail(dependencies, { user, token }, { email, password, code }) {
   if (email === user.email) return user;
   if (user.isEmailVerified) await confirmIdentity(dependencies, user, { password, code });
-  await consumeCodeLimits(dependencies, email);
-
-  try {
-    return await changeAccount(dependencies, { user, token }, async (transaction) => {
-      const userRow = await updateEmail(transaction, user.id, { email, isEmailVerified: false });
-      await dependencies.jobQueue.enqueue(sendCodeJob, { email }, { transaction });
-      return userRow;
-    });
-  } catch (error) {
-    if (!isUniqueViolation(error, "users_email_key")) throw error;
+  if (await findUserByEmail(dependencies.database, email)) {
     throw createFieldError(accountErrors.emailTaken, "email");
   }
+  await consumeCodeLimits(dependencies, email);
+
+  return changeAccount(dependencies, { user, token }, async (transaction) => {
+    await dependencies.jobQueue.enqueue(sendCodeJob, { email }, { transaction });
+    return user.isEmailVerified
+      ? updatePendingEmail(transaction, user.id, email)
+      : updateEmail(transaction, user.id, { email, isEmailVerified: false });
+  }).catch(rethrowAsEmailTaken);
 }
 
 /** The caller's `token` is the only one that stays valid. */

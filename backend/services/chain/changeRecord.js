@@ -1,6 +1,9 @@
 import { getLocalDate } from "@homestamp/domain/dates";
+import { LIMITS } from "@homestamp/domain/limits";
 import { saveHomeEvents } from "../../database/queries/chainQueries.js";
 import { lockHome } from "../../database/queries/homeQueries.js";
+import { ApiError } from "../../errors/ApiError.js";
+import { recordErrors } from "../../errors/recordErrors.js";
 import { assertHomeAccess, requireRow } from "../homes/homeAccess.js";
 import { hashEvent } from "./hashes.js";
 
@@ -48,6 +51,13 @@ class RecordChange {
     return event.sequence;
   }
 
+  /** Bounds the chain, which every verification replays. A write that changes nothing passes. */
+  assertWithinChangeLimit() {
+    if (this.#head.changeSequence > Math.max(LIMITS.changesPerHome, this.home.changeSequence)) {
+      throw new ApiError(recordErrors.changeLimitReached);
+    }
+  }
+
   async save() {
     const isUnchanged =
       this.#events.length === 0 && this.#head.changeSequence === this.home.changeSequence;
@@ -84,6 +94,10 @@ export function changeOwnedRecord({ database, clock }, { user, homeId }, applyCh
   return database.withTransaction(async (transaction) => {
     const home = await lockHome(transaction, homeId);
     assertHomeAccess(home, user);
-    return applyToLockedHome(transaction, home, clock.now(), applyChange);
+    return applyToLockedHome(transaction, home, clock.now(), async (change) => {
+      const result = await applyChange(change);
+      change.assertWithinChangeLimit();
+      return result;
+    });
   });
 }

@@ -48,14 +48,26 @@ describe("e-mail address", () => {
     expect((await client.put("/me/email", { email: createEmail() })).status).toBe(403);
   });
 
-  test("a changed one is unverified", async () => {
+  test("a verified one is replaced once the new address is verified", async () => {
     const client = await createUser(server);
+    const email = createEmail();
+    await getBody(client.put("/me/email", { email, password: PASSWORD }));
 
-    const user = await getBody(
-      client.put("/me/email", { email: createEmail(), password: PASSWORD }),
-    );
+    const code = await readMailedCode(server, email);
+    const user = await getBody(client.post("/me/email/verification", { code }));
 
-    expect(user.isEmailVerified).toBe(false);
+    expect(user).toMatchObject({ email, isEmailVerified: true, pendingEmail: null });
+  });
+
+  test("the holder of a mistyped new address cannot sign in to the account", async () => {
+    const client = await createUser(server);
+    const email = createEmail();
+    await getBody(client.put("/me/email", { email, password: PASSWORD }));
+
+    const code = await readMailedCode(server, email);
+    const session = await getBody(server.guest.post("/auth/code/verify", { email, code }));
+
+    expect(session.user.id).not.toBe(client.user.id);
   });
 
   test("a change to a taken address returns 409", async () => {

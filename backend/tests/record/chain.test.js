@@ -76,3 +76,12 @@ test("concurrent writes form one unbroken chain", async () => {
     ...hashes,
   ]);
 });
+
+test("a write past 100,000 changes returns 409", async () => {
+  await server.database.query("UPDATE homes SET change_sequence = 99999 WHERE id = $1", [
+    owner.home.id,
+  ]);
+  await createEntry(owner);
+
+  expect((await owner.post("/entries", buildEntry(owner))).body.code).toBe("change_limit_reached");
+});

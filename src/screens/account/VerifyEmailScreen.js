@@ -26,7 +26,7 @@ export function VerifyEmailScreen({ navigation }) {
     <CodeEntryScreen
       title={t("account.verifyEmail.title")}
       form={form}
-      email={user.email}
+      email={user.pendingEmail ?? user.email}
       submitLabel={t("account.verifyEmail.submit")}
       onChangeEmail={() => navigation.navigate("ChangeEmail")}
     />
