@@ -95,6 +95,13 @@ test("systems", async ({ page }) => {
   await captureScreen(page, "tag-appliance");
 });
 
+test("no systems", async ({ page, owner }) => {
+  const { items: systems } = await owner.api.get(`/systems?homeId=${owner.home.id}`);
+  await Promise.all(systems.map(({ id }) => owner.api.delete(`/systems/${id}`)));
+  await page.goto("/systems");
+  await captureLocator(getText(page, "No systems yet"), "systems-empty");
+});
+
 test("tasks", async ({ page }) => {
   await signInToTabs(page, testAccounts.owner);
   await getButton(page, "See all").click();

@@ -9,7 +9,14 @@ import {
 } from "../support/actions";
 import { createAccount, createOwner } from "../support/api";
 import { test } from "../support/fixtures";
-import { addRepair, createShareLink, getHeading, offerHome, verifyCode } from "../support/passport";
+import {
+  addRepair,
+  createShareLink,
+  getHeading,
+  getToday,
+  offerHome,
+  verifyCode,
+} from "../support/passport";
 import { captureFrom, captureLocator } from "../support/screenshots";
 
 const CLOSING_DATE = `${new Date().getFullYear() + 1}-03-12`;
@@ -125,4 +132,12 @@ test("transfer as the buyer", async ({ page }) => {
   await seller.api.post(`/transfers/${transfer.id}/cancel`);
   await page.reload();
   await captureLocator(getText(page, "This transfer isn't open"), "transfer-cancelled");
+});
+
+test("completed transfer", async ({ page, owner }) => {
+  const buyer = await createAccount({ isVerified: true });
+  const transfer = await offerHome(owner, buyer.email, getToday());
+  await buyer.api.post(`/transfers/${transfer.id}/accept`);
+  await page.reload();
+  await captureLocator(getText(page, /now belongs to/), "transfer-completed");
 });

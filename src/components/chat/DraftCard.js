@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 
-import { useSaveFeedback } from "../../hooks/useSaveFeedback";
+import { useRecordWrite } from "../../hooks/useRecordWrite";
 import { selectToday } from "../../store/device/deviceSlice";
 import { selectEntryById, selectSystemById } from "../../store/record/recordSelectors";
 import { createEntry } from "../../store/record/recordWrites";
@@ -30,15 +30,13 @@ function EntrySummary({ entry }) {
 /** The entry takes the draft's id, so a draft is added at most once, from any phone. */
 export function DraftCard({ draft }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const saveWithFeedback = useSaveFeedback();
+  const writeRecord = useRecordWrite();
   const savedEntry = useSelector((state) => selectEntryById(state, draft.id));
 
   const editDraft = () => navigation.navigate("EntryForm", { initialValues: draft });
   const openEntry = () => navigation.navigate("EntryDetail", { entryId: draft.id });
-  const addEntry = () =>
-    saveWithFeedback(() => dispatch(createEntry(draft)), t("entries.form.saved"));
+  const addEntry = () => writeRecord(createEntry(draft), { message: t("entries.form.saved") });
 
   return (
     <Card style={styles.card}>

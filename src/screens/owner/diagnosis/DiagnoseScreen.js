@@ -19,6 +19,7 @@ import {
 import { EmergencyLink } from "../../../components/diagnosis/EmergencyLink";
 import { FreeHelpCard } from "../../../components/diagnosis/FreeHelpCard";
 import { HazardBanner } from "../../../components/diagnosis/HazardBanner";
+import { useIsKeyboardVisible } from "../../../hooks/useIsKeyboardVisible";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { userRefreshRequested } from "../../../store/session/sessionSlice";
 import { spacing } from "../../../styles/tokens";
@@ -26,7 +27,6 @@ import { DiagnoseFields } from "./DiagnoseFields";
 import { DiagnosisErrorBanner } from "./DiagnosisErrorBanner";
 import { DiagnosisProgress } from "./DiagnosisProgress";
 import { useDiagnosisForm } from "./useDiagnosisForm";
-import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 
 function Introduction() {
   const { t } = useTranslation();

@@ -28,7 +28,12 @@ export function SystemDetailScreen({ navigation, route }) {
   if (!system) {
     return (
       <Screen title={t("systems.title")}>
-        <EmptyState icon="hvac-off" title={t("systems.detail.missing")} />
+        <EmptyState
+          icon="hvac-off"
+          title={t("systems.detail.missing")}
+          actionLabel={t("systems.detail.openSystems")}
+          onAction={() => navigation.popTo("Tabs", { screen: "Systems" })}
+        />
       </Screen>
     );
   }
