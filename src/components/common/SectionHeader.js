@@ -13,7 +13,9 @@ export function SectionHeader({ title, detail, actionLabel, onAction }) {
         {title}
       </Text>
       {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
-      {onAction && <TextLink label={actionLabel} onPress={onAction} style={styles.action} />}
+      {onAction && (
+        <TextLink label={actionLabel} onPress={onAction} style={!isLargeText && styles.action} />
+      )}
     </Row>
   );
 }
