@@ -34,7 +34,8 @@ async function answerFromRecord(dependencies, { home, question, hazards }) {
   // Safety advice never waits for a model, and needs no second guide or apology after it.
   if (hazards.length > 0) {
     const answer = answerBuiltIn();
-    return answer.toolCall && answer.toolCall.name !== "find_guide" ? answer : null;
+    const hasContent = answer.links.length > 0 || answer.draft;
+    return hasContent && answer.toolCall?.name !== "find_guide" ? answer : null;
   }
   if (!dependencies.modelServer) return answerBuiltIn();
   return (await askModel(dependencies, { record, question, history })) ?? answerBuiltIn();

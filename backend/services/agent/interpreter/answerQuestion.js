@@ -5,10 +5,12 @@ import { UnclearInputError } from "../UnclearInputError.js";
 import { ABILITIES, FIXED_REPLIES } from "./fixedReplies.js";
 import { planCalls } from "./planCalls.js";
 import { readStatement } from "./readStatement.js";
+import { MOVE_IN_PATTERN } from "./rephraseQuestion.js";
 import { splitMessage } from "./splitMessage.js";
 
 const MAX_QUESTION_COUNT = 3;
 const MAX_MESSAGE_LENGTH = 1000;
+const MOVE_IN_NOTE = "I don't know when you moved in, so this covers everything recorded.";
 
 function planMessagePart(record, text, previousCall) {
   const draftCall = readStatement(record, text, previousCall);
@@ -21,7 +23,9 @@ function answerMessagePart(record, text, previousCall) {
     const calls = planMessagePart(record, text, previousCall);
     if (calls.length === 0)
       return { results: [{ text: `I didn't understand that. ${ABILITIES}` }] };
-    return { results: calls.map((call) => runTool(record, call)), toolCall: calls.at(-1) };
+    const results = calls.map((call) => runTool(record, call));
+    if (MOVE_IN_PATTERN.test(foldText(text))) results.push({ text: MOVE_IN_NOTE });
+    return { results, toolCall: calls.at(-1) };
   } catch (error) {
     if (!(error instanceof UnclearInputError)) throw error;
     return { results: [{ text: error.message }] };

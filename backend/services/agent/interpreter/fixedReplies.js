@@ -16,7 +16,11 @@ export const FIXED_REPLIES = [
       /^(help|what (else )?(can|do) you (do|answer|know|help( me)? with)|what can i ask( you)?|who are you)\W*$/,
     text: ABILITIES,
   },
-  { pattern: /^((ok|okay|great|perfect|cool|thanks|thank you)\W*)+$/, text: "Any time." },
+  {
+    pattern:
+      /^((ok|okay|great|perfect|cool|awesome|nice|got it|good to know|bye|thanks|thank you|thx|so much|a lot|that helps|(thats|that was|very) (helpful|great|all))\W*)+$/,
+    text: "Any time.",
+  },
   {
     pattern: /^((yes|yep|yeah|sure|please|add it|save it|do it)\W*)+$/,
     text: "I never save anything myself. Tap Add entry on a draft to add it.",
@@ -28,7 +32,7 @@ export const FIXED_REPLIES = [
   },
   {
     pattern:
-      /\bhow (much time|many hours)\b|\b(get|got|gotten) back\b|\b(house|home) worth\b|\bpa(y|id) for (the|my|this|our) (house|home)\W*$|\bdid (the|my|this|our) (house|home) cost\W*$/,
+      /\bhow (much time|many hours|long (have (i|we) (lived|owned (the|this|my|our) (house|home))|did .* take))\b|\b(get|got|gotten) back\b|\b(house|home) worth\b|\bpa(y|id) for (the|my|this|our) (house|home)\W*$|\bdid (the|my|this|our) (house|home) cost\W*$/,
     text: "I can't tell that from your record. It holds the work on your home and what that work cost.",
   },
 ];

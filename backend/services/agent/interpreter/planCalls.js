@@ -1,4 +1,3 @@
-import { findTool } from "../tools/index.js";
 import { UnclearInputError } from "../UnclearInputError.js";
 import { applyLimit } from "./applyLimit.js";
 import { extractFilters } from "./extractFilters.js";
@@ -7,28 +6,36 @@ import {
   continueCall,
   hasPronoun,
   omitUndefined,
+  readsEntries,
+  resolveEarlierEntry,
+  resolveListRequest,
   resolveReference,
   resolveRelativePeriod,
+  resolveVendorReference,
 } from "./followUps.js";
 import { findIntent } from "./intents/index.js";
 import { AMOUNT_WORDS, ENTRY_WORDS, MONEY_PATTERN } from "./intents/sharedWords.js";
+import { narrowToPurchase } from "./narrowToPurchase.js";
 import { mergeAdjacentPeriods } from "./periodLists.js";
 import { planFragment } from "./planFragment.js";
 
 const CONTINUATION_LEAD_PATTERN = /^(and )?((what|how) about\b ?|same for )?/;
 const LATEST_PATTERN = /\b(last|latest|recent|recently|newest)\b/;
+const LOWEST_PATTERN = /\b(least|cheapest|lowest)\b/;
 const WHOLE_RECORD_PATTERN =
   /\b(spen[dt]|spending|paid|total|sum|much\W*$|costs?|expenses|put|invested|all|everything|entries|records?|history|timeline|logged|done|recent|recently|lately)\b/;
 const ALL_TIME_FOLLOW_UP_PATTERN =
   /^(and |what about )+(in )?(total|overall|all|altogether|ever)\W*$/;
 
 function readIntentInput(intent, { rest, vendor, cost, excluding }) {
-  const readsEntries = "vendor" in findTool(intent.tool).parameters;
   const isAboutAmount = intent.tool.endsWith("_spending") || MONEY_PATTERN.test(rest);
-  const sharedWords = readsEntries ? [ENTRY_WORDS, isAboutAmount ? AMOUNT_WORDS : ""] : [];
+  const sharedWords = readsEntries({ name: intent.tool })
+    ? [ENTRY_WORDS, isAboutAmount ? AMOUNT_WORDS : ""]
+    : [];
   const explainedWords = [intent.words, ...sharedWords].join(" ");
   const topic = extractSubject(rest, explainedWords);
-  return omitUndefined({ ...intent.input, ...topic, vendor, cost, excluding });
+  const groupOrder = intent.input?.groupBy && LOWEST_PATTERN.test(rest) ? "lowest" : undefined;
+  return omitUndefined({ ...intent.input, ...topic, groupOrder, vendor, cost, excluding });
 }
 
 function planComparison({ name, input }, periods, previousCall) {
@@ -54,11 +61,14 @@ function lacksObject({ name, input }, { rest, periods }) {
   return name === "search_entries" && !WHOLE_RECORD_PATTERN.test(rest);
 }
 
-function planCall(question, filters, previousCall) {
+function planCall(record, question, filters, previousCall) {
   const { rest, periods } = filters;
   if (previousCall && periods.length === 0 && ALL_TIME_FOLLOW_UP_PATTERN.test(rest)) {
     return continueCall(previousCall, { period: "all time" });
   }
+  const followUpCall =
+    resolveEarlierEntry(record, rest, previousCall) ?? resolveListRequest(filters, previousCall);
+  if (followUpCall) return followUpCall;
   const intentText = rest.replace(CONTINUATION_LEAD_PATTERN, "");
   const intent = findIntent(intentText);
   if (!intent) return planFragment(question, filters, previousCall);
@@ -66,8 +76,11 @@ function planCall(question, filters, previousCall) {
 
   const call = applyLimit({ name: intent.tool, input: readIntentInput(intent, filters) }, filters);
   const referent = previousCall?.name === "draft_entry" ? undefined : previousCall;
-  const resolvedCall = resolveReference(call, rest, referent);
-  return lacksObject(resolvedCall, filters) ? null : resolvedCall;
+  const resolvedCall =
+    resolveVendorReference(record, call, rest, referent) ?? resolveReference(call, rest, referent);
+  return lacksObject(resolvedCall, filters)
+    ? null
+    : narrowToPurchase(record, resolvedCall, filters);
 }
 
 /**
@@ -77,7 +90,7 @@ function planCall(question, filters, previousCall) {
  */
 export function planCalls(record, question, previousCall) {
   const filters = extractFilters(record, resolveRelativePeriod(record, question, previousCall));
-  const call = planCall(question, filters, previousCall);
+  const call = planCall(record, question, filters, previousCall);
   if (!call) return [];
   if (call.name === "compare_spending") {
     return [planComparison(call, filters.periods, previousCall)];

@@ -1,6 +1,7 @@
 import { MARKED_AMOUNT, NUMBER } from "../language/amounts.js";
 import { foldText } from "../language/normalizeText.js";
 import { findPeriods } from "../language/periods.js";
+import { listVendors } from "../language/vendors.js";
 import { UnclearInputError } from "../UnclearInputError.js";
 import { extractVendors } from "./extractFilters.js";
 import { omitUndefined } from "./followUps.js";
@@ -8,19 +9,32 @@ import { omitUndefined } from "./followUps.js";
 const COMMAND_PATTERN =
   /^(?:(?:please|can you|could you) )*(?:(?:log|record|add(?! up)|save|draft|create|make)\b(?: (?:an?|this|new))*(?: (?:entry|note))?(?: (?:that|for|saying))?|note(?: that|:))[:,]? */i;
 const QUESTION_PATTERN =
-  /\?|^(and |so |ok |hey,? )?(how|what|whats|when|who|which|where|why|is|are|was|were|did(?! (the|an?) )|do|does|has|have|can|should|will|show|list|tell|find|give|total|amount|money|any|last time|compare|entries|everything|all)\b|\b(how much|how many|last \w+ed)\b/;
+  /\?|^(and |so |ok |hey,? )?(hows?|whats?|whens?|whos?|which|wheres?|why|is|are|was|were|did(?! (the|an?) )|do|does|has|have|can|should|will|show|list|tell|find|give|total|amount|money|any|last time|compare|entries|everything|all)\b|\b(how much|how many|last \w+ed)\b/;
+// "Did the gutters today" reports work, but "did the plumber come today" asks about it.
+const DID_QUESTION_PATTERN =
+  /^did (the|an?) \w+.* (come|get|go|cost|charge|ever|need|do|fix|replace|install|say|find|have|pass|happen|break|fail|run|leak|expire|end|increase)\b/;
+const EMBEDDED_QUESTION_PATTERN =
+  /\b(what|when|who|where|why|how)( \w+)? (did|do|does|was|were|is|are|have|has)\b|\b(did|have|has) (i|we|they|anyone|someone)\b/;
+const TAG_QUESTION_PATTERN = /(\b(did|have)nt (i|we)|, right)\W*$/;
 const NOT_DONE_PATTERN =
-  /\b(needs?|want|should|will|going to|plan(ning)? to|have to|never|not|\w+nt (?:been|yet)|havent|didnt|hasnt|quoted?|estimate)\b/;
+  /\b(think|believe|wonder|needs?|want|should|will|going to|plan(ning)? to|have to|never|not|\w+nt (?:been|yet)|havent|didnt|hasnt|quoted?|estimate)\b/;
+const NON_REPORT_PATTERNS = [
+  QUESTION_PATTERN,
+  DID_QUESTION_PATTERN,
+  EMBEDDED_QUESTION_PATTERN,
+  TAG_QUESTION_PATTERN,
+  NOT_DONE_PATTERN,
+];
 const WORK_PATTERN =
   /\b(replaced|fixed|repaired|installed|cleaned|cleared|changed|serviced|inspected|painted|repainted|flushed|sealed|resealed|caulked|recaulked|patched|unclogged|snaked|swapped|tested|tuned|trimmed|mowed|pumped|swept|washed|drained|stained|treated|sprayed|removed|added|upgraded|checked|tightened|winterized|rewired|recharged|refinished|insulated|vacuumed|hired|bought|purchased|ordered|picked up|put in|came out|came by|noticed|did)\b/;
 
 const COST_LEAD = String.raw`(?:(?:and |which |that )?(?:it |they |he |she )?(?:for|costs?(?: me| us)?|costing|was|charged(?: me| us)?|came to|total(?: of| was)?|at)[: ]+(?:about |around )?)?`;
 const MARKED_COST_PATTERN = new RegExp(
-  `\\b${COST_LEAD}(${MARKED_AMOUNT})( total)?|(${MARKED_AMOUNT})`,
+  `\\b${COST_LEAD}(${MARKED_AMOUNT})(?: total)?|(${MARKED_AMOUNT})(?: total)?`,
   "gi",
 );
 const UNMARKED_COST_PATTERN = new RegExp(
-  `(?<=\\b(?:paid|spent) )(${NUMBER})|(?:,|-| for| cost(?: me| us)?| charged(?: me| us)?| was) (${NUMBER})(?=[.!]?\\s*$)| (\\d+\\.\\d\\d)(?=\\s*$)`,
+  `(?<=\\b(?:paid|spent) )(${NUMBER})|(?<=\\b(?:paid|gave) (?:[a-z'’.-]+ ){1,3})(${NUMBER})(?= (?:to|for) )|(?<=\\b(?:cost|charged) (?:me |us )?)(${NUMBER})|(?:,|-| for| cost(?: me| us)?| charged(?: me| us)?| was) (${NUMBER})(?=[.!]?\\s*$)| (\\d+\\.\\d\\d)(?=\\s*$)`,
   "i",
 );
 const NAME = String.raw`[A-Z][\w'’.-]*(?: (?:[A-Z][\w'’.-]*|&))*`;
@@ -34,7 +48,7 @@ function extractMarkedCost(text) {
   const matches = [...text.matchAll(MARKED_COST_PATTERN)];
   const isUnitPrice = /\b(each|apiece|per|an hour)\b/i.test(text);
   if (matches.length !== 1 || isUnitPrice) return { rest: text, hasAmount: matches.length > 0 };
-  const [phrase, ledAmount, , amount] = matches[0];
+  const [phrase, ledAmount, amount] = matches[0];
   return { cost: ledAmount ?? amount, rest: text.replace(phrase, " "), hasAmount: true };
 }
 
@@ -51,13 +65,23 @@ function extractDate(record, text) {
   if (periods.length > 1)
     throw new UnclearInputError("That names more than one date. Which day was it?");
   const date = periods[0]?.phrase;
-  return { date, rest: date ? text.replace(date, " ") : text };
+  if (!date) return { rest: text };
+  // In "yesterday 120", the date separates the cost from the description, as a comma does.
+  const isBeforeCost = /^ \d[\d,.]*\s*$/.test(text.slice(text.indexOf(date) + date.length));
+  return { date, rest: text.replace(date, isBeforeCost ? "," : " ") };
+}
+
+/** "Paid dave to…" names Dave Miller when no other company's name starts with that word. */
+function findVendorByFirstWord(record, text) {
+  const [, word] = /\b(?:paid|hired) (\w+) (?:to|for)\b/.exec(foldText(text)) ?? [];
+  const matches = [...listVendors(record.entries)].filter(([key]) => key.split(" ")[0] === word);
+  return matches.length === 1 ? matches[0][1] : undefined;
 }
 
 function findVendor(record, text) {
   const [knownName] = extractVendors(record.entries, foldText(text)).names;
   const typedName = VENDOR_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
-  return knownName ?? typedName?.replace(/\.$/, "");
+  return knownName ?? findVendorByFirstWord(record, text) ?? typedName?.replace(/\.$/, "");
 }
 
 function tidyDescription(text) {
@@ -101,8 +125,7 @@ export function readStatement(record, message, previousCall) {
   const text = message.replace(COMMAND_PATTERN, "");
   const foldedText = foldText(text);
   const isCommand = text !== message && !/\b(reminder|task)\b/.test(foldedText);
-  if (!isCommand && (QUESTION_PATTERN.test(foldedText) || NOT_DONE_PATTERN.test(foldedText)))
-    return null;
+  if (!isCommand && NON_REPORT_PATTERNS.some((pattern) => pattern.test(foldedText))) return null;
 
   const fields = readFields(record, text);
   const hasPrice = fields.cost && !/\b(over|under|above|below|than|between)\b/.test(foldedText);

@@ -1,12 +1,32 @@
 import { normalizeQuestion } from "../language/normalizeText.js";
 
 const COURTESY_PATTERN =
-  /^(?:[\s,.!]|(?:so|ok|okay|hey|hi|please|(?:can|could) you|(?:tell|remind) me|check|look up|find out|do you know|(?:id|i would) like to know|i (?:want|need) to know)\b)+/;
+  /^(?:[\s,.!]|(?:so|ok|okay|hey|hi|please|roughly|approximately|exactly|(?:can|could) you|(?:tell|remind) me|check|look up|find out|do you know|(?:id|i would) like to know|i (?:want|need) to know)\b)+/;
+
+export const MOVE_IN_PATTERN =
+  /\bsince (?:(?:i|we) (?:first )?)?(?:mov(?:ed|ing) (?:in|here)|(?:bought|buying|got) (?:the|this|our|my) (?:house|home|place))\b/;
 
 const REWRITES = [
   [COURTESY_PATTERN, ""],
+  [MOVE_IN_PATTERN, "all time"],
+  // "She thinks we spent about $5000 last year. Is she right?"
+  [
+    /^.*\b(?:thinks?|says?|claims?|believes?) (?:that )?(?:i|we)(?:ve)? (?:spent|paid) (?:like |about |around |over )?\$[\d,.]+k?([^.?]*)[.?].*$/,
+    "how much did i spend$1",
+  ],
+  // "We never had it swept, did we?"
+  [
+    /^(?:i|we) (?:(?:didnt|havent|never|already) )?(.*?),? (?:(?:did|have)(?:nt)? (?:i|we)|right)\W*$/,
+    "did i $1",
+  ],
   // "What's the damage for 2026?"
   [/\bthe damage\b(?= (for|in|on|so far)\b)/, "the total"],
+  // "When did we get the fridge?", but not "…get the fridge fixed?"
+  [/^(when|what year) did (i|we) get (?!.*\b(new|\w+ed|done|swept|last)\b)/, "$1 did $2 buy "],
+  // "How long have we had the roof?"
+  [/^how (?:long|many years) have (?:i|we) (?:had|owned) /, "how old is "],
+  // "Who did the roof and how much?" The answer about an entry has its company, date and cost.
+  [/^((?:who|when)\b.*?),? and (?:(?:for )?how much|when|(?:by )?whom?)\W*$/, "$1"],
   // "From 2025 on"
   [/\bfrom ((?:\w+ )?\w+) (?:on|onwards?|forward)(?=\W*$)/, "since $1"],
   // "More this year than last?"

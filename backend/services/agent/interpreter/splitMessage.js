@@ -1,11 +1,12 @@
+import { convertSpokenNumbers } from "../language/spokenNumbers.js";
 import { findTopics, listRequiredTerms, listStems, toTerm } from "../language/terms.js";
 import { TOPICS } from "../language/vocabulary.js";
 import { hasPronoun } from "./followUps.js";
+import { FILTER_HINT_PATTERN, removeLeadIn } from "./removeLeadIn.js";
 
 const QUESTION_SEPARATOR =
   /(?<=\?) (?=(?:and |also,? )?(?:how|what|when|who|is|did)\b)|,? (?=and (?:how|what|when|who) (?!about\b)\w+ )/i;
 const PREAMBLE_PATTERN = /^([^?]+)[.!] ((?:how|what|when|who|which|is|did|do|can)\b.*)$/i;
-const FILTER_HINT_PATTERN = /\d|\b(only|just|not|except|ignore|exclude|year|month|week)\b/i;
 
 /** "The furnace is loud. How old is it?" gives "it" its meaning; other remarks are dropped. */
 function extractPreamble(text) {
@@ -26,6 +27,7 @@ function extractPreamble(text) {
 
 /** @returns {{parts: string[], impliedCall?: object}} `impliedCall` stands for an opening remark. */
 export function splitMessage(message) {
-  const { rest, impliedCall } = extractPreamble(message.replace(/\s+/g, " "));
+  const text = removeLeadIn(convertSpokenNumbers(message.replace(/\s+/g, " ").trim()));
+  const { rest, impliedCall } = extractPreamble(text);
   return { parts: rest.split(QUESTION_SEPARATOR), impliedCall };
 }

@@ -16,13 +16,24 @@ const FILLER_WORDS = new Set(
   these they thing things this those time timeline times to total totals unit up upkeep us ve want
   was we went were weve what whats when whens where wheres which who whole whos with wondering work
   worked would you approx ballpark basically even figure guy guys here hmm honestly kindly literally
-  maintain maintaining over really theres thus together both toward towards um yet your`.split(
-    /\s+/,
-  ),
+  maintain maintaining over really theres thus together both toward towards um yet your he him she her else uh
+  darn dang damn stupid freaking heck hell earth anyway anyways lol though thru maybe kinda sorta
+  possibly precisely specifically pretty gimme lemme`.split(/\s+/),
 );
+
+// Both words of these pairs narrow a question: a water bill is not the water heater.
+const COMPOUND_PATTERN =
+  /^((electric|electricity|water|gas|heat|heating|cooling|power|energy|oil|sewer) bills?|(home|house) (inspection|inspected|cleaning|cleaned))$/;
 
 /** @param {string} [extraWords] More words to drop, separated by white space. */
 export function removeFiller(text, extraWords = "") {
   const extras = new Set(splitWords(extraWords));
-  return splitWords(text).filter((word) => !FILLER_WORDS.has(word) && !extras.has(word));
+  const words = splitWords(text);
+  const startsCompound = (index) => COMPOUND_PATTERN.test(`${words[index]} ${words[index + 1]}`);
+  return words.filter(
+    (word, index) =>
+      startsCompound(index) ||
+      startsCompound(index - 1) ||
+      (!FILLER_WORDS.has(word) && !extras.has(word)),
+  );
 }

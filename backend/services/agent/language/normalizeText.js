@@ -3,21 +3,32 @@ import { createSpellingCorrector } from "@homestamp/domain/text/createSpellingCo
 // Only words that no other household word is one edit from: "paving" must not become "paying".
 const correctSpelling = createSpellingCorrector(
   new Set(
-    `appliance appliances average chimney conditioner conditioning diagnoses diagnosis dishwasher
-    electrical electrician expensive february furnace gutters inspected inspection maintenance
-    microwave plumber plumbing receipt receipts refrigerator replace replaced replacement serviced
-    service services spending thermostat warranties warranty yesterday`.split(/\s+/),
+    `altogether appliance appliances average basement bathroom bathrooms biggest cheapest chimney cleaned cleaner
+    cleaning cleared clearing conditioner conditioning contractor contractors december diagnoses
+    diagnosis dishwasher disposal driveway electrical electrician expense expenses expensive faucet faucets february
+    furnace gutter gutters inspected inspection installed installer january kitchen landscaping maintenance microwave
+    november october overdue plumber plumbing receipt receipts refrigerator repaired replace replaced
+    replacement september serviced service services spending termite termites thermostat toilet toilets upcoming
+    warranties warranty yesterday`.split(/\s+/),
   ),
 );
 
 const WORDS_BY_ABBREVIATION = new Map(
   Object.entries({
     hw: "how",
+    hwo: "how",
+    lsat: "last",
+    muhc: "much",
+    thx: "thanks",
+    totl: "total",
+    whn: "when",
+    yeer: "year",
     mcuh: "much",
     mch: "much",
     mos: "months",
     pls: "please",
     plz: "please",
+    r: "are",
     spnd: "spend",
     spned: "spend",
     teh: "the",
@@ -47,6 +58,11 @@ export function normalizeQuestion(text) {
   return foldText(text)
     .replace(/\ba\/c\b/g, "ac")
     .replace(/^((?:when|what year|who)\b.*)\b(?:put (?:in|on|up)|go in|went in)\b/, "$1installed")
+    .replace(
+      /^((?:when|what|who|which)\b.*)\bput ((?:\w+ ){1,4})(?:in|on|up)\W*$/,
+      "$1installed $2",
+    )
+    .replace(/\bshut[ -]off\b(?<=(?:the|my|our|main|water|gas) shut.off)/g, "shutoff")
     .replace(/\btune[ -]up/g, "tuneup")
     .replace(/\b(?:look(?:ed)?|a look) at\b(?! (?:my|the) (?:record|entries|history))/g, "serviced")
     .replace(

@@ -66,6 +66,12 @@ function resolveYearPart(context, partNumber, monthCount, yearText) {
   );
 }
 
+function resolveYearEdge({ today }, edge, monthCount, yearText) {
+  if (monthCount > 12) return null;
+  const firstMonth = edge === "first" ? 1 : 13 - monthCount;
+  return createMonthsSpan(parseYear(yearText, today), firstMonth, monthCount);
+}
+
 function resolveWeekly(context, modifier, firstWeekday, dayCount) {
   const spans = [-2, -1, 0, 1].map((weekOffset) => {
     const from = addDays(context.today, weekOffset * 7 + firstWeekday - getWeekday(context.today));
@@ -121,6 +127,14 @@ export const SPAN_RULES = [
     `(${ORDINALS.join("|")}) (quarter|half)${YEAR_SUFFIX}`,
     (context, ordinal, part, year) =>
       resolveYearPart(context, ORDINALS.indexOf(ordinal) + 1, part === "half" ? 6 : 3, year),
+  ],
+  [
+    `(?:last|final) (quarter|half) (?:of )?(${YEAR}|(?:last|this) year)`,
+    (context, part, year) => resolveYearEdge(context, "last", part === "half" ? 6 : 3, year),
+  ],
+  [
+    `(first|last) (${COUNT}) months of (${YEAR}|(?:last|this) year)`,
+    (context, edge, count, year) => resolveYearEdge(context, edge, parseCount(count), year),
   ],
   [`()(${MONTH}|${SEASON})${YEAR_SUFFIX}`, resolveNamedMonths],
   [`(${MODIFIER}) (${MONTH}|${SEASON})`, resolveNamedMonths],

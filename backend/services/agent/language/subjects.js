@@ -7,6 +7,7 @@ import {
   listGeneralHvacTerms,
   listRequiredTerms,
   listStems,
+  matchNames,
   toTerm,
 } from "./terms.js";
 import { ACTIONS, TOPICS } from "./vocabulary.js";
@@ -94,9 +95,13 @@ export function loosenSubject(subject) {
 
 /** "furnace serviced" becomes "furnace". */
 export function removeActionWords(text) {
-  return splitWords(text)
-    .filter((word) => !listRequiredTerms(listStems(word)).some(isAction))
-    .join(" ");
+  const words = splitWords(text);
+  const actionMatches = matchNames(words.map((word) => listStems(word)[0] ?? word)).filter(
+    ({ concepts }) => concepts.map(toTerm).some(isAction),
+  );
+  const isActionIndex = (index) =>
+    actionMatches.some(({ startIndex, endIndex }) => index >= startIndex && index < endIndex);
+  return words.filter((_, index) => !isActionIndex(index)).join(" ");
 }
 
 /** The active systems that a subject names. */

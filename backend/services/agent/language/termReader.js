@@ -15,6 +15,8 @@ import { ACTIONS, TOPICS } from "./vocabulary.js";
 // Each request loads its own `systems` array, so a reader and its results last for one request.
 const readersBySystems = new WeakMap();
 const TRADES = Object.keys(TOPICS).filter((key) => TOPICS[key].isTrade);
+const NON_CONTRACTOR_PATTERN =
+  /\b(depot|lowe.?s|menards|amazon|costco|walmart|hardware|supply|store|me|myself|self|diy)\b/i;
 const ENTRY_TYPES_BY_TERM = new Map(
   Object.entries(ACTIONS).map(([key, { entryTypes }]) => [toTerm(key), entryTypes]),
 );
@@ -50,6 +52,13 @@ function listContextTerms({ stems, namedKeys }, system, vendor) {
   return system.terms.concat(units.length > 0 ? listTopicTerms(units) : listGeneralHvacTerms());
 }
 
+/** A contractor whose name shows no trade counts as a plumber for a plumbing job. */
+function listImpliedTradeTerms({ vendor: name, type }, vendor, contextTerms) {
+  const isContractor = name && type !== "receipt" && !NON_CONTRACTOR_PATTERN.test(name);
+  if (!isContractor || vendor.kindTerms.length > 0) return [];
+  return TRADES.filter((trade) => contextTerms.includes(toTerm(TOPICS[trade].parent))).map(toTerm);
+}
+
 function listOwnTerms({ stems, namedKeys }) {
   const terms = [...stems];
   for (const key of namedKeys) {
@@ -69,16 +78,19 @@ function createTermReader(systems) {
   const getStems = memoize(listStems);
   const getVendor = memoize(readVendor);
 
-  return memoize(({ description, systemId, vendor: vendorName, type }) => {
-    const vendor = getVendor(vendorName);
+  return memoize((row) => {
+    const { description, systemId, type } = row;
+    const vendor = getVendor(row.vendor);
     // Descriptions share most of their words, and stemming is the costly step.
     const stems = [];
     for (const word of description.split(" ")) stems.push(...getStems(word));
     const words = { stems, namedKeys: listKeys(matchNames(stems)) };
+    const contextTerms = listContextTerms(words, systemsById.get(systemId), vendor);
     const termLists = [
       listOwnTerms(words),
       vendor.terms,
-      listContextTerms(words, systemsById.get(systemId), vendor),
+      contextTerms,
+      listImpliedTradeTerms(row, vendor, contextTerms),
     ];
     return {
       description,

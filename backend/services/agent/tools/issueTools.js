@@ -11,6 +11,7 @@ import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js"
 import { matchesSubject, parseSubject } from "../language/subjects.js";
 import { listStems } from "../language/terms.js";
 import { createGuideLink } from "./links.js";
+import { addRelatedEntry } from "./selectEntries.js";
 import { formatList, formatPriceRange, joinWords } from "./wording.js";
 
 const GUIDE_COUNT = 3;
@@ -19,7 +20,7 @@ const MAX_QUERY_WORD_COUNT = 12;
 const REQUEST_WORDS = `guide guides steps step instructions diy myself fix fixing repair repairing
   replace change clean stop rid deal handle should why keeps keep wont not help cost costs price
   fair typical typically usually and or if best way reset relight patch tighten adjust seal remove
-  prevent troubleshoot install`;
+  prevent troubleshoot install walk through easiest ideas tips advice changing replacing cleaning`;
 
 function describePrice(issue, home) {
   const { priceLowCents, priceHighCents } = estimateLocalPrice(issue, home.state);
@@ -44,7 +45,11 @@ export const listDiagnosesTool = {
       .filter((diagnosis) => !subject || matchesSubject(readTerms(diagnosis), subject));
 
     const scope = joinWords(subject && `for ${subject.label}`, describePeriod(period));
-    if (diagnoses.length === 0) return { text: `${joinWords("I found no diagnoses", scope)}.` };
+    if (diagnoses.length === 0) {
+      return addRelatedEntry(record, input, {
+        text: `${joinWords("I found no diagnoses", scope)}.`,
+      });
+    }
     const heading = joinWords(
       `You have ${formatCount(diagnoses.length, "diagnosis", "diagnoses")}`,
       scope,

@@ -6,6 +6,7 @@ import { findSystems, matchesSubject, removeActions } from "../language/subjects
 import { describeOneEntry } from "./entryTools.js";
 import { createSystemLink, createTaskLink } from "./links.js";
 import { describeNoEntries, FILTER_PARAMETERS, selectEntries } from "./selectEntries.js";
+import { omitBlankDuplicates } from "./selectSystems.js";
 import { joinWords } from "./wording.js";
 
 /** A task can be ticked off without an entry. */
@@ -22,7 +23,9 @@ function findLastDoneTask(record, input, { subject, period }) {
 function describeInstallYear(record, input, { subject }) {
   const isOnlySubject = subject?.alternatives.length === 1 && Object.keys(input).length === 1;
   if (!isOnlySubject || !findReplacedTopic(subject.alternatives[0].terms)) return undefined;
-  const [system, ...others] = findSystems(record.systems, removeActions(subject));
+  const [system, ...others] = omitBlankDuplicates(
+    findSystems(record.systems, removeActions(subject)),
+  );
   if (!system?.installYear || others.length > 0) return undefined;
   const text = `${system.label}: installed in ${system.installYear}. No entry records the job.`;
   return { text, links: [createSystemLink(system)] };

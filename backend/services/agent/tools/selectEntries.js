@@ -7,7 +7,7 @@ import { matchesSubject, parseSubject, loosenSubject } from "../language/subject
 import { createVendorPattern, getVendorKey, listVendors } from "../language/vendors.js";
 import { UnclearInputError } from "../UnclearInputError.js";
 import { createEntryLinks } from "./links.js";
-import { joinWords } from "./wording.js";
+import { describeEntry, joinWords } from "./wording.js";
 
 const ENTRY_TYPES = {
   repair: { label: "repairs", types: ["repair", "pro_job"] },
@@ -148,4 +148,14 @@ export function describeNoEntries(record, selection) {
   if (related.length === 0) return { text };
   const links = createEntryLinks(related.slice(0, RELATED_ENTRY_COUNT));
   return { text: `${text} These come closest.`, links };
+}
+
+/** Adds to `result` the latest entry about `filters.subject`, which may hold the answer. */
+export function addRelatedEntry(record, filters, result) {
+  const [entry] = filters.subject ? selectEntries(record, filters).entries : [];
+  if (!entry) return result;
+  return {
+    text: `${result.text} A related entry is ${describeEntry(entry)}.`,
+    links: [...(result.links ?? []), ...createEntryLinks([entry])],
+  };
 }

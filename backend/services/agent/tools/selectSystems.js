@@ -1,29 +1,38 @@
 import { findSystems, parseSubject } from "../language/subjects.js";
-import { createEntryLinks, createSystemLink } from "./links.js";
-import { selectEntries } from "./selectEntries.js";
-import { describeEntry, formatList } from "./wording.js";
+import { createSystemLink } from "./links.js";
+import { addRelatedEntry } from "./selectEntries.js";
+import { formatList } from "./wording.js";
+
+const SINGLE_UNIT_KINDS = ["roof", "hvac", "water_heater"];
 
 /** Points to an entry that may hold the answer, such as "Installed new dishwasher". */
 export function addInstallEntry(record, subject, result) {
-  const [entry] = selectEntries(record, { subject: `new ${subject}` }).entries;
-  if (!entry) return result;
-  return {
-    text: `${result.text} A related entry is ${describeEntry(entry)}.`,
-    links: [...(result.links ?? []), ...createEntryLinks([entry])],
-  };
+  return addRelatedEntry(record, { subject: `new ${subject}` }, result);
+}
+
+/** A new home starts with one blank system of each kind, which one that the owner adds supersedes. */
+export function omitBlankDuplicates(systems) {
+  const isBlank = (system) => !system.installYear && !system.warrantyEndsOn && !system.brand;
+  const filledKinds = new Set(systems.filter((system) => !isBlank(system)).map(({ kind }) => kind));
+  const isSuperseded = ({ kind }) => SINGLE_UNIT_KINDS.includes(kind) && filledKinds.has(kind);
+  return systems.filter((system) => !isBlank(system) || !isSuperseded(system));
 }
 
 /** The active systems that `subject` names, or all of them. With none, `emptyResult` says so. */
 export function selectSystems(record, subject) {
   if (!subject) {
-    const systems = record.systems.filter((system) => !system.isArchived);
+    const systems = omitBlankDuplicates(record.systems.filter((system) => !system.isArchived));
     return { systems, emptyResult: systems.length === 0 && { text: "You have no systems yet." } };
   }
   const parsedSubject = parseSubject(subject);
-  const systems = findSystems(record.systems, parsedSubject);
+  const systems = omitBlankDuplicates(findSystems(record.systems, parsedSubject));
   if (systems.length > 0) return { systems };
   const text = `I found no system or appliance for ${parsedSubject.label} in your record.`;
-  return { systems, emptyResult: addInstallEntry(record, subject, { text }) };
+  const result = addInstallEntry(record, subject, { text });
+  return {
+    systems,
+    emptyResult: result.links ? result : addRelatedEntry(record, { subject }, result),
+  };
 }
 
 /** One sentence for a single system, or a list for several. */

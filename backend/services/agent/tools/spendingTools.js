@@ -50,6 +50,7 @@ export const totalSpendingTool = {
   parameters: {
     ...FILTER_PARAMETERS,
     groupBy: { type: "string", enum: Object.keys(GROUP_READERS) },
+    groupOrder: { type: "string", enum: ["highest", "lowest"] },
   },
   run(record, input) {
     const spending = selectSpending(record, input);
@@ -58,7 +59,9 @@ export const totalSpendingTool = {
     if (!input.groupBy) return { text: describeTotal(spending), links };
 
     const groups = groupSpending(record, spending.paidEntries, input.groupBy);
-    const heading = `Your spending ${describeScope(spending)} by ${input.groupBy}, highest first:`;
+    const { groupOrder = "highest" } = input;
+    if (groupOrder === "lowest") groups.reverse();
+    const heading = `Your spending ${describeScope(spending)} by ${input.groupBy}, ${groupOrder} first:`;
     const text = formatList(
       heading,
       groups,

@@ -3,6 +3,8 @@
 import { MONEY_PATTERN, VENDOR_WORDS } from "./sharedWords.js";
 
 const VENDOR = "compan(y|ies)|contractors?|vendors?|stores?|business(es)?|pros?";
+const EVENTS =
+  "times|entries|records|repairs|fixes|jobs|visits|calls|things|items|projects|receipts|notes|inspections|services|cleanings|tuneups|treatments|expenses|purchases";
 const AVERAGE_PATTERNS = [
   /\b(average|avg|typical(ly)?|usually)\b/,
   /\b(spend|cost).* (a|per) (month|year)\b/,
@@ -10,7 +12,7 @@ const AVERAGE_PATTERNS = [
 const AVERAGE_WORDS = "average avg typical typically usually per each";
 const RANK_WORDS =
   "single most least more expensive costly costliest priciest biggest largest highest top";
-const GROUP_WORDS = `${RANK_WORDS} break broken breakdown down split each every per`;
+const GROUP_WORDS = `${RANK_WORDS} cheapest lowest break broken breakdown down split each every per`;
 
 function defineAverage({ per, words = "", ...intent }) {
   const allWords = `${AVERAGE_WORDS} ${words}`;
@@ -28,9 +30,11 @@ function defineGrouping({ groupBy, noun = groupBy, words = groupBy, ...intent })
     tool: "total_spending",
     input: { groupBy },
     anyOf: [
-      new RegExp(`\\b(by|per|each|every|which|what|top|expensive|biggest|costliest) (${noun})\\b`),
+      new RegExp(
+        `\\b(by|per|each|every|which|what|top|expensive|biggest|costliest|cheapest) (${noun})\\b`,
+      ),
     ],
-    also: new RegExp(`${MONEY_PATTERN.source}|break|expensive|total`),
+    also: new RegExp(`${MONEY_PATTERN.source}|break|expensive|cheapest|total`),
     words: `${GROUP_WORDS} ${words}`,
     ...intent,
   };
@@ -59,6 +63,11 @@ export const ENTRY_INTENTS = [
     words: "year yearly annual annually",
   }),
   defineAverage({ example: "what does a repair usually cost", per: "entry" }),
+  defineAverage({
+    example: "how much do they charge",
+    per: "entry",
+    anyOf: [/^(how much|what) (do|does) (?!i |we ).*\bcharge\b/],
+  }),
   defineGrouping({ example: "which year did i spend the most", groupBy: "year" }),
   defineGrouping({ example: "show my spending by month", groupBy: "month" }),
   defineGrouping({
@@ -91,6 +100,13 @@ export const ENTRY_INTENTS = [
     words: GROUP_WORDS,
   },
   {
+    example: "has the tuneup gone up in price",
+    tool: "search_entries",
+    anyOf: [/\b((go|goes|gone|went|going) (up|down)|(get|got|gotten) (cheaper|more expensive))\b/],
+    noneOf: [/\b(than|or|vs|versus|compared?|spen[dt]|spending)\b/],
+    words: "down cheaper more expensive prices",
+  },
+  {
     example: "did i spend more on the roof or the furnace",
     tool: "compare_spending",
     anyOf: [
@@ -115,6 +131,13 @@ export const ENTRY_INTENTS = [
     words: "cheapest smallest lowest",
   }),
   {
+    // One entry can hold several items, so the entries are listed and not counted.
+    example: "how many filters did i buy",
+    tool: "search_entries",
+    anyOf: [/\bhow many\b/],
+    noneOf: [new RegExp(`\\b(${EVENTS}|dollars|days|weeks|months|years|different|${VENDOR})\\b`)],
+  },
+  {
     example: "how many repairs have i logged",
     tool: "count_entries",
     anyOf: [/\b(how many|number of|count|how often)\b/],
@@ -126,7 +149,8 @@ export const ENTRY_INTENTS = [
     tool: "list_vendors",
     anyOf: [
       new RegExp(`\\b(who[sm]?|${VENDOR})\\b(?! job)`),
-      /^(which|what) (plumber|electrician|roofer)|^where did (i|we) (buy|get)/,
+      /^(which|what) (plumber|electrician|roofer|painter|landscaper|exterminator)/,
+      /^where did (i|we) (buy|get|order)|\bname of\b|\b\w+s name\b/,
     ],
     noneOf: [/\b(how much|total)\b/],
     words: `${VENDOR_WORDS} whom last latest recent recently most different handled handles usual`,
@@ -166,7 +190,8 @@ export const ENTRY_INTENTS = [
       /\b(show|list|find|search|history|entries|records|receipts|logged)\b/,
       /\b(any|anything|everything|happened|done|did|about)\b/,
       /^(what|which) .*\b(have|were|was|got)\b/,
+      /^where(s| is| are)\b|^what (colou?r|size|kind|type)\b/,
     ],
-    words: "search recent recently lately look",
+    words: "search recent recently lately look located color colour size kind type",
   },
 ];

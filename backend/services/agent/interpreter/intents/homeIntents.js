@@ -11,16 +11,24 @@ export const HOME_INTENTS = [
   {
     example: "how can i raise my score",
     tool: "get_score_advice",
-    anyOf: [/\b(score|streak|todays win)\b/, /\b(more|earn|get|gain) points\b/],
+    anyOf: [
+      /\b(score|streak|todays win)\b/,
+      /\b(more|earn|get|gain) points\b/,
+      /^how(s| is) (my|the|our) (house|home) doing\b/,
+    ],
     words: `score streak rating current raise raising improve improving boost boosting increase
       increases better higher high bump move bring points point earn gain gains more most biggest low
       lower why not should need best way ways fast fastest quickest easiest tips advice help right
-      long days win good doing and next explain calculated holding keeping stand standing`,
+      hows long days win good doing and next explain calculated holding keeping stand standing`,
   },
   {
     example: "what was my last diagnosis",
     tool: "list_diagnoses",
-    anyOf: [/\bdiagnos(is|es|ed)\b/, /\b(app|you) (say|said|think|thought) (was|is) wrong\b/],
+    anyOf: [
+      /\bdiagnos(is|es|ed)\b/,
+      /\b(app|you) (say|said|think|thought) (was|is) wrong\b/,
+      /^what (was|went) wrong\b/,
+    ],
     noneOf: [/\b(free|left|remaining|credits?)\b/],
     words: `diagnosis diagnoses diagnosed last latest past previous earlier recent recently most
       problem problems issue issues result results run ran wrong said think thought app`,
@@ -32,7 +40,7 @@ export const HOME_INTENTS = [
     noneOf: [PAST_SPENDING_PATTERN],
     words: `${SYSTEM_WORDS} warranty warranties guarantee covered coverage under expire expires
       expired expiring expiration end ends ending ended run runs running soon next first long longer
-      left active valid good until through status last lasts`,
+      left active valid good until through status last lasts days months remaining`,
   },
   {
     example: "what is the model number of the fridge",
@@ -47,6 +55,8 @@ export const HOME_INTENTS = [
       /\bhow (to|(do|can|should|would|does) (i|you|we|one))\b/,
       /\b(guides?|instructions|diy)\b/,
       /\bwhat (should|do|can) (i|we) do (about|if|when|with)\b/,
+      /.{10} (what (should|do|can) (i|we) do|what now|any (ideas|tips|advice)|help)\W*$/,
+      /\b(walk me through|steps (to|for)|(best|easiest) way to|help me (fix|repair|unclog))\b/,
       /^(why|can i (fix|repair|replace))\b/,
       /\bcost to (fix|repair|unclog)\b/,
     ],

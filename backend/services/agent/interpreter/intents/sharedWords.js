@@ -1,5 +1,5 @@
 export const MONEY_PATTERN =
-  /\b(spen[dt]|spending|pa(y|id|ying)|costs?|costing|charged?|expenses?|bills?|invested|sunk|shelled|money|price|tally|outlay|forked|set (me|us) back)\b/;
+  /\b(spen[dt]|spending|pa(y|id|ying)|costs?|costing|charged?|expenses?|bills?|invested|sunk|shell(ed)?|fork|(run|ran) (me|us)|money|price|tally|outlay|forked|set (me|us) back)\b/;
 export const PAST_SPENDING_PATTERN =
   /\b(spen[dt]|spending|pa(y|id)|charged?|expenses?)\b|\b(did|has|have)\b.*\bcost\b/;
 
@@ -8,10 +8,11 @@ export const ENTRY_WORDS = `spend spent spending pay paid paying payment payment
   charge charged charges expense expenses bill bills billed price buy bought purchase purchased
   purchases add added visit visits project projects transaction transactions activity crew folks
   people man tech technician use used hire hired call called problem problems issue issues trouble
-  needed place`;
+  needed place invoice invoices invoiced fee fees tab expenditure expenditures outlays callout
+  callouts appointment appointments trip trips occasions instances`;
 
 /** Verbs that are filler only beside an amount: "put into the house", but not "put on the roof". */
-export const AMOUNT_WORDS = `invested invest put sunk shelled run ran set adds end ended owned cash
+export const AMOUNT_WORDS = `invested invest put sunk shell shelled fork poured thrown threw run ran set adds end ended owned cash
   tally outlay dropped drop forked wasted blown blew take took keep keeping`;
 
 export const VENDOR_WORDS = `company companies contractor contractors vendor vendors store stores

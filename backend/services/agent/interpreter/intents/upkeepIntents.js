@@ -29,18 +29,26 @@ export const UPKEEP_INTENTS = [
     example: "when will the roof need replacing",
     tool: "forecast_replacements",
     anyOf: [
-      /\b(replac\w+|new (?!entr))/,
-      /\b(budget|save|saving|set(ting)? aside|forecasts?|big (expenses|costs))\b/,
+      /\b(replac\w+|redo(ne)?\b|new (?!entr))/,
+      /\b(budget(ing)?|save|saving|set(ting)? aside|forecasts?|big (expenses|costs))\b/,
       /\b(lifespan|life|left|longer|wear out|give out|die|fail|last legs)\b/,
       /\b(will|should|does|to) .*\blast\b/,
     ],
-    also: /\b(will|would|should|does|needs?|due|next|soon|(time|going|have|cost) to|upcoming|coming|forecasts?|expect\w*|lifespan|life|left|longer|budget|last legs)\b/,
+    also: /^how much (is a|for a|to)\b|\b(will|would|should|does|needs?|due|next|soon|(time|going|have|cost) to|upcoming|coming|forecasts?|expect\w*|lifespan|life|left|longer|budget(ing)?|last legs)\b/,
     noneOf: [/\b(did|spent|paid|was|were)\b/, /\b(has|have) (?!to).*\bcost\b/],
-    words: `${SYSTEM_WORDS} replace replaced replacing replacement replacements need needs due next
+    words: `${SYSTEM_WORDS} redo redone replace replaced replacing replacement replacements need needs due next
       soon first upcoming coming forecast forecasts expect expected expectancy lifespan life left
       longer long last budget budgeting save saving set setting aside wear die fail cost costs big
       expenses plan planning likely remaining before until end useful repairs future might per each
       month monthly ought more legs near nearing close almost probably estimate estimated ready`,
+  },
+  {
+    example: "how many tasks do i have",
+    tool: "list_due_tasks",
+    input: { status: "all" },
+    anyOf: [/\b(how many|all( of)?( my| the)?|list( my| the)?) (tasks|chores|reminders)\b/],
+    noneOf: [/\b(due|upcoming|coming|next|did|done|completed?|finished)\b/],
+    words: "tasks chores reminders scheduled",
   },
   {
     example: "whats due next",
