@@ -17,8 +17,11 @@ function createAppProject(platform) {
     roots: ["<rootDir>/src", "<rootDir>/tests"],
     testMatch: ["<rootDir>/tests/app/**/*.test.js"],
     resolver: "react-native-worklets/jest/resolver",
-    // The package has only an `import` export, which Jest's CommonJS resolution does not read.
     moduleNameMapper: {
+      // Metro uses the source. The CommonJS build's gesture callbacks do not compile to worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+      // The package has only an `import` export, which Jest's CommonJS resolution does not read.
       "^canonicalize$": "<rootDir>/node_modules/canonicalize/lib/canonicalize.js",
     },
     setupFiles: ["react-native-gesture-handler/jestSetup"],

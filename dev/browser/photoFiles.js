@@ -21,6 +21,6 @@ export const photoFiles = {
   },
   getUri: (relativePath) => localStorage.getItem(relativePath),
   exists: (relativePath) => localStorage.getItem(relativePath) !== null,
-  getUploadPart: (relativePath) => fetchBlob(localStorage.getItem(relativePath)),
+  getUploadPart: fetchBlob,
   remove: async (relativePath) => localStorage.removeItem(relativePath),
 };

@@ -4,7 +4,7 @@ import { getErrorMessage } from "../utils/errors";
 
 /**
  * Wraps an RTK Query mutation hook: `run(argument, dialog)` asks first, and then shows
- * `dialog.doneMessage` or the cause of the failure. It resolves to whether the mutation succeeded.
+ * any `dialog.doneMessage` or the cause of the failure. It resolves to whether it succeeded.
  */
 export function useConfirmedMutation(useMutation) {
   const confirm = useConfirm();
@@ -14,7 +14,8 @@ export function useConfirmedMutation(useMutation) {
   async function run(argument, { doneMessage, ...dialog }) {
     if (!(await confirm(dialog))) return false;
     const { error } = await mutate(argument);
-    showToast(error ? getErrorMessage(error) : doneMessage);
+    const message = error ? getErrorMessage(error) : doneMessage;
+    if (message) showToast(message);
     return !error;
   }
 

@@ -1,14 +1,14 @@
-import { useEffect, useState } from "react";
+import { useSyncExternalStore } from "react";
 import { Keyboard } from "react-native";
 
+function subscribe(onChange) {
+  const subscriptions = [
+    Keyboard.addListener("keyboardDidShow", onChange),
+    Keyboard.addListener("keyboardDidHide", onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
 export function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener("keyboardDidShow", () => setIsVisible(true)),
-      Keyboard.addListener("keyboardDidHide", () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
+  return useSyncExternalStore(subscribe, () => Keyboard.isVisible());
 }

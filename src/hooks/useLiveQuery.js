@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
 
+import { usePullToRefresh } from "./usePullToRefresh";
 import { useRefetchOnScreenFocus } from "./useRefetchOnScreenFocus";
 
 const POLLING_INTERVAL_MS = 10_000;
@@ -12,7 +12,7 @@ const POLLING_INTERVAL_MS = 10_000;
  */
 export function useLiveQuery(useQuery, queryArgument, intervalMs = POLLING_INTERVAL_MS) {
   const isFocused = useIsFocused();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+
   const query = useQuery(queryArgument, {
     pollingInterval: isFocused ? intervalMs : 0,
     skipPollingIfUnfocused: true,
@@ -21,11 +21,5 @@ export function useLiveQuery(useQuery, queryArgument, intervalMs = POLLING_INTER
 
   useRefetchOnScreenFocus(query);
 
-  async function onRefresh() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
-  return { ...query, refreshProps: { isRefreshing, onRefresh } };
+  return { ...query, refreshProps: usePullToRefresh(query.refetch) };
 }

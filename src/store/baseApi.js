@@ -19,3 +19,16 @@ export const baseApi = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+/** The `infiniteQueryOptions` of an operation that returns `{items, nextCursor}`. */
+export const CURSOR_PAGINATION = {
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+};
+
+/** The request that posts `photo`, as PhotoField holds it, to `url` as the multipart field `file`. */
+export async function createPhotoRequest({ photoFiles }, { url, photo, timeout }) {
+  const data = new FormData();
+  data.append("file", await photoFiles.getUploadPart(photo.uri));
+  return { url, method: "post", data, headers: { "Content-Type": "multipart/form-data" }, timeout };
+}

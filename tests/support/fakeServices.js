@@ -17,7 +17,7 @@ function createFakePhotoFiles() {
     },
     exists: (relativePath) => paths.has(relativePath),
     getUri: (relativePath) => `file:///documents/${relativePath}`,
-    getUploadPart: async (relativePath) => relativePath,
+    getUploadPart: async (uri) => uri,
     remove: async (relativePath) => paths.delete(relativePath),
   };
 }

@@ -37,7 +37,8 @@ function createMemoryPhotoFiles() {
       return `photos/${photoId}.jpg`;
     },
     exists: (path) => documents.has(path),
-    getUploadPart: async (path) => new File([documents.get(path)], path, { type: "image/jpeg" }),
+    getUri: (path) => path,
+    getUploadPart: async (uri) => new File([documents.get(uri)], uri, { type: "image/jpeg" }),
     remove: async (path) => documents.delete(path),
   };
 }

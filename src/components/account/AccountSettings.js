@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { selectUser } from "../../store/session/sessionSlice";
 import { selectAppearance } from "../../store/settings/settingsSlice";
-import { Button, ListCard, SectionHeader } from "../common";
-import { RouteRow } from "./RouteRow";
+import { Button, ListCard, RouteRow, SectionHeader } from "../common";
 import { SignOutButton } from "./SignOutButton";
 
 /** The settings that owners and pros share. `children` are further rows of the App section. */

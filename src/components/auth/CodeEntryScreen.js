@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { LinkRow } from "../common";
+import { FormIntro, FormScreen, LinkRow } from "../common";
 import { CodeField } from "./AuthFields";
-import { FormIntro } from "./FormIntro";
-import { FormScreen } from "./FormScreen";
 import { useSendCode } from "./useSendCode";
 
 /** Asks for the code that was mailed to `email`. `children` are further fields of `form`. */

@@ -4,8 +4,7 @@ import { useSelector } from "react-redux";
 import { selectHomes } from "../../store/record/recordSelectors";
 import { selectUser } from "../../store/session/sessionSlice";
 import { formatDate, splitAddress } from "../../utils/format";
-import { RouteRow } from "../account/RouteRow";
-import { Banner, ListCard, ListRow } from "../common";
+import { Banner, ListCard, ListRow, RouteRow } from "../common";
 import { isTransferLive, useTransfers } from "./useTransfers";
 
 export function TransferRow({ transfer }) {

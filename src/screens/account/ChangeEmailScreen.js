@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { EmailField } from "../../components/auth/AuthFields";
-import { FormIntro } from "../../components/auth/FormIntro";
-import { FormScreen } from "../../components/auth/FormScreen";
+import { FormIntro, FormScreen } from "../../components/common";
 import { useApiForm } from "../../hooks/useApiForm";
 import { useChangeEmailMutation } from "../../store/auth/authApi";
 import { selectUser, userUpdated } from "../../store/session/sessionSlice";

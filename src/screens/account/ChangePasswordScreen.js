@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { NewPasswordField } from "../../components/auth/AuthFields";
-import { FormIntro } from "../../components/auth/FormIntro";
-import { FormScreen } from "../../components/auth/FormScreen";
+import { FormIntro, FormScreen } from "../../components/common";
 import { useToast } from "../../context/ToastContext";
 import { useApiForm } from "../../hooks/useApiForm";
 import { useChangePasswordMutation } from "../../store/auth/authApi";

@@ -1,9 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
-import { RouteRow } from "../../components/account/RouteRow";
-import { FormIntro } from "../../components/auth/FormIntro";
-import { FormScreen } from "../../components/auth/FormScreen";
-import { Banner, ListCard } from "../../components/common";
+import { Banner, FormIntro, FormScreen, ListCard, RouteRow } from "../../components/common";
 import { useToast } from "../../context/ToastContext";
 import { useApiForm } from "../../hooks/useApiForm";
 import { useDeleteAccountMutation } from "../../store/auth/authApi";

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmailField } from "../../components/auth/AuthFields";
-import { FormIntro } from "../../components/auth/FormIntro";
-import { FormScreen } from "../../components/auth/FormScreen";
+import { FormIntro, FormScreen } from "../../components/common";
 import { useApiForm } from "../../hooks/useApiForm";
 import { useRequestCodeMutation } from "../../store/auth/authApi";
 

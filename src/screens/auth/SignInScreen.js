@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { EmailField } from "../../components/auth/AuthFields";
-import { FormIntro } from "../../components/auth/FormIntro";
-import { FormScreen } from "../../components/auth/FormScreen";
-import { Button, LinkRow, PasswordField } from "../../components/common";
+import { Button, FormIntro, FormScreen, LinkRow, PasswordField } from "../../components/common";
 import { useApiForm } from "../../hooks/useApiForm";
 import { useSignInMutation } from "../../store/auth/authApi";
 import { selectExpiredEmail } from "../../store/session/sessionSlice";

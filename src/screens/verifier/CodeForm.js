@@ -6,8 +6,7 @@ import {
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { FormIntro } from "../../components/auth/FormIntro";
-import { Button, Screen, TextField } from "../../components/common";
+import { Button, FormIntro, Screen, TextField } from "../../components/common";
 
 /** @param {string} props.unknownCode a code that the server did not find, or "" */
 export function CodeForm({ unknownCode, onSubmit }) {

@@ -1,8 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Badge, Row, Text, Touchable } from "../../components/common";
-import { RecordPhoto } from "../../components/photos/RecordPhoto";
+import { Badge, Row, Text } from "../../components/common";
+import { PhotoLink } from "../../components/photos/PhotoLink";
 import { radii, spacing } from "../../styles/tokens";
 import { ENTRY_ICONS, getEntryTone } from "../../utils/entries";
 import { formatDate, formatMoney, joinDetails } from "../../utils/format";
@@ -10,19 +9,18 @@ import { SharedItem } from "./SharedItem";
 
 function SharedPhotos({ photos, code }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const photoIds = photos.filter(({ isDamaged }) => !isDamaged).map(({ id }) => id);
   const paths = photoIds.map((id) => `/verify/${code}/photos/${id}`);
   return (
     <Row wrap gap={spacing.sm}>
       {photoIds.map((photoId, index) => (
-        <Touchable
+        <PhotoLink
           key={photoId}
-          aria-label={t("photos.open", { number: index + 1 })}
-          onPress={() => navigation.navigate("PhotoViewer", { photoIds, paths, index })}
-        >
-          <RecordPhoto photoId={photoId} path={paths[index]} style={styles.photo} />
-        </Touchable>
+          photoIds={photoIds}
+          index={index}
+          paths={paths}
+          style={styles.photo}
+        />
       ))}
       {photoIds.length < photos.length && (
         <Badge tone="error" icon="image-off-outline" label={t("verify.entries.damagedPhoto")} />

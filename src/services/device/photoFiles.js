@@ -18,10 +18,8 @@ export const photoFiles = {
 
   exists: (relativePath) => getFile(relativePath).exists,
 
-  async getUploadPart(relativePath) {
-    const { uri, name } = getFile(relativePath);
-    return { uri, name, type: "image/jpeg" };
-  },
+  /** Resolves to a value for `FormData.append`, from the URI of any local JPEG. */
+  getUploadPart: async (uri) => ({ uri, name: "photo.jpg", type: "image/jpeg" }),
 
   async remove(relativePath) {
     const file = getFile(relativePath);

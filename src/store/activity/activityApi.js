@@ -1,10 +1,10 @@
-import { baseApi } from "../baseApi";
+import { baseApi, CURSOR_PAGINATION } from "../baseApi";
 
 const activityApi = baseApi.enhanceEndpoints({ addTagTypes: ["ActivitySummary"] }).injectEndpoints({
   endpoints: (build) => ({
     listActivities: build.infiniteQuery({
       query: ({ pageParam: cursor }) => ({ url: "/activities", params: { cursor } }),
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       keepUnusedDataFor: 0,
     }),
     getActivitySummary: build.query({

@@ -1,4 +1,4 @@
-import { baseApi } from "../baseApi";
+import { baseApi, CURSOR_PAGINATION } from "../baseApi";
 
 const MESSAGES_URL = "/agent/messages";
 // The server gives a model 25 s.
@@ -11,7 +11,7 @@ export const agentApi = baseApi.enhanceEndpoints({ addTagTypes: ["AgentChat"] })
         url: MESSAGES_URL,
         params: { homeId, cursor },
       }),
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       providesTags: ["AgentChat"],
     }),
     createAgentMessage: build.mutation({

@@ -1,5 +1,5 @@
 import { serializeError } from "../../services/api/client";
-import { baseApi } from "../baseApi";
+import { baseApi, CURSOR_PAGINATION } from "../baseApi";
 import { uploadPhoto } from "../record/uploadPhoto";
 import { userRefreshRequested } from "../session/sessionSlice";
 
@@ -41,10 +41,7 @@ const diagnosisApi = baseApi
           url: "/diagnoses",
           params: { homeId, cursor },
         }),
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: (page) => page.nextCursor,
-        },
+        infiniteQueryOptions: CURSOR_PAGINATION,
         providesTags: ["DiagnosisList"],
       }),
       getDiagnosis: build.query({

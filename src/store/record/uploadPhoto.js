@@ -5,15 +5,9 @@ import { selectCurrentHomeId } from "./recordSelectors";
  * @param {{id: string, uri: string}} photo A resized JPEG, as PhotoField holds it.
  */
 export function uploadPhoto(photo) {
-  return async (_dispatch, getState, { api, services: { createId, photoFiles } }) => {
+  return async (_dispatch, getState, { api, services }) => {
     const homeId = selectCurrentHomeId(getState());
-    // The copy gets its own name because the sync queue may hold a file for the same photo.
-    const path = await photoFiles.save(photo.uri, createId());
-    try {
-      const file = await photoFiles.getUploadPart(path);
-      return await api.photos.upload({ id: photo.id, homeId, file });
-    } finally {
-      await photoFiles.remove(path);
-    }
+    const file = await services.photoFiles.getUploadPart(photo.uri);
+    return api.photos.upload({ id: photo.id, homeId, file });
   };
 }

@@ -1,9 +1,8 @@
 import { serializeError } from "../../services/api/client";
-import { baseApi } from "../baseApi";
+import { baseApi, createPhotoRequest, CURSOR_PAGINATION } from "../baseApi";
 import { uploadPhoto } from "../record/uploadPhoto";
 
 const INVOICE_TIMEOUT_MS = 90_000;
-const PAGED_BY_CURSOR = { initialPageParam: null, getNextPageParam: (page) => page.nextCursor };
 
 // Also after a refusal, which means that the other side changed the request first.
 const WRITE_OPTIONS = { invalidatesTags: ["Request"] };
@@ -20,21 +19,9 @@ async function uploadAndSend({ photos, ...fields }, { dispatch }, _options, send
   return sendRequest({ url: "/requests", method: "post", data });
 }
 
-async function uploadInvoice(requestId, photo, { createId, photoFiles }, sendRequest) {
-  const path = await photoFiles.save(photo.uri, createId());
-  try {
-    const data = new FormData();
-    data.append("file", await photoFiles.getUploadPart(path));
-    return await sendRequest({
-      url: `/requests/${requestId}/invoice`,
-      method: "post",
-      data,
-      headers: { "Content-Type": "multipart/form-data" },
-      timeout: INVOICE_TIMEOUT_MS,
-    });
-  } finally {
-    await photoFiles.remove(path);
-  }
+async function uploadInvoice(requestId, photo, services, sendRequest) {
+  const upload = { url: `/requests/${requestId}/invoice`, photo, timeout: INVOICE_TIMEOUT_MS };
+  return sendRequest(await createPhotoRequest(services, upload));
 }
 
 async function uploadAndComplete({ id, invoice, ...fields }, { extra }, _options, sendRequest) {
@@ -56,7 +43,7 @@ const requestsApi = baseApi.enhanceEndpoints({ addTagTypes: ["Request"] }).injec
         url: "/requests",
         params: { homeId, cursor },
       }),
-      infiniteQueryOptions: PAGED_BY_CURSOR,
+      infiniteQueryOptions: CURSOR_PAGINATION,
       providesTags: ["Request"],
     }),
     listProRequests: build.infiniteQuery({
@@ -64,7 +51,7 @@ const requestsApi = baseApi.enhanceEndpoints({ addTagTypes: ["Request"] }).injec
         url: "/pro/requests",
         params: { group, cursor },
       }),
-      infiniteQueryOptions: PAGED_BY_CURSOR,
+      infiniteQueryOptions: CURSOR_PAGINATION,
       providesTags: ["Request"],
     }),
     getRequest: build.query({

@@ -44,7 +44,7 @@ function* uploadPhotos(item) {
   const api = yield getContext("api");
   const { photoFiles } = yield getContext("services");
   for (const photo of item.photos.filter(({ isUploaded }) => !isUploaded)) {
-    const file = yield call(photoFiles.getUploadPart, photo.path);
+    const file = yield call(photoFiles.getUploadPart, photoFiles.getUri(photo.path));
     yield call(api.photos.upload, { id: photo.id, homeId: item.homeId, file });
     yield put(photoUploaded({ itemId: item.id, photoId: photo.id }));
   }

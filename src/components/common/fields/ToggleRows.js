@@ -50,8 +50,3 @@ export function SwitchField({ control, name, ...rowProps }) {
   const { field } = useField({ control, name });
   return <SwitchRow value={field.value} onChange={field.onChange} {...rowProps} />;
 }
-
-export function CheckboxField({ control, name, ...rowProps }) {
-  const { field } = useField({ control, name });
-  return <CheckboxRow value={field.value} onChange={field.onChange} {...rowProps} />;
-}

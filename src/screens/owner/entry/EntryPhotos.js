@@ -1,28 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Column, Row, Touchable } from "../../../components/common";
-import { RecordPhoto } from "../../../components/photos/RecordPhoto";
+import { Column, Row } from "../../../components/common";
+import { PhotoLink } from "../../../components/photos/PhotoLink";
 import { radii, spacing } from "../../../styles/tokens";
 
 /** The first photo large and the others as thumbnails. Each opens the viewer. */
 export function EntryPhotos({ photoIds }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
   const [cover, ...thumbnails] = photoIds.map((photoId, index) => (
-    <Touchable
+    <PhotoLink
       key={photoId}
-      aria-label={t("photos.open", { number: index + 1 })}
-      onPress={() => navigation.navigate("PhotoViewer", { photoIds, index })}
-    >
-      {index === 0 ? (
-        <RecordPhoto photoId={photoId} size="full" style={styles.cover} />
-      ) : (
-        <RecordPhoto photoId={photoId} style={styles.thumbnail} />
-      )}
-    </Touchable>
+      photoIds={photoIds}
+      index={index}
+      size={index === 0 ? "full" : "thumbnail"}
+      style={index === 0 ? styles.cover : styles.thumbnail}
+    />
   ));
 
   return (

@@ -2,11 +2,11 @@ import { findIssueSystem } from "@homestamp/domain/requestDefaults";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 
 import { Banner, Button } from "../../../components/common";
 import { useServices } from "../../../context/ServicesContext";
-import { useSaveFeedback } from "../../../hooks/useSaveFeedback";
+import { useRecordWrite } from "../../../hooks/useRecordWrite";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { selectEntryById, selectSystems } from "../../../store/record/recordSelectors";
 import { createEntry } from "../../../store/record/recordWrites";
@@ -15,9 +15,9 @@ import { getGuideKind } from "./guideKind";
 /** @param {string[]} props.photoIds Uploaded photos of the problem, to attach to the entry. */
 export function MarkDoneButton({ issue, photoIds }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+
   const navigation = useNavigation();
-  const saveWithFeedback = useSaveFeedback();
+  const writeRecord = useRecordWrite();
   const { createId } = useServices();
   const [entryId] = useState(createId);
   const today = useSelector(selectToday);
@@ -33,7 +33,7 @@ export function MarkDoneButton({ issue, photoIds }) {
       systemId: findIssueSystem(issue, systems)?.id ?? null,
       photos: photoIds.map((id) => ({ id })),
     };
-    return saveWithFeedback(() => dispatch(createEntry(entry)), t("guides.markedDone"));
+    return writeRecord(createEntry(entry), { message: t("guides.markedDone") });
   }
 
   if (savedEntry) {

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { RouteRow } from "../../../components/account/RouteRow";
-import { ListCard, ListRow, Screen, SectionHeader } from "../../../components/common";
+import { ListCard, ListRow, RouteRow, Screen, SectionHeader } from "../../../components/common";
 import { HomeFactsFields } from "../../../components/home/HomeFactsFields";
 import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { useRecordForm } from "../../../hooks/useRecordForm";

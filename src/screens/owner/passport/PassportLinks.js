@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import { RouteRow } from "../../../components/account/RouteRow";
-import { ListCard, ListRow } from "../../../components/common";
+import { ListCard, ListRow, RouteRow } from "../../../components/common";
 import { TransferRow, VerifyForOfferRow } from "../../../components/transfers/TransferCards";
 import { isTransferLive, useTransfers } from "../../../components/transfers/useTransfers";
 import { selectUser } from "../../../store/session/sessionSlice";

@@ -1,9 +1,8 @@
 import { LIMITS } from "@homestamp/domain/limits";
-import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import { FormScreen } from "../../../components/auth/FormScreen";
 import {
+  FormScreen,
   ListCard,
   ListRow,
   SectionHeader,
@@ -12,9 +11,7 @@ import {
 } from "../../../components/common";
 import { DISCLOSURE_FIELDS } from "../../../components/passport/disclosure";
 import { useServices } from "../../../context/ServicesContext";
-import { useToast } from "../../../context/ToastContext";
-import { useApiForm } from "../../../hooks/useApiForm";
-import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
+import { useClosingApiForm } from "../../../hooks/useClosingApiForm";
 import { useCreateShareLinkMutation } from "../../../store/passport/passportApi";
 import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
 import { ExpiryField } from "./ExpiryField";
@@ -28,27 +25,22 @@ const DEFAULT_VALUES = {
   includesPhotos: false,
 };
 
-export function ShareLinkFormScreen({ navigation }) {
+export function ShareLinkFormScreen() {
   const { t } = useTranslation();
-  const { createId, haptics } = useServices();
-  const showToast = useToast();
+  const { createId } = useServices();
   const homeId = useSelector(selectCurrentHomeId);
   const [createShareLink] = useCreateShareLinkMutation();
 
-  const form = useApiForm({
+  const form = useClosingApiForm({
     defaultValues: DEFAULT_VALUES,
+    doneMessage: t("passport.form.created"),
     async onSubmit({ expiryPreset, customDays, ...values }) {
       const expiresInDays = expiryPreset ?? customDays;
       // A new id each time: a repeated one would return a link with the choices of an earlier try.
       await createShareLink({ id: createId(), homeId, expiresInDays, ...values }).unwrap();
-      haptics.notifySuccess();
-      showToast(t("passport.form.created"));
-      allowExit();
-      navigation.goBack();
     },
   });
   const { control } = form;
-  const allowExit = useUnsavedChangesGuard(useFormState({ control }).isDirty);
 
   return (
     <FormScreen

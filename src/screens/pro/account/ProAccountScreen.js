@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AccountSettings } from "../../../components/account/AccountSettings";
 import { IdentityCard } from "../../../components/account/IdentityCard";
-import { RouteRow } from "../../../components/account/RouteRow";
-import { ListCard, Screen, SwitchRow } from "../../../components/common";
+import { ListCard, RouteRow, Screen, SwitchRow } from "../../../components/common";
 import { ProAvatar } from "../../../components/requests/ProAvatar";
 import { useGetProProfileQuery } from "../../../store/pros/prosApi";
 import { joinDetails } from "../../../utils/format";

@@ -1,11 +1,10 @@
 import { LIMITS } from "@homestamp/domain/limits";
 import { useTranslation } from "react-i18next";
 
-import { FormScreen } from "../../../components/auth/FormScreen";
-import { LoadingGate, RequiredTextField, TextField } from "../../../components/common";
+import { FormScreen, LoadingGate, RequiredTextField, TextField } from "../../../components/common";
 import { PhoneField } from "../../../components/requests/PhoneField";
+import { useClosingApiForm } from "../../../hooks/useClosingApiForm";
 import { useGetProProfileQuery, useSaveProProfileMutation } from "../../../store/pros/prosApi";
-import { useProForm } from "../useProForm";
 import { TradesField } from "./TradesField";
 
 const EMPTY_PROFILE = { businessName: "", phone: "", trades: [], base: "", isAcceptingJobs: true };
@@ -13,7 +12,7 @@ const EMPTY_PROFILE = { businessName: "", phone: "", trades: [], base: "", isAcc
 function ProfileForm({ profile }) {
   const { t } = useTranslation();
   const [saveProfile] = useSaveProProfileMutation();
-  const form = useProForm({
+  const form = useClosingApiForm({
     defaultValues: { ...profile, licenseNumber: profile.licenseNumber ?? "" },
     codeToField: { invalid_phone: "phone", base_not_found: "base" },
     doneMessage: t("pros.profile.saved"),

@@ -2,18 +2,18 @@ import { REQUEST_LIMITS } from "@homestamp/domain/proRequests";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormScreen } from "../../../components/auth/FormScreen";
 import {
   Banner,
+  FormScreen,
   LoadingGate,
   MoneyField,
   RequiredTextField,
   SectionHeader,
 } from "../../../components/common";
 import { PhotoField } from "../../../components/photos/PhotoField";
+import { useClosingApiForm } from "../../../hooks/useClosingApiForm";
 import { useCompleteJobMutation, useGetRequestQuery } from "../../../store/requests/requestsApi";
 import { formatPrice } from "../../../utils/requestDisplay";
-import { useProForm } from "../useProForm";
 
 function CompleteJobForm({ request }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ function CompleteJobForm({ request }) {
     }).unwrap();
   }
 
-  const form = useProForm({
+  const form = useClosingApiForm({
     defaultValues: { finalCostCents: quotedCents, costReason: "", workDone: "", photos: [] },
     doneMessage: t("pros.complete.done"),
     onSubmit: submitCompletion,

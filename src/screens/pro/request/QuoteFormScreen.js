@@ -5,10 +5,10 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { FormScreen } from "../../../components/auth/FormScreen";
 import {
   Card,
   DateField,
+  FormScreen,
   LoadingGate,
   MoneyField,
   Text,
@@ -16,6 +16,7 @@ import {
 } from "../../../components/common";
 import { PriceBadge } from "../../../components/requests/PriceBadge";
 import { useServices } from "../../../context/ServicesContext";
+import { useClosingApiForm } from "../../../hooks/useClosingApiForm";
 import { selectToday } from "../../../store/device/deviceSlice";
 import {
   useCreateQuoteMutation,
@@ -24,7 +25,6 @@ import {
 } from "../../../store/requests/requestsApi";
 import { formatFairRange } from "../../../utils/requestDisplay";
 import { LeadHeading } from "../LeadHeading";
-import { useProForm } from "../useProForm";
 
 function QuoteForm({ request }) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ function QuoteForm({ request }) {
   const [quote] = request.quotes;
   const [mode] = useState(quote ? "revise" : "create");
 
-  const form = useProForm({
+  const form = useClosingApiForm({
     defaultValues: {
       amountCents: quote?.amountCents ?? null,
       earliestDate: quote?.earliestDate ?? addDays(today, 1),

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
 
-import { useServices } from "../../context/ServicesContext";
-import { useToast } from "../../context/ToastContext";
-import { useApiForm } from "../../hooks/useApiForm";
-import { useUnsavedChangesGuard } from "../../hooks/useUnsavedChangesGuard";
+import { useServices } from "../context/ServicesContext";
+import { useToast } from "../context/ToastContext";
+import { useApiForm } from "./useApiForm";
+import { useUnsavedChangesGuard } from "./useUnsavedChangesGuard";
 
 /** An API form that guards its typed text, and closes with `doneMessage` once `onSubmit` resolves. */
-export function useProForm({ onSubmit, doneMessage, ...formOptions }) {
+export function useClosingApiForm({ onSubmit, doneMessage, ...formOptions }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const { haptics } = useServices();
@@ -19,6 +19,8 @@ export function useProForm({ onSubmit, doneMessage, ...formOptions }) {
     await onSubmit(values);
     haptics.notifySuccess();
     showToast(doneMessage);
+    // The user may have left while the request was running.
+    if (!navigation.isFocused()) return;
     allowExit();
     navigation.goBack();
   }

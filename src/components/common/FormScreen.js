@@ -1,4 +1,6 @@
-import { Button, ErrorBanner, Screen } from "../common";
+import { ErrorBanner } from "./Banner";
+import { Button } from "./Button";
+import { Screen } from "./Screen";
 
 /** A screen with one submit button. `form` is the result of `useApiForm`. */
 export function FormScreen({ form, submitLabel, submitVariant, children, ...screenProps }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { ListRow } from "../common";
+import { ListRow } from "./ListRow";
 
 /** A list row that opens the route `routeName`. */
 export function RouteRow({ routeName, ...rowProps }) {

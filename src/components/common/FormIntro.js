@@ -1,6 +1,8 @@
 import { StyleSheet } from "react-native";
 import { spacing } from "../../styles/tokens";
-import { Column, IconTile, Text } from "../common";
+import { IconTile } from "./IconTile";
+import { Column } from "./Layout";
+import { Text } from "./Text";
 
 export function FormIntro({ icon, tone, headline, message }) {
   return (
