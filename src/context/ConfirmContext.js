@@ -1,11 +1,13 @@
 import { createContext, useCallback, useContext, useState } from "react";
 import { Keyboard } from "react-native";
 import { ConfirmDialog } from "../components/common/ConfirmDialog";
+import { useModalRegistration } from "./ModalContext";
 
 const ConfirmContext = createContext(null);
 
 export function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
+  useModalRegistration(request !== null);
 
   const confirm = useCallback((options) => {
     Keyboard.dismiss();

@@ -18,6 +18,13 @@ jest.mock("expo-linking", () => ({
   openURL: jest.fn(async () => true),
 }));
 
+// React Navigation sets state from a 32 ms timer after each tab change, which no test can await.
+const logError = console.error;
+console.error = (message, ...values) => {
+  const isTabTimerWarning = values[0] === "BottomTabView" && message.includes("not wrapped in act");
+  if (!isTabTimerWarning) logError(message, ...values);
+};
+
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => AsyncStorage.clear());

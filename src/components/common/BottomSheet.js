@@ -12,6 +12,7 @@ import {
 import { Portal, useTheme } from "react-native-paper";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useModalRegistration } from "../../context/ModalContext";
 import { radii, sizes, spacing } from "../../styles/tokens";
 import { Text } from "./Text";
 
@@ -56,6 +57,7 @@ export function SheetFrame({ title, onClose, children }) {
 /** Renders in a portal: pass `route` and form `control` to its content as props. */
 export function BottomSheet({ visible, onClose, ...frameProps }) {
   const closeSheet = useEffectEvent(onClose);
+  useModalRegistration(visible);
 
   useEffect(() => {
     if (!visible) {

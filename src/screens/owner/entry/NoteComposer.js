@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { Button, RequiredTextField, Row } from "../../../components/common";
+import { Button, FieldRow, RequiredTextField } from "../../../components/common";
 import { useServices } from "../../../context/ServicesContext";
 import { useRecordWrite } from "../../../hooks/useRecordWrite";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
@@ -42,16 +42,15 @@ export function NoteComposer({ entry, onClose }) {
         label={t("entries.detail.noteLabel")}
         maxLength={LIMITS.textLength}
       />
-      <Row>
-        <Button compact fill variant="tonal" label={t("common.cancel")} onPress={onClose} />
+      <FieldRow>
+        <Button compact variant="tonal" label={t("common.cancel")} onPress={onClose} />
         <Button
           compact
-          fill
           label={t("entries.detail.saveNote")}
           loading={formState.isSubmitting}
           onPress={handleSubmit(saveNote)}
         />
-      </Row>
+      </FieldRow>
     </>
   );
 }

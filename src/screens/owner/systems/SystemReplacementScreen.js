@@ -2,7 +2,7 @@ import { getYear } from "@homestamp/domain/dates";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { Banner, Screen, SectionHeader } from "../../../components/common";
+import { Banner, EmptyState, Screen, SectionHeader } from "../../../components/common";
 import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { WorkFields } from "../../../components/record/WorkFields";
 import { useRecordForm } from "../../../hooks/useRecordForm";
@@ -38,7 +38,13 @@ export function SystemReplacementScreen({ route }) {
     ...getUnitValues(),
   });
   const { control } = form;
-  if (!system) return <Screen title={t("systems.detail.missing")} />;
+  if (!system) {
+    return (
+      <Screen title={t("systems.replace.title")}>
+        <EmptyState icon="hvac-off" title={t("systems.detail.missing")} />
+      </Screen>
+    );
+  }
 
   function save({ date, costCents, photos, subtype, ...unitValues }) {
     const changes = {

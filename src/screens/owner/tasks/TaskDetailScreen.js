@@ -2,7 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { Button, FieldRow, IconButton, Screen, SectionHeader } from "../../../components/common";
+import {
+  Button,
+  EmptyState,
+  FieldRow,
+  IconButton,
+  Screen,
+  SectionHeader,
+} from "../../../components/common";
 import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { WorkFields } from "../../../components/record/WorkFields";
 import { useRecordForm } from "../../../hooks/useRecordForm";
@@ -20,7 +27,13 @@ export function TaskDetailScreen({ navigation, route }) {
   const form = useRecordForm({ date: today, costCents: null, photos: [] });
   const actions = useTaskActions(task, form.saveAndClose);
   const [isRescheduling, setIsRescheduling] = useState(false);
-  if (!task) return <Screen title={t("tasks.detail.missing")} />;
+  if (!task) {
+    return (
+      <Screen title={t("tasks.detail.title")}>
+        <EmptyState icon="calendar-remove-outline" title={t("tasks.detail.missing")} />
+      </Screen>
+    );
+  }
 
   function reschedule(dueOn) {
     setIsRescheduling(false);
