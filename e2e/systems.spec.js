@@ -35,7 +35,7 @@ test("an appliance tagged offline syncs as a system and an entry", async ({
   );
 });
 
-test("Replaced restarts a system's age and records the cost", async ({ page, owner }) => {
+test("a replacement restarts a system's age and records the cost", async ({ page, owner }) => {
   await openTab(page, "Systems");
   await getButton(page, /^Water heater/).click();
   await getButton(page, "I replaced it").click();

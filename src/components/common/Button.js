@@ -20,7 +20,6 @@ export function Button({
   variant = "primary",
   icon,
   compact,
-  fill,
   loading,
   disabled,
   style,
@@ -37,7 +36,6 @@ export function Button({
         { backgroundColor: colors[container] },
         border && [styles.outlined, { borderColor: colors[border] }],
         compact && styles.compact,
-        fill && styles.fill,
         style,
       ]}
       {...touchableProps}
@@ -69,6 +67,5 @@ const styles = StyleSheet.create({
   },
   outlined: { borderWidth: 1.5 },
   compact: { minHeight: sizes.compactButton },
-  fill: { flex: 1 },
   label: { flexShrink: 1 },
 });

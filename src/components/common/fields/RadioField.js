@@ -5,8 +5,6 @@ import { Card } from "../Card";
 import { Icon } from "../Icon";
 import { Column, Row } from "../Layout";
 import { Text } from "../Text";
-import { FieldMessage } from "./FieldFrame";
-import { useField } from "./useField";
 
 const ICON_SIZE = 24;
 
@@ -39,24 +37,6 @@ export function RadioCard({ label, description, selected, right, children, ...ca
         </Column>
       )}
     </Card>
-  );
-}
-
-/** @param {{value: any, label: string, description?: string}[]} props.options */
-export function RadioField({ label, options, hint, ...fieldOptions }) {
-  const { field, errorMessage } = useField(fieldOptions);
-  return (
-    <Column role="radiogroup" aria-label={label} gap={spacing.sm}>
-      {options.map(({ value, ...option }) => (
-        <RadioCard
-          key={option.label}
-          selected={value === field.value}
-          onPress={() => field.onChange(value)}
-          {...option}
-        />
-      ))}
-      <FieldMessage errorMessage={errorMessage} hint={hint} />
-    </Column>
   );
 }
 
