@@ -1,6 +1,5 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch } from "react-redux";
 
 import { useSaveFeedback } from "./useSaveFeedback";
 
@@ -11,7 +10,7 @@ import { useSaveFeedback } from "./useSaveFeedback";
  */
 export function useRecordWrite() {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+
   const saveWithFeedback = useSaveFeedback();
   const isWriting = useRef(false);
 
@@ -19,11 +18,11 @@ export function useRecordWrite() {
     if (isWriting.current) return false;
     const undoAction = undoThunk && {
       actionLabel: t("common.undo"),
-      onAction: () => saveWithFeedback(() => dispatch(undoThunk), t("tasks.results.undone")),
+      onAction: () => saveWithFeedback(undoThunk, t("entries.undone")),
     };
 
     isWriting.current = true;
-    const isStored = await saveWithFeedback(() => dispatch(thunk), message, undoAction);
+    const isStored = await saveWithFeedback(thunk, message, undoAction);
     isWriting.current = false;
     return isStored;
   };

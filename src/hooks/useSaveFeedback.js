@@ -6,7 +6,7 @@ import { useToast } from "../context/ToastContext";
 import { selectStreak } from "../store/record/scoreSelectors";
 
 /**
- * Returns `saveWithFeedback(write, message, toastOptions)`. It awaits `write()`, then confirms
+ * Returns `saveWithFeedback(thunk, message, toastOptions)`. It awaits `thunk`, then confirms
  * with a haptic and a toast that names the streak if it grew. It resolves to false when the write
  * was not stored.
  */
@@ -17,10 +17,10 @@ export function useSaveFeedback() {
   const store = useStore();
   const getStreakDays = () => selectStreak(store.getState()).streakDays;
 
-  return async function saveWithFeedback(write, message, toastOptions) {
+  return async function saveWithFeedback(thunk, message, toastOptions) {
     const previousStreakDays = getStreakDays();
     try {
-      await write();
+      await store.dispatch(thunk);
     } catch {
       showToast(t("entries.storageFailed"));
       return false;

@@ -21,7 +21,7 @@ function Picture({ request }) {
   return <RecordPhoto photoId={photoId} path={path} style={styles.photo} />;
 }
 
-/** A request's picture, title, place and badges, as a pro sees them. */
+/** A request's picture, title, locality and badges, as a pro sees them. */
 export function LeadHeading({ request }) {
   const { t } = useTranslation();
   const { title, stage, snapshot, distanceMiles, proCount, createdAt } = request;

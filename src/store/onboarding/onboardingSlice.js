@@ -1,7 +1,9 @@
+import { EDITABLE_FIELD_NAMES } from "@homestamp/domain/editableFields";
 import { createMajorSystems } from "@homestamp/domain/systemTypes";
 import { createSlice } from "@reduxjs/toolkit";
 
 import { deviceStateRestored } from "../persistence/persistenceActions";
+import { pickFields } from "../record/fieldChanges";
 import { sessionEnded } from "../session/sessionSlice";
 
 // `newHome` is the body of POST /homes. It is built once, so that a retry repeats the same ids.
@@ -48,8 +50,7 @@ export const { selectDraft, selectDraftError, selectNewHome, selectDraftUploadSt
 export function submitDraft() {
   return (dispatch, getState, { services }) => {
     const draft = selectDraft(getState());
-    const { address, yearBuilt, sqft, beds, baths, heating } = draft;
-    const facts = { address, yearBuilt, sqft, beds, baths, heating };
+    const facts = pickFields(draft, ["address", ...EDITABLE_FIELD_NAMES.home]);
     const systems = createMajorSystems(draft).map((system) => ({
       ...system,
       id: services.createId(),

@@ -1,50 +1,20 @@
 // After a server is restored from a backup, the device's confirmed copy can be ahead of it.
 
+import { EDITABLE_FIELD_NAMES } from "@homestamp/domain/editableFields";
 import { LIMITS } from "@homestamp/domain/limits";
 
 import { getFieldChanges, pickFields } from "../record/fieldChanges";
 import { getRow, listRows } from "../record/homeRecord";
 
-const HOME_FIELDS = ["yearBuilt", "sqft", "beds", "baths", "heating"];
-
-const WRITABLE_FIELDS = {
-  home: HOME_FIELDS,
-  system: [
-    "kind",
-    "subtype",
-    "label",
-    "installYear",
-    "expectedLifeYears",
-    "nextServiceDue",
-    "brand",
-    "model",
-    "serialNumber",
-    "warrantyEndsOn",
-    "isArchived",
-  ],
-  task: [
-    "systemId",
-    "templateCode",
-    "title",
-    "notes",
-    "intervalCount",
-    "intervalUnit",
-    "dueOn",
-    "lastDoneOn",
-    "isArchived",
-  ],
-  entry: ["type", "date", "description", "vendor", "costCents", "systemId", "photoIds"],
-};
-
 // POST /homes takes at most this many systems; the queue sends any others.
 const MAX_SYSTEMS_IN_NEW_HOME = 50;
 
-function pickWritableFields(resource, row) {
-  return pickFields(row, WRITABLE_FIELDS[resource]);
+function pickEditableFields(resource, row) {
+  return pickFields(row, EDITABLE_FIELD_NAMES[resource]);
 }
 
 function getUpdates(resource, row, serverRow) {
-  const changes = getFieldChanges(serverRow, pickWritableFields(resource, row));
+  const changes = getFieldChanges(serverRow, pickEditableFields(resource, row));
   const hasChanges = Object.keys(changes.values).length > 0;
   return hasChanges ? [{ resource, operation: "update", row, ...changes }] : [];
 }
@@ -52,7 +22,7 @@ function getUpdates(resource, row, serverRow) {
 function getRowChanges(resource, row, serverRecord) {
   const serverRow = getRow(serverRecord, resource, row.id);
   if (!serverRow) {
-    return [{ resource, operation: "create", row, values: pickWritableFields(resource, row) }];
+    return [{ resource, operation: "create", row, values: pickEditableFields(resource, row) }];
   }
   return row.changeSequence > serverRow.changeSequence ? getUpdates(resource, row, serverRow) : [];
 }
@@ -63,7 +33,7 @@ function getEntryChanges(row, serverRecord) {
   const deletions = row.deletedAt ? [{ resource, operation: "delete", row }] : [];
   if (!serverRow) {
     const values = {
-      ...pickWritableFields(resource, row),
+      ...pickEditableFields(resource, row),
       parentEntryId: row.parentEntryId,
       // An entry that won no day, such as an imported one, must not win the day of the recovery.
       capturedOn: row.winDate ?? LIMITS.earliestEntryDate,
@@ -97,9 +67,9 @@ export function findLostProEntries(deviceRecord, serverRecord) {
 /** The body of POST /homes that recreates a home under its own id. */
 export function toNewHome({ details, chunks }) {
   return {
-    ...pickFields(details.home, ["id", "address", ...HOME_FIELDS]),
+    ...pickFields(details.home, ["id", "address", ...EDITABLE_FIELD_NAMES.home]),
     systems: listRows(chunks.system)
       .slice(0, MAX_SYSTEMS_IN_NEW_HOME)
-      .map((system) => ({ id: system.id, ...pickWritableFields("system", system) })),
+      .map((system) => ({ id: system.id, ...pickEditableFields("system", system) })),
   };
 }

@@ -1,7 +1,7 @@
 import { describeHazard } from "@homestamp/domain/hazards/advice";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { FakeNetworkError } from "../../support/fakeServer";
+import { FakeApiError, FakeNetworkError } from "../../support/fakeServer";
 import { fillField, pressButton, renderOwnerApp } from "../../support/renderApp";
 import { buildDiagnosis, buildPendingDiagnosis } from "./diagnosisFixtures";
 
@@ -77,6 +77,18 @@ describe("a question", () => {
 
     expect(await screen.findByText("Clogged drain")).toBeOnTheScreen();
     expect(server.listRequests(ROUTE)[0].body).toEqual({ questionId: "drains", optionId: "one" });
+  });
+
+  test("is replaced when the server already has an answer to it", async () => {
+    const pending = buildPendingDiagnosis();
+    const { server } = await renderDiagnosis(pending);
+    await screen.findByRole("radio", { name: "Several" });
+    server.on("GET /diagnoses/:id", () => buildDiagnosis({ id: pending.id, answerCount: 1 }));
+    server.on(ROUTE, () => Promise.reject(new FakeApiError(409, "question_not_open")));
+
+    await chooseOption("Several");
+
+    expect(await screen.findByText("Clogged drain")).toBeOnTheScreen();
   });
 
   test("stays open when the answer does not reach the server", async () => {

@@ -1,3 +1,4 @@
+import { EDITABLE_FIELD_NAMES } from "@homestamp/domain/editableFields";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -11,12 +12,10 @@ import { updateHome } from "../../../store/record/recordWrites";
 import { splitAddress } from "../../../utils/format";
 import { DeleteHomeButton } from "./DeleteHomeButton";
 
-const FACT_FIELDS = ["yearBuilt", "sqft", "beds", "baths", "heating"];
-
 export function HomeDetailsScreen() {
   const { t } = useTranslation();
   const home = useSelector(selectCurrentHome);
-  const form = useRecordForm(pickFields(home ?? {}, FACT_FIELDS));
+  const form = useRecordForm(pickFields(home ?? {}, EDITABLE_FIELD_NAMES.home));
   if (!home) return <Screen title={t("home.details.title")} />;
 
   const { street, locality } = splitAddress(home.address);
