@@ -112,6 +112,18 @@ const TASKS = [
   },
 ];
 
+export function createEntries(rows) {
+  return rows.map(([date, type, description, costCents, vendor, systemId], index) => ({
+    id: `entry-${index}`,
+    date,
+    type,
+    description,
+    costCents,
+    vendor,
+    systemId,
+  }));
+}
+
 /** @type {import("../../services/agent/loadRecord.js").AgentRecord} */
 export const SAMPLE_RECORD = {
   today: TODAY,
@@ -127,15 +139,7 @@ export const SAMPLE_RECORD = {
   },
   systems: SYSTEMS,
   tasks: TASKS,
-  entries: ENTRIES.map(([date, type, description, costCents, vendor, systemId], index) => ({
-    id: `entry-${index}`,
-    date,
-    type,
-    description,
-    costCents,
-    vendor,
-    systemId,
-  })),
+  entries: createEntries(ENTRIES),
   diagnoses: [
     {
       id: "diagnosis",

@@ -20,6 +20,16 @@ test.each([
   ["When did we get the fridge?", "installed in 2019"],
   ["How long have I had the furnace?", "15 years old"],
   ["How much is a new water heater?", "typically costs"],
+  ["What did I spend on roof maintenance and repairs?", "$1,475.00"],
+  ["When was the furnace last worked on?", "Oct 8, 2026"],
+  ["Who have I used the most?", ":\n• Comfort Heating & Air (4 entries)"],
+  ["Has anyone looked at the roof?", "Apr 21, 2026"],
+  ["Sorry to bother you but what did the termite treatment cost?", "$950.00"],
+  ["What did I spend on everything but the roof?", "$5,334.49"],
+  ["What did we lay out in 2025, all told?", "$4,058.00"],
+  ["Was 2025 pricier than 2026?", "$1,625.00 more in 2025"],
+  ["Any roof repairs on file?", "storm-damaged shingles"],
+  ["What year is the roof from?", "installed in 2009"],
   ["How many tasks do I have?", "4 tasks"],
   ["How many outlets were added?", "Added two outlets"],
   ["What was wrong with the toilet?", "Worn toilet flapper"],
@@ -37,6 +47,9 @@ test.each([
   "How much did I pay the cleaner?",
   "How much did I pay for the furnace?",
   "How long have I lived here?",
+  "When did I buy the house?",
+  "How much do people usually spend on gutters?",
+  "How much did I spend on the roof and repairs?",
 ])("gives no figure for: %s", (question) => {
   expect(askQuestion(question).text).not.toMatch(/\d/);
 });
@@ -57,6 +70,7 @@ test.each([
   ["paid riverside 250 to fix the sink", { costCents: 25000, vendor: "Riverside Plumbing LLC" }],
   ["cleaned the gutters yesterday 120", { costCents: 12000, description: "Cleaned the gutters" }],
   ["fixed the fence for two hundred bucks", { costCents: 20000, description: "Fixed the fence" }],
+  ["note: the bedroom color is Sea Salt", { type: "note" }],
 ])("drafts: %s", (text, expectedDraft) => {
   expect(askQuestion(text).draft).toMatchObject(expectedDraft);
 });
@@ -105,3 +119,18 @@ test("omits a blank system when the owner added one of its kind", () => {
 
   expect(askQuestion("How old is the roof?", record).text).toMatch(/^Roof: 18 years old/);
 });
+
+test("counts a contractor's receipt for a tune-up as a service", () => {
+  const record = buildRecord([{ type: "receipt", description: "AC tune-up", vendor: "Joe Smith" }]);
+
+  expect(askQuestion("When was the AC last serviced?", record).text).toContain("Jun 1, 2026");
+});
+
+test.each(["Oven heating element replaced", "Fridge not cooling", "Heat tape on the pipes"])(
+  "does not count as HVAC: %s",
+  (description) => {
+    const record = buildRecord([{ description, costCents: 19000 }]);
+
+    expect(askQuestion("What did I spend on HVAC?", record).text).not.toContain("$");
+  },
+);

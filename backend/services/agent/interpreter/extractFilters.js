@@ -10,7 +10,7 @@ import { assertPeriodsAreListed } from "./periodLists.js";
 import { rephraseQuestion } from "./rephraseQuestion.js";
 
 const EXCLUSION_PATTERN =
-  /\b(?:exclud(?:e|ing)|except(?: for)?|not (?:counting|including)|other than|besides|apart from|aside from|without|minus|leaving out|outside of|ignoring|but(?: not)?)\b(.*?)(?=,? (?:how|what)\b|$)/;
+  /\b(?:exclud(?:e|ing)|except(?: for)?|not (?:counting|including)|other than|besides|apart from|aside from|without|minus|leaving out|outside of|ignoring|but not|(?<=(?:everything|anything|all|total) )but)\b(.*?)(?=,? (?:how|what)\b|$)/;
 const ALL_TIME_PATTERN =
   /\b(?:(?:of )?all[ -]time|over the years|in all years|since (?:the (?:start|beginning)|(?:i|we) (?:started|began)(?: tracking| logging| keeping (?:track|records))?|(?:ive|weve) been (?:tracking|logging|keeping (?:track|records)))|lifetime)\b/;
 // In "did I spend over $500", the amount is compared with the total and filters no entry.

@@ -5,6 +5,9 @@ export const ABILITIES = `I can answer from your record:
 • what's due, and how to raise your score
 I can also find a DIY guide, or draft an entry from a sentence like “I cleaned the gutters yesterday”.`;
 
+const NOT_RECORDED =
+  "I can't tell that from your record. It holds the work on your home and what that work cost.";
+
 /** Messages that need no tool. Each pattern is tested on the folded message. */
 export const FIXED_REPLIES = [
   {
@@ -33,6 +36,11 @@ export const FIXED_REPLIES = [
   {
     pattern:
       /\bhow (much time|many hours|long (have (i|we) (lived|owned (the|this|my|our) (house|home))|did .* take))\b|\b(get|got|gotten) back\b|\b(house|home) worth\b|\bpa(y|id) for (the|my|this|our) (house|home)\W*$|\bdid (the|my|this|our) (house|home) cost\W*$/,
-    text: "I can't tell that from your record. It holds the work on your home and what that work cost.",
+    text: NOT_RECORDED,
+  },
+  {
+    pattern:
+      /\b(when|what year) did (i|we) (move|(buy|get|purchase) (the|my|this|our) (house|home|place)\W*$)|\b(many|do|most|other) (people|homeowners)\b|\b(previous|last|former) owners?\b|\bleft (on|in|of) (my|our|the) budget\b/,
+    text: NOT_RECORDED,
   },
 ];

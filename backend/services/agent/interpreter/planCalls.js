@@ -16,6 +16,7 @@ import {
 import { findIntent } from "./intents/index.js";
 import { AMOUNT_WORDS, ENTRY_WORDS, MONEY_PATTERN } from "./intents/sharedWords.js";
 import { narrowToPurchase } from "./narrowToPurchase.js";
+import { narrowToService } from "./narrowToService.js";
 import { mergeAdjacentPeriods } from "./periodLists.js";
 import { planFragment } from "./planFragment.js";
 
@@ -78,9 +79,8 @@ function planCall(record, question, filters, previousCall) {
   const referent = previousCall?.name === "draft_entry" ? undefined : previousCall;
   const resolvedCall =
     resolveVendorReference(record, call, rest, referent) ?? resolveReference(call, rest, referent);
-  return lacksObject(resolvedCall, filters)
-    ? null
-    : narrowToPurchase(record, resolvedCall, filters);
+  if (lacksObject(resolvedCall, filters)) return null;
+  return narrowToService(record, narrowToPurchase(record, resolvedCall, filters), filters);
 }
 
 /**

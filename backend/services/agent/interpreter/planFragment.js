@@ -5,7 +5,7 @@ import { continueCall, isContinuation, omitUndefined } from "./followUps.js";
 import { ENTRY_WORDS } from "./intents/sharedWords.js";
 
 const SYMPTOM_PATTERN =
-  /\b(is|are|keeps?|wont|isnt|doesnt|has|have|not|stopped|makes?|smells?|theres)\b|ing\b/;
+  /\b(is|are|keeps?|wont|isnt|doesnt|has|have|not?|stopped|makes?|smells?|theres)\b|ing\b/;
 
 /** A message with no question word: a follow-up, a problem, or only a subject. */
 export function planFragment(question, filters, previousCall) {

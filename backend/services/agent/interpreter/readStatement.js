@@ -132,6 +132,7 @@ export function readStatement(record, message, previousCall) {
   if (!isCommand && !hasPrice && !WORK_PATTERN.test(foldedText)) return null;
   const vendor = findVendor(record, fields.description);
   const isPurchase = /\bspent\b/.test(foldedText) && !WORK_PATTERN.test(foldedText);
-  const type = isPurchase ? "receipt" : undefined;
+  const isNote = /\bnote\b/i.test(message.slice(0, -text.length)) && !WORK_PATTERN.test(foldedText);
+  const type = (isPurchase && "receipt") || (isNote && "note") || undefined;
   return { name: "draft_entry", input: omitUndefined({ ...fields, vendor, type }) };
 }

@@ -8,6 +8,10 @@ export const MOVE_IN_PATTERN =
 
 const REWRITES = [
   [COURTESY_PATTERN, ""],
+  [
+    /^(?:i|we) (?:need|want) (?!to\b|a\b|an\b|new\b)(?=.*\b(?:totals?|numbers|figures|spending)\b)/,
+    "",
+  ],
   [MOVE_IN_PATTERN, "all time"],
   // "She thinks we spent about $5000 last year. Is she right?"
   [
@@ -27,6 +31,22 @@ const REWRITES = [
   [/^how (?:long|many years) have (?:i|we) (?:had|owned) /, "how old is "],
   // "Who did the roof and how much?" The answer about an entry has its company, date and cost.
   [/^((?:who|when)\b.*?),? and (?:(?:for )?how much|when|(?:by )?whom?)\W*$/, "$1"],
+  // "HVAC maintenance and repairs" is all work on one subject, not two subjects.
+  [
+    /\b(?:(?:maintenance|upkeep|work)(?: and | or |\/)repairs?|repairs?(?: and | or |\/)(?:maintenance|upkeep))\b/,
+    "upkeep",
+  ],
+  // Idioms that narrow nothing.
+  [
+    /\b(?:on (?:file|the books)|in the app|off ?hand|by (?:any )?chance|give or take|more or less(?=\W*$)|all said and done|or so|(?<!do )you know|i mean|(?:in|at) this point|by now|right now|these days|real quick|out of pocket|out the door|down the drain|(?:running|bottom line|ballpark)(?= (?:total|figure|number)))\b/g,
+    "",
+  ],
+  [/\bwhod\b/, "who did"],
+  [/\b(?:the )?worst(?= (?:for )?(?:spending|costs?|month|year))/, "the most"],
+  [/\b(?:pricier|costlier)\b/, "more expensive"],
+  [/\bcheaper\b(?! than (?!20[1-9]\d\b)[$\d])/, "less expensive"],
+  // "What year is the roof from?"
+  [/^what year is ((?:the|my|our) .*?)(?: from)?\W*$/, "how old is $1"],
   // "From 2025 on"
   [/\bfrom ((?:\w+ )?\w+) (?:on|onwards?|forward)(?=\W*$)/, "since $1"],
   // "More this year than last?"

@@ -3,22 +3,30 @@ import { splitWords } from "./normalizeText.js";
 // Words that never narrow a question. Any other word must be matched or refused, so a word that can
 // change a figure (not, most, each, before, half, average) does not belong here.
 const FILLER_WORDS = new Set(
-  `a about across actually again all already also altogether am amount an any anybody
-  anyone anything approximately are around as at back be been being by came can come combined
-  could curious currently date dates day details did do does dollars done entire entries entry ever
-  every everything exactly far find for from get gets getting give go goes going gone got gotten grand had
-  happen happened has have having hello hey hi history home homes house houses how i id ill im in
-  info information into involving is it item items its ive job jobs just know let lets like list
-  log logged made maintenance make many me mention mentions mentioning mine money much
-  my now of off ok okay on one ones our ours out overall please property pull quick record recorded
-  records regarding related remember remind roughly say see show so some somebody someone something
-  stuff sum summarize summary system systems tell thank thanks that thats the their them then there
-  these they thing things this those time timeline times to total totals unit up upkeep us ve want
-  was we went were weve what whats when whens where wheres which who whole whos with wondering work
-  worked would you approx ballpark basically even figure guy guys here hmm honestly kindly literally
-  maintain maintaining over really theres thus together both toward towards um yet your he him she her else uh
-  darn dang damn stupid freaking heck hell earth anyway anyways lol though thru maybe kinda sorta
-  possibly precisely specifically pretty gimme lemme`.split(/\s+/),
+  `a able about absolutely according accumulated across actual actually again aggregate all
+  already also altogether am amount amounted amounts an answer any anybody anymore anyone
+  anything anyway anyways anywhere apparently approx approximate approximately are around as ask
+  asking at back ballpark basically be been being both bother by came can combined come complete
+  concerning could cumulative cumulatively curious currently damn dang darn data database date
+  dates day definitely details did display do documented does dollars done dude earth else
+  entered entire entries entry essentially even ever every everything exact exactly far fetch
+  figure find for freaking from fyi gave get gets getting gimme give given go goes going gone
+  gosh got gotten grand guess guy guys had happen happened has have having he heck hell hello
+  her here hey hi him his history hmm home homes honestly hoping house houses how i id idea ill
+  im in info information into involving is it itd item items its ive job jobs just kinda kindly
+  know lemme let lets like list literally log logged logging logs lol looking made maintain
+  maintaining maintenance make many maybe me mention mentioning mentions mind mine money much my
+  noted now nowadays of off oh ok okay on one ones our ours out over overall overview perhaps
+  please possibly precisely presently pretty property provide pull quick quickly rather really
+  recap record recorded records regarding related remember remind report rough roughly rundown
+  say see seem seems she show simply so some somebody someone something somewhere sorry sorta
+  specifically stuff stupid sum summarize summary sure system systems talking tell telling thank
+  thanks that thatd thats the their them then there theres these they theyd theyre theyve thing
+  things this tho those though thru thus time timeline times to together told total totaled
+  totaling totally totals toward towards tracked trying ugh uh um unit up upkeep us ve wanna
+  want wanted wants was we wed went were weve what whatd whatever whats whatve when whens where
+  whereabouts wheres which who whole whos wish with wonder wondering work worked would wow ya
+  yall yet you your youre youve`.split(/\s+/),
 );
 
 // Both words of these pairs narrow a question: a water bill is not the water heater.

@@ -37,11 +37,15 @@ function parseAlternative(text) {
   return { stems, terms, label: describeTerms(terms) ?? `“${words.join(" ")}”` };
 }
 
-/** In "roof repairs and inspections", the inspections are also the roof's. */
+/** In "roof repairs and inspections", the inspections are also the roof's. "Roof and repairs" is ambiguous. */
 function shareObject(alternatives) {
   const objectTerms = alternatives
     .find(({ terms }) => terms.some(isAction) && !terms.every(isAction))
     ?.terms.filter((term) => !isAction(term));
+  const actionCount = alternatives.filter(({ terms }) => terms.every(isAction)).length;
+  if (!objectTerms && actionCount > 0 && actionCount < alternatives.length) {
+    throw new UnclearInputError("I couldn't tell which work you mean. Ask about one at a time.");
+  }
   return alternatives.map(({ stems, terms, label }) => ({
     stems,
     label,

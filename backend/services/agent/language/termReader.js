@@ -10,13 +10,17 @@ import {
   matchNames,
   toTerm,
 } from "./terms.js";
+import { isContractor } from "./vendors.js";
 import { ACTIONS, TOPICS } from "./vocabulary.js";
 
 // Each request loads its own `systems` array, so a reader and its results last for one request.
 const readersBySystems = new WeakMap();
 const TRADES = Object.keys(TOPICS).filter((key) => TOPICS[key].isTrade);
-const NON_CONTRACTOR_PATTERN =
-  /\b(depot|lowe.?s|menards|amazon|costco|walmart|hardware|supply|store|me|myself|self|diy)\b/i;
+const NON_HVAC_TOPICS = new Set(
+  Object.keys(TOPICS).filter((key) => listAncestry(key).at(-1) !== "hvac"),
+);
+const TEMPERATURE_STEMS = listStems("heating cooling");
+const SERVICE_KEYS = ["repair", "inspect", "clean", "tune_up"];
 const ENTRY_TYPES_BY_TERM = new Map(
   Object.entries(ACTIONS).map(([key, { entryTypes }]) => [toTerm(key), entryTypes]),
 );
@@ -36,7 +40,22 @@ function readVendor(vendor) {
   const topics = stems.includes("electric") ? ["electrical"] : findTopics(stems);
   const kinds = topics.map((key) => listAncestry(key).at(-1));
   const trades = TRADES.filter((trade) => kinds.includes(TOPICS[trade].parent));
-  return { stems, kindTerms: kinds.map(toTerm), terms: stems.concat(trades.map(toTerm)) };
+  return {
+    stems,
+    isContractor: isContractor(vendor),
+    kindTerms: kinds.map(toTerm),
+    terms: stems.concat(trades.map(toTerm)),
+  };
+}
+
+/** In "Oven heating element" or "Fridge not cooling", the verb does not name the HVAC. */
+function listNamedKeys(stems) {
+  const matches = matchNames(stems);
+  const keys = listKeys(matches);
+  if (!keys.some((key) => NON_HVAC_TOPICS.has(key))) return keys;
+  const isTemperatureWord = ({ startIndex, endIndex }) =>
+    endIndex - startIndex === 1 && TEMPERATURE_STEMS.includes(stems[startIndex]);
+  return listKeys(matches.filter((match) => !isTemperatureWord(match)));
 }
 
 function listTopicTerms(topics) {
@@ -53,10 +72,16 @@ function listContextTerms({ stems, namedKeys }, system, vendor) {
 }
 
 /** A contractor whose name shows no trade counts as a plumber for a plumbing job. */
-function listImpliedTradeTerms({ vendor: name, type }, vendor, contextTerms) {
-  const isContractor = name && type !== "receipt" && !NON_CONTRACTOR_PATTERN.test(name);
-  if (!isContractor || vendor.kindTerms.length > 0) return [];
+function listImpliedTradeTerms(vendor, contextTerms) {
+  if (!vendor.isContractor || vendor.kindTerms.length > 0) return [];
   return TRADES.filter((trade) => contextTerms.includes(toTerm(TOPICS[trade].parent))).map(toTerm);
+}
+
+/** A contractor's invoice for a tune-up is a service, although it is filed as a receipt. */
+function listImpliedServiceTerms(vendor, { namedKeys }, type) {
+  const namesService = namedKeys.some((key) => SERVICE_KEYS.includes(key));
+  const isService = type === "receipt" && vendor.isContractor && namesService;
+  return isService ? [toTerm("service")] : [];
 }
 
 function listOwnTerms({ stems, namedKeys }) {
@@ -78,19 +103,19 @@ function createTermReader(systems) {
   const getStems = memoize(listStems);
   const getVendor = memoize(readVendor);
 
-  return memoize((row) => {
-    const { description, systemId, type } = row;
-    const vendor = getVendor(row.vendor);
+  return memoize(({ description, systemId, vendor: vendorName, type }) => {
+    const vendor = getVendor(vendorName);
     // Descriptions share most of their words, and stemming is the costly step.
     const stems = [];
     for (const word of description.split(" ")) stems.push(...getStems(word));
-    const words = { stems, namedKeys: listKeys(matchNames(stems)) };
+    const words = { stems, namedKeys: listNamedKeys(stems) };
     const contextTerms = listContextTerms(words, systemsById.get(systemId), vendor);
     const termLists = [
       listOwnTerms(words),
       vendor.terms,
       contextTerms,
-      listImpliedTradeTerms(row, vendor, contextTerms),
+      listImpliedTradeTerms(vendor, contextTerms),
+      listImpliedServiceTerms(vendor, words, type),
     ];
     return {
       description,

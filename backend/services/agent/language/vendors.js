@@ -1,6 +1,13 @@
 import { foldText, splitWords } from "./normalizeText.js";
 
 const LEGAL_SUFFIX_PATTERN = /( (and )?(inc|llc|ltd|co|corp|company))+$/;
+const NON_CONTRACTOR_PATTERN =
+  /\b(depot|lowe.?s|menards|amazon|costco|walmart|hardware|supply|store|me|myself|self|diy)\b/i;
+
+/** False for a store, the owner, or no vendor. */
+export function isContractor(name) {
+  return Boolean(name) && !NON_CONTRACTOR_PATTERN.test(name);
+}
 
 /** Makes "The Home Depot, Inc." and "home depot" equal. */
 export function getVendorKey(name) {

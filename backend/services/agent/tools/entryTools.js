@@ -2,6 +2,7 @@ import { formatCount } from "../../../views/passport/format.js";
 import { getVendorKey } from "../language/vendors.js";
 import { createEntryLinks } from "./links.js";
 import { describeNoEntries, FILTER_PARAMETERS, selectEntries } from "./selectEntries.js";
+import { groupEntries } from "./spendingGroups.js";
 import { formatEntryCount, describeEntry, formatList, joinWords } from "./wording.js";
 
 function sortByCost(entries, direction) {
@@ -79,7 +80,7 @@ export const countEntriesTool = {
 export const listVendorsTool = {
   name: "list_vendors",
   description: "Who did the work or sold the item.",
-  parameters: FILTER_PARAMETERS,
+  parameters: { ...FILTER_PARAMETERS, order: { type: "string", enum: ["newest", "most_used"] } },
   run(record, input) {
     const selection = selectEntries(record, input);
     if (selection.entries.length === 0) return describeNoEntries(record, selection);
@@ -91,14 +92,17 @@ export const listVendorsTool = {
       return { text, links: createEntryLinks(selection.entries) };
     }
 
-    const keys = [...new Set(entries.map((entry) => getVendorKey(entry.vendor)))];
+    const groups = [...groupEntries(entries, ({ vendor }) => getVendorKey(vendor)).values()];
+    const isByUse = input.order === "most_used";
+    if (isByUse) groups.sort((first, second) => second.length - first.length);
     const heading = joinWords(
-      `Your record names ${formatCount(keys.length, "company", "companies")}`,
+      `Your record names ${formatCount(groups.length, "company", "companies")}`,
       scope,
     );
-    const text = formatList(`${heading}:`, keys, (key) => {
-      const latest = entries.find((entry) => getVendorKey(entry.vendor) === key);
-      return `${latest.vendor}, most recently ${describeEntry({ ...latest, vendor: null })}`;
+    const text = formatList(`${heading}:`, groups, (group) => {
+      const [latest] = group;
+      const name = joinWords(latest.vendor, isByUse && `(${formatEntryCount(group.length)})`);
+      return `${name}, most recently ${describeEntry({ ...latest, vendor: null })}`;
     });
     return { text, links: createEntryLinks(entries) };
   },

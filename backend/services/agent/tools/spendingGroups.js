@@ -40,16 +40,20 @@ export const GROUP_READERS = {
   vendor: createVendorReader,
 };
 
+/** @returns {Map<string, object[]>} In order of first occurrence. */
+export function groupEntries(entries, getKey) {
+  const entriesByKey = new Map();
+  for (const entry of entries) {
+    const key = getKey(entry);
+    if (!entriesByKey.has(key)) entriesByKey.set(key, []);
+    entriesByKey.get(key).push(entry);
+  }
+  return entriesByKey;
+}
+
 /** @returns {{label: string, entries: object[], costCents: number}[]} Highest cost first. */
 export function groupSpending(record, paidEntries, groupBy) {
-  const getLabel = GROUP_READERS[groupBy](record);
-  const entriesByLabel = new Map();
-  for (const entry of paidEntries) {
-    const label = getLabel(entry);
-    if (!entriesByLabel.has(label)) entriesByLabel.set(label, []);
-    entriesByLabel.get(label).push(entry);
-  }
-  return [...entriesByLabel]
+  return [...groupEntries(paidEntries, GROUP_READERS[groupBy](record))]
     .map(([label, entries]) => ({ label, entries, costCents: sumSpending(entries) }))
     .sort((first, second) => second.costCents - first.costCents);
 }

@@ -68,6 +68,13 @@ export const ENTRY_INTENTS = [
     per: "entry",
     anyOf: [/^(how much|what) (do|does) (?!i |we ).*\bcharge\b/],
   }),
+  {
+    example: "who have i used the most",
+    tool: "list_vendors",
+    input: { order: "most_used" },
+    anyOf: [/^(who|which|what)\b.*\b(used?|hired?|call(ed)?)\b.*\bmost\b(?! recent)/],
+    words: `${VENDOR_WORDS} most often`,
+  },
   defineGrouping({ example: "which year did i spend the most", groupBy: "year" }),
   defineGrouping({ example: "show my spending by month", groupBy: "month" }),
   defineGrouping({
@@ -176,11 +183,15 @@ export const ENTRY_INTENTS = [
     tool: "total_spending",
     anyOf: [/\b(how much|totals?|sum|add up)\b/, MONEY_PATTERN],
     noneOf: [/^(when|show|list|which|find|any)\b(?!.*\b(total|spending|how much)\b)/],
+    words: "numbers figures",
   },
   {
     example: "has the chimney been swept",
     tool: "find_last_service",
-    anyOf: [/^(when|(on )?what (date|day|year|month))\b/, /^(did|have|has|was|were) (?!.*\bany)/],
+    anyOf: [
+      /^(when|(on )?what (date|day|year|month))\b/,
+      /^(did|have|has|was|were) (?!.*\bany(thing)?\b)/,
+    ],
     words: "year month",
   },
   {
@@ -189,7 +200,7 @@ export const ENTRY_INTENTS = [
     anyOf: [
       /\b(show|list|find|search|history|entries|records|receipts|logged)\b/,
       /\b(any|anything|everything|happened|done|did|about)\b/,
-      /^(what|which) .*\b(have|were|was|got)\b/,
+      /^(whats?|which) .*\b(have|been|were|was|got)\b/,
       /^where(s| is| are)\b|^what (colou?r|size|kind|type)\b/,
     ],
     words: "search recent recently lately look located color colour size kind type",

@@ -19,7 +19,7 @@ export const HOME_INTENTS = [
     words: `score streak rating current raise raising improve improving boost boosting increase
       increases better higher high bump move bring points point earn gain gains more most biggest low
       lower why not should need best way ways fast fastest quickest easiest tips advice help right
-      hows long days win good doing and next explain calculated holding keeping stand standing`,
+      dragging hurting down drop dropped lowering affects affecting hows long days win good doing and next explain calculated holding keeping stand standing`,
   },
   {
     example: "what was my last diagnosis",
@@ -31,7 +31,7 @@ export const HOME_INTENTS = [
     ],
     noneOf: [/\b(free|left|remaining|credits?)\b/],
     words: `diagnosis diagnoses diagnosed last latest past previous earlier recent recently most
-      problem problems issue issues result results run ran wrong said think thought app`,
+      problem problems issue issues result results run ran wrong said think thought app cost price estimate`,
   },
   {
     example: "is the dishwasher still under warranty",
@@ -40,7 +40,7 @@ export const HOME_INTENTS = [
     noneOf: [PAST_SPENDING_PATTERN],
     words: `${SYSTEM_WORDS} warranty warranties guarantee covered coverage under expire expires
       expired expiring expiration end ends ending ended run runs running soon next first long longer
-      left active valid good until through status last lasts days months remaining`,
+      left active valid good until through status last lasts days months remaining if breaks broke fails`,
   },
   {
     example: "what is the model number of the fridge",

@@ -13,9 +13,10 @@ export const UPKEEP_INTENTS = [
     example: "is anything overdue",
     tool: "list_due_tasks",
     input: { status: "overdue" },
-    anyOf: [/\b(overdue|past due|behind|late on|missed)\b/],
+    anyOf: [/\b(overdue|past due|behind|late on|missed|(putting|put) off|forg[eo]t(ten)? to do)\b/],
     noneOf: [PAST_SPENDING_PATTERN],
-    words: "overdue past due behind late missed task tasks chores right",
+    words:
+      "overdue past due behind late missed put putting forget forgot forgotten task tasks chores right",
   },
   {
     example: "when should i replace the furnace filter",
