@@ -26,5 +26,7 @@ paths:
         "200":
           description: OK
           content:
-            application/json: {}
+            application/json:
+              schema:
+                type: object
         default: { $ref: "./common.yaml#/responses/Error" }
