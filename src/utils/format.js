@@ -1,4 +1,4 @@
-import { formatCents, formatWholeDollars } from "@homestamp/domain/money";
+import { formatWholeDollars } from "@homestamp/domain/money";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
@@ -10,10 +10,9 @@ const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const numberFormat = new Intl.NumberFormat("en-US");
 
 export const formatNumber = (value) => numberFormat.format(value);
-export const formatMoney = formatCents;
-export const formatWholeMoney = formatWholeDollars;
+
 export const formatMoneyRange = (lowCents, highCents) =>
-  `${formatWholeMoney(lowCents)}–${formatWholeMoney(highCents)}`;
+  `${formatWholeDollars(lowCents)}–${formatWholeDollars(highCents)}`;
 
 // Each takes a calendar date or an ISO timestamp. parseISO reads a calendar date as local
 // midnight, so the day is the same in every time zone.

@@ -1,9 +1,10 @@
+import { formatCents, formatWholeDollars } from "@homestamp/domain/money";
 import { i18n } from "../locales/i18n";
-import { formatMoney, formatMoneyRange, formatWholeMoney, joinDetails } from "./format";
+import { formatMoneyRange, joinDetails } from "./format";
 
 /** "$185", or "$185.50" when there are cents. */
 export function formatPrice(cents) {
-  return cents % 100 === 0 ? formatWholeMoney(cents) : formatMoney(cents);
+  return cents % 100 === 0 ? formatWholeDollars(cents) : formatCents(cents);
 }
 
 /** Null for a job with no price range. */

@@ -1,3 +1,4 @@
+import { formatCents } from "@homestamp/domain/money";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -9,7 +10,7 @@ import { selectSystemById } from "../../store/record/recordSelectors";
 import { selectEntryAnchor } from "../../store/syncQueue/syncSelectors";
 import { radii, sizes, spacing } from "../../styles/tokens";
 import { ENTRY_ICONS, formatEntryDate, getEntryTitle, getEntryTone } from "../../utils/entries";
-import { formatMoney, joinDetails } from "../../utils/format";
+import { joinDetails } from "../../utils/format";
 import { Badge, Column, IconTile, Row, Text, Touchable } from "../common";
 import { RecordPhoto } from "../photos/RecordPhoto";
 import { SyncBadge } from "../sync/SyncBadge";
@@ -49,7 +50,7 @@ export function EntryRow({ entry, style, ...touchableProps }) {
             {getEntryTitle(entry)}
           </Text>
           {entry.costCents !== null && (
-            <Text variant="rowTitle">{formatMoney(entry.costCents)}</Text>
+            <Text variant="rowTitle">{formatCents(entry.costCents)}</Text>
           )}
         </Row>
         {/* On a narrow screen the badge moves to its own line instead of squeezing the text. */}

@@ -1,3 +1,4 @@
+import { formatCents } from "@homestamp/domain/money";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -8,13 +9,13 @@ import { selectToday } from "../../store/device/deviceSlice";
 import { selectEntryById, selectSystemById } from "../../store/record/recordSelectors";
 import { createEntry } from "../../store/record/recordWrites";
 import { ENTRY_ICONS, formatEntryDate, getEntryTitle } from "../../utils/entries";
-import { formatMoney, joinDetails } from "../../utils/format";
+import { joinDetails } from "../../utils/format";
 import { Banner, Button, Card, FieldRow, ListRow } from "../common";
 
 function EntrySummary({ entry }) {
   const today = useSelector(selectToday);
   const system = useSelector((state) => selectSystemById(state, entry.systemId));
-  const cost = Number.isInteger(entry.costCents) && formatMoney(entry.costCents);
+  const cost = Number.isInteger(entry.costCents) && formatCents(entry.costCents);
   const details = [formatEntryDate(entry.date, today), system?.label, entry.vendor, cost];
   return (
     <ListRow

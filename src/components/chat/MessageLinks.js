@@ -1,3 +1,4 @@
+import { formatCents } from "@homestamp/domain/money";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +7,6 @@ import { useTheme } from "react-native-paper";
 
 import { radii, sizes, spacing } from "../../styles/tokens";
 import { ENTRY_ICONS } from "../../utils/entries";
-import { formatMoney } from "../../utils/format";
 import { Icon, Row, Text, Touchable } from "../common";
 
 const COLLAPSED_LINK_COUNT = 4;
@@ -31,7 +31,7 @@ function LinkChip({ icon, label, costCents, onPress }) {
         <Text variant="label" color="link" numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        {costCents > 0 && <Text variant="label" color="link">{`· ${formatMoney(costCents)}`}</Text>}
+        {costCents > 0 && <Text variant="label" color="link">{`· ${formatCents(costCents)}`}</Text>}
       </Row>
     </Touchable>
   );

@@ -13,7 +13,7 @@ export { Input } from "./fields/Input";
 export { MoneyField } from "./fields/MoneyField";
 export { NumberField, YearField } from "./fields/NumberField";
 export { PickerField } from "./fields/PickerField";
-export { RadioCard } from "./fields/RadioField";
+export { RadioCard } from "./fields/RadioCard";
 export { RequiredTextField } from "./fields/RequiredTextField";
 export { SearchInput } from "./fields/SearchInput";
 export { PasswordField, TextField } from "./fields/TextField";

@@ -1,7 +1,7 @@
+import { formatCents } from "@homestamp/domain/money";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { formatMoney } from "../../utils/format";
 import { ChipRow, Column, Text } from "../common";
 
 /** The amounts found on a receipt. Pressing one enters it as the cost. */
@@ -17,7 +17,7 @@ export function AmountChoices({ control, reading: { totalCents, otherAmountsCent
       <Text variant="secondary">{label}</Text>
       <ChipRow
         label={label}
-        options={amounts.map((cents) => ({ value: cents, label: formatMoney(cents) }))}
+        options={amounts.map((cents) => ({ value: cents, label: formatCents(cents) }))}
         value={costCents}
         onChange={onChoose}
       />

@@ -1,7 +1,8 @@
+import { formatCents } from "@homestamp/domain/money";
 import { useTranslation } from "react-i18next";
 
 import { ENTRY_ICONS } from "../../utils/entries";
-import { formatDate, formatMoney, joinDetails } from "../../utils/format";
+import { formatDate, joinDetails } from "../../utils/format";
 import { Card, Column, IconTile, Row, Text } from "../common";
 import { RequestPhotos } from "./RequestPhotos";
 
@@ -18,7 +19,7 @@ export function SharedHistory({ requestId, history }) {
             <Column fill gap={0}>
               <Text variant="rowTitle">{description || t(`entries.types.${type}`)}</Text>
               <Text variant="secondary">
-                {joinDetails([formatDate(date), costCents !== null && formatMoney(costCents)])}
+                {joinDetails([formatDate(date), costCents !== null && formatCents(costCents)])}
               </Text>
             </Column>
           </Row>

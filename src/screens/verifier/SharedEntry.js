@@ -1,10 +1,11 @@
+import { formatCents } from "@homestamp/domain/money";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Badge, Row, Text } from "../../components/common";
 import { PhotoLink } from "../../components/photos/PhotoLink";
 import { radii, spacing } from "../../styles/tokens";
 import { ENTRY_ICONS, getEntryTone } from "../../utils/entries";
-import { formatDate, formatMoney, joinDetails } from "../../utils/format";
+import { formatDate, joinDetails } from "../../utils/format";
 import { SharedItem } from "./SharedItem";
 
 function SharedPhotos({ photos, code }) {
@@ -38,7 +39,7 @@ export function SharedEntry({ entry, systemLabel, code }) {
   const { type, date, source, vendor, description, costCents, quotedCents, photos } = entry;
   const quote =
     Number.isInteger(quotedCents) &&
-    t("verify.entries.quoted", { amount: formatMoney(quotedCents) });
+    t("verify.entries.quoted", { amount: formatCents(quotedCents) });
   return (
     <SharedItem
       icon={ENTRY_ICONS[type]}
@@ -51,7 +52,7 @@ export function SharedEntry({ entry, systemLabel, code }) {
         quote,
       ])}
       right={
-        Number.isInteger(costCents) && <Text variant="rowTitle">{formatMoney(costCents)}</Text>
+        Number.isInteger(costCents) && <Text variant="rowTitle">{formatCents(costCents)}</Text>
       }
       check={entry}
     >

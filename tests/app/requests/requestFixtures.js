@@ -1,7 +1,7 @@
 import { renderApp } from "../../support/renderApp";
 import { createFakeServer } from "../../support/fakeServer";
 
-export const REQUEST_ID = "00000000-0000-4000-8000-0000000000a1";
+const REQUEST_ID = "00000000-0000-4000-8000-0000000000a1";
 export const REQUEST_ROUTE = ["RequestDetail", { requestId: REQUEST_ID }];
 
 export const RIVERSIDE = {

@@ -1,8 +1,9 @@
 import { findIssue } from "@homestamp/domain/catalog/issues";
+import { formatWholeDollars } from "@homestamp/domain/money";
 import { useTranslation } from "react-i18next";
 
 import { Card, Column, ProgressBar, Text } from "../../../components/common";
-import { formatMoneyRange, formatWholeMoney } from "../../../utils/format";
+import { formatMoneyRange } from "../../../utils/format";
 
 // The bar runs from $0 to this multiple of the high price.
 const SCALE_FACTOR = 1.5;
@@ -11,7 +12,7 @@ function describeDiyCost(t, { issueCode, urgency }) {
   const issue = findIssue(issueCode);
   if (!issue?.isDiySafe || urgency === "hazard") return "";
   if (issue.diyCostCents === 0) return t("diagnosis.result.diyFree");
-  return t("diagnosis.result.diyPrice", { cost: formatWholeMoney(issue.diyCostCents) });
+  return t("diagnosis.result.diyPrice", { cost: formatWholeDollars(issue.diyCostCents) });
 }
 
 export function PriceCard({ diagnosis }) {

@@ -1,3 +1,4 @@
+import { formatCents } from "@homestamp/domain/money";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -8,7 +9,7 @@ import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { selectEntryById, selectSystemById } from "../../../store/record/recordSelectors";
 import { spacing } from "../../../styles/tokens";
 import { getEntryTitle } from "../../../utils/entries";
-import { formatLongDate, formatMoney } from "../../../utils/format";
+import { formatLongDate } from "../../../utils/format";
 
 function Fact({ label, value, onPress }) {
   const isLargeText = useIsLargeText();
@@ -43,12 +44,12 @@ export function EntryFacts({ entry }) {
     <ListCard>
       <Fact label={t("entries.detail.date")} value={formatLongDate(date)} />
       {quotedCents !== null && (
-        <Fact label={t("entries.detail.quotedCost")} value={formatMoney(quotedCents)} />
+        <Fact label={t("entries.detail.quotedCost")} value={formatCents(quotedCents)} />
       )}
       {costCents !== null && (
         <Fact
           label={t(isProJob ? "entries.detail.finalCost" : "entries.detail.cost")}
-          value={formatMoney(costCents)}
+          value={formatCents(costCents)}
         />
       )}
       {Boolean(vendor) && (

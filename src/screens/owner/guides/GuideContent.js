@@ -1,10 +1,11 @@
+import { formatWholeDollars } from "@homestamp/domain/money";
 import { useTranslation } from "react-i18next";
 
 import { Badge, Button, Card, Column, Row, Text } from "../../../components/common";
 import { HazardBanner } from "../../../components/diagnosis/HazardBanner";
 import { SafetyNotes } from "../../../components/diagnosis/SafetyNotes";
 import { spacing } from "../../../styles/tokens";
-import { formatWholeMoney, joinDetails } from "../../../utils/format";
+import { joinDetails } from "../../../utils/format";
 import { getGuideKind } from "./guideKind";
 import { StepChecklist } from "./StepChecklist";
 
@@ -38,7 +39,8 @@ export function GuideContent({ issue, hazards, onGetPro }) {
   const details = [
     t(`guides.kind.${getGuideKind(issue)}`),
     formatDuration(t, issue.durationMinutes),
-    issue.diyCostCents > 0 && t("guides.partsCost", { cost: formatWholeMoney(issue.diyCostCents) }),
+    issue.diyCostCents > 0 &&
+      t("guides.partsCost", { cost: formatWholeDollars(issue.diyCostCents) }),
   ];
   return (
     <>

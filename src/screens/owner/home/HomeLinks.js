@@ -1,3 +1,4 @@
+import { formatCents } from "@homestamp/domain/money";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
@@ -7,7 +8,6 @@ import { ListRow, SectionHeader } from "../../../components/common";
 import { FreeHelpCard } from "../../../components/diagnosis/FreeHelpCard";
 import { RequestsRow } from "../../../components/requests/RequestsRow";
 import { selectSpendingByYear } from "../../../store/dashboard/dashboardSelectors";
-import { formatMoney } from "../../../utils/format";
 
 function SpendingRow() {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ function SpendingRow() {
   const latestYear = useSelector(selectSpendingByYear).findLast(({ costCents }) => costCents > 0);
   const subtitle = latestYear
     ? t("home.more.spendingTotal", {
-        amount: formatMoney(latestYear.costCents),
+        amount: formatCents(latestYear.costCents),
         year: latestYear.year,
       })
     : t("home.more.spendingEmpty");

@@ -1,10 +1,11 @@
+import { formatCents } from "@homestamp/domain/money";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { ListCard, ListRow, SectionHeader, Text } from "../../../components/common";
 import { selectSystemById } from "../../../store/record/recordSelectors";
 import { ENTRY_ICONS, getEntryTitle } from "../../../utils/entries";
-import { formatDate, formatMoney, joinDetails } from "../../../utils/format";
+import { formatDate, joinDetails } from "../../../utils/format";
 
 function PreviewRow({ entry }) {
   const system = useSelector((state) => selectSystemById(state, entry.systemId));
@@ -15,7 +16,7 @@ function PreviewRow({ entry }) {
       titleLines={2}
       subtitle={joinDetails([formatDate(entry.date), system?.label, entry.vendor])}
       right={
-        entry.costCents !== null && <Text variant="rowTitle">{formatMoney(entry.costCents)}</Text>
+        entry.costCents !== null && <Text variant="rowTitle">{formatCents(entry.costCents)}</Text>
       }
     />
   );

@@ -1,11 +1,12 @@
 import { getYear } from "@homestamp/domain/dates";
+import { formatWholeDollars } from "@homestamp/domain/money";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { Banner, HeroPanel, Row, Stat, Text } from "../../../components/common";
 import { selectCurrentHome } from "../../../store/record/recordSelectors";
 import { spacing } from "../../../styles/tokens";
-import { formatNumber, formatWholeMoney, splitAddress } from "../../../utils/format";
+import { formatNumber, splitAddress } from "../../../utils/format";
 
 function formatYears({ firstDate, lastDate }) {
   return [...new Set([firstDate, lastDate].map(getYear))].join("–");
@@ -42,7 +43,7 @@ export function PreviewSummary({ preview }) {
           />
           <Stat
             color="onPrimary"
-            value={formatWholeMoney(totalCents)}
+            value={formatWholeDollars(totalCents)}
             label={t("import.preview.spent", { years: formatYears(preview) })}
           />
         </Row>

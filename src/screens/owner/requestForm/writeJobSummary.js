@@ -1,9 +1,10 @@
+import { formatCents } from "@homestamp/domain/money";
 import { i18n } from "../../../locales/i18n";
 import { getEntryTitle } from "../../../utils/entries";
-import { formatDate, formatMoney, joinDetails } from "../../../utils/format";
+import { formatDate, joinDetails } from "../../../utils/format";
 
 function describeEntry(entry) {
-  const cost = entry.costCents !== null && formatMoney(entry.costCents);
+  const cost = entry.costCents !== null && formatCents(entry.costCents);
   return `- ${joinDetails([formatDate(entry.date), getEntryTitle(entry), cost])}`;
 }
 

@@ -1,3 +1,4 @@
+import { formatCents } from "@homestamp/domain/money";
 import { getSpendingBySystem, sumSpending } from "@homestamp/domain/spending";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -13,7 +14,7 @@ import {
 } from "../../../components/common";
 import { selectAllSystems, selectEntries } from "../../../store/record/recordSelectors";
 import { spacing } from "../../../styles/tokens";
-import { formatMoney, joinDetails } from "../../../utils/format";
+import { joinDetails } from "../../../utils/format";
 import { getSystemIcon } from "../../../utils/systemDisplay";
 
 export function SpendingBySystem({ year, onOpenEntries }) {
@@ -44,7 +45,7 @@ export function SpendingBySystem({ year, onOpenEntries }) {
                   t("spending.entryCount", { count: entryCount }),
                   t("spending.share", { count: percent }),
                 ])}
-                right={<Text variant="rowTitle">{formatMoney(costCents)}</Text>}
+                right={<Text variant="rowTitle">{formatCents(costCents)}</Text>}
               />
               <ProgressBar value={share} />
             </Touchable>

@@ -1,9 +1,9 @@
+import { formatCents } from "@homestamp/domain/money";
 import { sumSpending } from "@homestamp/domain/spending";
 import { useTranslation } from "react-i18next";
 
 import { YearBarChart } from "../../../components/charts/YearBarChart";
 import { Button, Card, Column, Text } from "../../../components/common";
-import { formatMoney } from "../../../utils/format";
 
 const MAX_BAR_COUNT = 10;
 
@@ -21,7 +21,7 @@ export function SpendingByYear({ years, selectedYear, onSelectYear, onOpenEntrie
   const bars = getChartedYears(years, selectedYear).map(({ year, costCents }) => ({
     year,
     value: costCents,
-    description: t("spending.bar", { year, amount: formatMoney(costCents) }),
+    description: t("spending.bar", { year, amount: formatCents(costCents) }),
   }));
 
   return (
@@ -32,7 +32,7 @@ export function SpendingByYear({ years, selectedYear, onSelectYear, onOpenEntrie
             ? t("spending.spentSince", { year: years[0].year })
             : t("spending.spentInYear", { year: selectedYear })}
         </Text>
-        <Text variant="title">{formatMoney(totalCents)}</Text>
+        <Text variant="title">{formatCents(totalCents)}</Text>
       </Column>
       <YearBarChart bars={bars} selectedYear={selectedYear} onSelect={onSelectYear} />
       {totalCents > 0 ? (

@@ -1,11 +1,12 @@
+import { formatCents } from "@homestamp/domain/money";
 import { i18n } from "../../../locales/i18n";
 import { getEntryTitle } from "../../../utils/entries";
-import { formatDate, formatMoney } from "../../../utils/format";
+import { formatDate } from "../../../utils/format";
 
 const FIELD_FORMATTERS = {
   type: (type) => i18n.t(`entries.types.${type}`),
   date: formatDate,
-  costCents: formatMoney,
+  costCents: formatCents,
   photoIds: (photoIds) => i18n.t("sync.photoCount", { count: photoIds.length }),
   systemId: (systemId, systems) => systems.find((system) => system.id === systemId)?.label,
   dueOn: formatDate,

@@ -1,4 +1,5 @@
 import { createTenYearPlan } from "@homestamp/domain/forecast";
+import { formatWholeDollars } from "@homestamp/domain/money";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
@@ -7,7 +8,6 @@ import { YearBarChart } from "../../../components/charts/YearBarChart";
 import { Card, Column, Divider, Text } from "../../../components/common";
 import { ForecastRow } from "../../../components/systems/ForecastRow";
 import { selectToday } from "../../../store/device/deviceSlice";
-import { formatWholeMoney } from "../../../utils/format";
 
 export function TenYearPlanCard({ systems }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function TenYearPlanCard({ systems }) {
 
   function getHeadline() {
     if (totalCents > 0) {
-      return t("systems.plan.setAside", { amount: formatWholeMoney(monthlySetAsideCents) });
+      return t("systems.plan.setAside", { amount: formatWholeDollars(monthlySetAsideCents) });
     }
     return t(undatedCount > 0 ? "systems.plan.needsYears" : "systems.plan.nothingDue");
   }
@@ -27,7 +27,7 @@ export function TenYearPlanCard({ systems }) {
   function describeYear({ year, costCents, forecasts }) {
     if (forecasts.length === 0) return t("systems.plan.emptyBar", { year });
     const names = forecasts.map(({ system }) => system.label).join(", ");
-    return t("systems.plan.bar", { year, names, amount: formatWholeMoney(costCents) });
+    return t("systems.plan.bar", { year, names, amount: formatWholeDollars(costCents) });
   }
 
   const bars = years.map((planYear) => ({
@@ -48,7 +48,7 @@ export function TenYearPlanCard({ systems }) {
           <Text variant="secondary" aria-live="polite">
             {selection
               ? describeYear(selection)
-              : t("systems.plan.basis", { amount: formatWholeMoney(totalCents) })}
+              : t("systems.plan.basis", { amount: formatWholeDollars(totalCents) })}
           </Text>
         </>
       )}

@@ -1,8 +1,9 @@
+import { formatCents } from "@homestamp/domain/money";
 import { StyleSheet } from "react-native";
 
 import { Row, Text } from "../../../components/common";
 import { spacing } from "../../../styles/tokens";
-import { formatMoney, formatMonth } from "../../../utils/format";
+import { formatMonth } from "../../../utils/format";
 
 export function MonthHeading({ month, totalCents }) {
   return (
@@ -12,7 +13,7 @@ export function MonthHeading({ month, totalCents }) {
       </Text>
       {totalCents > 0 && (
         <Text variant="rowTitle" color="textSecondary">
-          {formatMoney(totalCents)}
+          {formatCents(totalCents)}
         </Text>
       )}
     </Row>
