@@ -11,5 +11,4 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ["ios", "android", "web"],
-  extra: { apiPort: process.env.PORT ?? "4000" },
 };

@@ -12,9 +12,9 @@ const isBrowser = Platform.OS === "web";
 
 /** The API runs on the computer that serves the bundle; a phone cannot reach it as localhost. */
 function getDefaultApiUrl() {
-  const { hostUri, extra } = Constants.expoConfig;
+  const { hostUri } = Constants.expoConfig;
   const hostname = isBrowser ? window.location.hostname : hostUri.split(":")[0];
-  return `http://${hostname}:${extra.apiPort}`;
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
 // End-to-end tests set HOMESTAMP_API_URL, and control the stand-ins through devServices.

@@ -29,6 +29,7 @@ console.log(`
 
 const env = {
   PORT: API_PORT,
+  EXPO_PUBLIC_API_PORT: API_PORT,
   PUBLIC_URL: process.env.PUBLIC_URL ?? `http://${getLanAddress()}:${API_PORT}`,
 };
 const { result } = concurrently(
