@@ -31,7 +31,8 @@ export function up(knex) {
     );
 
     -- The layout that rate-limiter-flexible expects; expire is in epoch milliseconds.
-    CREATE TABLE rate_limits (
+    -- Unlogged, so that counting a request waits for no disk write. A crash resets the counts.
+    CREATE UNLOGGED TABLE rate_limits (
       key varchar(255) PRIMARY KEY,
       points integer NOT NULL DEFAULT 0,
       expire bigint

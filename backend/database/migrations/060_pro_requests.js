@@ -14,7 +14,9 @@ export function up(knex) {
       is_suspended boolean NOT NULL DEFAULT false,
       last_offered_at timestamptz
     );
-    CREATE INDEX ON pros USING gist (point(lng, lat)) WHERE is_accepting_jobs AND NOT is_suspended;
+    -- Holds every column that matching ranks by, so that only the chosen rows are read.
+    CREATE INDEX ON pros (lat, lng) INCLUDE (id, trades, last_offered_at)
+      WHERE is_accepting_jobs AND NOT is_suspended;
 
     -- A request outlives its home and its owner, so that a pro keeps the list of past jobs.
     CREATE TABLE requests (

@@ -55,19 +55,26 @@ export function listProsInRange(database, search) {
   return database.query(
     `SELECT id, business_name, license_number, distance_km,
        ${COMPLETED_JOB_COUNT} AS completed_job_count
-     FROM pros, LATERAL (
-       SELECT 2 * $8::float8 * asin(sqrt(
-         sind((lat - $2) / 2) ^ 2 + cosd($2) * cosd(lat) * sind((lng - $3) / 2) ^ 2
-       )) AS distance_km
-     ) measured
-     WHERE point(lng, lat) <@ box(point($4, $5), point($6, $7))
-       AND is_accepting_jobs AND NOT is_suspended
-       AND $1 = ANY(trades)
-       AND ($10::uuid[] IS NULL OR id = ANY($10))
-       AND id <> ALL($11::uuid[])
-       AND distance_km <= $9
-       AND (SELECT is_email_verified FROM users WHERE users.id = pros.id)
-     ORDER BY last_offered_at NULLS FIRST, distance_km, id
+     FROM (
+       SELECT id, last_offered_at, distance_km
+       FROM pros, LATERAL (
+         SELECT 2 * $8::float8 * asin(sqrt(
+           sind((lat - $2) / 2) ^ 2 + cosd($2) * cosd(lat) * sind((lng - $3) / 2) ^ 2
+         )) AS distance_km
+       ) measured
+       WHERE lng BETWEEN $4 AND $6 AND lat BETWEEN $5 AND $7
+         AND is_accepting_jobs AND NOT is_suspended
+         AND $1 = ANY(trades)
+         AND ($10::uuid[] IS NULL OR id = ANY($10))
+         AND id <> ALL($11::uuid[])
+         AND distance_km <= $9
+       ORDER BY last_offered_at NULLS FIRST, distance_km, id
+       -- Keeps the check below from moving inside, where it would run for every pro in range.
+       OFFSET 0
+     ) ranked
+     JOIN pros USING (id)
+     WHERE (SELECT is_email_verified FROM users WHERE users.id = ranked.id)
+     ORDER BY ranked.last_offered_at NULLS FIRST, distance_km, id
      LIMIT $12`,
     [
       trade,

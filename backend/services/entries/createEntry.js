@@ -3,7 +3,7 @@ import { findEntry } from "../../database/queries/entryQueries.js";
 import { commonErrors } from "../../errors/commonErrors.js";
 import { createFieldError } from "../../errors/fieldError.js";
 import { changeOwnedRecord } from "../chain/changeRecord.js";
-import { requireHomeRow } from "../homes/homeAccess.js";
+import { getOwnedHome, requireHomeRow } from "../homes/homeAccess.js";
 import { assertHomeSystem } from "../systems/assertHomeSystem.js";
 import { addEntries, assertBelowEntryLimit } from "./addEntries.js";
 import { assertNotFutureDate } from "./dateRules.js";
@@ -30,20 +30,30 @@ function buildOwnerEntry(input, today) {
   return { ...entry, winDate: qualifiesForStreak(entry) ? (input.capturedOn ?? today) : null };
 }
 
-export function createEntry(dependencies, user, input) {
+function addOwnerEntry(dependencies, user, input) {
   return changeOwnedRecord(dependencies, { user, homeId: input.homeId }, async (change) => {
     const { transaction, home } = change;
-    const storedEntry = await findEntry(transaction, input.id);
-    if (storedEntry) return requireHomeRow(storedEntry, home);
-
     assertBelowEntryLimit(home, 1);
     assertNotFutureDate(change, input);
     await assertHomeSystem(change, input.systemId);
-    if (input.parentEntryId)
+    if (input.parentEntryId) {
       requireHomeRow(await findEntry(transaction, input.parentEntryId), home);
+    }
     assertAnnotationType(input);
 
     const [entry] = await addEntries(change, [buildOwnerEntry(input, change.today)]);
     return entry;
   });
+}
+
+export async function createEntry(dependencies, user, input) {
+  const { database } = dependencies;
+  try {
+    return await addOwnerEntry(dependencies, user, input);
+  } catch (error) {
+    // A repeat fails on its id. Repeats are rare, so looking only now saves most writes a query.
+    const storedEntry = await findEntry(database, input.id);
+    if (!storedEntry) throw error;
+    return requireHomeRow(storedEntry, await getOwnedHome(database, user, input.homeId));
+  }
 }
