@@ -6,6 +6,9 @@ import { photoErrors } from "../../errors/photoErrors.js";
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const THUMBNAIL_EDGE_PIXELS = 400;
 
+// No upload is processed twice, so the operation cache would only hold memory.
+sharp.cache(false);
+
 function throwNotJpeg() {
   throw createFieldError(photoErrors.notJpeg, "file");
 }
