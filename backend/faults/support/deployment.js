@@ -13,6 +13,9 @@ import { findFreePorts } from "../../tests/support/findFreePorts.js";
 import { createTemporaryDatabaseUrl } from "../../tests/support/temporaryDatabase.js";
 import { waitUntil } from "../../tests/support/waitUntil.js";
 
+// The allocator setting of `npm start`.
+const PRODUCTION_ENVIRONMENT = { ...process.env, MALLOC_ARENA_MAX: "2" };
+
 export function waitUntilHealthy(client) {
   return waitUntil("the API is healthy", async () => (await client.get("/health")).ok);
 }
@@ -29,6 +32,7 @@ function createApi(config, database) {
     database,
     async start() {
       child = fork(path.join(import.meta.dirname, "apiProcess.js"), [JSON.stringify(config)], {
+        env: PRODUCTION_ENVIRONMENT,
         execArgv: ["--expose-gc"],
         stdio: ["ignore", "ignore", "inherit", "ipc"],
       });
