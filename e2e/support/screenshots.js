@@ -6,7 +6,7 @@ import { getText } from "./actions";
 export const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
-const TALL_PHONE = { width: 390, height: 1500 };
+const FULL_HEIGHT = 1500;
 const SERIOUS_IMPACTS = ["serious", "critical"];
 
 function waitForPaint(page) {
@@ -32,9 +32,11 @@ async function saveScreenshot(page, viewport, fileName) {
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: "disabled" });
 }
 
-/** Saves screenshots/<name>.png in a viewport that is tall enough to show scrolled content. */
+/** Saves screenshots/<name>-<width>.png at both widths, in a viewport that shows scrolled content. */
 export async function captureFullHeight(page, name) {
-  await saveScreenshot(page, TALL_PHONE, `${name}.png`);
+  for (const { width } of [SMALL_PHONE, PHONE]) {
+    await saveScreenshot(page, { width, height: FULL_HEIGHT }, `${name}-${width}.png`);
+  }
   expect.soft(await listSeriousViolations(page), name).toEqual([]);
 }
 
