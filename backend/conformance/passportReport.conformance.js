@@ -46,3 +46,20 @@ test("continues a description that is longer than a page", async () => {
 
   expect((await readReportText(link)).match(/Step \d+/g)).toEqual(lines);
 });
+
+test.each(["Zakład", "Сантехник", "Υδραυλικός", "东方装修", "김철수", "🔧"])(
+  "prints the vendor %s",
+  async (vendor) => {
+    const { owner, link } = await createAnchoredRecord(server);
+    await createEntry(owner, { vendor });
+
+    expect(await readReportText(link)).toContain(vendor);
+  },
+);
+
+test("says where to read text that it cannot print", async () => {
+  const { owner, link } = await createAnchoredRecord(server);
+  await createEntry(owner, { vendor: "سباكة" });
+
+  expect(await readReportText(link)).toContain("Text that isn't printed");
+});

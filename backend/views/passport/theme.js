@@ -2,14 +2,14 @@ import { createRequire } from "node:module";
 
 const { resolve } = createRequire(import.meta.url);
 
-function resolveFont(style) {
-  return resolve(`@expo-google-fonts/plus-jakarta-sans/${style}/PlusJakartaSans_${style}.ttf`);
+export function resolveFont(packageName, familyName, style) {
+  return resolve(`@expo-google-fonts/${packageName}/${style}/${familyName}_${style}.ttf`);
 }
 
 export const fontFiles = {
-  medium: resolveFont("500Medium"),
-  bold: resolveFont("700Bold"),
-  extraBold: resolveFont("800ExtraBold"),
+  medium: resolveFont("plus-jakarta-sans", "PlusJakartaSans", "500Medium"),
+  bold: resolveFont("plus-jakarta-sans", "PlusJakartaSans", "700Bold"),
+  extraBold: resolveFont("plus-jakarta-sans", "PlusJakartaSans", "800ExtraBold"),
 };
 
 /** The light palette of LOOK.md, for the PDF. page/theme.css has the page's light and dark values. */

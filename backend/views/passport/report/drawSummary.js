@@ -27,12 +27,7 @@ export function drawHero(document, view, qrCode) {
   document.roundedRect(MARGIN, top, CONTENT_WIDTH, height, 22).fill(gradient);
 
   const text = { x: MARGIN + PADDING, width, color: colors.onHero };
-  drawText(document, "HOME PASSPORT", {
-    ...text,
-    style: "label",
-    y: top + PADDING,
-    characterSpacing: 1,
-  });
+  drawText(document, "HOME PASSPORT", { ...text, style: "overline", y: top + PADDING });
   drawText(document, view.street, { ...text, style: "title" });
   drawText(document, details, { ...text, style: "body" });
   view.stats.forEach(({ value, label }, index) => {

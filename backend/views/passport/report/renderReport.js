@@ -7,9 +7,16 @@ import { fontFiles, toneColors } from "../theme.js";
 import { drawEntry, drawSystem, measureEntryHeight } from "./drawRows.js";
 import { drawHero, drawVerdict } from "./drawSummary.js";
 import { MARGIN, drawIcon, drawSectionHeading, drawText, reserveHeight } from "./drawing.js";
+import { UNPRINTABLE_MARKER, toPrintableText } from "./fonts.js";
 
 const HEADER_Y = 30;
 const CONTENT_TOP = 64;
+const MAX_HEADER_STREET_LENGTH = 40;
+
+const UNPRINTABLE_EXPLANATION = {
+  title: "Text that isn't printed",
+  text: `${UNPRINTABLE_MARKER} stands for characters that this PDF has no font for, such as Arabic, Hebrew or Thai. The record is complete: read them on the passport's web page, in its proof bundle or in the owner's export.`,
+};
 
 /**
  * Yields the PDF report in chunks. It draws the next entry only when the consumer asks for more,
@@ -55,12 +62,14 @@ function createDocument(view, now) {
     info: { Title: `Home Passport: ${view.street}`, Creator: "Homestamp", CreationDate: now },
     autoFirstPage: false,
   });
+  const isStreetLong = view.street.length > MAX_HEADER_STREET_LENGTH;
+  const street = isStreetLong ? `${view.street.slice(0, MAX_HEADER_STREET_LENGTH)}…` : view.street;
   let pageNumber = 0;
   document.on("pageAdded", () => {
     pageNumber += 1;
     drawPageHeader(
       document,
-      joinDetails([view.isTestLedger && "Test ledger", view.street, `Page ${pageNumber}`]),
+      joinDetails([view.isTestLedger && "Test ledger", street, `Page ${pageNumber}`]),
     );
   });
   return document.addPage();
@@ -70,15 +79,8 @@ function drawPageHeader(document, text) {
   const color = toneColors.neutral.text;
   drawIcon(document, "logo", { x: MARGIN, y: HEADER_Y - 2, size: 18, color });
   drawText(document, "Homestamp", { style: "rowTitle", color, x: MARGIN + 22, y: HEADER_Y });
-  drawText(document, text, {
-    style: "secondary",
-    y: HEADER_Y + 1,
-    align: "right",
-    height: 14,
-    ellipsis: true,
-  });
-  // A description that continues from the previous page takes the current position and style.
-  drawText(document, "", { style: "body", y: CONTENT_TOP });
+  drawText(document, text, { style: "secondary", y: HEADER_Y + 1, align: "right" });
+  document.y = CONTENT_TOP;
 }
 
 function describeReportDate(link, now) {
@@ -90,19 +92,28 @@ function describeReportDate(link, now) {
 function drawGroupTitle(document, title, firstEntry) {
   reserveHeight(document, measureEntryHeight(document, firstEntry) + 30);
   drawText(document, title.toUpperCase(), {
-    style: "label",
+    style: "overline",
     color: toneColors.neutral.text,
     y: document.y + 4,
-    characterSpacing: 1,
   });
   document.y += 6;
 }
 
-function drawExplanations(document, { explanations, block }) {
+function hasUnprintableText({ street, locality, systems, entryGroups }) {
+  const rows = [...systems, ...entryGroups.flatMap(({ entries }) => entries)];
+  const rowTexts = rows.flatMap(({ title, detail, description }) => [title, detail, description]);
+  return [street, locality, ...rowTexts].some(
+    (text) => text && toPrintableText(text).includes(UNPRINTABLE_MARKER),
+  );
+}
+
+function drawExplanations(document, view) {
   drawSectionHeading(document, "About this report");
-  const sections = block
-    ? [...explanations, { title: "Proof details", text: block }]
-    : explanations;
+  const sections = [
+    ...view.explanations,
+    view.block && { title: "Proof details", text: view.block },
+    hasUnprintableText(view) && UNPRINTABLE_EXPLANATION,
+  ].filter(Boolean);
   for (const { title, text } of sections) {
     reserveHeight(document, 44);
     drawText(document, title, { style: "rowTitle" });
