@@ -23,6 +23,7 @@ const services = {
   ...createDeviceServices(apiUrl),
   ...(isBrowser && createBrowserServices(apiUrl)),
   storeBilling: createFakeBilling(),
+  legalUrls: { terms: "https://example.com/terms", privacy: "https://example.com/privacy" },
 };
 globalThis.devServices = services;
 

@@ -6,11 +6,16 @@ const path = require("node:path");
 const PLATFORMS = ["ios", "android"];
 const OUTPUT_DIRECTORY = path.join(__dirname, "..", "dist");
 const DEVELOPMENT_SOURCE = /^\/?(dev|tests|e2e|backend|node_modules\/react-native-web)\//;
+const SAMPLE_BUILD_SETTINGS = {
+  EXPO_PUBLIC_API_URL: "https://api.example.com",
+  EXPO_PUBLIC_TERMS_URL: "https://example.com/terms",
+  EXPO_PUBLIC_PRIVACY_URL: "https://example.com/privacy",
+};
 
 function exportBundles() {
   const platformOptions = PLATFORMS.flatMap((platform) => ["--platform", platform]);
   execFileSync("npx", ["expo", "export", ...platformOptions, "--source-maps"], {
-    env: { EXPO_PUBLIC_API_URL: "https://api.example.com", ...process.env },
+    env: { ...SAMPLE_BUILD_SETTINGS, ...process.env },
     stdio: ["ignore", "ignore", "inherit"],
   });
 }

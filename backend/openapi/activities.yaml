@@ -83,6 +83,7 @@ schemas:
           title: { type: string }
           businessName: { type: string }
           amountCents: { $ref: "./common.yaml#/schemas/Cents" }
+          homeId: { $ref: "./common.yaml#/schemas/Id" }
           address: { type: string }
           closingDate: { $ref: "./common.yaml#/schemas/Date" }
       isRead: { type: boolean }

@@ -1,5 +1,29 @@
 paths:
   /quotes:
+    get:
+      operationId: listQuotes
+      summary: Lists the quotes of a request, cheapest first
+      description: The owner gets every quote, and a pro only their own.
+      parameters:
+        - name: requestId
+          in: query
+          required: true
+          schema: { $ref: "./common.yaml#/schemas/Id" }
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: "#/schemas/Quote" }
+                  nextCursor: { type: "null" }
+        default: { $ref: "./common.yaml#/responses/Error" }
     post:
       operationId: createQuote
       summary: Quotes on a request

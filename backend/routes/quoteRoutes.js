@@ -9,6 +9,7 @@ export function createQuoteRoutes(dependencies) {
   const controller = createQuoteController(dependencies);
   const limitQuotes = limitRate(dependencies, QUOTE_LIMIT);
   return Router()
+    .get("/quotes", controller.listQuotes)
     .post("/quotes", limitQuotes, controller.createQuote)
     .patch("/quotes/:id", limitQuotes, controller.reviseQuote)
     .post("/quotes/:id/accept", controller.acceptQuote);

@@ -37,6 +37,7 @@ export function createFakeServices(server) {
   const openedReminders = createFakeSignal();
   return {
     apiUrl: "https://api.test",
+    legalUrls: { terms: "https://operator.test/terms", privacy: "https://operator.test/privacy" },
     httpAdapter: server.httpAdapter,
     storage: AsyncStorage,
     createId: randomUUID,

@@ -20,7 +20,11 @@ export async function notifyTransfer({ clock, jobQueue }, transaction, transfer,
     userId: user.id,
     kind: `transfer_${event}_${side}`,
     transferId: transfer.id,
-    details: { address: transfer.address, closingDate: transfer.closingDate },
+    details: {
+      homeId: transfer.homeId,
+      address: transfer.address,
+      closingDate: transfer.closingDate,
+    },
     createdAt: clock.now(),
   });
 }

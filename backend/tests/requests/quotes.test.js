@@ -20,6 +20,22 @@ async function createOpenRequest() {
   return { owner, pros, request: await sendRequest(owner) };
 }
 
+describe("listing", () => {
+  test("returns every quote to the owner, cheapest first", async () => {
+    const { owner, request, quotes } = await createQuotedRequest(server);
+
+    expect((await getBody(owner.get(`/quotes?requestId=${request.id}`))).items).toEqual(quotes);
+  });
+
+  test("returns only their own quote to a pro", async () => {
+    const { pros, request, quotes } = await createQuotedRequest(server);
+
+    const { items } = await getBody(pros[1].get(`/quotes?requestId=${request.id}`));
+
+    expect(items).toEqual([quotes[1]]);
+  });
+});
+
 describe("quoting", () => {
   test("moves the request to quoted and mails the owner", async () => {
     const { owner, pros, request } = await createOpenRequest();

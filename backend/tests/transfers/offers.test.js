@@ -16,6 +16,16 @@ describe("an offer", () => {
     expect((await server.readMail(buyerEmail))[0].text).toContain(seller.home.address);
   });
 
+  test("names its home in the seller's activity list once accepted", async () => {
+    const { seller, accept } = await createSale(server, { closingDate: "2027-06-01" });
+
+    await getBody(accept());
+
+    expect((await getBody(seller.get("/activities"))).items).toMatchObject([
+      { kind: "transfer_accepted_seller", details: { homeId: seller.home.id } },
+    ]);
+  });
+
   test("shows to both sides", async () => {
     const { seller, buyer, transfer } = await createSale(server);
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { selectUser } from "../../store/session/sessionSlice";
 import { selectAppearance } from "../../store/settings/settingsSlice";
+import { LegalLinks } from "../billing/LegalLinks";
 import { Button, ListCard, RouteRow, SectionHeader } from "../common";
 import { SignOutButton } from "./SignOutButton";
 
@@ -43,6 +44,7 @@ export function AccountSettings({ children }) {
         label={t("account.delete.title")}
         onPress={() => navigation.navigate("DeleteAccount")}
       />
+      <LegalLinks />
     </>
   );
 }

@@ -7,15 +7,20 @@ import { Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-export function Chip({ label, selected, icon, ...touchableProps }) {
+/** @param props.fill whether the chip shares its row's width equally with its siblings */
+export function Chip({ label, selected, icon, fill, ...touchableProps }) {
   const { colors } = useTheme();
   const content = selected ? "background" : "text";
   const chipColors = selected
     ? { backgroundColor: colors.text, borderColor: colors.text }
     : { backgroundColor: colors.surface, borderColor: colors.outline };
   return (
-    <Touchable accessibilityState={{ selected }} style={styles.target} {...touchableProps}>
-      <Row gap={spacing.xs} style={[styles.chip, chipColors]}>
+    <Touchable
+      accessibilityState={{ selected }}
+      style={[styles.target, fill && styles.fillTarget]}
+      {...touchableProps}
+    >
+      <Row gap={spacing.xs} style={[styles.chip, fill && styles.fillChip, chipColors]}>
         {icon && <Icon name={icon} size={16} color={content} />}
         <Text variant="notice" color={content} style={styles.label}>
           {label}
@@ -63,6 +68,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.pill,
   },
+  fillTarget: { flex: 1 },
+  fillChip: { justifyContent: "center", paddingHorizontal: 0 },
   label: { flexShrink: 1, fontFamily: fontFamilies.bold },
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
   content: { alignItems: "center", gap: spacing.sm, paddingHorizontal: spacing.gutter },

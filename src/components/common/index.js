@@ -2,6 +2,7 @@ export { Badge } from "./Badge";
 export { Banner, ErrorBanner } from "./Banner";
 export { BottomSheet, SheetFrame } from "./BottomSheet";
 export { Button } from "./Button";
+export { CancellationButton } from "./CancellationButton";
 export { Card, ListCard } from "./Card";
 export { Chip, ChipRow } from "./Chip";
 export { EmptyState } from "./EmptyState";

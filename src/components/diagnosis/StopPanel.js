@@ -1,10 +1,9 @@
 import { EMERGENCY_CALLS } from "@homestamp/domain/catalog/emergencies";
-import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { useToast } from "../../context/ToastContext";
+import { useOpenUrl } from "../../hooks/useOpenUrl";
 import { radii, spacing } from "../../styles/tokens";
 import { Button, Column, FieldRow, Icon, Row, Text } from "../common";
 
@@ -14,12 +13,10 @@ const { phoneNumber } = EMERGENCY_CALLS[911];
 export function StopPanel({ title, onGetPro, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
 
   function callEmergencyNumber() {
-    openURL(`tel:${phoneNumber}`).catch(() =>
-      showToast(t("guides.emergency.callFailed", { phoneNumber })),
-    );
+    openUrl(`tel:${phoneNumber}`, t("guides.emergency.callFailed", { phoneNumber }));
   }
 
   return (

@@ -1,19 +1,14 @@
-import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 
-import { useToast } from "../../context/ToastContext";
+import { useOpenUrl } from "../../hooks/useOpenUrl";
 import { spacing } from "../../styles/tokens";
 import { Button, Column } from "../common";
 
 /** Each button is labelled with its number or address, for a device that cannot open it. */
 export function ContactButtons({ phone, email }) {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   if (!phone && !email) return null;
-
-  function openLink(url) {
-    openURL(url).catch(() => showToast(t("requests.contact.failed")));
-  }
 
   return (
     <Column gap={spacing.sm}>
@@ -22,8 +17,8 @@ export function ContactButtons({ phone, email }) {
           compact
           variant="tonal"
           icon="phone-outline"
-          label={t("requests.contact.call", { phone })}
-          onPress={() => openLink(`tel:+1${phone.replace(/\D/g, "")}`)}
+          label={t("requests.call", { phone })}
+          onPress={() => openUrl(`tel:+1${phone.replace(/\D/g, "")}`)}
         />
       )}
       {Boolean(email) && (
@@ -32,7 +27,7 @@ export function ContactButtons({ phone, email }) {
           variant="tonal"
           icon="email-outline"
           label={email}
-          onPress={() => openLink(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`)}
+          onPress={() => openUrl(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`)}
         />
       )}
     </Column>

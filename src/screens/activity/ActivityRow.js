@@ -26,9 +26,12 @@ const STYLES_BY_KIND = {
 };
 
 /** @returns {[string, object] | null} The route that shows what the activity is about. */
-function getTarget({ kind, requestId, transferId }) {
+function getTarget({ kind, requestId, transferId, details }) {
   if (requestId) return ["RequestDetail", { requestId }];
-  return transferId && kind.endsWith("_buyer") ? ["TransferOffer", { transferId }] : null;
+  if (!transferId) return null;
+  return kind.endsWith("_buyer")
+    ? ["TransferOffer", { transferId }]
+    : ["Transfer", { homeId: details.homeId }];
 }
 
 export function ActivityRow({ activity }) {

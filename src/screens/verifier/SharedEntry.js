@@ -1,9 +1,7 @@
 import { formatCents } from "@homestamp/domain/money";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Badge, Row, Text } from "../../components/common";
-import { PhotoLink } from "../../components/photos/PhotoLink";
-import { radii, spacing } from "../../styles/tokens";
+import { Badge, Text } from "../../components/common";
+import { PhotoLinkRow } from "../../components/photos/PhotoLinkRow";
 import { ENTRY_ICONS, getEntryTone } from "../../utils/entries";
 import { formatDate, joinDetails } from "../../utils/format";
 import { SharedItem } from "./SharedItem";
@@ -13,20 +11,12 @@ function SharedPhotos({ photos, code }) {
   const photoIds = photos.filter(({ isDamaged }) => !isDamaged).map(({ id }) => id);
   const paths = photoIds.map((id) => `/verify/${code}/photos/${id}`);
   return (
-    <Row wrap gap={spacing.sm}>
-      {photoIds.map((photoId, index) => (
-        <PhotoLink
-          key={photoId}
-          photoIds={photoIds}
-          index={index}
-          paths={paths}
-          style={styles.photo}
-        />
-      ))}
+    <>
+      <PhotoLinkRow photoIds={photoIds} paths={paths} />
       {photoIds.length < photos.length && (
         <Badge tone="error" icon="image-off-outline" label={t("verify.entries.damagedPhoto")} />
       )}
-    </Row>
+    </>
   );
 }
 
@@ -61,7 +51,3 @@ export function SharedEntry({ entry, systemLabel, code }) {
     </SharedItem>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: 64, borderRadius: radii.tile },
-});

@@ -117,6 +117,15 @@ test("clears the chat after a confirmation", async () => {
   expect(await screen.findByText("Try asking")).toBeOnTheScreen();
 });
 
+test("an ongoing chat opens emergency help in one press", async () => {
+  await renderAgent({ history: [buildMessage()] });
+  await screen.findByText(ANSWER);
+
+  await pressButton(/Emergency help/);
+
+  expect(await screen.findByText("You smell gas")).toBeOnTheScreen();
+});
+
 describe("a draft", () => {
   const history = [buildMessage({ text: "Here's a draft.", draft: DRAFT })];
 

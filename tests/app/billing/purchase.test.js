@@ -31,6 +31,12 @@ describe("the purchase sheet", () => {
     expect(screen.getByText("$1.99")).toBeOnTheScreen();
   });
 
+  test("discloses the automatic renewal at the store's price", async () => {
+    await renderPurchaseSheet();
+
+    expect(await screen.findByText(/^Renews automatically at \$6\.99 a month/)).toBeOnTheScreen();
+  });
+
   test("offers only Plus for the Home Agent", async () => {
     await renderPurchaseSheet({ reason: "agent" });
 

@@ -116,8 +116,8 @@ describe("the seller", () => {
   test("cancels a transfer", async () => {
     await openTransfer({});
 
-    await pressButton("Cancel the transfer");
     await pressButton("Cancel transfer");
+    await pressButton("Yes, cancel");
 
     expect(
       await screen.findByText("The transfer to jordan@example.com was cancelled."),

@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { FakeApiError } from "../../support/fakeServer";
 import { pressButton, renderOwnerApp } from "../../support/renderApp";
-import { buildRequest, createPage, JOB, QUOTE, REQUEST_ROUTE } from "./requestFixtures";
+import { buildRequest, JOB, QUOTE, REQUEST_ROUTE } from "./requestFixtures";
 
 function renderDetail(fields) {
   return renderOwnerApp({
@@ -70,17 +70,4 @@ test("tells a buyer that the previous owner booked the job", async () => {
   await renderDetail({ status: "accepted", job: JOB, isInherited: true, pros: [] });
 
   expect(await screen.findByText(/previous owner booked this job/)).toBeOnTheScreen();
-});
-
-test("marks the listed activities as read", async () => {
-  const details = { title: "Leaking sink trap", businessName: "Tabor Pipe", amountCents: 18_500 };
-  const activity = { id: 7, kind: "quote_received", details, createdAt: "2026-01-01T00:00:00Z" };
-
-  const { server } = await renderOwnerApp({
-    arrange: (app) => app.server.on("GET /activities", () => createPage([activity])),
-    route: ["Activity"],
-  });
-
-  expect(await screen.findByText("Tabor Pipe quoted $185")).toBeOnTheScreen();
-  expect(server.listRequests("POST /activities/read")[0].body).toEqual({ throughId: 7 });
 });

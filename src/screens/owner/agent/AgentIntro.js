@@ -11,7 +11,6 @@ import {
   SectionHeader,
   Text,
 } from "../../../components/common";
-import { EmergencyLink } from "../../../components/diagnosis/EmergencyLink";
 import { selectSuggestedQuestions } from "../../../store/agent/suggestionSelectors";
 import { spacing } from "../../../styles/tokens";
 
@@ -44,7 +43,6 @@ export function AgentIntro({ canSend, onAsk }) {
           />
         ))}
       </ListCard>
-      <EmergencyLink />
     </>
   );
 }

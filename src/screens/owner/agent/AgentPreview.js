@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 
 import { Bubble } from "../../../components/chat/Bubble";
 import { Button, Column, HeroPanel, Icon, Row, Text } from "../../../components/common";
-import { EmergencyLink } from "../../../components/diagnosis/EmergencyLink";
 import { spacing } from "../../../styles/tokens";
 
 const ICONS_BY_ABILITY = {
@@ -43,7 +42,6 @@ export function AgentPreview({ onUpgrade }) {
       <Text variant="secondary" align="center">
         {t("agent.preview.safetyIsFree")}
       </Text>
-      <EmergencyLink />
     </>
   );
 }

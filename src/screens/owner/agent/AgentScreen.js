@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Composer } from "../../../components/chat/Composer";
 import { Badge, Row, Screen } from "../../../components/common";
+import { EmergencyLink } from "../../../components/diagnosis/EmergencyLink";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
 import { spacing } from "../../../styles/tokens";
 import { ChatBody } from "./ChatBody";
@@ -42,6 +43,7 @@ export function AgentScreen() {
             onChangeText={setText}
             onSend={sendTypedText}
           />
+          <EmergencyLink />
         </>
       }
     >

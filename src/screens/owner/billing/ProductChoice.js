@@ -35,7 +35,8 @@ export function ProductChoice({ products, onPurchased }) {
   const { haptics } = useServices();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const [productId, setProductId] = useState(products[0].id);
+  const [selectedProduct, setSelectedProduct] = useState(products[0]);
+  const { id: productId, displayPrice } = selectedProduct;
   const [purchaseProduct, { data: lastResult, error, isLoading }] = usePurchaseProductMutation();
   const textKey = `billing.purchase.${productId === PRODUCT_IDS.plus ? "plus" : "diagnosis"}`;
 
@@ -60,7 +61,7 @@ export function ProductChoice({ products, onPurchased }) {
             product={product}
             selected={product.id === productId}
             disabled={isLoading}
-            onPress={() => setProductId(product.id)}
+            onPress={() => setSelectedProduct(product)}
           />
         ))}
       </Column>
@@ -77,7 +78,7 @@ export function ProductChoice({ products, onPurchased }) {
         onPress={buySelectedProduct}
       />
       <Text variant="secondary" align="center">
-        {t(`${textKey}.terms`)}
+        {t(`${textKey}.terms`, { price: displayPrice })}
       </Text>
     </>
   );

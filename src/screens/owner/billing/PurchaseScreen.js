@@ -1,6 +1,7 @@
 import { FREE_DIAGNOSIS_COUNT, PRODUCT_IDS } from "@homestamp/domain/plan";
 import { useTranslation } from "react-i18next";
 
+import { LegalLinks } from "../../../components/billing/LegalLinks";
 import { UnsettledPurchaseBanner } from "../../../components/billing/UnsettledPurchaseBanner";
 import {
   Banner,
@@ -87,6 +88,7 @@ export function PurchaseScreen({ navigation, route }) {
             },
           ]}
         />
+        <LegalLinks />
       </Column>
     </SheetFrame>
   );

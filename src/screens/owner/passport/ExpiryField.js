@@ -1,6 +1,8 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ChipRow, NumberField, SectionHeader } from "../../../components/common";
+import { Chip, NumberField, Row, SectionHeader } from "../../../components/common";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
+import { spacing } from "../../../styles/tokens";
 
 const PRESET_DAYS = [7, 30, 90];
 const MAX_DAYS = 90;
@@ -8,6 +10,7 @@ const MAX_DAYS = 90;
 /** Presets, and a number field for any other duration. */
 export function ExpiryField({ control }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { field } = useController({ control, name: "expiryPreset" });
   const options = [
     ...PRESET_DAYS.map((count) => ({ value: count, label: t("passport.form.days", { count }) })),
@@ -17,12 +20,24 @@ export function ExpiryField({ control }) {
   return (
     <>
       <SectionHeader title={t("passport.form.expiry")} />
-      <ChipRow
-        label={t("passport.form.expiry")}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      <Row
+        role="radiogroup"
+        aria-label={t("passport.form.expiry")}
+        wrap={isLargeText}
+        gap={spacing.sm}
+      >
+        {options.map(({ value, label }) => (
+          <Chip
+            key={label}
+            role="radio"
+            aria-checked={value === field.value}
+            selected={value === field.value}
+            fill={!isLargeText}
+            label={label}
+            onPress={() => field.onChange(value)}
+          />
+        ))}
+      </Row>
       {field.value === null && (
         <NumberField
           required

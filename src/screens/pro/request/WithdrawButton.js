@@ -1,6 +1,4 @@
-import { useTranslation } from "react-i18next";
-
-import { Button } from "../../../components/common";
+import { CancellationButton } from "../../../components/common";
 import { useConfirmedMutation } from "../../../hooks/useConfirmedMutation";
 import {
   useCancelRequestMutation,
@@ -8,27 +6,11 @@ import {
 } from "../../../store/requests/requestsApi";
 
 export function WithdrawButton({ request }) {
-  const { t } = useTranslation();
   const decline = useConfirmedMutation(useDeclineRequestMutation);
   const cancellation = useConfirmedMutation(useCancelRequestMutation);
   const mutation = { new: decline, quoted: decline, scheduled: cancellation }[request.stage];
   if (!mutation) return null;
 
-  const prefix = `pros.withdraw.${request.stage}`;
-  const dialog = {
-    title: t(`${prefix}.title`),
-    message: t(`${prefix}.message`),
-    confirmLabel: t(`${prefix}.confirm`),
-    cancelLabel: t("requests.keep"),
-    doneMessage: t(`${prefix}.done`),
-    isDestructive: true,
-  };
-  return (
-    <Button
-      variant="dangerText"
-      label={t(`${prefix}.action`)}
-      loading={mutation.isLoading}
-      onPress={() => mutation.run(request.id, dialog)}
-    />
-  );
+  const textKey = `pros.withdraw.${request.stage}`;
+  return <CancellationButton id={request.id} mutation={mutation} textKey={textKey} />;
 }
