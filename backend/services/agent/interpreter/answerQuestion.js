@@ -2,34 +2,61 @@ import { foldText } from "../language/normalizeText.js";
 import { combineResults } from "../tools/combineResults.js";
 import { runTool } from "../tools/index.js";
 import { UnclearInputError } from "../UnclearInputError.js";
-import { ABILITIES, FIXED_REPLIES } from "./fixedReplies.js";
+import { planDraft } from "./drafts/planDraft.js";
+import { ABILITIES, findFixedReply } from "./fixedReplies.js";
+import { splitMessage } from "./message/splitMessage.js";
 import { planCalls } from "./planCalls.js";
-import { readStatement } from "./readStatement.js";
 import { MOVE_IN_PATTERN } from "./rephraseQuestion.js";
-import { splitMessage } from "./splitMessage.js";
 
 const MAX_QUESTION_COUNT = 3;
 const MAX_MESSAGE_LENGTH = 1000;
+const TOO_LONG_REPLY = "That's a lot at once. Please send one short question at a time.";
 const MOVE_IN_NOTE = "I don't know when you moved in, so this covers everything recorded.";
 
 function planMessagePart(record, text, previousCall) {
-  const draftCall = readStatement(record, text, previousCall);
-  return draftCall ? [draftCall] : planCalls(record, text, previousCall);
+  const draftCall = planDraft(record, text, previousCall);
+  if (draftCall) return [draftCall];
+  // A draft is not in the record, so a question cannot refer to it.
+  return planCalls(record, text, previousCall?.name === "draft_entry" ? undefined : previousCall);
 }
 
-/** @returns {{results: object[], toolCall?: object}} `toolCall` is absent when no tool answered. */
-function answerMessagePart(record, text, previousCall) {
+/** Returns the result of `createAnswer`, or its UnclearInputError as the answer. */
+function catchUnclearInput(createAnswer) {
   try {
-    const calls = planMessagePart(record, text, previousCall);
-    if (calls.length === 0)
-      return { results: [{ text: `I didn't understand that. ${ABILITIES}` }] };
-    const results = calls.map((call) => runTool(record, call));
-    if (MOVE_IN_PATTERN.test(foldText(text))) results.push({ text: MOVE_IN_NOTE });
-    return { results, toolCall: calls.at(-1) };
+    return createAnswer();
   } catch (error) {
     if (!(error instanceof UnclearInputError)) throw error;
     return { results: [{ text: error.message }] };
   }
+}
+
+/** @returns {{results: object[], toolCall?: object}} `toolCall` is absent when no tool answered. */
+function answerMessagePart(record, text, previousCall) {
+  const foldedText = foldText(text);
+  const fixedReply = findFixedReply(foldedText);
+  if (fixedReply) return { results: [fixedReply] };
+  const calls = planMessagePart(record, text, previousCall);
+  if (calls.length === 0) return { results: [{ text: `I didn't understand that. ${ABILITIES}` }] };
+  const results = calls.map((call) => runTool(record, call));
+  if (MOVE_IN_PATTERN.test(foldedText)) results.push({ text: MOVE_IN_NOTE });
+  return { results, toolCall: calls.at(-1) };
+}
+
+function answerMessage(record, message, previousCall) {
+  if (message.length > MAX_MESSAGE_LENGTH) throw new UnclearInputError(TOO_LONG_REPLY);
+  const fixedReply = findFixedReply(foldText(message));
+  if (fixedReply) return { results: [fixedReply] };
+  const { parts, remarkCall } = splitMessage(record, message);
+  if (parts.length > MAX_QUESTION_COUNT) throw new UnclearInputError(TOO_LONG_REPLY);
+
+  const results = [];
+  let toolCall = remarkCall ?? previousCall;
+  for (const part of parts) {
+    const answer = catchUnclearInput(() => answerMessagePart(record, part, toolCall));
+    results.push(...answer.results);
+    toolCall = answer.toolCall;
+  }
+  return { results, toolCall };
 }
 
 /**
@@ -39,21 +66,8 @@ function answerMessagePart(record, text, previousCall) {
  * @returns {{text: string, links: object[], draft: object | null, toolCall?: object}}
  */
 export function answerQuestion(record, message, previousCall) {
-  const fixedReply = FIXED_REPLIES.find(({ pattern }) => pattern.test(foldText(message)));
-  if (fixedReply) return combineResults([fixedReply]);
-  const { parts, impliedCall } = splitMessage(message);
-  if (parts.length > MAX_QUESTION_COUNT || message.length > MAX_MESSAGE_LENGTH) {
-    return combineResults([
-      { text: "That's a lot at once. Please send one short question at a time." },
-    ]);
-  }
-
-  const results = [];
-  let toolCall = impliedCall ?? previousCall;
-  for (const part of parts) {
-    const answer = answerMessagePart(record, part, toolCall);
-    results.push(...answer.results);
-    toolCall = answer.toolCall;
-  }
+  const { results, toolCall } = catchUnclearInput(() =>
+    answerMessage(record, message, previousCall),
+  );
   return { ...combineResults(results), toolCall };
 }

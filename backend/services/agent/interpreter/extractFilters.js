@@ -3,45 +3,34 @@ import { COUNT, parseCount } from "../language/counts.js";
 import { removeFiller } from "../language/fillerWords.js";
 import { foldText } from "../language/normalizeText.js";
 import { findPeriods } from "../language/periods.js";
-import { listRequiredTerms, listStems } from "../language/terms.js";
-import { createVendorPattern, listVendors } from "../language/vendors.js";
+import { extractVendors } from "../language/vendors.js";
 import { UnclearInputError } from "../UnclearInputError.js";
-import { assertPeriodsAreListed } from "./periodLists.js";
+import { assertPeriodsAreListed } from "./assertPeriodsAreListed.js";
 import { rephraseQuestion } from "./rephraseQuestion.js";
 
-const EXCLUSION_PATTERN =
-  /\b(?:exclud(?:e|ing)|except(?: for)?|not (?:counting|including)|other than|besides|apart from|aside from|without|minus|leaving out|outside of|ignoring|but not|(?<=(?:everything|anything|all|total) )but)\b(.*?)(?=,? (?:how|what)\b|$)/;
-const ALL_TIME_PATTERN =
-  /\b(?:(?:of )?all[ -]time|over the years|in all years|since (?:the (?:start|beginning)|(?:i|we) (?:started|began)(?: tracking| logging| keeping (?:track|records))?|(?:ive|weve) been (?:tracking|logging|keeping (?:track|records)))|lifetime)\b/;
-// In "did I spend over $500", the amount is compared with the total and filters no entry.
-const TOTAL_THRESHOLD_PATTERN =
-  /\b(?:did|have) (?:i|we) (?:spen[dt]|pa(?:y|id)) (?:more|less|over|under|at least)\b(?!.*\b(?:any|single|one))/;
-const LIMIT_PATTERN = new RegExp(
-  `\\b(?<=(?:top|last|latest|first) )(?!a\\b|one\\b)(${COUNT})\\b|\\b(?!a\\b)(${COUNT})(?= (?:most|biggest|largest|cheapest|latest|newest|oldest|priciest)\\b)`,
+const EXCLUSION_WORDS = [
+  "exclud(?:e|ing)|except(?: for)?|not (?:counting|including)|(?:dont|do not) (?:count|include)",
+  "other than|besides|(?:apart|aside) from|without|minus|leav(?:e|ing) out|outside of|ignor(?:e|ing)",
+  "but not|(?<=(?:everything|anything|all|total) )but",
+];
+// An exclusion ends at a question word or at punctuation, other than the comma of a list.
+const EXCLUSION_END = ",? (?:how|what)\\b|,(?!.* (?:and|or) )|[.?!](?: |$)|$";
+const EXCLUSION_PATTERN = new RegExp(
+  `\\b(?:${EXCLUSION_WORDS.join("|")})\\b(.*?)(?=${EXCLUSION_END})`,
 );
-
-/** A vendor called "Me" or "Plumber" would capture ordinary questions. */
-function isDistinctiveName(key) {
-  const terms = listRequiredTerms(listStems(removeFiller(key).join(" ")));
-  return terms.length > 1 || (terms.length === 1 && !terms[0].startsWith("#"));
-}
-
-/** @returns {{names: string[], rest: string}} The record's vendors that folded `text` names. */
-export function extractVendors(entries, text) {
-  const names = [];
-  let rest = text;
-  const longestFirst = [...listVendors(entries)].sort(
-    ([first], [second]) => second.length - first.length,
-  );
-  for (const [key, name] of longestFirst) {
-    if (!rest.includes(key.split(" ")[0])) continue;
-    const pattern = createVendorPattern(key);
-    if (!pattern.test(rest) || !isDistinctiveName(key)) continue;
-    names.push(name);
-    rest = rest.replace(pattern, " ");
-  }
-  return { names, rest };
-}
+const ALL_TIME_PHRASES = [
+  "(?:of )?all[ -]time|over the years|in all years|lifetime",
+  "since (?:the (?:start|beginning)(?! of)|day one)",
+  "since (?:i|we) (?:started|began)(?: tracking| logging| keeping (?:track|records))?",
+  "since (?:ive|weve) been (?:tracking|logging|keeping (?:track|records))",
+];
+const ALL_TIME_PATTERN = new RegExp(`\\b(?:${ALL_TIME_PHRASES.join("|")})\\b`);
+const LIMIT_PATTERN = new RegExp(
+  [
+    `\\b(?<=(?:top|last|latest|first) )(?!a\\b|one\\b)(?:${COUNT})\\b`, // "top 3"
+    `\\b(?!a\\b)(?:${COUNT})(?= (?:most|biggest|largest|cheapest|latest|newest|oldest|priciest)\\b)`,
+  ].join("|"),
+);
 
 function extractExclusion(record, text) {
   const [clause, excludedText] = EXCLUSION_PATTERN.exec(text) ?? [];
@@ -84,7 +73,7 @@ export function extractFilters(record, question) {
       .replace(/^[^\p{L}\p{N}]+| $/gu, ""),
     periods,
     vendor: vendors.names[0],
-    cost: TOTAL_THRESHOLD_PATTERN.test(text) ? undefined : cost,
+    cost,
     excluding,
     limit: limitText && parseCount(limitText),
   };

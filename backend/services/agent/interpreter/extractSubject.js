@@ -1,6 +1,9 @@
 import { removeFiller } from "../language/fillerWords.js";
+import { splitWords } from "../language/normalizeText.js";
 import { UnclearInputError } from "../UnclearInputError.js";
+import { correctSubject } from "./correctSubject.js";
 
+const PRO_JOB_PATTERN = /\bpro(fessional)? jobs?\b/;
 const CONJUNCTION_PATTERN = /^(and|or|plus|than|vs|versus|then)$/;
 // A comma inside a list: "roof, gutters and furnace".
 const LIST_COMMA_PATTERN = /,(?=(?: \w+){1,3}(?:, \w+| and | or ))/g;
@@ -8,22 +11,24 @@ const LIST_COMMA_PATTERN = /,(?=(?: \w+){1,3}(?:, \w+| and | or ))/g;
 // A word of these kinds that no intent explained changes the meaning in a way that is not known.
 const REFUSALS = [
   {
-    pattern:
-      /^(since|before|after|until|ago|between|during|weeks?|months?|years?|days?|decades?|seasons?|quarter|half|weekends?|christmas|thanksgiving|easter|halloween|holidays?|recent|recently|lately|early|earlier|late|later|mid|last|next|past|previous)$/,
+    words: splitWords(`more less most least fewer fewest percent percentage share median each per
+      every twice second third will should if`),
+    message:
+      "I can't work that out from your record. I can give totals, averages, counts and comparisons.",
+  },
+  {
+    words: splitWords(`since before after until ago between during day days week weeks month months
+      year years decade decades season seasons quarter half weekend weekends christmas thanksgiving
+      easter halloween holiday holidays recent recently lately early earlier late later mid last
+      next past previous`),
     message:
       "I couldn't tell which dates you mean. Try a year, a month or a season, such as “in 2025” or “since last spring”.",
   },
   {
-    pattern:
-      /^(not|no|non|never|nothing|neither|nor|(did|do|does|have|has|had|was|were|is|are)nt)$/,
+    words: splitWords(`not no non never nothing neither nor didnt dont doesnt havent hasnt hadnt
+      wasnt werent isnt arent`),
     message:
       "I can't answer a question about what didn't happen. I can leave a subject out, as in “not counting the roof”.",
-  },
-  {
-    pattern:
-      /^(more|less|most|least|fewer|fewest|percent|percentage|share|median|each|per|every|twice|second|third|will|should|if)$/,
-    message:
-      "I can't work that out from your record. I can give totals, averages, counts and comparisons.",
   },
 ];
 
@@ -44,16 +49,15 @@ function trimConjunctions(words) {
  * matches no entry, and never widens the answer.
  * @returns {{subject?: string, type?: string}}
  */
-export function extractSubject(text, explainedWords) {
-  const hasProJobs = /\bpro(fessional)? jobs?\b/.test(text);
-  const listText = text
-    .replace(/\bpro(fessional)? jobs?\b/, "")
-    .replace(LIST_COMMA_PATTERN, " and");
+export function extractSubject(record, text, explainedWords) {
+  const hasProJobs = PRO_JOB_PATTERN.test(text);
+  const listText = text.replace(PRO_JOB_PATTERN, "").replace(LIST_COMMA_PATTERN, " and");
   const words = trimConjunctions(removeFiller(listText, explainedWords));
-  const refusal = REFUSALS.find(({ pattern }) => words.some((word) => pattern.test(word)));
+  const refusal = REFUSALS.find((rule) => words.some((word) => rule.words.includes(word)));
   if (refusal) throw new UnclearInputError(refusal.message);
 
-  const subject = words.filter((word) => !TYPES_BY_WORD.has(word)).join(" ");
+  const subjectWords = words.filter((word) => !TYPES_BY_WORD.has(word));
+  const subject = correctSubject(record, subjectWords).join(" ");
   if (/^repairs?$/.test(subject)) return { type: "repair" };
   const type = hasProJobs ? "pro_job" : words.map((word) => TYPES_BY_WORD.get(word)).find(Boolean);
   return { subject: subject || undefined, type };

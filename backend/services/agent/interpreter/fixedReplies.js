@@ -5,11 +5,19 @@ export const ABILITIES = `I can answer from your record:
 • what's due, and how to raise your score
 I can also find a DIY guide, or draft an entry from a sentence like “I cleaned the gutters yesterday”.`;
 
-const NOT_RECORDED =
-  "I can't tell that from your record. It holds the work on your home and what that work cost.";
+const HOUSE = "(the|my|this|our) (house|home|place)";
+const UNRECORDED_FACTS = [
+  "how (much time|many hours)|how long did .* (take|last)", // durations
+  `how long have (i|we) (lived|owned ${HOUSE})`,
+  `(when|what year) did (i|we) (move|(buy|get|purchase) ${HOUSE}\\W*$)`,
+  `(house|home) worth|pa(y|id) for ${HOUSE}\\W*$|did ${HOUSE} cost\\W*$`,
+  "(get|got|gotten) back|how much did (i|we) get for|worth\\W*$", // refunds and resale
+  "left (on|in|of) (my|our|the) budget",
+  "(many|do|most|other) (people|homeowners)|(previous|last|former) owners?",
+  "phone number|(their|his|her) (number|email|address)",
+];
 
-/** Messages that need no tool. Each pattern is tested on the folded message. */
-export const FIXED_REPLIES = [
+const FIXED_REPLIES = [
   {
     pattern: /^(hi|hello|hey|good (morning|afternoon|evening))( there)?\W*$/,
     text: `Hello. ${ABILITIES}`,
@@ -34,13 +42,12 @@ export const FIXED_REPLIES = [
     text: "I can't change your record or book anything. You can edit entries in Timeline, and tasks from Home.",
   },
   {
-    pattern:
-      /\bhow (much time|many hours|long (have (i|we) (lived|owned (the|this|my|our) (house|home))|did .* take))\b|\b(get|got|gotten) back\b|\b(house|home) worth\b|\bpa(y|id) for (the|my|this|our) (house|home)\W*$|\bdid (the|my|this|our) (house|home) cost\W*$/,
-    text: NOT_RECORDED,
-  },
-  {
-    pattern:
-      /\b(when|what year) did (i|we) (move|(buy|get|purchase) (the|my|this|our) (house|home|place)\W*$)|\b(many|do|most|other) (people|homeowners)\b|\b(previous|last|former) owners?\b|\bleft (on|in|of) (my|our|the) budget\b/,
-    text: NOT_RECORDED,
+    pattern: new RegExp(`\\b(${UNRECORDED_FACTS.join("|")})(?!\\w)`),
+    text: "I can't tell that from your record. It holds the work on your home and what that work cost.",
   },
 ];
+
+/** The reply to a message that needs no tool, or undefined. */
+export function findFixedReply(foldedText) {
+  return FIXED_REPLIES.find(({ pattern }) => pattern.test(foldedText));
+}

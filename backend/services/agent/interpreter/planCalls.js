@@ -1,102 +1,106 @@
-import { UnclearInputError } from "../UnclearInputError.js";
+import { removeActionWords } from "../language/subjects.js";
+import { omitUndefined } from "../omitUndefined.js";
+import { readsEntries } from "../tools/index.js";
 import { applyLimit } from "./applyLimit.js";
+import { applyImpliedFilters } from "./applyImpliedFilters.js";
+import { expandCall } from "./expandCall.js";
 import { extractFilters } from "./extractFilters.js";
 import { extractSubject } from "./extractSubject.js";
+import { hasPronoun, isContinuation, isSubsetQuestion } from "./followUps/followUpKinds.js";
 import {
-  continueCall,
-  hasPronoun,
-  omitUndefined,
-  readsEntries,
-  resolveEarlierEntry,
-  resolveListRequest,
-  resolveReference,
-  resolveRelativePeriod,
-  resolveVendorReference,
-} from "./followUps.js";
+  inheritYear,
+  planRelativeCall,
+  replaceRelativePhrases,
+} from "./followUps/relativePhrases.js";
+import { resolveFollowUp } from "./followUps/resolveFollowUp.js";
 import { findIntent } from "./intents/index.js";
-import { AMOUNT_WORDS, ENTRY_WORDS, MONEY_PATTERN } from "./intents/sharedWords.js";
-import { narrowToPurchase } from "./narrowToPurchase.js";
-import { narrowToService } from "./narrowToService.js";
-import { mergeAdjacentPeriods } from "./periodLists.js";
+import {
+  AMOUNT_WORDS,
+  ENTRY_WORDS,
+  MONEY_PATTERN,
+  VENDOR_NOUN,
+  VISIT_WORDS,
+} from "./intents/sharedWords.js";
 import { planFragment } from "./planFragment.js";
 
-const CONTINUATION_LEAD_PATTERN = /^(and )?((what|how) about\b ?|same for )?/;
+const CONTINUATION_PREFIX_PATTERN = /^(and )?((what|how) about\b ?|same for )?/;
 const LATEST_PATTERN = /\b(last|latest|recent|recently|newest)\b/;
 const LOWEST_PATTERN = /\b(least|cheapest|lowest)\b/;
 const WHOLE_RECORD_PATTERN =
   /\b(spen[dt]|spending|paid|total|sum|much\W*$|costs?|expenses|put|invested|all|everything|entries|records?|history|timeline|logged|done|recent|recently|lately)\b/;
-const ALL_TIME_FOLLOW_UP_PATTERN =
-  /^(and |what about )+(in )?(total|overall|all|altogether|ever)\W*$/;
+const HIRING_PATTERN = new RegExp(
+  `\\b(${VENDOR_NOUN}|used?|hired?|work(ed)?|paid|people|come|been)\\b`,
+);
+// In "did I spend over $500", the amount is compared with the total and filters no entry.
+const TOTAL_THRESHOLD_PATTERN = /^(did|have) (i|we) (spen[dt]|pa(y|id))\b(?!.*\b(any|single|one))/;
 
-function readIntentInput(intent, { rest, vendor, cost, excluding }) {
+function extractTopic(record, intent, { rest, vendor }) {
+  if (!readsEntries({ name: intent.tool })) return extractSubject(record, rest, intent.words);
   const isAboutAmount = intent.tool.endsWith("_spending") || MONEY_PATTERN.test(rest);
-  const sharedWords = readsEntries({ name: intent.tool })
-    ? [ENTRY_WORDS, isAboutAmount ? AMOUNT_WORDS : ""]
-    : [];
-  const explainedWords = [intent.words, ...sharedWords].join(" ");
-  const topic = extractSubject(rest, explainedWords);
-  const groupOrder = intent.input?.groupBy && LOWEST_PATTERN.test(rest) ? "lowest" : undefined;
-  return omitUndefined({ ...intent.input, ...topic, groupOrder, vendor, cost, excluding });
+  const words = [intent.words, ENTRY_WORDS, isAboutAmount ? AMOUNT_WORDS : ""].join(" ");
+  const topic = extractSubject(record, rest, `${words} ${VISIT_WORDS}`);
+  // "The plumber's visits" are the plumber's entries, but "visits" alone are not all entries.
+  const hasObject = removeActionWords(topic.subject ?? "") !== "" || vendor || hasPronoun(rest);
+  return hasObject || topic.type ? topic : extractSubject(record, rest, words);
 }
 
-function planComparison({ name, input }, periods, previousCall) {
-  const [period, otherPeriod] = periods.map(({ phrase }) => phrase);
-  const subjects = input.subject?.split(/ (?:or|than|vs|versus|and) /) ?? [];
-  if (periods.length === 2) return { name, input: { ...input, period, otherPeriod } };
-  if (periods.length < 2 && subjects.length === 2) {
-    return { name, input: { ...input, period, subject: subjects[0], otherSubject: subjects[1] } };
-  }
-  if (periods.length === 1 && input.period && previousCall) {
-    return { name, input: { ...input, otherPeriod: period } };
-  }
-  throw new UnclearInputError(
-    "I can compare two periods or two subjects, as in “Did I spend more in 2025 or 2026?”",
-  );
+function createIntentCall(record, intent, filters) {
+  const { rest, period, vendor, cost, excluding } = filters;
+  const isThreshold = intent.tool === "total_spending" && TOTAL_THRESHOLD_PATTERN.test(rest);
+  const input = omitUndefined({
+    ...intent.input,
+    ...extractTopic(record, intent, filters),
+    groupOrder: intent.input?.groupBy && LOWEST_PATTERN.test(rest) ? "lowest" : undefined,
+    // A comparison takes its periods in `expandCall`, and may inherit the first.
+    period: intent.tool === "compare_spending" ? undefined : period,
+    cost: isThreshold ? undefined : cost,
+    vendor,
+    excluding,
+  });
+  return applyLimit({ name: intent.tool, input }, filters);
 }
 
-/** "When was it?" with nothing to refer to is not a question about the latest entry. */
-function lacksObject({ name, input }, { rest, periods }) {
-  if (Object.keys(input).length > 0 || periods.length > 0) return false;
-  if (name === "find_last_service") return !LATEST_PATTERN.test(rest) || hasPronoun(rest);
-  if (name === "total_spending") return !WHOLE_RECORD_PATTERN.test(rest);
-  return name === "search_entries" && !WHOLE_RECORD_PATTERN.test(rest);
+/** "When?" or "what did it cost?" with no filter is not a question about the whole record. */
+function lacksObject({ name, input }, text) {
+  if (Object.keys(input).length > 0) return false;
+  if (name === "find_last_service") return !LATEST_PATTERN.test(text);
+  if (name === "list_vendors") return !HIRING_PATTERN.test(text);
+  return ["total_spending", "search_entries"].includes(name) && !WHOLE_RECORD_PATTERN.test(text);
+}
+
+function readFilters(record, question, previousCall) {
+  const filters = extractFilters(record, replaceRelativePhrases(record, question, previousCall));
+  const { rest, periods } = filters;
+  const isFollowUp = isContinuation(rest) || isSubsetQuestion(rest) || !findIntent(rest);
+  const phrase = periods[0]?.phrase;
+  const period = phrase && isFollowUp ? inheritYear(record, phrase, previousCall) : phrase;
+  return { ...filters, period };
 }
 
 function planCall(record, question, filters, previousCall) {
-  const { rest, periods } = filters;
-  if (previousCall && periods.length === 0 && ALL_TIME_FOLLOW_UP_PATTERN.test(rest)) {
-    return continueCall(previousCall, { period: "all time" });
-  }
-  const followUpCall =
-    resolveEarlierEntry(record, rest, previousCall) ?? resolveListRequest(filters, previousCall);
-  if (followUpCall) return followUpCall;
-  const intentText = rest.replace(CONTINUATION_LEAD_PATTERN, "");
-  const intent = findIntent(intentText);
-  if (!intent) return planFragment(question, filters, previousCall);
+  const { rest, period, vendor, cost, excluding } = filters;
+  const hasFilter = period || vendor || cost || excluding;
+  const relativeCall = !hasFilter && planRelativeCall(record, rest, previousCall);
+  if (relativeCall) return relativeCall;
+
+  const intent = findIntent(rest.replace(CONTINUATION_PREFIX_PATTERN, ""));
+  if (!intent) return planFragment(record, question, filters, previousCall);
   if (intent.tool === "find_guide") return { name: intent.tool, input: { query: question } };
 
-  const call = applyLimit({ name: intent.tool, input: readIntentInput(intent, filters) }, filters);
-  const referent = previousCall?.name === "draft_entry" ? undefined : previousCall;
-  const resolvedCall =
-    resolveVendorReference(record, call, rest, referent) ?? resolveReference(call, rest, referent);
-  if (lacksObject(resolvedCall, filters)) return null;
-  return narrowToService(record, narrowToPurchase(record, resolvedCall, filters), filters);
+  const intentCall = createIntentCall(record, intent, filters);
+  return resolveFollowUp(record, intentCall, rest, previousCall);
 }
 
 /**
- * Maps one question to tool calls: one for each period that it names, and none when it is not
- * understood.
- * @throws {UnclearInputError}
+ * Maps one question to tool calls, or to none when it is not understood.
+ * @throws {import("../UnclearInputError.js").UnclearInputError}
  */
 export function planCalls(record, question, previousCall) {
-  const filters = extractFilters(record, resolveRelativePeriod(record, question, previousCall));
+  const filters = readFilters(record, question, previousCall);
   const call = planCall(record, question, filters, previousCall);
   if (!call) return [];
-  if (call.name === "compare_spending") {
-    return [planComparison(call, filters.periods, previousCall)];
-  }
-  if (filters.periods.length === 0 || call.name === "find_guide") return [call];
-
-  const periods = mergeAdjacentPeriods(filters.periods);
-  return periods.map(({ phrase }) => ({ ...call, input: { ...call.input, period: phrase } }));
+  if (call.name === "find_guide") return [call];
+  return expandCall(call, filters)
+    .flatMap((partCall) => applyImpliedFilters(record, partCall, filters.rest))
+    .filter((partCall) => !lacksObject(partCall, filters.rest));
 }

@@ -1,29 +1,50 @@
+import { AUXILIARY, WH_WORD } from "../language/questionWords.js";
 import { listRequiredTerms, listStems } from "../language/terms.js";
-import { findGuides } from "../tools/issueTools.js";
+import { omitUndefined } from "../omitUndefined.js";
+import { findGuides } from "../tools/guideTool.js";
+import { hasEntryAbout } from "../tools/selectEntries.js";
 import { extractSubject } from "./extractSubject.js";
-import { continueCall, isContinuation, omitUndefined } from "./followUps.js";
+import { continueCall, narrowCall } from "./followUps/continueCall.js";
+import { isContinuation, isNarrowing } from "./followUps/followUpKinds.js";
+import { givesRequestedFacts } from "./intents/requestedFacts.js";
 import { ENTRY_WORDS } from "./intents/sharedWords.js";
 
 const SYMPTOM_PATTERN =
-  /\b(is|are|keeps?|wont|isnt|doesnt|has|have|not?|stopped|makes?|smells?|theres)\b|ing\b/;
+  /\b(is|are|keeps?|wont|isnt|doesnt|has|have|not?|stopped|makes?|smells?|theres)\b|ing\b|^(my|our|the) \w+ \w/;
+const QUESTION_PATTERN = new RegExp(`^(${WH_WORD}|${AUXILIARY})\\b`);
 
-/** A message with no question word: a follow-up, a problem, or only a subject. */
-export function planFragment(question, filters, previousCall) {
-  const { rest, periods, vendor, cost, excluding } = filters;
-  const isFollowUp = previousCall && previousCall.name !== "draft_entry" && isContinuation(rest);
-  const isAboutProblem = isFollowUp
+function isKnownSubject(record, subject) {
+  const isVocabulary = listRequiredTerms(listStems(subject)).every((term) => term.startsWith("#"));
+  return isVocabulary || hasEntryAbout(record, subject);
+}
+
+/** Plans a message that selects no intent: a follow-up, a symptom, or only filters. */
+export function planFragment(
+  record,
+  question,
+  { rest, period, vendor, cost, excluding },
+  previousCall,
+) {
+  const isFollowUp = previousCall && (isContinuation(rest) || isNarrowing(rest));
+  const isSymptom = isFollowUp
     ? previousCall.name === "find_guide"
-    : SYMPTOM_PATTERN.test(rest) && findGuides(question).length > 0;
-  if (isAboutProblem) return { name: "find_guide", input: { query: question } };
+    : SYMPTOM_PATTERN.test(rest) && !QUESTION_PATTERN.test(rest) && findGuides(question).length > 0;
+  if (isSymptom) return { name: "find_guide", input: { query: question } };
 
-  const topic = extractSubject(rest, `same only ${ENTRY_WORDS}`);
-  const input = { ...topic, vendor, cost, excluding };
-  const isPeriodOnly = periods.length > 0 && !topic.subject;
-  if (isFollowUp || (previousCall && isPeriodOnly)) return continueCall(previousCall, input);
+  const topic = extractSubject(record, rest, `same meant ${ENTRY_WORDS}`);
+  const input = omitUndefined({ ...topic, period, vendor, cost, excluding });
+  if (Object.keys(input).length === 0) return null;
 
-  const terms = listRequiredTerms(listStems(topic.subject ?? ""));
-  const isKnownSubject = terms.length > 0 && terms.every((term) => term.startsWith("#"));
-  const isSearch =
-    isKnownSubject || (!topic.subject && (vendor || cost || topic.type || isPeriodOnly));
-  return isSearch ? { name: "search_entries", input: omitUndefined(input) } : null;
+  const hasTopic = input.subject || input.type || vendor;
+  if (previousCall && (isNarrowing(rest) || (excluding && !hasTopic))) {
+    return narrowCall(previousCall, input);
+  }
+  if (isFollowUp || (previousCall && !hasTopic)) return continueCall(record, previousCall, input);
+  if (!givesRequestedFacts("search_entries", rest)) return null;
+  if (input.subject && !isKnownSubject(record, input.subject)) return null;
+  // After "How old is the roof?", "water heater?" asks the same about another subject.
+  const replacesSubject = previousCall?.input.subject && !period;
+  return replacesSubject
+    ? continueCall(record, previousCall, input)
+    : { name: "search_entries", input };
 }

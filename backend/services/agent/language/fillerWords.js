@@ -8,12 +8,12 @@ const FILLER_WORDS = new Set(
   anything anyway anyways anywhere apparently approx approximate approximately are around as ask
   asking at back ballpark basically be been being both bother by came can combined come complete
   concerning could cumulative cumulatively curious currently damn dang darn data database date
-  dates day definitely details did display do documented does dollars done dude earth else
+  dates definitely details did display do documented does dollars done dude earth else
   entered entire entries entry essentially even ever every everything exact exactly far fetch
   figure find for freaking from fyi gave get gets getting gimme give given go goes going gone
   gosh got gotten grand guess guy guys had happen happened has have having he heck hell hello
   her here hey hi him his history hmm home homes honestly hoping house houses how i id idea ill
-  im in info information into involving is it itd item items its ive job jobs just kinda kindly
+  im in info information instead into involving is it itd item items its ive job jobs just kinda kindly
   know lemme let lets like list literally log logged logging logs lol looking made maintain
   maintaining maintenance make many maybe me mention mentioning mentions mind mine money much my
   noted now nowadays of off oh ok okay on one ones our ours out over overall overview perhaps
@@ -22,7 +22,7 @@ const FILLER_WORDS = new Set(
   say see seem seems she show simply so some somebody someone something somewhere sorry sorta
   specifically stuff stupid sum summarize summary sure system systems talking tell telling thank
   thanks that thatd thats the their them then there theres these they theyd theyre theyve thing
-  things this tho those though thru thus time timeline times to together told total totaled
+  things this tho those though thru thus time timeline times to together told too total totaled
   totaling totally totals toward towards tracked trying ugh uh um unit up upkeep us ve wanna
   want wanted wants was we wed went were weve what whatd whatever whats whatve when whens where
   whereabouts wheres which who whole whos wish with wonder wondering work worked would wow ya

@@ -1,4 +1,5 @@
 import { createSpellingCorrector } from "@homestamp/domain/text/createSpellingCorrector";
+import { listTranspositions } from "./typos.js";
 
 // Only words that no other household word is one edit from: "paving" must not become "paying".
 const correctSpelling = createSpellingCorrector(
@@ -13,34 +14,44 @@ const correctSpelling = createSpellingCorrector(
   ),
 );
 
-const WORDS_BY_ABBREVIATION = new Map(
-  Object.entries({
-    hw: "how",
-    hwo: "how",
-    lsat: "last",
-    muhc: "much",
-    thx: "thanks",
-    totl: "total",
-    whn: "when",
-    yeer: "year",
-    mcuh: "much",
-    mch: "much",
-    mos: "months",
-    pls: "please",
-    plz: "please",
-    r: "are",
-    spnd: "spend",
-    spned: "spend",
-    teh: "the",
-    u: "you",
-    wat: "what",
-    waht: "what",
-    wen: "when",
-    wht: "what",
-    yr: "year",
-    yrs: "years",
-  }),
-);
+const SHORT_WORDS = "how what when who much many spend spent paid total last year month the roof";
+const ABBREVIATIONS = {
+  fixd: "fixed",
+  hw: "how",
+  mch: "much",
+  mos: "months",
+  payed: "paid",
+  pls: "please",
+  plz: "please",
+  r: "are",
+  spnd: "spend",
+  thx: "thanks",
+  totl: "total",
+  u: "you",
+  wat: "what",
+  wen: "when",
+  whn: "when",
+  wht: "what",
+  yeer: "year",
+  yr: "year",
+  yrs: "years",
+};
+const WORDS_BY_VARIANT = new Map([
+  ...Object.entries(ABBREVIATIONS),
+  ...SHORT_WORDS.split(" ").flatMap((word) => listTranspositions(word).map((typo) => [typo, word])),
+]);
+
+// Phrases that the vocabulary knows by one word.
+const PHRASE_RULES = [
+  [/\ba\/c\b/g, "ac"],
+  // "When was the roof put on?", "who put the roof on?"
+  [/^((?:when|what year|who)\b.*)\b(?:put (?:in|on|up)|go in|went in)\b/, "$1installed"],
+  [/^((?:when|what|who|which)\b.*)\bput ((?:\w+ ){1,4})(?:in|on|up)\W*$/, "$1installed $2"],
+  [/(?<=\b(?:the|my|our|main|water|gas) )shut[ -]off\b/g, "shutoff"],
+  [/\btune[ -]up/g, "tuneup"],
+  [/\b(?:look(?:ed)?|a look) at\b(?! (?:my|the) (?:record|entries|history))/g, "serviced"],
+  [/\bheating(?: and | or |\/)(?:cooling|air conditioning|air|ac)\b/g, "hvac"],
+];
 
 /** Lower case, with no apostrophes and single spaces. */
 export function foldText(text) {
@@ -55,21 +66,19 @@ export function foldText(text) {
 
 /** Like `foldText`, with abbreviations expanded and common misspellings corrected. */
 export function normalizeQuestion(text) {
-  return foldText(text)
-    .replace(/\ba\/c\b/g, "ac")
-    .replace(/^((?:when|what year|who)\b.*)\b(?:put (?:in|on|up)|go in|went in)\b/, "$1installed")
-    .replace(
-      /^((?:when|what|who|which)\b.*)\bput ((?:\w+ ){1,4})(?:in|on|up)\W*$/,
-      "$1installed $2",
-    )
-    .replace(/\bshut[ -]off\b(?<=(?:the|my|our|main|water|gas) shut.off)/g, "shutoff")
-    .replace(/\btune[ -]up/g, "tuneup")
-    .replace(/\b(?:look(?:ed)?|a look) at\b(?! (?:my|the) (?:record|entries|history))/g, "serviced")
-    .replace(
-      /\b(?:heating (?:and|or) (?:cooling|air conditioning|air|ac)|heating\/cooling)\b/g,
-      "hvac",
-    )
-    .replace(/[a-z]+/g, (word) => WORDS_BY_ABBREVIATION.get(word) ?? correctSpelling(word));
+  const correctedText = foldText(text).replace(
+    /[a-z]+/g,
+    (word) => WORDS_BY_VARIANT.get(word) ?? correctSpelling(word),
+  );
+  return applyRewrites(correctedText, PHRASE_RULES);
+}
+
+/** @param {[RegExp, string][]} rules Patterns and their replacements, applied in order. */
+export function applyRewrites(text, rules) {
+  return rules.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
 }
 
 export function splitWords(text) {

@@ -22,7 +22,7 @@ const FIRST_MARKER_CODE = 0xe000;
 const MARKER = "[\uE000-\uF8FF]";
 const ARTICLE = "(?:the (?:month of )?)?";
 const RANGE_PATTERN = new RegExp(
-  `\\bbetween ${ARTICLE}(${MARKER}) and ${ARTICLE}(${MARKER})|(?<!compare )(?:\\b(?:from|in) )?(${MARKER}) ?(?:to|through|thru|until|-|–) ?${ARTICLE}(${MARKER})`,
+  `(?<!difference )\\bbetween ${ARTICLE}(${MARKER}) and ${ARTICLE}(${MARKER})|(?<!compare )(?:\\b(?:from|in) )?(${MARKER}) ?(?:to|through|thru|until|-|–) ?${ARTICLE}(${MARKER})`,
   "gi",
 );
 const BOUNDED_PATTERN = new RegExp(
@@ -30,7 +30,13 @@ const BOUNDED_PATTERN = new RegExp(
   "gi",
 );
 const LIST_PATTERN = new RegExp(`(${MARKER})(?=,? (?:and|or|vs|versus) (${MARKER}))`, "g");
-const FIXED_YEAR_PATTERN = /\d{4}|last|this|past|next|ago|today|yesterday/i;
+const FIXED_YEAR_PATTERN =
+  /\d{4}|last|this|past|next|ago|today|yesterday|day\b|to.date|ytd|all.time/i;
+
+/** False for "March" or "the summer", whose year depends on the context. */
+export function hasFixedYear(phrase) {
+  return FIXED_YEAR_PATTERN.test(phrase);
+}
 
 function createPeriodError(phrase) {
   return new UnclearInputError(
@@ -73,7 +79,7 @@ export function findPeriods(text, context) {
   // In "March to June 2025", March takes its year from June.
   function inheritYear(marker, nextMarker) {
     const span = getSpan(marker);
-    if (FIXED_YEAR_PATTERN.test(span.phrase)) return span;
+    if (hasFixedYear(span.phrase)) return span;
     return Object.assign(span, span.resolve({ today: getSpan(nextMarker).to }));
   }
 

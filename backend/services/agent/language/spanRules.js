@@ -109,6 +109,7 @@ export const SPAN_RULES = [
     (context, year, month, day) => resolveDay(context, month, day, year),
   ],
   [String.raw`(\d{1,2})[/-](\d{1,2})[/-](\d{4}|\d\d)`, resolveDay],
+  [`(0?[1-9]|1[0-2])/(${YEAR})`, (_, month, year) => createMonthsSpan(year, Number(month), 1)],
   [String.raw`(\d{1,2})/(\d{1,2})(?!["”]|[ -]?(?:inch|in\b|hp))`, resolveDay],
   [
     `(${MONTH})\\.? (?:the )?${DAY}${YEAR_SUFFIX}?`,
@@ -149,7 +150,14 @@ export const SPAN_RULES = [
     `(?:a )?(${COUNT}) (${UNIT})s? ago`,
     (context, count, unit) => resolveOffset(context, unit, -parseCount(count)),
   ],
-  ["year[ -]to[ -]date|ytd", (context) => resolveOffset(context, "year", 0)],
+  [
+    "(?<!last )(?:this )?(?:year[ -]to[ -]date|ytd)",
+    (context) => resolveOffset(context, "year", 0),
+  ],
+  [
+    "(?<=(?:for|(?:start|beginning|end) of) )the (month|year)(?! (?:of|before|after|we|i|that)\\b| \\d)",
+    (context, unit) => resolveOffset(context, unit, 0),
+  ],
   [
     `(?:(${MODIFIER}) |over the )weekend`,
     (context, modifier) => resolveWeekly(context, modifier, 6, 2),

@@ -42,6 +42,7 @@ const RULES = [
     String.raw`(\d+) dollars and (${BELOW_HUNDRED}|\d\d?) cents`,
     (_phrase, dollars, cents) => `$${dollars}.${String(parseNumberWords(cents)).padStart(2, "0")}`,
   ],
+  ["a grand(?! total)", () => "$1000"],
   [String.raw`(?<![\d.,])\$?(\d+(?:\.\d)?) grand`, (_phrase, digits) => `$${digits * 1000}`],
 ].map(([source, convert]) => ({ pattern: new RegExp(`(?<!\\w)(?:${source})\\b`, "gi"), convert }));
 

@@ -38,7 +38,7 @@ function parseAlternative(text) {
 }
 
 /** In "roof repairs and inspections", the inspections are also the roof's. "Roof and repairs" is ambiguous. */
-function shareObject(alternatives) {
+function distributeObject(alternatives) {
   const objectTerms = alternatives
     .find(({ terms }) => terms.some(isAction) && !terms.every(isAction))
     ?.terms.filter((term) => !isAction(term));
@@ -59,12 +59,12 @@ function shareObject(alternatives) {
  */
 export function parseSubject(text) {
   const alternatives = normalizeQuestion(text)
-    .split(/\b(?:and|or|plus)\b|,/)
+    .split(/\b(?:and|or|plus|than|vs|versus)\b|,/)
     .map(parseAlternative)
     .filter(({ terms }) => terms.length > 0);
   if (alternatives.length === 0) throw new UnclearInputError(`I couldn't read “${text}”.`);
   const labels = alternatives.map(({ label }) => label);
-  return { alternatives: shareObject(alternatives), label: listFormat.format(labels) };
+  return { alternatives: distributeObject(alternatives), label: listFormat.format(labels) };
 }
 
 function matchesAlternative(row, { stems, terms }) {
@@ -78,7 +78,7 @@ function matchesAlternative(row, { stems, terms }) {
   );
 }
 
-/** @param row A result of `readTerms`. */
+/** @param row A result of the function from `getTermReader`. */
 export function matchesSubject(row, subject) {
   return subject.alternatives.some((alternative) => matchesAlternative(row, alternative));
 }
@@ -92,7 +92,7 @@ export function removeActions(subject) {
 }
 
 /** Any one of the subject's words, other than a kind of work. */
-export function loosenSubject(subject) {
+export function widenSubject(subject) {
   const terms = removeActions(subject).alternatives.flatMap((alternative) => alternative.terms);
   return { ...subject, alternatives: terms.map((term) => ({ stems: [], terms: [term] })) };
 }
@@ -106,6 +106,13 @@ export function removeActionWords(text) {
   const isActionIndex = (index) =>
     actionMatches.some(({ startIndex, endIndex }) => index >= startIndex && index < endIndex);
   return words.filter((_, index) => !isActionIndex(index)).join(" ");
+}
+
+/** Like `removeActionWords`, and also without past participles: "deck painted" becomes "deck". */
+export function removeVerbs(text) {
+  return splitWords(removeActionWords(text))
+    .filter((word) => !/\w{3}ed$/.test(word))
+    .join(" ");
 }
 
 /** The active systems that a subject names. */

@@ -9,6 +9,7 @@ import {
   listStems,
   matchNames,
   toTerm,
+  toWordTerm,
 } from "./terms.js";
 import { isContractor } from "./vendors.js";
 import { ACTIONS, TOPICS } from "./vocabulary.js";
@@ -44,7 +45,7 @@ function readVendor(vendor) {
     stems,
     isContractor: isContractor(vendor),
     kindTerms: kinds.map(toTerm),
-    terms: stems.concat(trades.map(toTerm)),
+    terms: stems.map(toWordTerm).concat(trades.map(toTerm)),
   };
 }
 
@@ -85,7 +86,7 @@ function listImpliedServiceTerms(vendor, { namedKeys }, type) {
 }
 
 function listOwnTerms({ stems, namedKeys }) {
-  const terms = [...stems];
+  const terms = stems.map(toWordTerm);
   for (const key of namedKeys) {
     // A plumber who replaces the water heater does not make that job plumbing.
     terms.push(...(TRADES.includes(key) ? [toTerm(key)] : listAncestryTerms(key)));

@@ -20,6 +20,11 @@ const HVAC_UNITS = ["furnace", "central_air"];
 
 export const toTerm = (key) => `#${key}`;
 
+/** Makes the stems of "insulation" and "insulated" equal. */
+export function toWordTerm(stem) {
+  return stem.length > 7 && stem.endsWith("tion") ? stem.slice(0, -3) : stem;
+}
+
 export function listStems(text) {
   const unaccented = text.normalize("NFKD").replace(/\p{M}/gu, "");
   return tokenize(unaccented).filter((token) => token !== CLAUSE_BOUNDARY);
@@ -41,7 +46,7 @@ export function listAncestry(key) {
 
 /** The terms that a subject requires. A known phrase counts as its key, not as its words. */
 export function listRequiredTerms(stems) {
-  const terms = [...stems];
+  const terms = stems.map(toWordTerm);
   for (const { concepts, startIndex, endIndex } of matchNames(stems).reverse()) {
     terms.splice(startIndex, endIndex - startIndex, ...new Set(concepts.map(toTerm)));
   }
@@ -63,7 +68,7 @@ export function getSystemTerms({ kind, subtype, label, brand }) {
   const stems = listStems(`${label} ${subtype ?? ""} ${brand ?? ""}`);
   const subtypeKey = TOPICS_BY_SUBTYPE[subtype] ?? subtype;
   const keys = [kind, ...listKeys(matchNames(listStems(label))), ...[subtypeKey].filter(isTopic)];
-  return [...stems, ...keys.flatMap(listAncestry).map(toTerm)];
+  return [...stems.map(toWordTerm), ...keys.flatMap(listAncestry).map(toTerm)];
 }
 
 /** A heating and cooling system with no known unit may be a furnace or an air conditioner. */

@@ -1,4 +1,6 @@
+import { removeFiller } from "./fillerWords.js";
 import { foldText, splitWords } from "./normalizeText.js";
+import { listRequiredTerms, listStems } from "./terms.js";
 
 const LEGAL_SUFFIX_PATTERN = /( (and )?(inc|llc|ltd|co|corp|company))+$/;
 const NON_CONTRACTOR_PATTERN =
@@ -26,4 +28,27 @@ export function listVendors(entries) {
 /** Matches a vendor's key in folded text, whatever punctuation separates its words. */
 export function createVendorPattern(key) {
   return new RegExp(`\\b${key.replaceAll(" ", "\\W+")}s?\\b(,? (inc|llc|ltd|co|corp)\\b)?`);
+}
+
+/** A vendor called "Me" or "Plumber" would capture ordinary questions. */
+function isDistinctiveName(key) {
+  const terms = listRequiredTerms(listStems(removeFiller(key).join(" ")));
+  return terms.length > 1 || (terms.length === 1 && !terms[0].startsWith("#"));
+}
+
+/** @returns {{names: string[], rest: string}} The record's vendors that folded `text` names. */
+export function extractVendors(entries, text) {
+  const names = [];
+  let rest = text;
+  const longestFirst = [...listVendors(entries)].sort(
+    ([first], [second]) => second.length - first.length,
+  );
+  for (const [key, name] of longestFirst) {
+    if (!rest.includes(key.split(" ")[0])) continue;
+    const pattern = createVendorPattern(key);
+    if (!pattern.test(rest) || !isDistinctiveName(key)) continue;
+    names.push(name);
+    rest = rest.replace(pattern, " ");
+  }
+  return { names, rest };
 }

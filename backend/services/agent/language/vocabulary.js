@@ -65,7 +65,10 @@ export const TOPICS = {
   electrician: { label: "electricians", parent: "electrical", names: "electrician", isTrade: true },
   roofer: { label: "roofers", parent: "roof", names: "roofer", isTrade: true },
   gutters: { label: "the gutters", names: "gutter, eavestrough", parts: "downspout" },
-  snow: { label: "snow removal", names: "snow, snow removal, plow, plow snow, snowplow" },
+  snow: {
+    label: "snow removal",
+    names: "snow, snow removal, plow, plow snow, snow plow, snowplow, clear snow, snow clear",
+  },
   chimney: { label: "the chimney", names: "chimney" },
   pests: {
     label: "pest control",
@@ -85,7 +88,7 @@ export const ACTIONS = {
   replace: {
     label: "replacing",
     names:
-      "replace, replacement, change, swap, swap out, install, installation, added, new, put in",
+      "replace, replacement, change, swap, swap out, install, installation, added, new, put in, redo, redid, redone",
     entryTypes: ["appliance"],
   },
   repair: {

@@ -1,16 +1,13 @@
 import { UnclearInputError } from "../UnclearInputError.js";
+import { listDiagnosesTool } from "./diagnosisTool.js";
 import { draftEntryTool } from "./draftTool.js";
 import { countEntriesTool, listVendorsTool, searchEntriesTool } from "./entryTools.js";
+import { forecastReplacementsTool } from "./forecastTool.js";
+import { findGuideTool } from "./guideTool.js";
 import { getHomeFactsTool, getScoreAdviceTool } from "./homeTools.js";
-import { findGuideTool, listDiagnosesTool } from "./issueTools.js";
 import { findLastServiceTool } from "./lastServiceTool.js";
 import { averageSpendingTool, compareSpendingTool, totalSpendingTool } from "./spendingTools.js";
-import {
-  getSystemAgeTool,
-  getSystemLabelTool,
-  forecastReplacementsTool,
-  listWarrantiesTool,
-} from "./systemTools.js";
+import { getSystemAgeTool, getSystemLabelTool, listWarrantiesTool } from "./systemTools.js";
 import { listDueTasksTool } from "./taskTool.js";
 
 /** Each is `{name, description, parameters, run(record, input)}`; `run` is synchronous and only reads. */
@@ -34,8 +31,17 @@ export const TOOLS = [
   draftEntryTool,
 ];
 
-export function findTool(name) {
+function findTool(name) {
   return TOOLS.find((tool) => tool.name === name);
+}
+
+export function acceptsParameter({ name }, parameter) {
+  return Object.hasOwn(findTool(name).parameters, parameter);
+}
+
+/** True when the call's tool takes FILTER_PARAMETERS. */
+export function readsEntries(call) {
+  return acceptsParameter(call, "excluding");
 }
 
 function isValidValue(value, schema) {
@@ -63,4 +69,10 @@ export function runTool(record, { name, input }) {
     }
   }
   return tool.run(record, Object.fromEntries(givenPairs));
+}
+
+/** The entries that the answer to `call` links, newest first. */
+export function listCitedEntries(record, call) {
+  const citedIds = new Set(runTool(record, call).links?.map(({ id }) => id));
+  return record.entries.filter(({ id }) => citedIds.has(id));
 }

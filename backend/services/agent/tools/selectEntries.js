@@ -3,7 +3,8 @@ import { findCostRange } from "../language/amounts.js";
 import { getTermReader } from "../language/termReader.js";
 import { foldText } from "../language/normalizeText.js";
 import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
-import { matchesSubject, parseSubject, loosenSubject } from "../language/subjects.js";
+import { matchesSubject, parseSubject, widenSubject } from "../language/subjects.js";
+import { listRequiredTerms, listStems } from "../language/terms.js";
 import { createVendorPattern, getVendorKey, listVendors } from "../language/vendors.js";
 import { UnclearInputError } from "../UnclearInputError.js";
 import { createEntryLinks } from "./links.js";
@@ -12,6 +13,7 @@ import { describeEntry, joinWords } from "./wording.js";
 const ENTRY_TYPES = {
   repair: { label: "repairs", types: ["repair", "pro_job"] },
   receipt: { label: "receipts", types: ["receipt"] },
+  purchase: { label: "purchases", types: ["receipt", "appliance"] },
   inspection: { label: "inspections", types: ["inspection"] },
   note: { label: "notes", types: ["note"] },
   pro_job: { label: "pro jobs", types: ["pro_job"] },
@@ -28,9 +30,20 @@ export const FILTER_PARAMETERS = {
   type: { type: "string", enum: Object.keys(ENTRY_TYPES) },
 };
 
+export function pickFilters(input) {
+  return Object.fromEntries(Object.entries(input).filter(([name]) => name in FILTER_PARAMETERS));
+}
+
 function createSubjectTest(record, subject) {
   const readTerms = getTermReader(record.systems);
   return (entry) => matchesSubject(readTerms(entry), subject);
+}
+
+/** @param {string} text Plain words, with no list of alternatives. */
+export function hasEntryAbout(record, text) {
+  const stems = listStems(text);
+  const terms = listRequiredTerms(stems);
+  return record.entries.some(createSubjectTest(record, { alternatives: [{ stems, terms }] }));
 }
 
 // Each function below returns {label, test} for one parameter.
@@ -141,7 +154,7 @@ export function describeNoEntries(record, selection) {
   const text = `${joinWords("I found no entries", selection.describe("for"))} in your record.`;
   if (!selection.subject) return { text };
 
-  const isRelated = createSubjectTest(record, loosenSubject(selection.subject));
+  const isRelated = createSubjectTest(record, widenSubject(selection.subject));
   const related = record.entries.filter(
     (entry) => entry.type !== "public_record" && isRelated(entry),
   );

@@ -1,4 +1,5 @@
 import { findSystems, parseSubject } from "../language/subjects.js";
+import { UnclearInputError } from "../UnclearInputError.js";
 import { createSystemLink } from "./links.js";
 import { addRelatedEntry } from "./selectEntries.js";
 import { formatList } from "./wording.js";
@@ -18,6 +19,18 @@ export function omitBlankDuplicates(systems) {
   return systems.filter((system) => !isBlank(system) || !isSuperseded(system));
 }
 
+/** In "the roof and the deck", an answer about the roof alone would hide the missing deck. */
+function assertEveryPartIsSystem(record, { alternatives }) {
+  const unmatched = alternatives.find(
+    (alternative) => findSystems(record.systems, { alternatives: [alternative] }).length === 0,
+  );
+  if (unmatched) {
+    throw new UnclearInputError(
+      `I found no system or appliance for ${unmatched.label}. Ask again without it.`,
+    );
+  }
+}
+
 /** The active systems that `subject` names, or all of them. With none, `emptyResult` says so. */
 export function selectSystems(record, subject) {
   if (!subject) {
@@ -26,7 +39,10 @@ export function selectSystems(record, subject) {
   }
   const parsedSubject = parseSubject(subject);
   const systems = omitBlankDuplicates(findSystems(record.systems, parsedSubject));
-  if (systems.length > 0) return { systems };
+  if (systems.length > 0) {
+    assertEveryPartIsSystem(record, parsedSubject);
+    return { systems };
+  }
   const text = `I found no system or appliance for ${parsedSubject.label} in your record.`;
   const result = addInstallEntry(record, subject, { text });
   return {

@@ -3,6 +3,7 @@ import { formatCount, formatDate } from "../../../views/passport/format.js";
 import { getTermReader } from "../language/termReader.js";
 import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
 import { matchesSubject, parseSubject, removeActionWords } from "../language/subjects.js";
+import { UnclearInputError } from "../UnclearInputError.js";
 import { createTaskLink } from "./links.js";
 import { formatList, joinWords } from "./wording.js";
 
@@ -35,10 +36,13 @@ function selectTasks(record, subjectText) {
 
 function chooseTasks(tasks, { subject, period, status }, today) {
   const { overdue, soon } = groupTasks(tasks, today);
-  if (status === "overdue") return { due: overdue, scope: "overdue" };
+  const bounds = period ? parsePeriod(period, { today, isFuture: true }) : {};
+  const isCurrent = isInPeriod(today, bounds);
+  if (status === "overdue") {
+    if (!isCurrent) throw new UnclearInputError("I can't tell what is overdue on another date.");
+    return { due: overdue, scope: "overdue" };
+  }
   if (period) {
-    const bounds = parsePeriod(period, { today, isFuture: true });
-    const isCurrent = isInPeriod(today, bounds);
     const due = tasks.filter(
       ({ dueOn }) => isInPeriod(dueOn, bounds) || (isCurrent && dueOn < today),
     );

@@ -1,3 +1,4 @@
+import { estimateLocalPrice } from "@homestamp/domain/localPrice";
 import { formatCents, formatWholeDollars } from "@homestamp/domain/money";
 import { formatCount, formatDate } from "../../../views/passport/format.js";
 import { getEntryTitle } from "./links.js";
@@ -37,4 +38,9 @@ export function describeEntry(entry) {
   ]
     .filter(Boolean)
     .join(", ");
+}
+
+export function describeProPrice(issue, home) {
+  const { priceLowCents, priceHighCents } = estimateLocalPrice(issue, home.state);
+  return `A pro would charge an estimated ${formatPriceRange(priceLowCents, priceHighCents)}.`;
 }

@@ -53,7 +53,7 @@ export const HOME_INTENTS = [
     tool: "find_guide",
     anyOf: [
       /\bhow (to|(do|can|should|would|does) (i|you|we|one))\b/,
-      /\b(guides?|instructions|diy)\b/,
+      /\b(guides?|instructions|diy|(tips|advice) (for|on))\b/,
       /\bwhat (should|do|can) (i|we) do (about|if|when|with)\b/,
       /.{10} (what (should|do|can) (i|we) do|what now|any (ideas|tips|advice)|help)\W*$/,
       /\b(walk me through|steps (to|for)|(best|easiest) way to|help me (fix|repair|unclog))\b/,

@@ -1,6 +1,8 @@
 import { ENTRY_INTENTS } from "./entryIntents.js";
 import { HOME_INTENTS } from "./homeIntents.js";
-import { UPKEEP_INTENTS } from "./upkeepIntents.js";
+import { givesRequestedFacts } from "./requestedFacts.js";
+import { SPENDING_INTENTS } from "./spendingIntents.js";
+import { MAINTENANCE_INTENTS } from "./maintenanceIntents.js";
 
 /**
  * A kind of question. Patterns are tested on the normalized question without its period, vendor
@@ -10,18 +12,26 @@ import { UPKEEP_INTENTS } from "./upkeepIntents.js";
  * @property {string} tool The name of the tool to call.
  * @property {object} [input] Fixed parameters of the call.
  * @property {RegExp[]} anyOf One of these must match.
- * @property {RegExp} [also] Must match too.
+ * @property {RegExp} [required] Must match too.
  * @property {RegExp[]} [noneOf] None of these may match.
  * @property {string} [words] The words that the intent explains. What is left is the subject.
  */
 
 /** @type {Intent[]} Most specific first. */
-export const INTENTS = [...HOME_INTENTS, ...UPKEEP_INTENTS, ...ENTRY_INTENTS];
+export const INTENTS = [
+  ...HOME_INTENTS,
+  ...MAINTENANCE_INTENTS,
+  ...SPENDING_INTENTS,
+  ...ENTRY_INTENTS,
+];
 
 export function findIntent(text) {
   const isMatch = (pattern) => pattern.test(text);
   return INTENTS.find(
-    ({ anyOf, also, noneOf = [] }) =>
-      anyOf.some(isMatch) && (!also || isMatch(also)) && !noneOf.some(isMatch),
+    ({ tool, anyOf, required, noneOf = [] }) =>
+      anyOf.some(isMatch) &&
+      (!required || isMatch(required)) &&
+      !noneOf.some(isMatch) &&
+      givesRequestedFacts(tool, text),
   );
 }

@@ -1,18 +1,11 @@
 import { findIssue } from "@homestamp/domain/catalog/issues";
 import { searchGuides } from "@homestamp/domain/catalog/searchGuides";
-import { getLocalDate } from "@homestamp/domain/dates";
-import { estimateLocalPrice } from "@homestamp/domain/localPrice";
-import { formatCount, formatDate } from "../../../views/passport/format.js";
 import { diagnoseSymptoms } from "../../diagnosis/engine/diagnoseSymptoms.js";
-import { getTermReader } from "../language/termReader.js";
 import { removeFiller } from "../language/fillerWords.js";
 import { normalizeQuestion } from "../language/normalizeText.js";
-import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
-import { matchesSubject, parseSubject } from "../language/subjects.js";
 import { listStems } from "../language/terms.js";
 import { createGuideLink } from "./links.js";
-import { addRelatedEntry } from "./selectEntries.js";
-import { formatList, formatPriceRange, joinWords } from "./wording.js";
+import { describeProPrice, formatList, joinWords } from "./wording.js";
 
 const GUIDE_COUNT = 3;
 const MIN_PREFIX_LENGTH = 4;
@@ -21,50 +14,6 @@ const REQUEST_WORDS = `guide guides steps step instructions diy myself fix fixin
   replace change clean stop rid deal handle should why keeps keep wont not help cost costs price
   fair typical typically usually and or if best way reset relight patch tighten adjust seal remove
   prevent troubleshoot install walk through easiest ideas tips advice changing replacing cleaning`;
-
-function describePrice(issue, home) {
-  const { priceLowCents, priceHighCents } = estimateLocalPrice(issue, home.state);
-  return `A pro would charge an estimated ${formatPriceRange(priceLowCents, priceHighCents)}.`;
-}
-
-export const listDiagnosesTool = {
-  name: "list_diagnoses",
-  description: "Past diagnoses, newest first.",
-  parameters: { subject: { type: "string" }, period: { type: "string" } },
-  run(record, input) {
-    const period = input.period ? parsePeriod(input.period, record) : {};
-    const subject = input.subject && parseSubject(input.subject);
-    const readTerms = getTermReader(record.systems);
-    const diagnoses = record.diagnoses
-      .map(({ id, issueCode, text, createdAt }) => {
-        const issue = findIssue(issueCode);
-        const date = getLocalDate(createdAt, record.home.timeZone);
-        return { id, issue, date, description: `${issue.name}. ${text}` };
-      })
-      .filter(({ date }) => isInPeriod(date, period))
-      .filter((diagnosis) => !subject || matchesSubject(readTerms(diagnosis), subject));
-
-    const scope = joinWords(subject && `for ${subject.label}`, describePeriod(period));
-    if (diagnoses.length === 0) {
-      return addRelatedEntry(record, input, {
-        text: `${joinWords("I found no diagnoses", scope)}.`,
-      });
-    }
-    const heading = joinWords(
-      `You have ${formatCount(diagnoses.length, "diagnosis", "diagnoses")}`,
-      scope,
-    );
-    return {
-      text: formatList(
-        `${heading}${diagnoses.length > 1 ? ", newest first" : ""}:`,
-        diagnoses,
-        ({ issue, date }) =>
-          `${issue.name}, on ${formatDate(date)}. ${describePrice(issue, record.home)}`,
-      ),
-      links: diagnoses.map(({ id, issue }) => ({ kind: "diagnosis", id, label: issue.name })),
-    };
-  },
-};
 
 /** The guide search matches prefixes, which would read "car" as "carbon monoxide". */
 function searchWord(word) {
@@ -107,7 +56,7 @@ export const findGuideTool = {
     }
     const [issue] = issues;
     const verdict = issue.isDiySafe ? "The guide has the steps." : "This is a job for a pro.";
-    const advice = [issue.safetyNote, verdict, describePrice(issue, home)];
+    const advice = [issue.safetyNote, verdict, describeProPrice(issue, home)];
     return {
       text: joinWords(`The closest guide is “${issue.name}” (${issue.summary}).`, ...advice),
       links,

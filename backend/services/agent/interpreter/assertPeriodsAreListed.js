@@ -1,4 +1,4 @@
-import { addDays, getDaysBetween } from "@homestamp/domain/dates";
+import { getDaysBetween } from "@homestamp/domain/dates";
 import { removeFiller } from "../language/fillerWords.js";
 import { UnclearInputError } from "../UnclearInputError.js";
 
@@ -31,15 +31,4 @@ export function assertPeriodsAreListed(text, periods) {
       "I couldn't tell which dates you mean. Ask about one period, such as “from March to June 2025”.",
     );
   }
-}
-
-/** "In 2025 and 2026" is one period when nothing lies between the two. */
-export function mergeAdjacentPeriods(periods) {
-  const sorted = periods.toSorted((first, second) => first.from?.localeCompare(second.from));
-  const isContinuous = sorted.every(
-    ({ from, to }, index) =>
-      from && to && (index === 0 || addDays(sorted[index - 1].to, 1) === from),
-  );
-  if (periods.length < 2 || !isContinuous) return periods;
-  return [{ phrase: `from ${sorted[0].from} to ${sorted.at(-1).to}` }];
 }
