@@ -11,11 +11,12 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 function createAppProject(platform) {
+  const otherPlatform = platform === "ios" ? "android" : "ios";
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/tests"],
-    testMatch: ["<rootDir>/tests/app/**/*.test.js"],
+    testMatch: ["<rootDir>/tests/app/**/*.test.js", `!**/*.${otherPlatform}.test.js`],
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper: {
       // Metro uses the source. The CommonJS build's gesture callbacks do not compile to worklets.

@@ -51,7 +51,7 @@ test("resets a forgotten password", async ({ page, secondPhone }) => {
 test("corrects a mistyped address and verifies it", async ({ page, owner }) => {
   const email = await takeEmail();
   await openAccountRow(page, "Verify");
-  await getButton(page, "Change address").click();
+  await getButton(page, "Change e-mail").click();
   await getField(page, "New e-mail").fill(email);
   await getButton(page, "Save and send code").click();
 

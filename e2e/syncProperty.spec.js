@@ -1,5 +1,6 @@
 // Runs the app's real store, without a browser, against the real server over a failing network.
 
+import { randomUUID } from "node:crypto";
 import { expect, test } from "@playwright/test";
 import * as fc from "fast-check";
 import { pickFields } from "../src/store/record/fieldChanges";
@@ -11,15 +12,14 @@ import {
 } from "../src/store/record/recordSelectors";
 import {
   createEntry,
-  createSystem,
   deleteEntry,
   restoreEntry,
   updateEntry,
   updateHome,
-  updateSystem,
 } from "../src/store/record/recordWrites";
 import { overrideConflict } from "../src/store/syncQueue/syncQueueThunks";
 import { selectUnsyncedRows } from "../src/store/syncQueue/syncSelectors";
+import { saveSystem } from "../src/store/systems/systemThunks";
 import { createHeadlessDevice } from "../tests/support/headlessDevice";
 import { createOwner } from "./support/api";
 import { createJpeg, listOwnEntries } from "./support/entries";
@@ -59,10 +59,10 @@ const STEPS = {
   toggleDeletion: (step) =>
     changeEntry(step, (entry) => (entry.deletedAt ? restoreEntry : deleteEntry)(entry.id)),
   addSystem: ({ device, number }) =>
-    device.dispatch(createSystem({ kind: "appliance", label: `Appliance ${number}` })),
+    device.dispatch(saveSystem(randomUUID(), { kind: "appliance", label: `Appliance ${number}` })),
   renameSystem: ({ device, number }) =>
     device.dispatch(
-      updateSystem(pickItem(device.select(selectSystems), number).id, { label: `Name ${number}` }),
+      saveSystem(pickItem(device.select(selectSystems), number).id, { label: `Name ${number}` }),
     ),
   editHome: ({ device, number }) => device.dispatch(updateHome({ sqft: number + 1 })),
   restart: ({ device }) => device.restart(),

@@ -1,12 +1,15 @@
-import { createContext, useCallback, useContext, useState } from "react";
+import { createContext, useCallback, useContext, useEffect, useEffectEvent, useState } from "react";
 import { Keyboard } from "react-native";
+import { useSelector } from "react-redux";
 import { ConfirmDialog } from "../components/common/ConfirmDialog";
+import { selectIsSessionExpired } from "../store/session/sessionSlice";
 import { useModalRegistration } from "./ModalContext";
 
 const ConfirmContext = createContext(null);
 
 export function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
+  const isSessionExpired = useSelector(selectIsSessionExpired);
   useModalRegistration(request !== null);
 
   const confirm = useCallback((options) => {
@@ -18,6 +21,12 @@ export function ConfirmProvider({ children }) {
     setRequest(null);
     request.resolve(isConfirmed);
   }
+
+  // The next person to sign in may be another user.
+  const cancelRequest = useEffectEvent(() => request && handleAnswer(false));
+  useEffect(() => {
+    if (isSessionExpired) cancelRequest();
+  }, [isSessionExpired]);
 
   return (
     <ConfirmContext value={confirm}>

@@ -20,15 +20,13 @@ function selectNavigationMode(state) {
 }
 
 /**
- * Which set of screens the session calls for. Null only at launch: during a sign-in, the previous
- * mode stays until the next is known.
+ * Which set of screens the session calls for. Null only at launch: during a sign-in, the mode is
+ * "guest" until the account's stored record has been read.
  * @returns {"guest" | "pro" | "owner" | "ownerWithoutHome" | null}
  */
 export function useNavigationMode() {
   const mode = useSelector(selectNavigationMode);
-  const [knownMode, setKnownMode] = useState(mode);
-  if (mode !== null && mode !== knownMode) {
-    setKnownMode(mode);
-  }
-  return knownMode;
+  const [hasLaunched, setHasLaunched] = useState(mode !== null);
+  if (mode !== null && !hasLaunched) setHasLaunched(true);
+  return mode ?? (hasLaunched ? "guest" : null);
 }

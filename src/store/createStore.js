@@ -6,7 +6,8 @@ import { createDocumentStorage } from "../services/storage/documentStorage";
 import { baseApi } from "./baseApi";
 import { reducers } from "./reducers";
 import { sagas } from "./sagas";
-import { selectToken, tokenRejected } from "./session/sessionSlice";
+import { renewSession } from "./session/renewSession";
+import { selectToken } from "./session/sessionSlice";
 
 /**
  * Builds the store and starts its sagas. Thunks receive `{api, documents, services}` as their
@@ -18,7 +19,7 @@ export function createStore(services) {
     baseUrl: services.apiUrl,
     adapter: services.httpAdapter,
     getToken: () => selectToken(store.getState()),
-    onTokenRejected: () => store.dispatch(tokenRejected()),
+    renewSession: () => renewSession(store),
   });
   const context = { api, documents: createDocumentStorage(services.storage), services };
   const sagaMiddleware = createSagaMiddleware({ context });

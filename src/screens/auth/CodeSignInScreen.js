@@ -1,8 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { CodeEntryScreen } from "../../components/auth/CodeEntryScreen";
-import { useConfirm } from "../../context/ConfirmContext";
 import { useApiForm } from "../../hooks/useApiForm";
 import { useSignInWithCodeMutation } from "../../store/auth/authApi";
 import { startSession } from "../../store/session/sessionThunks";
@@ -11,21 +9,7 @@ import { CodeFlow } from "./CodeFlow";
 function CodeStep({ role, ...stepProps }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
   const [signInWithCode] = useSignInWithCodeMutation();
-
-  async function offerNewPassword() {
-    const isAccepted = await confirm({
-      title: t("auth.codeSignIn.revokedTitle"),
-      message: t("auth.codeSignIn.revokedMessage"),
-      confirmLabel: t("auth.codeSignIn.revokedConfirm"),
-      cancelLabel: t("auth.codeSignIn.revokedCancel"),
-    });
-    if (isAccepted) {
-      navigation.navigate("ChangePassword");
-    }
-  }
 
   const form = useApiForm({
     defaultValues: { code: "" },
@@ -33,9 +17,6 @@ function CodeStep({ role, ...stepProps }) {
     async onSubmit({ code }) {
       const session = await signInWithCode({ email: stepProps.email, code, role }).unwrap();
       await dispatch(startSession(session));
-      if (session.wasPasswordRevoked) {
-        await offerNewPassword();
-      }
     },
   });
 

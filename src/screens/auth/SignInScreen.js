@@ -4,13 +4,15 @@ import { EmailField } from "../../components/auth/AuthFields";
 import { Button, FormIntro, FormScreen, LinkRow, PasswordField } from "../../components/common";
 import { useApiForm } from "../../hooks/useApiForm";
 import { useSignInMutation } from "../../store/auth/authApi";
-import { selectExpiredEmail } from "../../store/session/sessionSlice";
+import { selectIsSessionExpired, selectUser, sessionEnded } from "../../store/session/sessionSlice";
 import { startSession } from "../../store/session/sessionThunks";
 
 export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const expiredEmail = useSelector(selectExpiredEmail);
+  const expiredEmail = useSelector((state) =>
+    selectIsSessionExpired(state) ? selectUser(state).email : null,
+  );
   const [signIn] = useSignInMutation();
   const form = useApiForm({
     defaultValues: { email: route.params?.email ?? expiredEmail ?? "", password: "" },
@@ -24,12 +26,16 @@ export function SignInScreen({ navigation, route }) {
     navigation.navigate(routeName, { email: form.getValues("email") });
   }
 
+  const otherAccountLink = expiredEmail
+    ? { label: t("auth.signIn.otherAccount"), onPress: () => dispatch(sessionEnded()) }
+    : { label: t("auth.signIn.createAccount"), onPress: () => navigation.popTo("SignUp") };
+
   return (
     <FormScreen title={t("auth.signIn.title")} form={form} submitLabel={t("auth.signIn.submit")}>
       <FormIntro
         icon="home-heart"
         headline={t("auth.signIn.headline")}
-        message={t("auth.signIn.message")}
+        message={t(expiredEmail ? "auth.sessionExpired" : "auth.signIn.message")}
       />
       <EmailField
         control={form.control}
@@ -54,7 +60,7 @@ export function SignInScreen({ navigation, route }) {
       <LinkRow
         links={[
           { label: t("auth.signIn.forgotPassword"), onPress: () => openWithEmail("PasswordReset") },
-          { label: t("auth.signIn.createAccount"), onPress: () => navigation.popTo("SignUp") },
+          otherAccountLink,
         ]}
       />
     </FormScreen>

@@ -5,10 +5,10 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
-import { Banner, Column, HeroPanel, LinkRow, SearchInput } from "../../components/common";
+import { Column, HeroPanel, LinkRow, SearchInput } from "../../components/common";
 import { SyncBanner } from "../../components/sync/SyncBanner";
 import { TransferCards } from "../../components/transfers/TransferCards";
-import { selectIsSessionExpired, selectUser } from "../../store/session/sessionSlice";
+import { selectUser } from "../../store/session/sessionSlice";
 import { radii, spacing } from "../../styles/tokens";
 import { AddressChoices } from "./AddressChoices";
 import { AddressHero } from "./AddressHero";
@@ -20,7 +20,6 @@ export function AddressEntryScreen({ navigation }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isSignedIn = useSelector(selectUser) !== null;
-  const isSessionExpired = useSelector(selectIsSessionExpired);
   const lookup = useAddressLookup();
   const [text, setText] = useState("");
   const query = text.trim();
@@ -57,7 +56,6 @@ export function AddressEntryScreen({ navigation }) {
         >
           <AddressHero isSignedIn={isSignedIn} />
           <Column style={[styles.sheet, styles.grow, sheetStyle]}>
-            {isSessionExpired && <Banner tone="warning" message={t("auth.sessionExpired")} />}
             {isSignedIn && <SyncBanner />}
             {isSignedIn && <TransferCards />}
             <SearchInput

@@ -48,7 +48,10 @@ export function getAuthorizationHeaders(token) {
 
 /** False for a sign-in attempt, and for a request that an earlier session sent. */
 function isSessionRequest({ url, headers }, token) {
-  return !url.startsWith("/auth/") && headers.Authorization === `Bearer ${token}`;
+  return (
+    !url.startsWith("/auth/") &&
+    headers.Authorization === getAuthorizationHeaders(token).Authorization
+  );
 }
 
 function toRequestError({ response, code, message }) {
@@ -72,14 +75,15 @@ function toRequestError({ response, code, message }) {
  * @param {string} options.baseUrl
  * @param {import("axios").AxiosRequestConfig["adapter"]} options.adapter
  * @param {() => string | null} options.getToken
- * @param {() => void} options.onTokenRejected Called when the server refuses the current token.
+ * @param {() => Promise<boolean>} options.renewSession Called when the server refuses the current
+ *   token. The request waits, and is repeated with the new token if the result is true.
  */
-export function createClient({ baseUrl, adapter, getToken, onTokenRejected }) {
+export function createClient({ baseUrl, adapter, getToken, renewSession }) {
   const client = createAxios({ baseURL: baseUrl, adapter, timeout: DEFAULT_TIMEOUT_MS });
 
   client.interceptors.request.use(
     (config) => {
-      config.headers.set(getAuthorizationHeaders(getToken()), false);
+      config.headers.set(getAuthorizationHeaders(getToken()));
       return config;
     },
     null,
@@ -87,10 +91,11 @@ export function createClient({ baseUrl, adapter, getToken, onTokenRejected }) {
     { synchronous: true },
   );
 
-  client.interceptors.response.use(null, (axiosError) => {
-    const error = toRequestError(axiosError);
-    if (error.status === 401 && isSessionRequest(axiosError.config, getToken())) onTokenRejected();
-    throw error;
+  client.interceptors.response.use(null, async (axiosError) => {
+    const { config, response } = axiosError;
+    const isTokenRejected = response?.status === 401 && isSessionRequest(config, getToken());
+    if (isTokenRejected && (await renewSession())) return client.request(config);
+    throw toRequestError(axiosError);
   });
 
   return client;

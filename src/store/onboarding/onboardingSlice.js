@@ -22,11 +22,7 @@ const onboardingSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(deviceStateRestored, (state, { payload }) => payload.onboarding ?? state)
-      // After an expiry the draft needs a new Continue, since another account may sign in.
-      .addCase(sessionEnded, (state, { payload: { isExpired } }) => ({
-        ...initialState,
-        draft: isExpired ? state.draft : null,
-      }));
+      .addCase(sessionEnded, () => initialState);
   },
   selectors: {
     selectDraft: (state) => state.draft,

@@ -5,7 +5,7 @@ import { deviceStateRestored } from "./persistenceActions";
 const DEVICE_COLLECTION = "device";
 
 function selectDeviceDocuments({ settings, onboarding, session }) {
-  return { settings, onboarding, user: session.user };
+  return { settings, onboarding, user: session.user, isSessionExpired: session.isExpired };
 }
 
 function* readDeviceState(documents) {

@@ -10,6 +10,7 @@ import {
   selectAccountTasks,
 } from "../record/accountSelectors";
 import { selectHomes } from "../record/recordSelectors";
+import { selectIsSessionExpired } from "../session/sessionSlice";
 import { selectReminders } from "../settings/settingsSlice";
 
 const NO_NOTIFICATIONS = [];
@@ -39,7 +40,8 @@ const selectPlannedNotifications = createSelector(
 
 /** For all of the account's homes. Includes today's notification even when its time has passed. */
 export function selectNotifications(state) {
-  const isActive = selectReminders(state).isEnabled && selectHomes(state).length > 0;
+  const hasRecord = selectHomes(state).length > 0 && !selectIsSessionExpired(state);
+  const isActive = selectReminders(state).isEnabled && hasRecord;
   return isActive ? selectPlannedNotifications(state) : NO_NOTIFICATIONS;
 }
 

@@ -4,13 +4,7 @@ import { RequestError } from "../../services/api/client";
 import { baseApi } from "../baseApi";
 import { isResumeAction } from "../device/deviceSlice";
 import { deviceStateRestored } from "../persistence/persistenceActions";
-import {
-  selectUser,
-  sessionEnded,
-  tokenRejected,
-  userRefreshRequested,
-  userUpdated,
-} from "./sessionSlice";
+import { selectUser, sessionEnded, userRefreshRequested, userUpdated } from "./sessionSlice";
 
 function* refreshUser() {
   if (!(yield select(selectUser))) return;
@@ -23,11 +17,6 @@ function* refreshUser() {
   }
 }
 
-/** Leaves the stored record and queue in place, so that they resume after the next sign-in. */
-function* expireSession() {
-  yield put(sessionEnded({ isExpired: true }));
-}
-
 function* clearRequestCache() {
   yield put(baseApi.util.resetApiState());
 }
@@ -37,6 +26,5 @@ export function* sessionSaga() {
     [deviceStateRestored.match, userRefreshRequested.match, isResumeAction],
     refreshUser,
   );
-  yield takeEvery(tokenRejected.match, expireSession);
   yield takeEvery(sessionEnded.match, clearRequestCache);
 }

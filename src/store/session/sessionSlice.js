@@ -2,50 +2,60 @@ import { createAction, createSlice } from "@reduxjs/toolkit";
 
 import { deviceStateRestored } from "../persistence/persistenceActions";
 
-const SIGNED_OUT = { status: "signedOut", token: null, user: null, expiredEmail: null };
+// An expired session keeps its user, so that open screens survive until that user signs in again.
+const SIGNED_OUT = {
+  status: "signedOut",
+  token: null,
+  user: null,
+  isExpired: false,
+  wasPasswordRevoked: false,
+};
 
 const sessionSlice = createSlice({
   name: "session",
   initialState: { ...SIGNED_OUT, status: "restoring" },
   reducers: {
-    sessionStarted: (_state, { payload: { token, user } }) => ({
+    sessionStarted: (_state, { payload: { token, user, wasPasswordRevoked = false } }) => ({
       status: "signedIn",
       token,
       user,
-      expiredEmail: null,
+      isExpired: false,
+      wasPasswordRevoked,
     }),
-    sessionEnded: (state, { payload: { isExpired } }) => ({
-      ...SIGNED_OUT,
-      expiredEmail: isExpired ? state.user.email : null,
-    }),
+    sessionExpired(state) {
+      state.isExpired = true;
+    },
+    sessionEnded: () => SIGNED_OUT,
     userUpdated(state, { payload: user }) {
       if (state.user?.id === user.id) state.user = user;
     },
   },
   extraReducers: (builder) => {
-    // The iOS keychain outlives an uninstall, so a token can exist without its user.
-    builder.addCase(deviceStateRestored, (_state, { payload: { token, user } }) =>
-      token && user ? { status: "signedIn", token, user, expiredEmail: null } : SIGNED_OUT,
-    );
+    builder.addCase(deviceStateRestored, (_state, { payload }) => {
+      const { token, user, isSessionExpired = false } = payload;
+      // The iOS keychain outlives an uninstall, and an Android backup omits the secure store.
+      if (!user) return SIGNED_OUT;
+      const isExpired = isSessionExpired || !token;
+      return { ...SIGNED_OUT, status: "signedIn", token, user, isExpired };
+    });
   },
   selectors: {
     selectSessionStatus: (state) => state.status,
     selectToken: (state) => state.token,
     selectUser: (state) => state.user,
-    selectIsSessionExpired: (state) => state.expiredEmail !== null,
-    selectExpiredEmail: (state) => state.expiredEmail,
+    selectIsSessionExpired: (state) => state.isExpired,
+    selectWasPasswordRevoked: (state) => state.wasPasswordRevoked,
   },
 });
 
-export const tokenRejected = createAction("session/tokenRejected");
 export const userRefreshRequested = createAction("session/userRefreshRequested");
 
 export const sessionReducer = sessionSlice.reducer;
-export const { sessionStarted, sessionEnded, userUpdated } = sessionSlice.actions;
+export const { sessionStarted, sessionExpired, sessionEnded, userUpdated } = sessionSlice.actions;
 export const {
   selectSessionStatus,
   selectToken,
   selectUser,
   selectIsSessionExpired,
-  selectExpiredEmail,
+  selectWasPasswordRevoked,
 } = sessionSlice.selectors;

@@ -3,12 +3,12 @@ import { removePhotoFiles } from "../syncQueue/queuedPhotos";
 import { selectUser, sessionEnded, sessionStarted } from "./sessionSlice";
 
 /** @param {{token: string, user: object}} session The reply to a sign-up or sign-in. */
-export function startSession({ token, user }) {
+export function startSession(session) {
   return async (dispatch, getState, { services }) => {
-    await services.tokenStorage.setToken(token);
+    await services.tokenStorage.setToken(session.token);
     const previousUser = selectUser(getState());
-    if (previousUser && previousUser.id !== user.id) dispatch(sessionEnded({ isExpired: false }));
-    dispatch(sessionStarted({ token, user }));
+    if (previousUser && previousUser.id !== session.user.id) dispatch(sessionEnded());
+    dispatch(sessionStarted(session));
   };
 }
 
@@ -22,7 +22,7 @@ export function signOut() {
     api.session.revokeToken().catch((error) => {
       if (error.status >= 500) console.warn("Revoking the token failed", error);
     });
-    dispatch(sessionEnded({ isExpired: false }));
+    dispatch(sessionEnded());
     await services.tokenStorage.deleteToken();
     await eraseAccount(documents, session.user.id);
     await removePhotoFiles(services, syncQueue.items);

@@ -20,24 +20,19 @@ import { selectIsAccountRestored } from "../record/recordSlice";
 import { selectUser, sessionEnded, sessionStarted } from "../session/sessionSlice";
 import { getRetryDelayMs } from "./backoff";
 import { downloadAllChanges, downloadHomeChanges } from "./downloadChanges";
-import { findNextItem } from "./queueItems";
 import { sendItem } from "./sendItem";
 import {
   isQueueEdit,
   refreshFinished,
   refreshRequested,
   refreshStarted,
-  selectItems,
+  selectNextItem,
   selectRefreshStatus,
   syncFailed,
   syncSucceeded,
 } from "./syncQueueSlice";
 
 const SYNC_TRIGGERS = [isQueueEdit, isResumeAction, refreshRequested.match, draftSubmitted.match];
-
-function selectNextItem(state) {
-  return findNextItem(selectItems(state));
-}
 
 function* restoreAccount() {
   const user = yield select(selectUser);

@@ -4,10 +4,18 @@ import { isResumeAction } from "../device/deviceSlice";
 import { accountRestored } from "../persistence/persistenceActions";
 import { homeDownloaded, homeRemoved, itemAcknowledged } from "../record/recordSlice";
 import { sessionEnded } from "../session/sessionSlice";
-import { addItem, HOME_UNAVAILABLE, prependItems, REFERENCE_FIELDS } from "./queueItems";
+import {
+  addItem,
+  findNextItem,
+  HOME_UNAVAILABLE,
+  prependItems,
+  REFERENCE_FIELDS,
+} from "./queueItems";
 
 const initialState = {
   items: [],
+  // Items whose first write to storage is running. They may yet be undone.
+  unstoredItemIds: [],
   // "due", "running" or "done": the download of every home's changes.
   refreshStatus: "due",
   hasRefreshed: false,
@@ -17,6 +25,10 @@ const initialState = {
 
 function findItem(state, itemId) {
   return state.items.find((item) => item.id === itemId);
+}
+
+function removeUnstoredIds(state, itemIds) {
+  state.unstoredItemIds = state.unstoredItemIds.filter((id) => !itemIds.includes(id));
 }
 
 function unlinkRow(items, rowId) {
@@ -31,12 +43,17 @@ const syncQueueSlice = createSlice({
   name: "syncQueue",
   initialState,
   reducers: {
-    itemQueued(state, { payload: item }) {
-      state.items = addItem(original(state.items), item);
+    itemsQueued(state, { payload: items }) {
+      state.items = items.reduce(addItem, original(state.items));
+      state.unstoredItemIds.push(...items.map((item) => item.id));
     },
-    /** Undoes an `itemQueued` that could not be stored. */
-    itemReverted(state, { payload: { itemId, replacedItems } }) {
-      const otherItems = state.items.filter((item) => item.id !== itemId);
+    itemsStored(state, { payload: itemIds }) {
+      removeUnstoredIds(state, itemIds);
+    },
+    /** Undoes an `itemsQueued` that could not be stored. */
+    itemsReverted(state, { payload: { itemIds, replacedItems } }) {
+      removeUnstoredIds(state, itemIds);
+      const otherItems = state.items.filter((item) => !itemIds.includes(item.id));
       state.items = [...otherItems, ...replacedItems].sort(
         (first, second) => first.sequence - second.sequence,
       );
@@ -111,6 +128,10 @@ const syncQueueSlice = createSlice({
   },
   selectors: {
     selectItems: (state) => state.items,
+    selectNextItem(state) {
+      const item = findNextItem(state.items);
+      return state.unstoredItemIds.includes(item?.id) ? undefined : item;
+    },
     selectRefreshStatus: (state) => state.refreshStatus,
     selectHasRefreshed: (state) => state.hasRefreshed,
     selectSyncError: (state) => state.error,
@@ -119,8 +140,9 @@ const syncQueueSlice = createSlice({
 
 export const syncQueueReducer = syncQueueSlice.reducer;
 export const {
-  itemQueued,
-  itemReverted,
+  itemsQueued,
+  itemsStored,
+  itemsReverted,
   photoUploaded,
   photoUploadsReset,
   itemRejected,
@@ -133,8 +155,19 @@ export const {
   syncSucceeded,
   syncFailed,
 } = syncQueueSlice.actions;
-export const { selectItems, selectRefreshStatus, selectHasRefreshed, selectSyncError } =
-  syncQueueSlice.selectors;
+export const {
+  selectItems,
+  selectNextItem,
+  selectRefreshStatus,
+  selectHasRefreshed,
+  selectSyncError,
+} = syncQueueSlice.selectors;
 
 /** Matches the actions after which another item may be ready to send. */
-export const isQueueEdit = isAnyOf(itemQueued, rowRetried, conflictOverridden, rowDiscarded);
+export const isQueueEdit = isAnyOf(
+  itemsStored,
+  itemsReverted,
+  rowRetried,
+  conflictOverridden,
+  rowDiscarded,
+);

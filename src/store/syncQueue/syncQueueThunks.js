@@ -6,33 +6,49 @@ import { removePhotoFiles, savePhotoFiles } from "./queuedPhotos";
 import { createItem } from "./queueItems";
 import {
   conflictOverridden,
-  itemQueued,
-  itemReverted,
+  itemsQueued,
+  itemsReverted,
+  itemsStored,
   rowDiscarded,
   rowRetried,
   selectItems,
 } from "./syncQueueSlice";
 
-/** Queues one write and resolves once it is stored. If storing fails, the write is undone. */
-export function enqueueChange({ photos = [], ...change }) {
+async function createItemWithPhotos(services, { photos = [], ...change }) {
+  const photoFiles = await savePhotoFiles(services, photos);
+  return createItem(services.createId(), { ...change, photos: photoFiles });
+}
+
+/**
+ * Queues the changes of one user action and resolves once they are stored. They are stored in one
+ * write, and none is sent before it succeeds. If it fails, all of them are undone.
+ * @param {(state: object, createId: () => string) => object[]} buildChanges Returns arguments of
+ *   `createItem`, in sending order.
+ */
+export function enqueueChanges(buildChanges) {
   return async (dispatch, getState, { documents, services }) => {
     const { userId } = getState().record;
-    const photoFiles = await savePhotoFiles(services, photos);
-    const item = createItem(services.createId(), { ...change, photos: photoFiles });
+    const changes = buildChanges(getState(), services.createId);
+    const items = await Promise.all(
+      changes.map((change) => createItemWithPhotos(services, change)),
+    );
+    const itemIds = items.map((item) => item.id);
     if (!userId || userId !== getState().record.userId) {
-      throw new Error(`The session ended before item ${item.id} was queued`);
+      throw new Error(`The session ended before items ${itemIds.join(", ")} were queued`);
     }
 
     const previousItems = selectItems(getState());
-    dispatch(itemQueued(item));
+    dispatch(itemsQueued(items));
     const queuedItems = new Set(selectItems(getState()));
     const replacedItems = previousItems.filter((previous) => !queuedItems.has(previous));
     try {
       await saveAccount(documents, getState());
     } catch (error) {
-      dispatch(itemReverted({ itemId: item.id, replacedItems }));
+      dispatch(itemsReverted({ itemIds, replacedItems }));
+      await removePhotoFiles(services, items, selectItems(getState()));
       throw error;
     }
+    dispatch(itemsStored(itemIds));
     await removePhotoFiles(services, replacedItems, [...queuedItems]);
   };
 }

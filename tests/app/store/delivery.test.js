@@ -7,18 +7,17 @@ import {
   selectTasks,
 } from "../../../src/store/record/recordSelectors";
 import {
-  archiveTask,
   createEntry,
-  createSystem,
-  createTask,
   deleteEntry,
   restoreEntry,
   updateEntry,
   updateHome,
-  updateSystem,
 } from "../../../src/store/record/recordWrites";
 import { selectSyncStatus, selectUnsyncedCount } from "../../../src/store/syncQueue/syncSelectors";
+import { saveSystem } from "../../../src/store/systems/systemThunks";
+import { addTask, changeTask } from "../../../src/store/tasks/taskThunks";
 import {
+  addDryer,
   buildEntry,
   createOwnerSetup,
   createSyncedDevice,
@@ -143,10 +142,14 @@ test("restores an entry whose deletion is undone", async () => {
 test("brings systems, tasks and home facts to a second phone", async () => {
   const { device, server, session } = await createOwnerSetup();
   const secondDevice = await createSyncedDevice(server, server.addSession(session.user));
-  const systemId = await device.dispatch(createSystem({ kind: "appliance", label: "Dryer" }));
-  await device.dispatch(updateSystem(systemId, { installYear: 2019 }));
-  await device.dispatch(createTask({ title: "Clean the vent", dueOn: "2027-05-01", systemId }));
-  await device.dispatch(archiveTask(await device.dispatch(createTask({ title: "Unused" }))));
+  const systemId = await addDryer(device);
+  await device.dispatch(saveSystem(systemId, { installYear: 2019 }));
+  await device.dispatch(
+    addTask({ id: randomUUID(), title: "Clean the vent", dueOn: "2027-05-01", systemId }),
+  );
+  const unusedTask = { id: randomUUID(), title: "Unused", dueOn: "2027-05-01" };
+  await device.dispatch(addTask(unusedTask));
+  await device.dispatch(changeTask(unusedTask.id, { isArchived: true }));
   await device.dispatch(updateHome({ beds: 4 }));
 
   await device.sync();

@@ -1,12 +1,8 @@
 import { selectHomes } from "../../../src/store/record/recordSelectors";
-import {
-  createEntry,
-  createSystem,
-  deleteEntry,
-  updateEntry,
-} from "../../../src/store/record/recordWrites";
+import { createEntry, deleteEntry, updateEntry } from "../../../src/store/record/recordWrites";
 import { selectUnsyncedRows } from "../../../src/store/syncQueue/syncSelectors";
 import {
+  addDryer,
   buildEntry,
   createOwnerSetup,
   listDescriptions,
@@ -30,7 +26,7 @@ describe("a server restored from a backup", () => {
     const { device, server } = setup;
 
     const lostEntry = await loseOnServer(setup, async () => {
-      const systemId = await device.dispatch(createSystem({ kind: "appliance", label: "Dryer" }));
+      const systemId = await addDryer(device);
       const entryId = await device.dispatch(createEntry(buildEntry({ systemId, costCents: 100 })));
       await device.sync();
       return server.database.find("entries", entryId);

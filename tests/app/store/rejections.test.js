@@ -1,14 +1,11 @@
 import { selectEntryById } from "../../../src/store/record/recordSelectors";
-import {
-  createEntry,
-  createSystem,
-  updateEntry,
-  updateSystem,
-} from "../../../src/store/record/recordWrites";
+import { createEntry, updateEntry } from "../../../src/store/record/recordWrites";
 import { discardRow, retryRow } from "../../../src/store/syncQueue/syncQueueThunks";
 import { selectSyncStatus, selectUnsyncedCount } from "../../../src/store/syncQueue/syncSelectors";
+import { saveSystem } from "../../../src/store/systems/systemThunks";
 import { FakeApiError } from "../../support/fakeServer";
 import {
+  addDryer,
   buildEntry,
   createOwnerSetup,
   failRoute,
@@ -33,7 +30,7 @@ async function createSetupWithRejectedEntry() {
 async function createSetupWithRejectedSystem() {
   const setup = await createOwnerSetup();
   const endFault = failRoute(setup.server, "POST /systems", 400);
-  const systemId = await setup.device.dispatch(createSystem({ kind: "appliance", label: "Dryer" }));
+  const systemId = await addDryer(setup.device);
   const entryId = await setup.device.dispatch(createEntry(buildEntry({ systemId })));
   await setup.device.sync();
   return { ...setup, systemId, entryId, endFault };
@@ -105,7 +102,7 @@ test("sends the entry after its rejected system is corrected", async () => {
   const { device, server, entryId, systemId, endFault } = await createSetupWithRejectedSystem();
   endFault();
 
-  await device.dispatch(updateSystem(systemId, { label: "Gas dryer" }));
+  await device.dispatch(saveSystem(systemId, { label: "Gas dryer" }));
   await device.sync();
 
   expect(server.database.find("entries", entryId).systemId).toBe(systemId);
@@ -123,7 +120,7 @@ test("keeps the entry, without its system, when the rejected system is discarded
 test("sends a newer system before the corrected entry that links to it", async () => {
   const { device, server, entryId } = await createSetupWithRejectedEntry();
   device.setOnline(false);
-  const systemId = await device.dispatch(createSystem({ kind: "appliance", label: "Dryer" }));
+  const systemId = await addDryer(device);
   const corrections = { date: "2020-01-01", systemId };
   await device.dispatch(updateEntry(device.select(selectEntryById, entryId), corrections));
 

@@ -1,9 +1,16 @@
-import { selectRecordStatus } from "../../../src/store/record/recordSelectors";
+import {
+  draftSaved,
+  selectDraft,
+  submitDraft,
+} from "../../../src/store/onboarding/onboardingSlice";
+import { selectHomes, selectRecordStatus } from "../../../src/store/record/recordSelectors";
 import { createEntry } from "../../../src/store/record/recordWrites";
+import { uploadPhoto } from "../../../src/store/record/uploadPhoto";
 import {
   selectIsSessionExpired,
   selectSessionStatus,
   selectUser,
+  sessionEnded,
 } from "../../../src/store/session/sessionSlice";
 import { signOut } from "../../../src/store/session/sessionThunks";
 import { selectUnsyncedCount } from "../../../src/store/syncQueue/syncSelectors";
@@ -43,6 +50,80 @@ test("shows another account neither the record nor the queue", async () => {
 
   expect(listDescriptions(device)).toEqual([]);
   expect(device.select(selectUnsyncedCount)).toBe(0);
+});
+
+test("repeats the refused request once the same user signs in again", async () => {
+  const { device, server, session } = await createOwnerSetup();
+  server.revokeToken(session.token);
+  const upload = device.dispatch(uploadPhoto(device.capturePhoto()));
+  await device.waitUntil(selectIsSessionExpired);
+
+  await device.signIn(server.addSession(session.user));
+
+  expect(await upload).toEqual(server.database.list("photos")[0]);
+});
+
+test("does not repeat the refused request for another user", async () => {
+  const { device, server, session } = await createOwnerSetup();
+  server.revokeToken(session.token);
+  const upload = device.dispatch(uploadPhoto(device.capturePhoto()));
+  await device.waitUntil(selectIsSessionExpired);
+
+  await Promise.allSettled([upload, device.signIn(server.addUser({ email: "lee@example.com" }))]);
+
+  await expect(upload).rejects.toMatchObject({ status: 401 });
+  expect(server.listRequests("POST /photos")).toHaveLength(1);
+});
+
+describe("a draft whose upload met an expired session", () => {
+  const DRAFT = { address: "9 Pine Road, Bend, OR 97701" };
+
+  async function createSetupWithUnsentDraft() {
+    const setup = await createOwnerSetup();
+    setup.server.revokeToken(setup.session.token);
+    setup.device.dispatch(draftSaved(DRAFT));
+    setup.device.dispatch(submitDraft());
+    await setup.device.waitUntil(selectIsSessionExpired);
+    await setup.device.restart();
+    return setup;
+  }
+
+  test("uploads when the same user signs in", async () => {
+    const { device, server, session } = await createSetupWithUnsentDraft();
+
+    await device.signIn(server.addSession(session.user));
+    await device.sync();
+
+    expect(device.select(selectHomes)).toContainEqual(expect.objectContaining(DRAFT));
+  });
+
+  test("is not shown to or uploaded for another user", async () => {
+    const { device, server } = await createSetupWithUnsentDraft();
+
+    await device.signIn(server.addUser({ email: "lee@example.com" }));
+    await device.sync();
+
+    expect(device.select(selectDraft)).toBeNull();
+    expect(device.select(selectHomes)).toEqual([]);
+  });
+
+  test("is erased from storage when the session ends", async () => {
+    const { device } = await createSetupWithUnsentDraft();
+
+    device.dispatch(sessionEnded());
+    await device.restart();
+
+    expect([...device.services.storage.values.values()].join()).not.toContain(DRAFT.address);
+  });
+});
+
+test("asks for a sign-in when a backup restored the user without the token", async () => {
+  const { device } = await createOwnerSetup();
+  await device.services.tokenStorage.deleteToken();
+
+  await device.restart();
+
+  expect(device.select(selectIsSessionExpired)).toBe(true);
 });
 
 test("erases the record, queue, photos and token on sign-out", async () => {

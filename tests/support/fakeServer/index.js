@@ -59,7 +59,8 @@ export function createFakeServer() {
       user: usersByToken.get(token),
     };
     requests.push(request);
-    if (token && !request.user) throw new FakeApiError(401, "unauthorized");
+    const isPublic = config.url.startsWith("/auth/");
+    if (token && !request.user && !isPublic) throw new FakeApiError(401, "unauthorized");
     if (!routes[route]) throw new FakeApiError(404, "not_found");
     return routes[route](request);
   }

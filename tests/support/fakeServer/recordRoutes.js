@@ -86,7 +86,10 @@ export function createRecordRoutes(database) {
   }
 
   return {
-    "GET /me": ({ user }) => user,
+    "GET /me": ({ user }) => {
+      if (!user) throw new FakeApiError(401, "unauthorized");
+      return user;
+    },
     "POST /auth/logout": () => null,
     "GET /homes": ({ user }) => ({
       items: database.list("homes").filter((home) => home.ownerId === user.id),

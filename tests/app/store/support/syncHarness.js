@@ -1,5 +1,8 @@
+import { randomUUID } from "node:crypto";
+
 import { selectEntries } from "../../../../src/store/record/recordSelectors";
 import { selectUnsyncedRows } from "../../../../src/store/syncQueue/syncSelectors";
+import { saveSystem } from "../../../../src/store/systems/systemThunks";
 import { createFakeServer, FakeApiError, FakeNetworkError } from "../../../support/fakeServer";
 import { createHeadlessDevice } from "../../../support/headlessDevice";
 
@@ -31,6 +34,13 @@ export async function createOwnerSetup() {
 
 export function buildEntry(values) {
   return { type: "repair", date: "2020-03-01", description: "New flapper", ...values };
+}
+
+/** Resolves to the id of the new system. */
+export async function addDryer(device) {
+  const systemId = randomUUID();
+  await device.dispatch(saveSystem(systemId, { kind: "appliance", label: "Dryer" }));
+  return systemId;
 }
 
 export function listDescriptions(device) {
