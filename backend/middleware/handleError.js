@@ -33,7 +33,9 @@ export function createErrorHandler({ logger }) {
   // Express recognizes an error handler by its four parameters.
   return (error, request, response, _next) => {
     const { status, code, message, fieldErrors, details } = toApiError(error);
-    if (status >= 500) logger.error({ err: error }, "request failed");
+    // A coded 5xx reports an expected outage, such as a model server's timeout, and not a bug.
+    const logLevel = error instanceof ApiError ? "warn" : "error";
+    if (status >= 500) logger[logLevel]({ err: error }, "request failed");
     // Closing the connection keeps a client from taking a truncated download for a whole one.
     if (response.headersSent) return response.destroy();
 

@@ -1,4 +1,4 @@
-// A second fictional home, used only to measure accuracy. No entry is filed under a system.
+// A second fictional home, used to measure accuracy. No entry is filed under a system.
 
 import { createEntries, SAMPLE_RECORD } from "./sampleRecord.js";
 

@@ -65,3 +65,35 @@ test.each([
 ])("drafts nothing for: %s", (text) => {
   expect(askQuestion(text).draft).toBeNull();
 });
+
+test.each([
+  "remind me who painted the deck",
+  "roughly what did the deck cost",
+  "did the tune-up go up in price",
+  "did the plumber come yesterday",
+  "whens the last time the filter was changed",
+  "we cleaned the gutters in May, right",
+  "I think the roof was repaired in 2025",
+  "cheapest thing we did in 2026",
+  "breakdown for 2026",
+  "roof repair cost 2025",
+  "faucet replaced when",
+  "whn was the deck painted",
+  "did the warranty cover the igniter",
+  "the deck was 640 dollars wasn't it",
+  "I can't remember if we ever treated for termites",
+])("drafts nothing for a question: %s", (question) => {
+  expect(askQuestion(question).draft).toBeNull();
+});
+
+test.each([
+  ["paid riverside 250 to fix the sink", { costCents: 25000, vendor: "Riverside Plumbing LLC" }],
+  ["cleaned the gutters yesterday 120", { costCents: 12000, description: "Cleaned the gutters" }],
+  ["fixed the fence for two hundred bucks", { costCents: 20000, description: "Fixed the fence" }],
+  ["Riverside fixed the sink today, $75", { vendor: "Riverside Plumbing LLC" }],
+  ["Fixed the sink, $120. Can you add that?", { description: "Fixed the sink" }],
+  ["Replaced the flapper, which cost $9", { costCents: 900, description: "Replaced the flapper" }],
+  ["note: the bedroom color is Sea Salt", { type: "note" }],
+])("drafts: %s", (text, expectedDraft) => {
+  expect(askQuestion(text).draft).toMatchObject(expectedDraft);
+});

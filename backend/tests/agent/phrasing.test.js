@@ -1,5 +1,4 @@
-import { SAMPLE_RECORD } from "../../evaluation/agent/sampleRecord.js";
-import { askInOrder, askQuestion, buildRecord } from "./agentFactories.js";
+import { askQuestion, buildRecord } from "./agentFactories.js";
 
 const DISHWASHER_RECORD = buildRecord([
   { description: "Replaced dishwasher pump", costCents: 20000 },
@@ -35,6 +34,20 @@ test.each([
   ["What was wrong with the toilet?", "Worn toilet flapper"],
   ["What was wrong with the furnace?", "A related entry"],
   ["The disposal just hums, what do I do?", "Jammed garbage disposal"],
+  ["How many times did I pay more than $500?", "4 entries"],
+  ["Who did the most expensive repair?", "storm-damaged shingles"],
+  ["Who did the first furnace tune-up?", "Oct 10, 2025"],
+  ["How much was the furnace tune-up?", "I found 2 entries"],
+  ["What did I buy last year?", "I found 1 entry"],
+  ["When did I last have a problem with the roof?", "Apr 14, 2025"],
+  ["How old is the furnace filter?", "Dec 12, 2026"],
+  ["What's the most I've spent in a month?", "first:\n• April 2025"],
+  ["Is my spending going up?", "by year"],
+  ["How much since the start of 2026?", "$2,476.49"],
+  ["What's the difference between 2025 and 2026?", "$1,625.00"],
+  ["Are we spending more than last year?", "$2,389.51 more in 2026"],
+  ["Anything that cost more than a grand?", "storm-damaged shingles"],
+  ["Do you have the receipt for the filters?", "Furnace filters"],
 ])("answers: %s", (question, expectedText) => {
   expect(askQuestion(question).text).toContain(expectedText);
 });
@@ -50,42 +63,18 @@ test.each([
   "When did I buy the house?",
   "How much do people usually spend on gutters?",
   "How much did I spend on the roof and repairs?",
+  "How much is the dishwasher warranty?",
+  "What's the age and warranty of the dishwasher?",
+  "How old are the roof and the deck?",
+  "What was overdue last month?",
+  "How long did the last water heater last?",
+  "How many visits have there been?",
+  "How much can I spend this year?",
+  "How much am I going to spend on the furnace?",
+  "How much is the furnace worth?",
+  "Who am I?",
 ])("gives no figure for: %s", (question) => {
   expect(askQuestion(question).text).not.toMatch(/\d/);
-});
-
-test.each([
-  "remind me who painted the deck",
-  "roughly what did the deck cost",
-  "did the tune-up go up in price",
-  "did the plumber come yesterday",
-  "whens the last time the filter was changed",
-  "we cleaned the gutters in May, right",
-  "I think the roof was repaired in 2025",
-])("drafts no entry for: %s", (question) => {
-  expect(askQuestion(question).draft).toBeNull();
-});
-
-test.each([
-  ["paid riverside 250 to fix the sink", { costCents: 25000, vendor: "Riverside Plumbing LLC" }],
-  ["cleaned the gutters yesterday 120", { costCents: 12000, description: "Cleaned the gutters" }],
-  ["fixed the fence for two hundred bucks", { costCents: 20000, description: "Fixed the fence" }],
-  ["note: the bedroom color is Sea Salt", { type: "note" }],
-])("drafts: %s", (text, expectedDraft) => {
-  expect(askQuestion(text).draft).toMatchObject(expectedDraft);
-});
-
-test.each([
-  ["Who replaced the faucet?", "How much have I paid them?", "$870.00"],
-  ["Who cleaned the gutters?", "What else did they do?", "with Clear Flow Gutters"],
-  ["What did I spend in 2026?", "How much have I paid them?", "Which company"],
-  ["Who painted the deck?", "when", "Aug 19, 2026"],
-  ["When were the gutters cleaned?", "and the time before that?", "May 9, 2026"],
-  ["When was the roof last inspected?", "and the furnace?", "Oct 8, 2026"],
-  ["What did I spend in 2026?", "Which was the most expensive?", "$640.00"],
-  ["What did I spend in 2024?", "On what?", "Garage door spring"],
-])("after %s, answers: %s", (firstQuestion, followUp, expectedText) => {
-  expect(askInOrder([firstQuestion, followUp]).text).toContain(expectedText);
 });
 
 test("says that the move-in date is unknown", () => {
@@ -103,34 +92,3 @@ test("includes repairs in the total for an appliance", () => {
 
   expect(text).toContain("$1,099.00");
 });
-
-test("counts a contractor's plumbing job, but no store purchase, as a plumber's", () => {
-  const record = buildRecord([
-    { description: "Fixed burst pipe", vendor: "Joe Smith", costCents: 30000 },
-    { description: "Replaced faucet", vendor: "Home Depot", costCents: 9000 },
-  ]);
-
-  expect(askQuestion("How much have I paid plumbers?", record).text).toContain("$300.00");
-});
-
-test("omits a blank system when the owner added one of its kind", () => {
-  const blankRoof = { id: "blank", kind: "roof", label: "Roof", expectedLifeYears: 25 };
-  const record = { ...SAMPLE_RECORD, systems: [blankRoof, ...SAMPLE_RECORD.systems] };
-
-  expect(askQuestion("How old is the roof?", record).text).toMatch(/^Roof: 18 years old/);
-});
-
-test("counts a contractor's receipt for a tune-up as a service", () => {
-  const record = buildRecord([{ type: "receipt", description: "AC tune-up", vendor: "Joe Smith" }]);
-
-  expect(askQuestion("When was the AC last serviced?", record).text).toContain("Jun 1, 2026");
-});
-
-test.each(["Oven heating element replaced", "Fridge not cooling", "Heat tape on the pipes"])(
-  "does not count as HVAC: %s",
-  (description) => {
-    const record = buildRecord([{ description, costCents: 19000 }]);
-
-    expect(askQuestion("What did I spend on HVAC?", record).text).not.toContain("$");
-  },
-);

@@ -1,5 +1,5 @@
 import { AUXILIARY, WH_WORD } from "../language/questionWords.js";
-import { listRequiredTerms, listStems } from "../language/terms.js";
+import { isVocabularyTerm, listRequiredTerms, listStems } from "../language/terms.js";
 import { omitUndefined } from "../omitUndefined.js";
 import { findGuides } from "../tools/guideTool.js";
 import { hasEntryAbout } from "../tools/selectEntries.js";
@@ -14,7 +14,7 @@ const SYMPTOM_PATTERN =
 const QUESTION_PATTERN = new RegExp(`^(${WH_WORD}|${AUXILIARY})\\b`);
 
 function isKnownSubject(record, subject) {
-  const isVocabulary = listRequiredTerms(listStems(subject)).every((term) => term.startsWith("#"));
+  const isVocabulary = listRequiredTerms(listStems(subject)).every(isVocabularyTerm);
   return isVocabulary || hasEntryAbout(record, subject);
 }
 

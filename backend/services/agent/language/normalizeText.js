@@ -1,5 +1,5 @@
 import { createSpellingCorrector } from "@homestamp/domain/text/createSpellingCorrector";
-import { listTranspositions } from "./typos.js";
+import { listDoublings, listTranspositions } from "./typos.js";
 
 // Only words that no other household word is one edit from: "paving" must not become "paying".
 const correctSpelling = createSpellingCorrector(
@@ -14,7 +14,9 @@ const correctSpelling = createSpellingCorrector(
   ),
 );
 
-const SHORT_WORDS = "how what when who much many spend spent paid total last year month the roof";
+// Too short for `correctSpelling`.
+const SHORT_WORDS =
+  "how what when who much many spend spent paid total last year month the roof water";
 const ABBREVIATIONS = {
   fixd: "fixed",
   hw: "how",
@@ -38,7 +40,9 @@ const ABBREVIATIONS = {
 };
 const WORDS_BY_VARIANT = new Map([
   ...Object.entries(ABBREVIATIONS),
-  ...SHORT_WORDS.split(" ").flatMap((word) => listTranspositions(word).map((typo) => [typo, word])),
+  ...SHORT_WORDS.split(" ").flatMap((word) =>
+    [...listTranspositions(word), ...listDoublings(word)].map((typo) => [typo, word]),
+  ),
 ]);
 
 // Phrases that the vocabulary knows by one word.

@@ -21,14 +21,17 @@ const MONTH_FORMAT = new Intl.DateTimeFormat("en-US", {
 const FIRST_MARKER_CODE = 0xe000;
 const MARKER = "[\uE000-\uF8FF]";
 const ARTICLE = "(?:the (?:month of )?)?";
+// "Between March and May", "from March to May"
 const RANGE_PATTERN = new RegExp(
   `(?<!difference )\\bbetween ${ARTICLE}(${MARKER}) and ${ARTICLE}(${MARKER})|(?<!compare )(?:\\b(?:from|in) )?(${MARKER}) ?(?:to|through|thru|until|-|–) ?${ARTICLE}(${MARKER})`,
   "gi",
 );
+// A span with its preposition and edge: "since the start of March"
 const BOUNDED_PATTERN = new RegExp(
   `(?:\\b(since|after|before|prior to|until|through|by|up to|as of|(?:back )?in|on|during|over|within|for|from|of) )?${ARTICLE}((?:start|beginning|end) of ${ARTICLE})?(${MARKER})`,
   "gi",
 );
+// "March and May 2025"
 const LIST_PATTERN = new RegExp(`(${MARKER})(?=,? (?:and|or|vs|versus) (${MARKER}))`, "g");
 const FIXED_YEAR_PATTERN =
   /\d{4}|last|this|past|next|ago|today|yesterday|day\b|to.date|ytd|all.time/i;

@@ -104,48 +104,62 @@ function resolveOffset({ today }, unit, offset) {
  * pattern's groups, and gives nothing for a date that does not exist.
  */
 export const SPAN_RULES = [
+  // 2026-03-04
   [
     `(${YEAR})-(\\d\\d)-(\\d\\d)`,
     (context, year, month, day) => resolveDay(context, month, day, year),
   ],
+  // 3/4/26
   [String.raw`(\d{1,2})[/-](\d{1,2})[/-](\d{4}|\d\d)`, resolveDay],
+  // 3/2026
   [`(0?[1-9]|1[0-2])/(${YEAR})`, (_, month, year) => createMonthsSpan(year, Number(month), 1)],
+  // 3/4, but not a 3/4 inch valve
   [String.raw`(\d{1,2})/(\d{1,2})(?!["”]|[ -]?(?:inch|in\b|hp))`, resolveDay],
+  // March 4th, 2026
   [
     `(${MONTH})\\.? (?:the )?${DAY}${YEAR_SUFFIX}?`,
     (context, month, day, year) => resolveDay(context, parseMonth(month), day, year),
   ],
+  // 4th of March
   [
     `${DAY} (?:of )?(${MONTH})${YEAR_SUFFIX}?`,
     (context, day, month, year) => resolveDay(context, parseMonth(month), day, year),
   ],
+  // the 4th, but not the 2nd floor
   [
     String.raw`the (\d{1,2})(?:st|nd|rd|th)(?! (?:floor|story|bath|bed|quarter|half))`,
     resolveDayOfMonth,
   ],
+  // Q2 2026
   [`q([1-4])${YEAR_SUFFIX}?`, (context, number, year) => resolveYearPart(context, number, 3, year)],
+  // second half of 2026
   [
     `(${ORDINALS.join("|")}) (quarter|half)${YEAR_SUFFIX}`,
     (context, ordinal, part, year) =>
       resolveYearPart(context, ORDINALS.indexOf(ordinal) + 1, part === "half" ? 6 : 3, year),
   ],
+  // last quarter of 2026
   [
     `(?:last|final) (quarter|half) (?:of )?(${YEAR}|(?:last|this) year)`,
     (context, part, year) => resolveYearEdge(context, "last", part === "half" ? 6 : 3, year),
   ],
+  // first 3 months of 2026
   [
     `(first|last) (${COUNT}) months of (${YEAR}|(?:last|this) year)`,
     (context, edge, count, year) => resolveYearEdge(context, edge, parseCount(count), year),
   ],
+  // March 2026, last spring, in May, March. An empty group stands for a missing modifier.
   [`()(${MONTH}|${SEASON})${YEAR_SUFFIX}`, resolveNamedMonths],
   [`(${MODIFIER}) (${MONTH}|${SEASON})`, resolveNamedMonths],
   [`${AFTER_PREPOSITION}()(may|${SEASON})`, resolveNamedMonths],
   [`()(?!may)(${MONTH})`, resolveNamedMonths],
   ["day before yesterday", (context) => resolveOffset(context, "day", -2)],
   [`(${UNIT}) before last`, (context, unit) => resolveOffset(context, unit, -2)],
+  // Rolling periods: the last 90 days, in the next month, the past year
   [`(last|past|previous|next|coming) (${COUNT}) (${UNIT})s?`, resolveRolling],
   [`(?<=\\b(?:in|over|within|during|for) the )(last|next) (1)?(${UNIT})(?! of)`, resolveRolling],
   [`(?:this )?(past|coming) (1)?(${UNIT})`, resolveRolling],
+  // two years ago
   [
     `(?:a )?(${COUNT}) (${UNIT})s? ago`,
     (context, count, unit) => resolveOffset(context, unit, -parseCount(count)),
@@ -154,6 +168,7 @@ export const SPAN_RULES = [
     "(?<!last )(?:this )?(?:year[ -]to[ -]date|ytd)",
     (context) => resolveOffset(context, "year", 0),
   ],
+  // for the year, since the start of the month
   [
     "(?<=(?:for|(?:start|beginning|end) of) )the (month|year)(?! (?:of|before|after|we|i|that)\\b| \\d)",
     (context, unit) => resolveOffset(context, unit, 0),
@@ -166,6 +181,7 @@ export const SPAN_RULES = [
     `(last|previous|this|current|next) (?:calendar )?(week|month|quarter|year)s?`,
     (context, modifier, unit) => resolveOffset(context, unit, OFFSETS[modifier]),
   ],
+  // last Friday
   [
     `(?:(${MODIFIER}) )?(${WEEKDAYS.join("|")})(?: morning| afternoon| evening| night)?`,
     (context, modifier, name) => resolveWeekly(context, modifier, WEEKDAYS.indexOf(name), 1),
@@ -179,5 +195,6 @@ export const SPAN_RULES = [
     (context) => resolveOffset(context, "day", 0),
   ],
   ["tomorrow", (context) => resolveOffset(context, "day", 1)],
+  // 2026
   [`(?:(?:calendar |tax )?year )?(${YEAR})`, (_, year) => createMonthsSpan(year, 1, 12)],
 ].map(([source, resolve]) => ({ pattern: new RegExp(`\\b(?:${source})\\b`, "gi"), resolve }));

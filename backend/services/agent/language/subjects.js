@@ -4,6 +4,7 @@ import { findReplacedTopic, namesWholeUnit } from "./replacements.js";
 import {
   getSystemTerms,
   isGeneralHvac,
+  isVocabularyTerm,
   listGeneralHvacTerms,
   listRequiredTerms,
   listStems,
@@ -23,7 +24,7 @@ const isAction = (term) => ACTION_TERMS.has(term);
 function describeTerms(terms) {
   const [action, ...otherActions] = new Set(terms.filter(isAction));
   const [object, ...otherObjects] = terms.filter((term) => !isAction(term));
-  const topic = object?.startsWith("#") && TOPICS[object.slice(1)];
+  const topic = object && isVocabularyTerm(object) && TOPICS[object.slice(1)];
   if (!topic || otherActions.length > 0 || otherObjects.length > 0) return undefined;
   return action ? `${ACTIONS[action.slice(1)].label} ${topic.label}` : topic.label;
 }

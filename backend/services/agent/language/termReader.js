@@ -32,8 +32,8 @@ function isImpliedByType(term, type) {
   return ENTRY_TYPES_BY_TERM.get(term)?.includes(type) ?? false;
 }
 
-function includesRun(stems, run) {
-  return stems.some((_, start) => run.every((stem, offset) => stems[start + offset] === stem));
+function includesSequence(stems, sequence) {
+  return stems.some((_, start) => sequence.every((stem, offset) => stems[start + offset] === stem));
 }
 
 function readVendor(vendor) {
@@ -124,7 +124,7 @@ function createTermReader(systems) {
       hasTerm: (term) =>
         termLists.some((terms) => terms.includes(term)) || isImpliedByType(term, type),
       hasPhrase: (phraseStems) =>
-        [stems, vendor.stems].some((list) => includesRun(list, phraseStems)),
+        [stems, vendor.stems].some((list) => includesSequence(list, phraseStems)),
     };
   });
 }

@@ -20,6 +20,8 @@ const HVAC_UNITS = ["furnace", "central_air"];
 
 export const toTerm = (key) => `#${key}`;
 
+export const isVocabularyTerm = (term) => term.startsWith("#");
+
 /** Makes the stems of "insulation" and "insulated" equal. */
 export function toWordTerm(stem) {
   return stem.length > 7 && stem.endsWith("tion") ? stem.slice(0, -3) : stem;

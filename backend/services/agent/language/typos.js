@@ -11,6 +11,11 @@ export function listTranspositions(word) {
   return Array.from({ length }, (_, index) => transposeAt(word, index + 1));
 }
 
+/** Each form of `word` with one letter typed twice. */
+export function listDoublings(word) {
+  return [...word].map((letter, index) => word.slice(0, index) + letter + word.slice(index));
+}
+
 /** Each form without one inner letter. The first two stay, since "siding" is not "sliding". */
 function listOmissions(word) {
   const length = word.length - 3;

@@ -1,6 +1,6 @@
 import { removeFiller } from "./fillerWords.js";
 import { foldText, splitWords } from "./normalizeText.js";
-import { listRequiredTerms, listStems } from "./terms.js";
+import { isVocabularyTerm, listRequiredTerms, listStems } from "./terms.js";
 
 const LEGAL_SUFFIX_PATTERN = /( (and )?(inc|llc|ltd|co|corp|company))+$/;
 const NON_CONTRACTOR_PATTERN =
@@ -33,7 +33,7 @@ export function createVendorPattern(key) {
 /** A vendor called "Me" or "Plumber" would capture ordinary questions. */
 function isDistinctiveName(key) {
   const terms = listRequiredTerms(listStems(removeFiller(key).join(" ")));
-  return terms.length > 1 || (terms.length === 1 && !terms[0].startsWith("#"));
+  return terms.length > 1 || (terms.length === 1 && !isVocabularyTerm(terms[0]));
 }
 
 /** @returns {{names: string[], rest: string}} The record's vendors that folded `text` names. */

@@ -3,6 +3,7 @@ import { formatCents } from "@homestamp/domain/money";
 import { sumSpending } from "@homestamp/domain/spending";
 import { formatCount, formatDate } from "../../../views/passport/format.js";
 import { describePeriod } from "../language/periods.js";
+import { UnclearInputError } from "../UnclearInputError.js";
 import { createEntryLinks, getEntryTitle } from "./links.js";
 import { describeNoEntries, FILTER_PARAMETERS, selectEntries } from "./selectEntries.js";
 import { GROUP_READERS, groupSpending } from "./spendingGroups.js";
@@ -113,6 +114,9 @@ export const compareSpendingTool = {
     otherSubject: { type: "string" },
   },
   run(record, { otherPeriod, otherSubject, ...input }) {
+    if (!otherPeriod && !otherSubject) {
+      throw new UnclearInputError("I need a second period or subject to compare with.");
+    }
     const otherInput = {
       ...input,
       period: otherPeriod ?? input.period,

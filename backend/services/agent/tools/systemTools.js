@@ -28,7 +28,7 @@ export const getSystemAgeTool = {
       (first, second) => getSortYear(first) - getSortYear(second),
     );
     const result = describeEachSystem(
-      `Your record has ${systems.length}, from oldest to newest:`,
+      `Your record has ${systems.length} systems, from oldest to newest:`,
       oldestFirst,
       (system) => describeAge(system, record.today),
     );

@@ -61,7 +61,9 @@ export const ENTRY_INTENTS = [
     example: "how much have i spent on plumbing",
     tool: "total_spending",
     anyOf: [/\b(how much|totals?|sum|add up)\b/, MONEY_PATTERN],
-    noneOf: [/^(when|show|list|which|find|any)\b(?!.*\b(total|spending|how much)\b)/],
+    noneOf: [
+      /^(when|show|list|which|find|any(thing)?|what cost)\b(?!.*\b(total|spending|how much)\b)/,
+    ],
     words: "numbers figures",
   },
   {
@@ -80,7 +82,7 @@ export const ENTRY_INTENTS = [
       /\b(show|list|find|search|history|entries|records|receipts?|logged|recent|recently|lately)\b/,
       /\b(any|anything|everything|happened|done|did|about)\b/,
       /^(whats?|which) .*\b(have|been|were|was|got)\b/,
-      /^where(s| is| are)\b|^what (colou?r|size|kind|type)\b/,
+      /^what cost\b|^where(s| is| are)\b|^what (colou?r|size|kind|type)\b/,
     ],
     words: "search recent recently lately look located color colour size kind type",
   },

@@ -2,6 +2,15 @@
 
 import { MONEY_PATTERN, PAST_SPENDING_PATTERN, SYSTEM_WORDS, VENDOR_WORDS } from "./sharedWords.js";
 
+// Without one of these, "replace" and "new" are about past work.
+const FUTURE_PHRASES = [
+  "will|would|should|does|long do|gonna|needs?|(time|going|have|cost) to|time for",
+  "due|next|soon|upcoming|coming|left|longer|life|lifespan|last legs",
+  "forecasts?|expect\\w*|estimate|budget(ing)?",
+  "^how much (is a|for a|to)|(is|whats) the replacement cost",
+];
+const FUTURE_PATTERN = new RegExp(`\\b(${FUTURE_PHRASES.join("|")})\\b`);
+
 export const MAINTENANCE_INTENTS = [
   {
     example: "who should i call about the furnace",
@@ -37,8 +46,7 @@ export const MAINTENANCE_INTENTS = [
       /\b(lifespan|life|left|longer|wear out|give out|die|fail|break next|last legs)\b/,
       /\b(will|should|does|long do|to) .*\blast\b/,
     ],
-    required:
-      /^how much (is a|for a|to)\b|(is|whats) the replacement cost\b|\b(will|would|should|does|long do|gonna|needs?|due|next|soon|(time|going|have|cost) to|time for|estimate|upcoming|coming|forecasts?|expect\w*|lifespan|life|left|longer|budget(ing)?|last legs)\b/,
+    required: FUTURE_PATTERN,
     noneOf: [/\b(did|spent|paid|was|were|tasks|chores)\b/, /\b(has|have) (?!to).*\bcost\b/],
     words: `${SYSTEM_WORDS} redo redone replace replaced replacing replacement replacements need needs due next
       soon first upcoming coming forecast forecasts expect expected expectancy lifespan life left
