@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
 
-function describeFacts({ yearBuilt, sqft, beds, baths, heating, roofYear }) {
+function listFacts({ yearBuilt, sqft, beds, baths, heating, roofYear }) {
   const facts = [
-    yearBuilt && `built ${yearBuilt}`,
+    yearBuilt && `Built ${yearBuilt}`,
     sqft && `${sqft.toLocaleString("en-US")} sq ft`,
     beds && `${beds} bed`,
     baths && `${baths} bath`,
-    heating && heating !== "other" && `${heating.replaceAll("_", " ")} heat`,
-    roofYear && `roof from ${roofYear}`,
+    heating && heating !== "other" && `Heating: ${heating.replaceAll("_", " ")}`,
+    roofYear && `Roof from ${roofYear}`,
   ];
-  return facts.filter(Boolean).join(", ") || "address on file";
+  return facts.filter(Boolean);
 }
 
 /** The entry that keeps the source's own values, whatever the owner corrects. */
@@ -19,7 +19,7 @@ export function createPublicRecordEntry(publicRecord, date) {
     type: "public_record",
     source: "public",
     date,
-    description: `Public record: ${describeFacts(publicRecord)}`,
+    description: `Public record of this home\n${listFacts(publicRecord).join(" · ")}`.trim(),
     vendor: publicRecord.source.name,
   };
 }

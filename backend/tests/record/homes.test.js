@@ -73,7 +73,7 @@ describe("creating a home", () => {
     expect(owner.home.yearBuilt).toBe(1970);
     expect(entry).toMatchObject({
       type: "public_record",
-      description: expect.stringContaining("built 1964"),
+      description: expect.stringContaining("Built 1964"),
     });
   });
 
