@@ -11,6 +11,7 @@ export const LIMITS = {
   textLength: 4000,
   nameLength: 200,
   addressLength: 200,
+  emailCodeLifetimeSeconds: 10 * 60,
   minPasswordLength: 8,
   maxCostCents: 1_000_000_000,
   earliestEntryDate: "1900-01-01",

@@ -1,5 +1,5 @@
+import { LIMITS } from "@homestamp/domain/limits";
 import { parseEmail } from "../services/accounts/emailAddress.js";
-import { CODE_LIFETIME_SECONDS } from "../services/accounts/emailCodes.js";
 import { requestEmailCode } from "../services/accounts/requestEmailCode.js";
 import {
   resetPassword,
@@ -25,7 +25,7 @@ export function createAuthController(dependencies) {
 
     async requestCode(request, response) {
       await requestEmailCode(dependencies, parseEmail(request.body.email));
-      response.json({ expiresInSeconds: CODE_LIFETIME_SECONDS });
+      response.json({ expiresInSeconds: LIMITS.emailCodeLifetimeSeconds });
     },
 
     async logInWithCode(request, response) {

@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+import { LIMITS } from "@homestamp/domain/limits";
 import { hash, verify } from "@node-rs/argon2";
 import {
   countCodeAttempt,
@@ -6,13 +7,12 @@ import {
   upsertEmailCode,
 } from "../../database/queries/emailCodeQueries.js";
 
-export const CODE_LIFETIME_SECONDS = 10 * 60;
 const MAX_ATTEMPT_COUNT = 5;
 
 /** Stores the hash of a new 6-digit code for `email`, and returns the code. */
 export async function issueEmailCode({ database, clock }, email) {
   const code = String(randomInt(1_000_000)).padStart(6, "0");
-  const expiresAt = new Date(clock.now().getTime() + CODE_LIFETIME_SECONDS * 1000);
+  const expiresAt = new Date(clock.now().getTime() + LIMITS.emailCodeLifetimeSeconds * 1000);
   await upsertEmailCode(database, { email, codeHash: await hash(code), expiresAt });
   return code;
 }

@@ -17,7 +17,7 @@ export function ChangeEmailScreen({ navigation }) {
     codeToField: { email_taken: "email", ...IDENTITY_CODE_TO_FIELD },
     async onSubmit(values) {
       dispatch(userUpdated(await changeEmail(values).unwrap()));
-      navigation.popTo("VerifyEmail");
+      navigation.popTo("VerifyEmail", { isCodeSent: true });
     },
   });
 

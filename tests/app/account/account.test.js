@@ -42,6 +42,30 @@ test("asks for the password before changing a verified address", async () => {
   expect(server.listRequests("PUT /me/email")).toEqual([]);
 });
 
+describe("Verify e-mail", () => {
+  function renderVerifyEmail(createdAt) {
+    return renderOwnerApp({
+      user: { isEmailVerified: false, createdAt },
+      arrange: ({ server }) => server.on("POST /auth/code/request", () => ({})),
+      route: ["VerifyEmail"],
+    });
+  }
+
+  test("mails a new code when the code from sign-up has expired", async () => {
+    const { user } = await renderVerifyEmail("2020-01-01T00:00:00.000Z");
+
+    expect(await screen.findByText(`Code sent to ${user.email}`)).toBeOnTheScreen();
+  });
+
+  test("keeps the code of a sign-up that just happened", async () => {
+    const { server } = await renderVerifyEmail(new Date().toISOString());
+
+    await screen.findByText("Check your e-mail");
+
+    expect(server.listRequests("POST /auth/code/request")).toEqual([]);
+  });
+});
+
 test("stays signed in when account deletion gets a wrong password", async () => {
   const { server, services } = await renderOwnerApp({ route: ["DeleteAccount"] });
   server.on("POST /me/deletion", () => {
