@@ -1,10 +1,7 @@
 import { getButton, getField, getText, pickOption } from "./support/actions";
+import { listRows } from "./support/entries";
 import { expect, test } from "./support/fixtures";
 import { addLabelPhoto, addReceiptPhoto, openReceiptForm } from "./support/uploads";
-
-async function listItems(owner, resource) {
-  return (await owner.api.get(`/${resource}?homeId=${owner.home.id}`)).items;
-}
 
 test("a receipt's photo fills the entry", async ({ page, owner }) => {
   await openReceiptForm(page);
@@ -14,7 +11,7 @@ test("a receipt's photo fills the entry", async ({ page, owner }) => {
   await getButton(page, "Save entry").click();
 
   await expect
-    .poll(() => listItems(owner, "entries"))
+    .poll(() => listRows(owner, "entries"))
     .toContainEqual(
       expect.objectContaining({ costCents: 21100, date: "2024-03-04", vendor: "Corner Hardware" }),
     );
@@ -29,7 +26,7 @@ test("a label's photo fills the appliance", async ({ page, owner }) => {
   await getButton(page, "Save appliance").click();
 
   await expect
-    .poll(() => listItems(owner, "systems"))
+    .poll(() => listRows(owner, "systems"))
     .toContainEqual(
       expect.objectContaining({ model: "WDT745SAH", serialNumber: "F82345537", installYear: 2018 }),
     );

@@ -1,10 +1,7 @@
 import { getLocalDate, getYear } from "@homestamp/domain/dates";
 import { getButton, getField, getText, openTab, pickDate, pickOption } from "./support/actions";
+import { listRows } from "./support/entries";
 import { expect, test } from "./support/fixtures";
-
-async function listRows({ api, home }, resource) {
-  return (await api.get(`/${resource}?homeId=${home.id}`)).items;
-}
 
 test("an appliance tagged offline syncs as a system and an entry", async ({
   page,

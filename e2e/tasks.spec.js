@@ -1,5 +1,6 @@
 import { addMonths, getLocalDate } from "@homestamp/domain/dates";
 import { getButton, getField, getText } from "./support/actions";
+import { listRows } from "./support/entries";
 import { expect, test } from "./support/fixtures";
 
 test("a starter task done offline syncs its entry and its system's next service", async ({
@@ -7,8 +8,6 @@ test("a starter task done offline syncs its entry and its system's next service"
   context,
   owner,
 }) => {
-  const listRows = async (resource) =>
-    (await owner.api.get(`/${resource}?homeId=${owner.home.id}`)).items;
   await getButton(page, /^Start your care plan/).click();
   await context.setOffline(true);
   await getButton(page, "Add all").click();
@@ -21,10 +20,10 @@ test("a starter task done offline syncs its entry and its system's next service"
 
   const nextServiceDue = addMonths(getLocalDate(new Date(), owner.home.timeZone), 12);
   await expect
-    .poll(() => listRows("systems"))
+    .poll(() => listRows(owner, "systems"))
     .toContainEqual(expect.objectContaining({ kind: "water_heater", nextServiceDue }));
   await expect
-    .poll(() => listRows("entries"))
+    .poll(() => listRows(owner, "entries"))
     .toContainEqual(
       expect.objectContaining({ description: "Flush the water heater", costCents: 12000 }),
     );

@@ -1,18 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { getLocalDate } from "@homestamp/domain/dates";
-import testAccounts from "../../dev/testAccounts.json";
-import {
-  getButton,
-  getField,
-  getText,
-  openTab,
-  pickOption,
-  signInToTabs,
-} from "../support/actions";
+import { getButton, getField, getText, goBack, openTab, signInToTabs } from "../support/actions";
+import { createAccount } from "../support/api";
 import { expect, test } from "../support/fixtures";
 import { captureFrom, captureLocator, captureScreen } from "../support/screenshots";
-
-const goBack = (page) => getButton(page, "Back").click();
 
 test("dashboard with years of history", async ({ page, context, sampleOwner }) => {
   await captureLocator(getText(page, "Coming up"), "dashboard");
@@ -23,6 +14,9 @@ test("dashboard with years of history", async ({ page, context, sampleOwner }) =
   await getButton(page, /^Home details/).click();
   await expect(getField(page, "Year built")).toHaveValue(String(sampleOwner.home.yearBuilt));
   await captureScreen(page, "home-details");
+  await getButton(page, "Delete this home").click();
+  await captureLocator(getButton(page, "Delete home"), "home-delete");
+  await getButton(page, "Cancel").click();
   await goBack(page);
 
   await getButton(page, /^Home Score/).click();
@@ -68,49 +62,15 @@ test("dashboard of a new home", async ({ page, owner }) => {
   await captureLocator(getText(page, "Your next reminders"), "reminders");
 });
 
-test("systems", async ({ page }) => {
-  await signInToTabs(page, testAccounts.owner);
-  await openTab(page, "Systems");
-  await captureLocator(getText(page, /^Set aside/), "systems");
-  await getButton(page, /: about .* Furnace/).click();
-  await captureLocator(getButton(page, /^Replace furnace/), "systems-year");
+test("dashboard of a long address while the server is unreachable", async ({ page }) => {
+  const account = await createAccount();
+  const address = "12045 Northeast Martin Luther King Boulevard Apt 14B, Portland, OR 97211";
+  await account.api.post("/homes", { id: randomUUID(), address });
+  await signInToTabs(page, account);
+  await page.route("**/homes", (route) => route.abort());
+  await page.reload();
+  await captureLocator(getText(page, "may be out of date"), "dashboard-error");
 
-  await getButton(page, /^Furnace/).click();
-  await captureLocator(getText(page, "Serial number"), "system");
-  await captureFrom(getText(page, "History"), "system-end");
-  await getButton(page, "Edit system").click();
-  await captureLocator(getField(page, "Name"), "system-form");
-  await goBack(page);
-  await getButton(page, "I replaced it").click();
-  await captureLocator(getText(page, "The new one"), "system-replaced");
-  await goBack(page);
-  await goBack(page);
-
-  await getButton(page, "Add a system or appliance").click();
-  await captureLocator(getButton(page, /^Tag an appliance/), "systems-add");
-  await getButton(page, /^Tag an appliance/).click();
-  await getButton(page, "Save appliance").click();
-  await captureLocator(getText(page, "Please fill this in."), "tag-appliance-error");
-  await pickOption(page, "Type", "Dryer");
-  await captureScreen(page, "tag-appliance");
-});
-
-test("no systems", async ({ page, owner }) => {
-  const { items: systems } = await owner.api.get(`/systems?homeId=${owner.home.id}`);
-  await Promise.all(systems.map(({ id }) => owner.api.delete(`/systems/${id}`)));
-  await page.goto("/systems");
-  await captureLocator(getText(page, "No systems yet"), "systems-empty");
-});
-
-test("tasks", async ({ page }) => {
-  await signInToTabs(page, testAccounts.owner);
-  await getButton(page, "See all").click();
-  await captureLocator(getText(page, "Next 30 days"), "tasks");
-  await getButton(page, /^Flush the water heater/).click();
-  await captureLocator(getButton(page, "Skip"), "task");
-  await getButton(page, "Reschedule").click();
-  await captureLocator(getText(page, "A week later"), "task-reschedule");
-  await getButton(page, "Close").click();
-  await getButton(page, "Edit task").click();
-  await captureLocator(getField(page, "Notes"), "task-form");
+  await getButton(page, "Details").click();
+  await captureLocator(getText(page, "Couldn't reach Homestamp"), "sync-error");
 });

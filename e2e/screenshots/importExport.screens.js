@@ -1,5 +1,6 @@
 import { getButton } from "../support/actions";
 import { test } from "../support/fixtures";
+import { captureSkeleton } from "../support/queryStates";
 import { captureText } from "../support/screenshots";
 import { chooseCsv } from "../support/uploads";
 
@@ -36,11 +37,16 @@ test("import", async ({ page, context, owner }) => {
     await captureText(page, text, name);
   }
 
-  await page.route(`**/homes/${owner.home.id}/imports`, (route) => route.abort(), { times: 1 });
+  const heldRoute = new Promise((resolve) =>
+    page.route(`**/homes/${owner.home.id}/imports`, resolve, { times: 1 }),
+  );
   await chooseCsv(page, HISTORY);
+  await captureSkeleton(page, "import-loading");
+  await (await heldRoute).abort();
   await captureText(page, "Retry", "import-error");
   await getButton(page, "Retry").click();
-  await captureText(page, "Furnace tune-up", "import-preview");
+  await captureText(page, "To add to", "import-preview");
+  await captureText(page, "Furnace tune-up", "import-preview-end");
   await getButton(page, /Columns/).click();
   await captureText(page, "Use these columns", "import-columns");
   await getButton(page, "Use these columns").click();

@@ -64,5 +64,5 @@ test("links to rows that do not exist", async ({ page, owner: _owner }) => {
   await page.goto(`/entries/${ID}`);
   await captureText(page, "This entry is gone", "entry-missing");
   await page.goto(`/systems/${ID}`);
-  await captureText(page, "This system isn't on", "system-missing");
+  await captureText(page, "This system is gone", "system-missing");
 });

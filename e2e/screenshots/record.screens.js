@@ -6,24 +6,19 @@ import {
   openTab,
   pickOption,
   signInToTabs,
+  waitForToastToClose,
 } from "../support/actions";
 import { createOwner } from "../support/api";
 import {
   addCameraPhoto,
-  editDescription,
   getEntryRow,
   listOwnEntries,
   openEntryForm,
-  postEntry,
   saveEntry,
   swipeLeft,
 } from "../support/entries";
 import { expect, test } from "../support/fixtures";
-import { captureScreen } from "../support/screenshots";
-
-async function waitForToastToClose(page, text) {
-  await expect(getText(page, text)).toHaveCount(0);
-}
+import { captureLocator, captureScreen, captureText } from "../support/screenshots";
 
 test("timeline", async ({ page }) => {
   await signInToTabs(page, testAccounts.owner);
@@ -31,8 +26,8 @@ test("timeline", async ({ page }) => {
   await page.getByTestId("timeline-entry").first().waitFor();
   await captureScreen(page, "timeline");
 
-  await swipeLeft(page.getByTestId("timeline-entry").first());
-  await captureScreen(page, "timeline-swipe");
+  await swipeLeft(getEntryRow(page, "New toilet flapper"));
+  await captureLocator(getButton(page, "Delete"), "timeline-swipe");
 
   await getButton(page, "System").click();
   await captureScreen(page, "timeline-system-filter");
@@ -96,6 +91,30 @@ test("entry form and detail", async ({ page, context, owner, api }) => {
   await getButton(page, "Open photo 1").click();
   await expect(page.getByLabel("Loading")).toHaveCount(0);
   await captureScreen(page, "photo-viewer");
+
+  await page.route("**/photos/*", (route) => route.abort());
+  await page.goto("/timeline");
+  await getEntryRow(page, "Gutter guards").click();
+  await getButton(page, "Open photo 2").click();
+  await captureText(page, "This photo didn't load", "photo-viewer-error");
+});
+
+test("editing an entry", async ({ page, sampleOwner: _sampleOwner }) => {
+  await openTab(page, "Timeline");
+  await getEntryRow(page, "New toilet flapper").click();
+  await getButton(page, "Edit").click();
+  await captureLocator(getButton(page, "Save changes"), "entry-form-edit");
+
+  await getField(page, "Cost").fill("14");
+  await getButton(page, "Back").click();
+  await captureText(page, "Discard your changes?", "entry-form-discard");
+});
+
+test("an entry that a pro wrote", async ({ page, sampleOwner: _sampleOwner }) => {
+  await openTab(page, "Timeline");
+  await getButton(page, "Pro jobs").click();
+  await page.getByTestId("timeline-entry").getByRole("button").first().click();
+  await captureText(page, "Recorded by a pro", "entry-detail-pro-job");
 });
 
 test("read-only entries", async ({ page }) => {
@@ -109,46 +128,4 @@ test("read-only entries", async ({ page }) => {
   await expect(page.getByRole("heading", { name: "Notes" })).toBeVisible();
   await waitForToastToClose(page, "Note saved");
   await captureScreen(page, "entry-detail-public-record");
-});
-
-test("sync status", async ({ page, context, owner }) => {
-  const entry = await postEntry(owner, { description: "Gutters" });
-  await page.goto("/sync");
-  await expect(getText(page, "Nothing is waiting to sync")).toBeVisible();
-  await captureScreen(page, "sync-empty");
-
-  await page.goto("/timeline");
-  await expect(getEntryRow(page, "Gutters")).toBeVisible();
-  await context.setOffline(true);
-  await editDescription(page, "Gutters", "Gutter guards, north side");
-  await openEntryForm(page);
-  await saveEntry(page, "New toilet flapper");
-  await owner.api.patch(`/entries/${entry.id}`, { version: 1, description: "Cleaned the gutters" });
-  await page.route("**/entries", (route) =>
-    route.fulfill({ status: 400, json: { code: "future_date" } }),
-  );
-  await context.setOffline(false);
-  await expect(getText(page, "2 changes couldn't sync")).toBeVisible();
-  await waitForToastToClose(page, "Entry saved");
-  await captureScreen(page, "timeline-needs-attention");
-
-  await getButton(page, "Review").click();
-  await captureScreen(page, "sync-needs-attention");
-});
-
-test("unsynced changes of a home that left the account", async ({ page, context, owner }) => {
-  await context.setOffline(true);
-  await openEntryForm(page);
-  await addCameraPhoto(page);
-  await saveEntry(page, "Final lawn service");
-  await waitForToastToClose(page, "Entry saved");
-  await getButton(page, "Details").click();
-  await captureScreen(page, "sync-offline");
-
-  await owner.api.delete(`/homes/${owner.home.id}`);
-  await context.setOffline(false);
-  await expect(getText(page, /no longer in your account|couldn't sync/)).toBeVisible();
-  await page.goto("/sync");
-  await expect(getButton(page, "Share photo 1")).toBeVisible();
-  await captureScreen(page, "sync-home-unavailable");
 });

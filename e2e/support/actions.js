@@ -18,6 +18,10 @@ export function openTab(page, name) {
   return page.getByRole("tab", { name }).click();
 }
 
+export function goBack(page) {
+  return getButton(page, "Back").click();
+}
+
 export function pickOption(page, fieldLabel, optionLabel) {
   return page.getByRole("combobox", { name: fieldLabel }).selectOption({ label: optionLabel });
 }
@@ -41,4 +45,8 @@ export async function signIn(page, { email, password }) {
 export async function signInToTabs(page, credentials) {
   await signIn(page, credentials);
   await expect(page.getByRole("tablist")).toBeVisible();
+}
+
+export async function waitForToastToClose(page, text) {
+  await expect(getText(page, text)).toHaveCount(0);
 }

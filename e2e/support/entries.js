@@ -24,6 +24,11 @@ export function postEntry({ api, home }, values) {
   return api.post("/entries", { id: randomUUID(), homeId: home.id, ...defaults, ...values });
 }
 
+/** @param {"entries" | "systems" | "tasks"} resource */
+export async function listRows({ api, home }, resource) {
+  return (await api.get(`/${resource}?homeId=${home.id}`)).items;
+}
+
 export async function listOwnEntries({ api, home }) {
   const { items } = await api.get(`/entries?homeId=${home.id}&limit=500`);
   return items.filter((entry) => entry.source === "owner");
