@@ -1,7 +1,7 @@
-import { addDays, getYear } from "@homestamp/domain/dates";
+import { addDays } from "@homestamp/domain/dates";
 
 import { i18n } from "../locales/i18n";
-import { formatDate, formatShortDate } from "./format";
+import { formatNearDate } from "./format";
 
 export const ENTRY_ICONS = {
   repair: "wrench-outline",
@@ -12,6 +12,9 @@ export const ENTRY_ICONS = {
   pro_job: "account-hard-hat-outline",
   public_record: "bank-outline",
 };
+
+/** The params of the EntryForm route that start a receipt with the camera open. */
+export const SNAP_RECEIPT_PARAMS = { initialValues: { type: "receipt" }, startWithCamera: true };
 
 export function getEntryTone(entry) {
   return entry.type === "pro_job" ? "accent" : "primary";
@@ -30,5 +33,5 @@ export function getEntryTitle({ description, vendor, type }) {
 export function formatEntryDate(date, today) {
   if (date === today) return i18n.t("entries.today");
   if (date === addDays(today, -1)) return i18n.t("entries.yesterday");
-  return getYear(date) === getYear(today) ? formatShortDate(date) : formatDate(date);
+  return formatNearDate(date, today);
 }

@@ -1,3 +1,4 @@
+import { getYear } from "@homestamp/domain/dates";
 import { formatWholeDollars } from "@homestamp/domain/money";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
@@ -21,6 +22,11 @@ export const formatShortDate = (date) => format(parseISO(date), "MMM d");
 export const formatLongDate = (date) => format(parseISO(date), "MMMM d, yyyy");
 export const formatWeekdayDate = (date) => format(parseISO(date), "EEE, MMM d");
 export const formatMonth = (date) => format(parseISO(date), "MMMM yyyy");
+
+/** Omits the year of a `date` in the same year as `today`. */
+export function formatNearDate(date, today) {
+  return getYear(date) === getYear(today) ? formatShortDate(date) : formatDate(date);
+}
 
 export function formatTimeAgo(timestamp, now = new Date()) {
   const minutes = differenceInMinutes(now, parseISO(timestamp));

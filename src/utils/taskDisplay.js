@@ -2,7 +2,7 @@ import { getDaysBetween } from "@homestamp/domain/dates";
 import { isRecurringTask } from "@homestamp/domain/tasks";
 
 import { i18n } from "../locales/i18n";
-import { formatDate } from "./format";
+import { formatNearDate } from "./format";
 import { getSystemIcon } from "./systemDisplay";
 
 const MAX_RELATIVE_DAYS = 30;
@@ -26,7 +26,7 @@ export function formatDueDate(dueOn, today) {
   if (dayCount < 0) return i18n.t("tasks.due.overdue", { count: -dayCount });
   if (dayCount === 0) return i18n.t("tasks.due.today");
   if (dayCount <= MAX_RELATIVE_DAYS) return i18n.t("tasks.due.inDays", { count: dayCount });
-  return i18n.t("tasks.due.onDate", { date: formatDate(dueOn) });
+  return i18n.t("tasks.due.onDate", { date: formatNearDate(dueOn, today) });
 }
 
 export function formatInterval(task) {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { selectToday } from "../../store/device/deviceSlice";
 import { selectSystemById } from "../../store/record/recordSelectors";
@@ -23,15 +24,28 @@ function AnchorBadge({ entry }) {
   return <Badge tone="success" icon="check-decagram" label={label} />;
 }
 
-/** One entry in a list. Pressing it opens the entry. */
-export function EntryRow({ entry, style, ...touchableProps }) {
+function Thumbnail({ entry }) {
+  const [photoId] = entry.photoIds;
+  if (photoId) return <RecordPhoto photoId={photoId} style={styles.thumbnail} />;
+  return <IconTile icon={ENTRY_ICONS[entry.type]} tone={getEntryTone(entry)} />;
+}
+
+/**
+ * One entry in a list. Pressing it opens the entry.
+ * @param props.hidesSystem names the vendor instead, for a list of one system's entries
+ */
+export function EntryRow({ entry, hidesSystem, style, ...touchableProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
   const today = useSelector(selectToday);
   const system = useSelector((state) => selectSystemById(state, entry.systemId));
-  const [photoId] = entry.photoIds;
-  const context = system?.label ?? entry.vendor ?? t(`entries.types.${entry.type}`);
+  const systemLabel = hidesSystem ? null : system?.label;
+  const context = systemLabel ?? entry.vendor ?? t(`entries.types.${entry.type}`);
+  const cost = entry.costCents !== null && (
+    <Text variant="rowTitle">{formatCents(entry.costCents)}</Text>
+  );
 
   return (
     <Touchable
@@ -39,25 +53,24 @@ export function EntryRow({ entry, style, ...touchableProps }) {
       style={[styles.row, style]}
       {...touchableProps}
     >
-      {photoId ? (
-        <RecordPhoto photoId={photoId} style={styles.thumbnail} />
-      ) : (
-        <IconTile icon={ENTRY_ICONS[entry.type]} tone={getEntryTone(entry)} />
-      )}
+      {!isLargeText && <Thumbnail entry={entry} />}
       <Column fill gap={2}>
-        <Row wrap={isLargeText} style={styles.titleLine}>
+        <Row style={styles.titleLine}>
           <Text variant="rowTitle" numberOfLines={isLargeText ? 3 : 2} style={styles.text}>
             {getEntryTitle(entry)}
           </Text>
-          {entry.costCents !== null && (
-            <Text variant="rowTitle">{formatCents(entry.costCents)}</Text>
-          )}
+          {!isCompact && cost}
         </Row>
-        {/* On a narrow screen the badge moves to its own line instead of squeezing the text. */}
-        <Row wrap gap={spacing.xs}>
-          <Text variant="secondary" numberOfLines={2} style={styles.text}>
+        {/* What does not fit beside the date moves to the next line instead of squeezing it. */}
+        <Row wrap gap={spacing.xs} justify="space-between">
+          <Text
+            variant="secondary"
+            numberOfLines={2}
+            style={[styles.text, isCompact && cost && styles.fullLine]}
+          >
             {joinDetails([formatEntryDate(entry.date, today), context])}
           </Text>
+          {isCompact && cost}
           <SyncBadge rowId={entry.id}>
             <AnchorBadge entry={entry} />
           </SyncBadge>
@@ -77,4 +90,5 @@ const styles = StyleSheet.create({
   thumbnail: { width: sizes.touchTarget, borderRadius: radii.tile },
   titleLine: { alignItems: "flex-start" },
   text: { flexGrow: 1, flexShrink: 1 },
+  fullLine: { width: "100%" },
 });

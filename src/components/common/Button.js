@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { radii, sizes, spacing } from "../../styles/tokens";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -26,6 +27,7 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { content, container, border } = VARIANTS[variant];
   return (
     <Touchable
@@ -41,7 +43,7 @@ export function Button({
       {...touchableProps}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !loading && <Icon name={icon} size={20} color={content} />}
+      {icon && !loading && !isLargeText && <Icon name={icon} size={20} color={content} />}
       <Text
         variant={compact ? "rowTitle" : "button"}
         color={content}

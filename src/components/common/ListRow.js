@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { tones } from "../../styles/colors";
 import { sizes, spacing } from "../../styles/tokens";
 import { Icon } from "./Icon";
@@ -8,8 +9,11 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 /**
+ * With large text, the icon tile is omitted and `right` moves below the subtitle.
  * @param props.left replaces the icon tile
- * @param props.right replaces the chevron; with large text it moves below the subtitle
+ * @param props.right a badge or a value that replaces the chevron
+ * @param props.accessory a switch, button or icon that replaces the chevron and never moves
+ * @param props.stacksWhenNarrow also moves `right` below the subtitle in a narrow window
  */
 export function ListRow({
   title,
@@ -20,15 +24,20 @@ export function ListRow({
   tone = "primary",
   left,
   right,
+  accessory,
+  stacksWhenNarrow,
   style,
   ...containerProps
 }) {
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  const isStacked = isLargeText || (stacksWhenNarrow && isNarrow);
   const isPressable = Boolean(containerProps.onPress);
+  const hasChevron = isPressable && right === undefined && accessory === undefined;
   const Container = isPressable ? Touchable : View;
   return (
     <Container style={[styles.row, style]} {...containerProps}>
-      {left ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {left ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         {Boolean(overline) && (
           <Text variant="overline" color={tones[tone].content}>
@@ -39,10 +48,11 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
-        {isLargeText && <View style={styles.stacked}>{right}</View>}
+        {isStacked && right && <View style={styles.stacked}>{right}</View>}
       </View>
-      {!isLargeText && right}
-      {isPressable && right === undefined && <Icon name="chevron-right" color="textSecondary" />}
+      {!isStacked && right}
+      {accessory}
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </Container>
   );
 }
@@ -56,5 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
   },
   text: { flex: 1 },
-  stacked: { alignItems: "flex-start" },
+  stacked: { alignItems: "flex-start", marginTop: spacing.xs },
 });

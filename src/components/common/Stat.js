@@ -1,9 +1,9 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "./Text";
 
 export function Stat({ value, label, color, align, style }) {
   return (
-    <View accessible style={style}>
+    <View accessible style={[styles.stat, style]}>
       <Text variant="heading" color={color} align={align}>
         {value}
       </Text>
@@ -13,3 +13,7 @@ export function Stat({ value, label, color, align, style }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stat: { maxWidth: "100%" },
+});

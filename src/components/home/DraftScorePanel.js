@@ -5,7 +5,8 @@ import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { selectToday } from "../../store/device/deviceSlice";
 import { spacing } from "../../styles/tokens";
 import { splitAddress } from "../../utils/format";
-import { Column, HeroPanel, Row, ScoreDial, Text } from "../common";
+import { Column, Text } from "../common";
+import { ScorePanel } from "../score/ScorePanel";
 
 export function DraftScorePanel({ draft }) {
   const { t } = useTranslation();
@@ -13,29 +14,22 @@ export function DraftScorePanel({ draft }) {
   const { street, locality } = splitAddress(draft.address);
   const isNarrow = useIsNarrowWindow();
   return (
-    <HeroPanel>
-      <Row gap={spacing.md}>
-        <ScoreDial score={score} size={isNarrow ? 96 : 112} />
-        <Column fill gap={spacing.xs}>
-          <Text
-            variant={isNarrow ? "section" : "heading"}
-            color="onPrimary"
-            maxFontSizeMultiplier={1.3}
-          >
-            {score > 0
-              ? t("onboarding.prefill.earned", { count: score })
-              : t("onboarding.prefill.noPoints")}
+    <ScorePanel score={score}>
+      <Column gap={spacing.xs}>
+        <Text variant={isNarrow ? "section" : "heading"} color="onPrimary">
+          {score > 0
+            ? t("onboarding.prefill.earned", { count: score })
+            : t("onboarding.prefill.noPoints")}
+        </Text>
+        <Column gap={0}>
+          <Text variant="secondary" color="onPrimary">
+            {street}
           </Text>
-          <Column gap={0}>
-            <Text variant="secondary" color="onPrimary">
-              {street}
-            </Text>
-            <Text variant="secondary" color="onPrimary">
-              {locality}
-            </Text>
-          </Column>
+          <Text variant="secondary" color="onPrimary">
+            {locality}
+          </Text>
         </Column>
-      </Row>
-    </HeroPanel>
+      </Column>
+    </ScorePanel>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { StyleSheet } from "react-native";
 import { spacing } from "../../styles/tokens";
 import { Column, FieldMessage, Row } from "../common";
 import { CameraDeniedSheet } from "./CameraDeniedSheet";
@@ -53,7 +54,8 @@ export function PhotoField({ control, name, maxCount, required, hint, startWithC
         ))}
         {isPreparing && <PreparingTile />}
         {remainingCount > 0 && !isPreparing && (
-          <>
+          <Row gap={spacing.sm} style={styles.addTiles}>
+            {" "}
             <AddPhotoTile
               icon="camera-plus-outline"
               label={t("photos.camera")}
@@ -64,7 +66,7 @@ export function PhotoField({ control, name, maxCount, required, hint, startWithC
               label={t("photos.library")}
               onPress={capture.addFromLibrary}
             />
-          </>
+          </Row>
         )}
       </Row>
       <FieldMessage
@@ -81,3 +83,7 @@ export function PhotoField({ control, name, maxCount, required, hint, startWithC
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  addTiles: { flexGrow: 1 },
+});

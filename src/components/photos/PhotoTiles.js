@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.control,
   },
-  dashed: { borderWidth: 1, borderStyle: "dashed" },
+  dashed: { flexGrow: 1, borderWidth: 1, borderStyle: "dashed" },
   remove: {
     position: "absolute",
     top: 0,

@@ -14,7 +14,13 @@ export function RecordPhoto({ photoId, uri, path, size = "thumbnail", label, sty
   const { colors } = useTheme();
   const source = usePhotoSource({ photoId, uri, path, size });
   return (
-    <View style={[styles.frame, { backgroundColor: colors.linkContainer }, style]}>
+    <View
+      style={[
+        styles.frame,
+        { backgroundColor: colors.linkContainer, borderColor: colors.outline },
+        style,
+      ]}
+    >
       <Icon name="image-outline" color="link" />
       <Image
         source={source}
@@ -33,6 +39,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
+    // Outlines a white receipt on a white card.
+    borderWidth: 1,
     borderRadius: radii.control,
   },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { SNAP_RECEIPT_PARAMS } from "../../utils/entries";
 import { formatLabelInSentence, getDefaultLabel } from "../../utils/systemDisplay";
 import { Badge, ListRow } from "../common";
 
@@ -15,7 +16,7 @@ function getDestination({ type, system, subtype }) {
     case "tag_appliance":
       return ["TagAppliance", { subtype }];
     default:
-      return ["EntryForm", { initialValues: { type: "receipt" }, startWithCamera: true }];
+      return ["EntryForm", SNAP_RECEIPT_PARAMS];
   }
 }
 
@@ -29,6 +30,7 @@ export function ScoreActionRow({ action, ...rowProps }) {
   return (
     <ListRow
       title={t(`score.actions.${action.type}`, { name: formatLabelInSentence(label) })}
+      stacksWhenNarrow
       right={action.points > 0 ? gainBadge : undefined}
       onPress={() => navigation.navigate(...getDestination(action))}
       {...rowProps}

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useRecordWrite } from "../../hooks/useRecordWrite";
 import { addSuggestedTasks } from "../../store/tasks/taskThunks";
-import { joinDetails, formatShortDate } from "../../utils/format";
-import { formatInterval } from "../../utils/taskDisplay";
+import { formatShortDate } from "../../utils/format";
 import { IconButton } from "../common";
 import { TaskRow } from "./TaskRow";
 
@@ -11,14 +10,14 @@ export function TaskSuggestionRow({ suggestion }) {
   const { t } = useTranslation();
   const writeRecord = useRecordWrite();
   const message = t("tasks.suggestions.added", { count: 1 });
-  const start = t("tasks.suggestions.start", { date: formatShortDate(suggestion.dueOn) });
   return (
     <TaskRow
       task={suggestion}
       tone="neutral"
-      subtitle={joinDetails([formatInterval(suggestion), start])}
+      dueText={t("tasks.suggestions.start", { date: formatShortDate(suggestion.dueOn) })}
+      showsInterval
       onPress={undefined}
-      right={
+      accessory={
         <IconButton
           icon="plus"
           color="link"

@@ -11,6 +11,7 @@ import guidesText from "./guides.json";
 import homeText from "./home.json";
 import homeFactsText from "./homeFacts.json";
 import importText from "./import.json";
+import missingText from "./missing.json";
 import onboardingText from "./onboarding.json";
 import passportText from "./passport.json";
 import photosText from "./photos.json";
@@ -41,6 +42,7 @@ export const en = {
   home: homeText,
   homeFacts: homeFactsText,
   import: importText,
+  missing: missingText,
   onboarding: onboardingText,
   passport: passportText,
   photos: photosText,

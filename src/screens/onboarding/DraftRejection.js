@@ -1,67 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
-import {
-  Banner,
-  Button,
-  EmptyState,
-  ErrorBanner,
-  LinkRow,
-  ListCard,
-  ListRow,
-} from "../../components/common";
+import { EmptyState, LinkRow, ListCard, ListRow } from "../../components/common";
 import { useConfirm } from "../../context/ConfirmContext";
-import { useClaimAddressMutation } from "../../store/onboarding/addressApi";
 import {
   draftDiscarded,
   selectDraft,
   selectDraftError,
-  submitDraft,
 } from "../../store/onboarding/onboardingSlice";
-import { selectUser } from "../../store/session/sessionSlice";
 import { getErrorMessage } from "../../utils/errors";
 import { splitAddress } from "../../utils/format";
-
-const CODES_NEEDING_VERIFIED_EMAIL = ["address_claimed", "email_not_verified"];
-
-function ClaimButton({ address }) {
-  const { t } = useTranslation();
-  const [claimAddress, { isLoading, isSuccess, error }] = useClaimAddressMutation();
-  if (isSuccess) {
-    return <Banner tone="success" message={t("onboarding.setup.claimSent")} />;
-  }
-  return (
-    <>
-      <ErrorBanner error={error} />
-      <Button
-        icon="email-fast-outline"
-        label={t("onboarding.setup.claim")}
-        loading={isLoading}
-        onPress={() => claimAddress(address)}
-      />
-    </>
-  );
-}
-
-function NextStep({ address, errorCode }) {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const isEmailVerified = useSelector((state) => selectUser(state)?.isEmailVerified);
-
-  if (!isEmailVerified && CODES_NEEDING_VERIFIED_EMAIL.includes(errorCode)) {
-    return (
-      <Button
-        label={t("onboarding.setup.verifyFirst")}
-        onPress={() => navigation.navigate("VerifyEmail")}
-      />
-    );
-  }
-  if (errorCode === "address_claimed") {
-    return <ClaimButton address={address} />;
-  }
-  return <Button label={t("common.retry")} onPress={() => dispatch(submitDraft())} />;
-}
 
 /** Explains why the server refused the draft, most often because the address has a holder. */
 export function DraftRejection() {
@@ -112,7 +60,7 @@ export function DraftRejection() {
           onPress={() => navigation.navigate("PrefillReview")}
         />
       </ListCard>
-      <NextStep address={address} errorCode={error.code} />
+
       <LinkRow links={links} />
     </>
   );

@@ -2,14 +2,16 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
-import { Banner, ErrorState, IconButton, Screen, Skeleton } from "../../components/common";
+import { EmptyState, ErrorState, IconButton, Screen, Skeleton } from "../../components/common";
 import { DraftScorePanel } from "../../components/home/DraftScorePanel";
 import { TransferCards } from "../../components/transfers/TransferCards";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { selectDraft, selectDraftUploadStatus } from "../../store/onboarding/onboardingSlice";
 import { selectHomes, selectRecordStatus } from "../../store/record/recordSelectors";
+import { selectUser } from "../../store/session/sessionSlice";
 import { refreshRequested, selectSyncError } from "../../store/syncQueue/syncQueueSlice";
 import { AddressEntryScreen } from "./AddressEntryScreen";
+import { DraftNextStep } from "./DraftNextStep";
 import { DraftRejection } from "./DraftRejection";
 
 function SetupProgress() {
@@ -30,11 +32,13 @@ function SetupProgress() {
     <>
       {isUploading && <DraftScorePanel draft={draft} />}
       {isUploading && (syncError || !isOnline) ? (
-        <Banner
+        <EmptyState
           tone="warning"
           icon="cloud-off-outline"
+          title={t("onboarding.setup.waitingTitle")}
           message={t(isOnline ? "onboarding.setup.delayed" : "onboarding.setup.offline")}
           actionLabel={t("common.retry")}
+          actionIcon="refresh"
           onAction={retry}
         />
       ) : (
@@ -51,7 +55,9 @@ export function HomeSetupScreen({ navigation }) {
   const uploadStatus = useSelector(selectDraftUploadStatus);
   const isRecordReady = useSelector(selectRecordStatus) === "ready";
   const hasHome = useSelector(selectHomes).length > 0;
-  const isSettled = isRecordReady && uploadStatus !== "uploading" && uploadStatus !== "rejected";
+  const isEmailVerified = useSelector((state) => selectUser(state)?.isEmailVerified);
+  const isRejected = uploadStatus === "rejected";
+  const isSettled = isRecordReady && uploadStatus !== "uploading" && !isRejected;
 
   useEffect(() => {
     if (isFocused && isSettled && hasHome) {
@@ -66,6 +72,7 @@ export function HomeSetupScreen({ navigation }) {
     <Screen
       title={t("onboarding.setup.title")}
       offlineMessage={null}
+      footer={isRejected && <DraftNextStep />}
       right={
         <IconButton
           icon="account-outline"
@@ -74,8 +81,8 @@ export function HomeSetupScreen({ navigation }) {
         />
       }
     >
-      {uploadStatus === "rejected" && <TransferCards />}
-      {uploadStatus === "rejected" ? <DraftRejection /> : <SetupProgress />}
+      {isRejected && isEmailVerified && <TransferCards />}
+      {isRejected ? <DraftRejection /> : <SetupProgress />}
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import {
 import { DraftScorePanel } from "../../components/home/DraftScorePanel";
 import { omitInvalidFacts } from "../../components/home/factRanges";
 import { HomeFactsFields } from "../../components/home/HomeFactsFields";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { selectToday } from "../../store/device/deviceSlice";
 import { draftSaved } from "../../store/onboarding/onboardingSlice";
 
@@ -39,6 +40,8 @@ export function PrefillForm({ draft, note, onContinue }) {
   const { control, handleSubmit, subscribe } = useForm({ defaultValues: draft, mode: "onTouched" });
   const { source, hasPublicRecord } = draft;
   const hvacGain = draft.hvacYear === null ? calculateHvacGain(draft, today) : 0;
+  const gainText = hvacGain > 0 ? t("onboarding.prefill.gain", { count: hvacGain }) : undefined;
+  const isCompact = useIsCompactLayout();
 
   useEffect(() => {
     function saveDraft({ values, type }) {
@@ -73,11 +76,8 @@ export function PrefillForm({ draft, note, onContinue }) {
         control={control}
         name="hvacYear"
         label={t("homeFacts.hvacYear")}
-        right={
-          hvacGain > 0 && (
-            <Badge tone="success" label={t("onboarding.prefill.gain", { count: hvacGain })} />
-          )
-        }
+        hint={isCompact ? gainText : undefined}
+        right={!isCompact && gainText && <Badge tone="success" label={gainText} />}
       />
       <FieldMessage hint={note} />
     </Screen>

@@ -103,7 +103,7 @@ test("a denied permission leaves reminders off and links to the settings", async
   services.reminders.requestPermission.mockResolvedValue(false);
   await toggleSwitch("Daily reminder", true);
 
-  await pressButton("Open settings");
+  await pressButton("Open Settings");
 
   expect(services.settings.open).toHaveBeenCalled();
   expect(getSchedule(services)).toEqual([]);

@@ -85,6 +85,14 @@ test("unlinking a task from its system clears that system's next service", async
   await waitForRows(server, "systems", [{ nextServiceDue: null }]);
 });
 
+test("a removed task leads to the task list instead of offering Done", async () => {
+  await renderRoofTask("TaskDetail", { isArchived: true });
+
+  await pressButton("Open tasks");
+
+  expect(await screen.findByRole("heading", { name: "Tasks" })).toBeOnTheScreen();
+});
+
 test("a title of spaces is refused beside the field", async () => {
   await renderOwnerApp({ route: ["TaskForm"] });
 

@@ -81,6 +81,17 @@ test("saves an annotation as a note whose parent is the entry", async () => {
   );
 });
 
+test("asks before Cancel discards a typed note", async () => {
+  await renderEntryDetail(PRO_JOB);
+  await pressButton("Add a note");
+  await fillField("Your note", "Ask for Sam next time");
+
+  await pressButton("Cancel");
+  await pressButton("Keep editing");
+
+  expect(screen.getByLabelText("Your note")).toHaveDisplayValue("Ask for Sam next time");
+});
+
 test("restores a deleted entry on Undo", async () => {
   const { server, entry } = await renderEntryDetail();
   const getDeletedAt = () => server.database.find("entries", entry.id).deletedAt;

@@ -112,7 +112,7 @@ test("keeps the type and date, and nothing else, for the next entry", async () =
 
 test("says that a cost would start the streak", async () => {
   await renderNewEntryForm();
-  expect(await screen.findByText(/Add a photo or a cost/)).toBeOnTheScreen();
+  expect(await screen.findByText(/A photo or a cost counts/)).toBeOnTheScreen();
 
   await fillField("Cost", "5");
 

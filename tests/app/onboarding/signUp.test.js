@@ -87,7 +87,7 @@ describe("when another account holds the address", () => {
   test("returns to address entry when the draft is discarded", async () => {
     await signUpWithClaimedAddress();
 
-    await pressButton("Discard draft");
+    await pressButton("Discard this home");
     await pressButton("Discard");
 
     expect(await screen.findByLabelText("Home address")).toBeOnTheScreen();

@@ -38,6 +38,9 @@ test.each([
   [{ query: "cafe" }, ["door"]],
   [{ query: "lowe’s" }, ["paint"]],
   [{ query: "$1,284.50" }, ["guards"]],
+  [{ query: "gutters" }, ["guards"]],
+  [{ query: "roof repairs" }, ["guards"]],
+  [{ query: "jan 2026" }, ["door"]],
   [{ query: "gutter door" }, []],
   [{ query: ".*" }, []],
 ])("filter %j selects %j", (filters, expectedIds) => {

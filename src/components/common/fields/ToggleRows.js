@@ -9,7 +9,7 @@ export function SwitchRow({ label, description, value, onChange, disabled, ...ro
     <ListRow
       title={label}
       subtitle={description}
-      right={
+      accessory={
         <Switch
           aria-label={label}
           value={Boolean(value)}

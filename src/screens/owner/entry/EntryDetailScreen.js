@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { Badge, Button, FieldRow, IconButton, Screen, Text } from "../../../components/common";
+import { MissingRowScreen } from "../../../components/record/MissingRowScreen";
 import { useDeleteEntry } from "../../../hooks/useDeleteEntry";
 import { selectEntryById } from "../../../store/record/recordSelectors";
 import { ENTRY_ICONS, getEntryTitle, isEntryEditable } from "../../../utils/entries";
@@ -10,7 +11,6 @@ import { EntryFacts } from "./EntryFacts";
 import { EntryNotes } from "./EntryNotes";
 import { EntryPhotos } from "./EntryPhotos";
 import { EntryStatus } from "./EntryStatus";
-import { MissingEntry } from "./MissingEntry";
 import { NoteComposer } from "./NoteComposer";
 
 const MAX_HEADLINE_LENGTH = 40;
@@ -44,7 +44,7 @@ export function EntryDetailScreen({ navigation, route }) {
   const [isWritingNote, setIsWritingNote] = useState(false);
   // Keeps the entry on screen during the closing transition.
   const [isClosing, setIsClosing] = useState(false);
-  if (!entry || (entry.deletedAt && !isClosing)) return <MissingEntry />;
+  if (!entry || (entry.deletedAt && !isClosing)) return <MissingRowScreen resource="entry" />;
   const isEditable = isEntryEditable(entry);
 
   function deleteAndClose() {

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 
+import { MissingRowScreen } from "../../../components/record/MissingRowScreen";
 import { selectEntryById } from "../../../store/record/recordSelectors";
 import { EditEntryForm } from "./EditEntryForm";
-import { MissingEntry } from "./MissingEntry";
 import { NewEntryForm } from "./NewEntryForm";
 
 export function EntryFormScreen({ route }) {
@@ -16,7 +16,8 @@ export function EntryFormScreen({ route }) {
     setNewForm({ index: newForm.index + 1, initialValues: { type, date } });
   }
 
-  if (entryId) return entry ? <EditEntryForm entry={entry} /> : <MissingEntry />;
+  if (entryId)
+    return entry ? <EditEntryForm entry={entry} /> : <MissingRowScreen resource="entry" />;
   return (
     <NewEntryForm
       key={newForm.index}

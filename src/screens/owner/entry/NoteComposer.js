@@ -6,6 +6,7 @@ import { useSelector } from "react-redux";
 
 import { Button, FieldRow, RequiredTextField } from "../../../components/common";
 import { useServices } from "../../../context/ServicesContext";
+import { useConfirmDiscard } from "../../../hooks/useConfirmDiscard";
 import { useRecordWrite } from "../../../hooks/useRecordWrite";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
 import { selectToday } from "../../../store/device/deviceSlice";
@@ -15,10 +16,15 @@ import { createEntry } from "../../../store/record/recordWrites";
 export function NoteComposer({ entry, onClose }) {
   const { t } = useTranslation();
   const writeRecord = useRecordWrite();
+  const confirmDiscard = useConfirmDiscard();
   const today = useSelector(selectToday);
   const [noteId] = useState(useServices().createId);
   const { control, formState, handleSubmit } = useForm({ defaultValues: { description: "" } });
   useUnsavedChangesGuard(formState.isDirty);
+
+  async function cancelNote() {
+    if (!formState.isDirty || (await confirmDiscard())) onClose();
+  }
 
   async function saveNote({ description }) {
     const note = {
@@ -43,7 +49,7 @@ export function NoteComposer({ entry, onClose }) {
         maxLength={LIMITS.textLength}
       />
       <FieldRow>
-        <Button compact variant="tonal" label={t("common.cancel")} onPress={onClose} />
+        <Button compact variant="tonal" label={t("common.cancel")} onPress={cancelNote} />
         <Button
           compact
           label={t("entries.detail.saveNote")}

@@ -6,6 +6,7 @@ import { useSelector } from "react-redux";
 
 import { ActivityButton } from "../../../components/activity/ActivityButton";
 import { Icon, IconButton, Row, Text, Touchable } from "../../../components/common";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useIsNarrowWindow } from "../../../hooks/useIsNarrowWindow";
 import { selectIsForeground } from "../../../store/device/deviceSlice";
 import { selectCurrentHome } from "../../../store/record/recordSelectors";
@@ -13,10 +14,18 @@ import { spacing } from "../../../styles/tokens";
 import { splitAddress } from "../../../utils/format";
 import { HomeSwitcher } from "./HomeSwitcher";
 
+const MAX_SHORT_STREET_LENGTH = 17;
+
 function getDayPeriod(hour) {
   if (hour >= 4 && hour < 12) return "morning";
   if (hour >= 12 && hour < 17) return "afternoon";
   return "evening";
+}
+
+function getStreetVariant(street, isNarrow) {
+  const isLong = street.length > MAX_SHORT_STREET_LENGTH;
+  if (isNarrow) return isLong ? "rowTitle" : "section";
+  return isLong ? "section" : "heading";
 }
 
 function Greeting() {
@@ -35,6 +44,7 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const home = useSelector(selectCurrentHome);
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   if (!home) return null;
   const { street } = splitAddress(home.address);
@@ -49,10 +59,8 @@ export function HomeHeader() {
         <Greeting />
         <Row gap={2}>
           <Text
-            adjustsFontSizeToFit
-            minimumFontScale={0.8}
-            variant={isNarrow ? "section" : "heading"}
-            numberOfLines={1}
+            variant={getStreetVariant(street, isNarrow)}
+            numberOfLines={isLargeText ? 3 : 2}
             maxFontSizeMultiplier={1.5}
             style={styles.street}
           >

@@ -37,7 +37,7 @@ export function HomeSwitcher({ visible, onClose }) {
               title={street}
               subtitle={locality}
               overline={isCurrent && t("home.switcher.current")}
-              right={isCurrent ? <Icon name="check" color="link" /> : null}
+              accessory={isCurrent ? <Icon name="check" color="link" /> : null}
               onPress={() => switchHome(id)}
             />
           );

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { Card, FieldRow, IconTile, Text } from "../../../components/common";
 import { spacing } from "../../../styles/tokens";
+import { SNAP_RECEIPT_PARAMS } from "../../../utils/entries";
 
 function QuickAction({ icon, label, onPress }) {
   return (
@@ -25,9 +26,7 @@ export function QuickActions() {
         <QuickAction
           icon="receipt-text-outline"
           label={t("home.quickActions.snapReceipt")}
-          onPress={() =>
-            navigate("EntryForm", { initialValues: { type: "receipt" }, startWithCamera: true })
-          }
+          onPress={() => navigate("EntryForm", SNAP_RECEIPT_PARAMS)}
         />
         <QuickAction
           icon="wrench-outline"

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { Column, HeroPanel, ListCard, ListRow, Row, Text } from "../../../components/common";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { radii, spacing } from "../../../styles/tokens";
 
 const STEP_ICONS = {
@@ -30,6 +31,8 @@ function ExampleRow({ cells: { date, work, cost }, variant }) {
 export function ImportIntro() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // Three columns of large text do not fit the width of a phone.
+  const isLargeText = useIsLargeText();
   const getCells = (name) => t(`import.intro.example.${name}`, { returnObjects: true });
   return (
     <>
@@ -38,11 +41,13 @@ export function ImportIntro() {
           {t("import.intro.title")}
         </Text>
         <Text color="onPrimary">{t("import.intro.message")}</Text>
-        <Column gap={spacing.xs} style={[styles.example, { borderColor: colors.heroTrack }]}>
-          <ExampleRow cells={getCells("header")} variant="overline" />
-          <ExampleRow cells={getCells("first")} variant="secondary" />
-          <ExampleRow cells={getCells("second")} variant="secondary" />
-        </Column>
+        {!isLargeText && (
+          <Column gap={spacing.xs} style={[styles.example, { borderColor: colors.heroTrack }]}>
+            <ExampleRow cells={getCells("header")} variant="overline" />
+            <ExampleRow cells={getCells("first")} variant="secondary" />
+            <ExampleRow cells={getCells("second")} variant="secondary" />
+          </Column>
+        )}
       </HeroPanel>
       <ListCard>
         {Object.entries(STEP_ICONS).map(([name, icon]) => (
@@ -60,6 +65,6 @@ export function ImportIntro() {
 
 const styles = StyleSheet.create({
   example: { padding: spacing.gap, borderWidth: 1, borderRadius: radii.tile },
-  date: { width: "30%" },
+  date: { width: "32%" },
   work: { flex: 1 },
 });

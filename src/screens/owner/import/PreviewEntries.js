@@ -14,6 +14,7 @@ function PreviewRow({ entry }) {
       icon={ENTRY_ICONS[entry.type]}
       title={getEntryTitle(entry)}
       titleLines={2}
+      stacksWhenNarrow
       subtitle={joinDetails([formatDate(entry.date), system?.label, entry.vendor])}
       right={
         entry.costCents !== null && <Text variant="rowTitle">{formatCents(entry.costCents)}</Text>

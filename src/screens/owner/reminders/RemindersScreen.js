@@ -22,6 +22,7 @@ import {
 import { remindersChanged, selectReminders } from "../../../store/settings/settingsSlice";
 import { formatWeekdayDate } from "../../../utils/format";
 import { formatHour } from "./formatHour";
+import { ReminderTopics } from "./ReminderTopics";
 import { useEnableReminders } from "./useEnableReminders";
 
 const PREVIEW_COUNT = 3;
@@ -82,6 +83,7 @@ export function RemindersScreen() {
           rules={{ onChange: ({ target }) => dispatch(remindersChanged({ hour: target.value })) }}
         />
       )}
+      {!isEnabled && <ReminderTopics />}
       {notifications.length > 0 && !isDenied && (
         <>
           <SectionHeader title={t("reminders.next")} />

@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 
 import { ChipRow, EmptyState, Screen } from "../../../components/common";
 import { selectSpendingByYear } from "../../../store/dashboard/dashboardSelectors";
+import { SNAP_RECEIPT_PARAMS } from "../../../utils/entries";
 import { SpendingBySystem } from "./SpendingBySystem";
 import { SpendingByYear } from "./SpendingByYear";
 
@@ -21,10 +22,6 @@ export function SpendingScreen() {
     navigation.popTo("Tabs", { screen: "Timeline", params });
   }
 
-  function snapReceipt() {
-    navigation.navigate("EntryForm", { initialValues: { type: "receipt" }, startWithCamera: true });
-  }
-
   return (
     <Screen title={t("spending.title")}>
       {years.length === 0 ? (
@@ -34,7 +31,7 @@ export function SpendingScreen() {
           message={t("spending.emptyMessage")}
           actionLabel={t("spending.emptyAction")}
           actionIcon="camera-outline"
-          onAction={snapReceipt}
+          onAction={() => navigation.navigate("EntryForm", SNAP_RECEIPT_PARAMS)}
         />
       ) : (
         <>

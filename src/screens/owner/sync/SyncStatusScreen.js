@@ -76,7 +76,12 @@ export function SyncStatusScreen() {
         {(shownRows) => (
           <ListCard>
             {shownRows.map((row) => (
-              <UnsyncedRow key={row.id} row={row} right={<SyncBadge rowId={row.id} />} />
+              <UnsyncedRow
+                key={row.id}
+                row={row}
+                stacksWhenNarrow
+                right={<SyncBadge rowId={row.id} />}
+              />
             ))}
           </ListCard>
         )}

@@ -1,14 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import {
-  Banner,
-  Button,
-  EmptyState,
-  FieldRow,
-  IconButton,
-  Screen,
-} from "../../../components/common";
+import { Banner, Button, FieldRow, IconButton, Screen } from "../../../components/common";
+import { MissingRowScreen } from "../../../components/record/MissingRowScreen";
 import { useConfirm } from "../../../context/ConfirmContext";
 import { useRecordWrite } from "../../../hooks/useRecordWrite";
 import { selectSystemById } from "../../../store/record/recordSelectors";
@@ -25,18 +19,7 @@ export function SystemDetailScreen({ navigation, route }) {
   const { systemId } = route.params;
   const system = useSelector((state) => selectSystemById(state, systemId));
 
-  if (!system) {
-    return (
-      <Screen title={t("systems.title")}>
-        <EmptyState
-          icon="hvac-off"
-          title={t("systems.detail.missing")}
-          actionLabel={t("systems.detail.openSystems")}
-          onAction={() => navigation.popTo("Tabs", { screen: "Systems" })}
-        />
-      </Screen>
-    );
-  }
+  if (!system) return <MissingRowScreen resource="system" />;
 
   if (system.isArchived) {
     return (

@@ -31,7 +31,7 @@ function CopyableRow({ icon, title, subtitle }) {
       onPress={copyTitle}
     />
   );
-  return <ListRow icon={icon} title={title} subtitle={subtitle} right={button} />;
+  return <ListRow icon={icon} title={title} subtitle={subtitle} accessory={button} />;
 }
 
 /** What the maker's label and the warranty say, or an offer to tag the label. */

@@ -2,7 +2,8 @@ import { getYear } from "@homestamp/domain/dates";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { Banner, EmptyState, Screen, SectionHeader } from "../../../components/common";
+import { Banner, SectionHeader } from "../../../components/common";
+import { MissingRowScreen } from "../../../components/record/MissingRowScreen";
 import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { WorkFields } from "../../../components/record/WorkFields";
 import { useRecordForm } from "../../../hooks/useRecordForm";
@@ -38,13 +39,7 @@ export function SystemReplacementScreen({ route }) {
     ...getUnitValues(),
   });
   const { control } = form;
-  if (!system) {
-    return (
-      <Screen title={t("systems.replace.title")}>
-        <EmptyState icon="hvac-off" title={t("systems.detail.missing")} />
-      </Screen>
-    );
-  }
+  if (!system) return <MissingRowScreen resource="system" />;
 
   function save({ date, costCents, photos, subtype, ...unitValues }) {
     const changes = {

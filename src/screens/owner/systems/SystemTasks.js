@@ -8,7 +8,6 @@ import { TaskRow } from "../../../components/tasks/TaskRow";
 import { TaskSuggestionRow } from "../../../components/tasks/TaskSuggestionRow";
 import { selectTasks } from "../../../store/record/recordSelectors";
 import { selectTaskSuggestions } from "../../../store/tasks/taskSelectors";
-import { formatInterval } from "../../../utils/taskDisplay";
 
 export function SystemTasks({ system }) {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ export function SystemTasks({ system }) {
       ) : (
         <ListCard>
           {tasks.map((task) => (
-            <TaskRow key={task.id} task={task} detail={formatInterval(task)} />
+            <TaskRow key={task.id} task={task} showsInterval />
           ))}
           {suggestions.map((suggestion) => (
             <TaskSuggestionRow key={suggestion.templateCode} suggestion={suggestion} />

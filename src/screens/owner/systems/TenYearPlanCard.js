@@ -8,6 +8,7 @@ import { YearBarChart } from "../../../components/charts/YearBarChart";
 import { Card, Column, Divider, Text } from "../../../components/common";
 import { ForecastRow } from "../../../components/systems/ForecastRow";
 import { selectToday } from "../../../store/device/deviceSlice";
+import { formatLabelInSentence } from "../../../utils/systemDisplay";
 
 export function TenYearPlanCard({ systems }) {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function TenYearPlanCard({ systems }) {
 
   function describeYear({ year, costCents, forecasts }) {
     if (forecasts.length === 0) return t("systems.plan.emptyBar", { year });
-    const names = forecasts.map(({ system }) => system.label).join(", ");
+    const names = forecasts.map(({ system }) => formatLabelInSentence(system.label)).join(", ");
     return t("systems.plan.bar", { year, names, amount: formatWholeDollars(costCents) });
   }
 

@@ -8,7 +8,6 @@ import { useServices } from "../../../context/ServicesContext";
 import { useRecordWrite } from "../../../hooks/useRecordWrite";
 import { selectToday } from "../../../store/device/deviceSlice";
 import { spacing } from "../../../styles/tokens";
-import { formatInterval } from "../../../utils/taskDisplay";
 import { useTaskActions } from "./useTaskActions";
 
 /** A task with a button that marks it done today. */
@@ -21,7 +20,7 @@ export function CheckableTaskRow({ task }) {
 
   return (
     <Row gap={spacing.xs}>
-      <TaskRow task={task} detail={formatInterval(task)} right={null} style={styles.task} />
+      <TaskRow task={task} showsInterval right={null} style={styles.task} />
       <IconButton
         variant="plain"
         icon={isDoneToday ? "check-circle" : "circle-outline"}

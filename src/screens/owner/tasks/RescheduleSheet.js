@@ -7,6 +7,8 @@ import { BottomSheet, DateField, ListCard, ListRow } from "../../../components/c
 import { selectToday } from "../../../store/device/deviceSlice";
 import { formatWeekdayDate } from "../../../utils/format";
 
+const ICONS_BY_OPTION = { day: "calendar-today", week: "calendar-week", month: "calendar-month" };
+
 export function RescheduleSheet({ task, onSelect, onClose }) {
   const { t } = useTranslation();
   const today = useSelector(selectToday);
@@ -24,8 +26,10 @@ export function RescheduleSheet({ task, onSelect, onClose }) {
         {Object.entries(datesByOption).map(([option, date]) => (
           <ListRow
             key={option}
+            icon={ICONS_BY_OPTION[option]}
             title={t(`tasks.detail.postpone.${option}`)}
             subtitle={formatWeekdayDate(date)}
+            right={null}
             onPress={() => onSelect(date)}
           />
         ))}

@@ -2,14 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import {
-  Button,
-  EmptyState,
-  FieldRow,
-  IconButton,
-  Screen,
-  SectionHeader,
-} from "../../../components/common";
+import { Button, FieldRow, IconButton, SectionHeader } from "../../../components/common";
+import { MissingRowScreen } from "../../../components/record/MissingRowScreen";
 import { RecordFormScreen } from "../../../components/record/RecordFormScreen";
 import { WorkFields } from "../../../components/record/WorkFields";
 import { useRecordForm } from "../../../hooks/useRecordForm";
@@ -25,15 +19,14 @@ export function TaskDetailScreen({ navigation, route }) {
   const today = useSelector(selectToday);
   const task = useSelector((state) => selectTaskById(state, taskId));
   const form = useRecordForm({ date: today, costCents: null, photos: [] });
-  const actions = useTaskActions(task, form.saveAndClose);
+  // Keeps a task that this screen archived visible during the closing transition.
+  const [isClosing, setIsClosing] = useState(false);
+  const actions = useTaskActions(task, (thunk, feedback) => {
+    setIsClosing(true);
+    return form.saveAndClose(thunk, feedback);
+  });
   const [isRescheduling, setIsRescheduling] = useState(false);
-  if (!task) {
-    return (
-      <Screen title={t("tasks.detail.title")}>
-        <EmptyState icon="calendar-remove-outline" title={t("tasks.detail.missing")} />
-      </Screen>
-    );
-  }
+  if (!task || (task.isArchived && !isClosing)) return <MissingRowScreen resource="task" />;
 
   function reschedule(dueOn) {
     setIsRescheduling(false);

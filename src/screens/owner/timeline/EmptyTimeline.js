@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Button, EmptyState } from "../../../components/common";
-
-const RECEIPT_PARAMS = { initialValues: { type: "receipt" }, startWithCamera: true };
+import { SNAP_RECEIPT_PARAMS } from "../../../utils/entries";
 
 export function EmptyTimeline() {
   const { t } = useTranslation();
@@ -14,7 +13,7 @@ export function EmptyTimeline() {
       message={t("timeline.emptyMessage")}
       actionLabel={t("timeline.snapReceipt")}
       actionIcon="camera-outline"
-      onAction={() => navigation.navigate("EntryForm", RECEIPT_PARAMS)}
+      onAction={() => navigation.navigate("EntryForm", SNAP_RECEIPT_PARAMS)}
     >
       <Button
         compact

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 
 import { BottomSheet, Chip, Icon, ListCard, ListRow } from "../../../components/common";
 import { selectAllSystems } from "../../../store/record/recordSelectors";
+import { getSystemIcon } from "../../../utils/systemDisplay";
 import { NO_SYSTEM } from "./timelineRows";
 
 /** A chip that names the chosen system and opens the list of systems. */
@@ -12,9 +13,13 @@ export function SystemFilter({ systemId, onChange }) {
   const systems = useSelector(selectAllSystems);
   const [isOpen, setIsOpen] = useState(false);
   const options = [
-    { id: undefined, label: t("timeline.allSystems") },
-    ...systems,
-    { id: NO_SYSTEM, label: t("entries.form.noSystem") },
+    { id: undefined, icon: "view-grid-outline", label: t("timeline.allSystems") },
+    ...systems.map((system) => ({
+      id: system.id,
+      icon: getSystemIcon(system),
+      label: system.label,
+    })),
+    { id: NO_SYSTEM, icon: "home-outline", label: t("entries.form.noSystem") },
   ];
   const selectedOption = options.find((option) => option.id === systemId) ?? options[0];
 
@@ -43,8 +48,9 @@ export function SystemFilter({ systemId, onChange }) {
               key={option.id ?? "all"}
               role="radio"
               aria-checked={option === selectedOption}
+              left={<Icon name={option.icon} color="link" />}
               title={option.label}
-              right={option === selectedOption ? <Icon name="check" color="link" /> : null}
+              accessory={option === selectedOption ? <Icon name="check" color="link" /> : null}
               onPress={() => selectOption(option)}
             />
           ))}

@@ -1,8 +1,13 @@
 import { getYear } from "@homestamp/domain/dates";
 import { formatDecimalDollars } from "@homestamp/domain/money";
+import { format } from "date-fns";
+
+import { i18n } from "../../../locales/i18n";
 
 /** The `systemId` filter that selects entries with no system. */
 export const NO_SYSTEM = "none";
+
+const MONTH_NAMES = Array.from({ length: 12 }, (_, index) => format(new Date(2000, index), "MMMM"));
 
 /** Ignores case, accents, curly apostrophes, and the "$" and commas of a typed amount. */
 function normalizeText(text) {
@@ -12,14 +17,21 @@ function normalizeText(text) {
     .toLowerCase();
 }
 
+/** Drops a plural "s", so that "gutters" also finds "gutter". */
+const toSingular = (word) => word.replace(/([a-z]{3})s$/, "$1");
+
 function createTextFilter(query, systems) {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = normalizeText(query).split(/\s+/).filter(Boolean).map(toSingular);
   if (words.length === 0) return () => true;
 
   const systemLabels = new Map(systems.map((system) => [system.id, system.label]));
-  return ({ description, vendor, systemId, costCents, date }) => {
+  const typeLabels = i18n.t("entries.types", { returnObjects: true });
+
+  return ({ type, description, vendor, systemId, costCents, date }) => {
     const cost = costCents === null ? "" : formatDecimalDollars(costCents);
-    const fields = [description, vendor, systemLabels.get(systemId), cost, getYear(date)];
+    const labels = [typeLabels[type], systemLabels.get(systemId)];
+    const monthName = MONTH_NAMES[Number(date.split("-")[1]) - 1];
+    const fields = [description, vendor, ...labels, cost, monthName, getYear(date)];
     const text = normalizeText(fields.join(" "));
     return words.every((word) => text.includes(word));
   };
