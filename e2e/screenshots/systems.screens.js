@@ -16,7 +16,7 @@ test("systems", async ({ page }) => {
   await signInToTabs(page, testAccounts.owner);
   await openTab(page, "Systems");
   await captureLocator(getText(page, /^Set aside/), "systems");
-  await getButton(page, /: about .* Furnace/).click();
+  await getButton(page, /: about .* furnace/).click();
   await captureLocator(getButton(page, /^Replace furnace/), "systems-year");
 
   await getButton(page, /^Furnace/).click();
