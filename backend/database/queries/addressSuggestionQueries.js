@@ -1,6 +1,22 @@
 const SUGGESTION_COLUMNS = `street, city_name, state, zip,
   (SELECT is_sample FROM record_sources WHERE id = source_id)`;
 
+/** The parameters $1 to $10 of both queries. */
+function listTypedValues(typed) {
+  return [
+    typed.baseNumber, // $1
+    typed.houseNumber, // $2
+    typed.streetName, // $3
+    typed.unit, // $4
+    typed.predirection, // $5
+    typed.streetType, // $6
+    typed.postdirection, // $7
+    typed.city, // $8
+    typed.state, // $9
+    typed.zip, // $10
+  ];
+}
+
 /**
  * Rows that agree with every typed part, where the last may be unfinished. The street name is
  * a range up to the highest code point, because a prepared LIKE cannot use the index.
@@ -16,16 +32,7 @@ export function listAddressesByPrefix(database, typed, limit) {
      ORDER BY street_name, unit, house_number
      LIMIT $11`,
     [
-      typed.baseNumber,
-      typed.houseNumber,
-      typed.streetName,
-      typed.unit,
-      typed.predirection,
-      typed.streetType,
-      typed.postdirection,
-      typed.city,
-      typed.state,
-      typed.zip,
+      ...listTypedValues(typed),
       limit,
     ],
   );
@@ -57,16 +64,7 @@ export function listSimilarAddresses(database, typed, { otherNames, maxDistance 
        street
      LIMIT $13`,
     [
-      typed.baseNumber,
-      typed.houseNumber,
-      typed.streetName,
-      typed.unit,
-      typed.predirection,
-      typed.streetType,
-      typed.postdirection,
-      typed.city,
-      typed.state,
-      typed.zip,
+      ...listTypedValues(typed),
       otherNames,
       maxDistance,
       limit,

@@ -17,8 +17,9 @@ function isSameLocality(row, typed) {
   const isSameCity = typed.city === row.city;
   if (typed.state && typed.state !== row.state) return false;
   if (!typed.zip) return !typed.city || isSameCity;
-  if (!row.zip)
+  if (!row.zip) {
     return typed.city ? isSameCity && isNearCity(typed.zip, row) : isCityZip(zipEntry, row);
+  }
   const isOtherCity =
     !isSameCity && typed.city !== zipEntry?.city && findCityZips(typed.city, row.state).length > 0;
   return typed.zip === row.zip && !isOtherCity;

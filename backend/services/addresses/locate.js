@@ -1,5 +1,7 @@
 import { findCityZips, findTimeZone, findZip } from "./zipTable.js";
 
+const ZIP_PLUS_FOUR = /^(\d{5})(?:[ -]?\d{4})?$/;
+
 /**
  * @typedef {object} Location
  * @property {string | null} zip Null when only the city is known.
@@ -12,7 +14,7 @@ import { findCityZips, findTimeZone, findZip } from "./zipTable.js";
  */
 
 function calculateMedian(numbers) {
-  return numbers.toSorted((a, b) => a - b)[Math.floor(numbers.length / 2)];
+  return numbers.toSorted((first, second) => first - second)[Math.floor(numbers.length / 2)];
 }
 
 /**
@@ -20,7 +22,7 @@ function calculateMedian(numbers) {
  * @returns {Location | null} Null when `text` is anything but a known ZIP.
  */
 export function locateZip(text) {
-  const zip = /^(\d{5})(?:[ -]?\d{4})?$/.exec(text.trim())?.[1];
+  const zip = ZIP_PLUS_FOUR.exec(text.trim())?.[1];
   const entry = findZip(zip);
   return entry ? { ...entry, timeZone: findTimeZone(zip) } : null;
 }

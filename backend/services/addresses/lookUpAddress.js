@@ -1,6 +1,6 @@
 import { addressErrors } from "../../errors/addressErrors.js";
 import { ApiError } from "../../errors/ApiError.js";
-import { findAddress } from "./resolveAddress.js";
+import { describeAddress } from "./resolveAddress.js";
 import { suggestAddresses } from "./suggestAddresses.js";
 
 /**
@@ -8,7 +8,7 @@ import { suggestAddresses } from "./suggestAddresses.js";
  * @throws {ApiError} `address_not_found`, with what the app needs to continue in `details`.
  */
 export async function lookUpAddress(database, addressText) {
-  const found = await findAddress(database, addressText);
+  const found = await describeAddress(database, addressText);
   if (found?.record) {
     return { address: found.address, lat: found.lat, lng: found.lng, ...found.record };
   }

@@ -1,6 +1,7 @@
 import { addressErrors } from "../../errors/addressErrors.js";
 import { createFieldError } from "../../errors/fieldError.js";
 import { chooseRecordKey } from "./chooseRecordKey.js";
+import { chooseZipKey } from "./chooseZipKey.js";
 import { findRecordAddress } from "./findRecordAddress.js";
 import { locateAddress } from "./locate.js";
 import { createAddressKey } from "./normalizer/createAddressKey.js";
@@ -67,8 +68,8 @@ function describeUnrecordedAddress(typed) {
   };
 }
 
-/** @returns {Promise<ResolvedAddress | null>} Null when it cannot be located. */
-export async function findAddress(database, addressText) {
+/** Like `findAddress`, but its `addressKey` is equal in every ZIP of the city. */
+export async function describeAddress(database, addressText) {
   const readings = listReadings(addressText);
   if (readings.length === 0) return null;
   for (const reading of readings) {
@@ -76,6 +77,12 @@ export async function findAddress(database, addressText) {
     if (row) return describeRecord(database, row, reading);
   }
   return describeUnrecordedAddress(readings[0]);
+}
+
+/** @returns {Promise<ResolvedAddress | null>} Null when it cannot be located. */
+export async function findAddress(database, addressText) {
+  const address = await describeAddress(database, addressText);
+  return address && { ...address, addressKey: await chooseZipKey(database, address) };
 }
 
 /**

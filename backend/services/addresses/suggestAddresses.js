@@ -2,15 +2,12 @@ import {
   listAddressesByPrefix,
   listSimilarAddresses,
 } from "../../database/queries/addressSuggestionQueries.js";
+import { findDirectionByPrefix } from "./normalizer/directions.js";
 import { formatAddress, formatLocality } from "./normalizer/formatAddress.js";
 import { getBaseNumber } from "./normalizer/houseNumbers.js";
 import { listReadings, parseAddress, parseStreetLine } from "./normalizer/parseAddress.js";
 import { isStreetTypePrefix } from "./normalizer/streetTypes.js";
-import {
-  findDirectionByPrefix,
-  listNameCompletions,
-  normalizeStreetName,
-} from "./normalizer/streetWords.js";
+import { listNameCompletions, normalizeStreetName } from "./normalizer/streetWords.js";
 import { isUnitDesignatorPrefix } from "./normalizer/units.js";
 import { findStateCode, findZip } from "./zipTable.js";
 
@@ -19,7 +16,9 @@ const MAX_SUGGESTION_COUNT = 8;
 /** A range can match by two of its rows, so twice as many are read as are returned. */
 const ROW_LIMIT = MAX_SUGGESTION_COUNT * 2;
 
+/** "85T" on the way to "85TH". */
 const UNFINISHED_ORDINAL = /^(\d+)[SNRT]$/;
+const LAST_WORD = /\s([a-z]+)\s*$/i;
 
 function createSearch(typed) {
   return {
@@ -40,7 +39,7 @@ function parseAsUnfinishedName(query) {
 
 /** Reads "418 alder stre" as "418 alder", and "6615 nor" as any northern 6615. */
 function parseWithoutUnfinishedWord(query) {
-  const match = /\s([a-z]+)\s*$/i.exec(query);
+  const match = LAST_WORD.exec(query);
   const typed = match && parseAddress(query.slice(0, match.index));
   if (!typed) return null;
   const prefix = match[1].toUpperCase();

@@ -29,6 +29,27 @@ describe("parseAddress", () => {
     ["12 Oak St, Salem, Ore. 97301-1234", "12 Oak St, Salem OR"],
     ["12 Oak St, Salem, OR 97301 #5", "12 Oak St #5, Salem, OR"],
     ["12 Oak St, Georgetown, Washington, DC", "12 Oak St, Washington, D.C."],
+    ["12 Oak St, Ward 2, Washington, DC", "12 Oak St, Washington, DC"],
+    ["12 Oak St, PO Box 5, Salem, OR", "12 Oak St, Salem, OR"],
+    ["12 Oak St, 97301 Salem, OR, EE. UU.", "12 Oak St, Salem, OR"],
+    ["12 Oak St, N Las Vegas, NV", "12 Oak St, North Las Vegas, NV"],
+    ["12 Oak St, New York City, NY", "12 Oak St, New York, NY"],
+    ["12 S. E. 9th Ave", "12 South East 09th Ave"],
+    ["12 No. Oak St", "12 N Oak St"],
+    ["12 La Salle St", "12 LaSalle St"],
+    ["12 Oak Crk Dr", "12 Oakcreek Dr"],
+    ["12 Lewis & Clark Rd", "12 Lewis and Clark Rd"],
+    ["12 Kaʻiulani Ave", "12 Kaiulani Ave"],
+    ["100 CR 12", "100 Co Rd 12"],
+    ["100 US-1", "100 U.S. Highway 1"],
+    ["12 Oak St Apartment Number Four", "12 Oak St #4"],
+    ["12 Oak St Apt 04", "12 Oak St #4"],
+    ["12 Oak St, Space 4", "12 Oak St #4"],
+    ["12 Oak St Apt 4, Apt 4", "12 Oak St #4"],
+    ["12 Oak St Apt 4 East", "12 Oak St #4E"],
+    ["12 Oak St Apt N/A", "12 Oak St"],
+    ["12 Oak St, Second Floor", "12 Oak St 2nd Flr"],
+    ["12 Oak St Bsmt", "12 Oak St, Basement"],
   ])("reads %j and %j as one address", (text, otherText) => {
     expect(createKey(text)).toBe(createKey(otherText));
   });
@@ -41,6 +62,14 @@ describe("parseAddress", () => {
     ["12 E St", "12 East St"],
     ["12 Oak St", "12 Oak St, Basement"],
     ["12 Oak St #26/1", "12 Oak St #261"],
+    ["12 1/4 Oak St", "12 14 Oak St"],
+    ["12 25 1/2 Rd", "12 255 Rd"],
+    ["12 N East River Rd", "12 NE River Rd"],
+    ["12 Oak St Apt 1 Unit A", "12 Oak St Apt 1 Unit B"],
+    ["12 Oak St, Apt 4, Tower A, Salem, OR", "12 Oak St, Apt 4, Tower B, Salem, OR"],
+    ["12 Oak St, Villa 3, Salem, OR", "12 Oak St, Villa 4, Salem, OR"],
+    ["12 Oak St, Upstairs, Salem, OR", "12 Oak St, Downstairs, Salem, OR"],
+    ["12 Oak St, Guest House, Salem, OR", "12 Oak St, Salem, OR"],
   ])("keeps %j and %j apart", (text, otherText) => {
     expect(createKey(text)).not.toBe(createKey(otherText));
   });
@@ -53,6 +82,12 @@ describe("parseAddress", () => {
     ["12 Main St West Hartford CT", { postdirection: "", city: "WESTHARTFORD" }],
     ["12 Main St St Louis MO", { streetName: "MAIN", city: "STLOUIS" }],
     ["12 Oak St, Upper Marlboro, MD", { unit: "", city: "UPPERMARLBORO" }],
+    ["12 Oak St, Upper Arlington, OH", { unit: "", city: "UPPERARLINGTON" }],
+    ["12 Oak St, Tower, MN", { unit: "", city: "TOWER" }],
+    ["12 Deer Run Hollow 97214", { streetName: "DEERRUNHOLLOW", city: "" }],
+    ["12 Via Del Mar 92014", { streetName: "VIADELMAR", city: "" }],
+    ["12 Calle 1, San Juan, PR", { streetName: "CALLE1", unit: "" }],
+    ["100 County Road K", { streetName: "COUNTYROADK", unit: "" }],
     ["12345 Main St Apt 10001", { houseNumber: "12345", unit: "10001", zip: "" }],
   ])("assigns the ambiguous words of %j", (text, expectedParts) => {
     expect(parseAddress(text)).toMatchObject(expectedParts);
@@ -126,6 +161,7 @@ describe("formatStreet", () => {
     ["12 N MCKINLEY BL APT 3B", "12 N McKinley Boulevard, Unit 3B"],
     ["80.5 o'brien hwy", "80 1/2 O'Brien Highway"],
     ["100 county road 12", "100 County Road 12"],
+    ["12¾ highway a1a", "12 3/4 Highway A1A"],
     ["12 via de la valle", "12 Via De La Valle"],
     ["n89 w16758 appleton ave", "N89W16758 Appleton Avenue"],
   ])("formats %j as %j", (text, expectedStreet) => {

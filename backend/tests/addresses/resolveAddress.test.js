@@ -78,6 +78,41 @@ describe("one record per home", () => {
     },
   );
 
+  test("a home is claimed in every spelling of its ZIP or city", async () => {
+    await createOwner(server, { address: "50 Ash St, Milwaukee, WI 53202" });
+
+    const response = await claimAsAnotherUser("50 Ash Street, Milwaukee, Wisconsin");
+
+    expect(response.body.code).toBe("address_claimed");
+  });
+
+  test("the same street address in another ZIP of the postal city is another home", async () => {
+    await createOwner(server, { address: "60 Ash St, Milwaukee, WI 53202" });
+
+    const response = await claimAsAnotherUser("60 Ash St, Wauwatosa, WI 53213");
+
+    expect(response.status).toBe(200);
+  });
+
+  test("the home in the other ZIP stays claimed after the first one is erased", async () => {
+    const { home } = await createOwner(server, { address: "70 Ash St 53202" });
+    await createOwner(server, { address: "70 Ash St 53213" });
+    await server.database.query("DELETE FROM homes WHERE id = $1", [home.id]);
+
+    const response = await claimAsAnotherUser("70 Ash Street, Wauwatosa, WI 53213");
+
+    expect(response.body.code).toBe("address_claimed");
+  });
+
+  test("a public record is one home whichever ZIP of its city is typed", async () => {
+    await addPublicRecord(server.database, { address: "80 Ash St" });
+    await createOwner(server, { address: "80 Ash St 97214" });
+
+    const response = await claimAsAnotherUser("80 Ash St 97215");
+
+    expect(response.body.code).toBe("address_claimed");
+  });
+
   test("a claimed home inside a range does not claim the range", async () => {
     await addRecord("7-13 Grant St");
     await addRecord("9 Grant St");

@@ -1,12 +1,18 @@
+import { formatFractions } from "./cleanAddressText.js";
+import { findDirectionCode } from "./directions.js";
 import { findStreetType } from "./streetTypes.js";
-import { findDirectionCode } from "./streetWords.js";
+
+/** "US", "CR", "US-1" and "A1A". */
+const ROUTE_CODE = /^(?:US|CR|SR|FM)$|^[A-Z]+-?\d/;
+/** The letters that are capitals in "Winston-Salem", "McKinley" and "O'Brien". */
+const INITIAL_LETTER = /(?<=^|-|^mc|^[od]')\p{L}/gu;
 
 const ORDINAL_SUFFIXES = { one: "st", two: "nd", few: "rd", other: "th" };
 const ordinalRules = new Intl.PluralRules("en-US", { type: "ordinal" });
 
 function capitalizeWord(word) {
-  if (findDirectionCode(word) === word || /^US(-|$)/.test(word)) return word;
-  return word.toLowerCase().replace(/(?<=^|-|^mc|^[od]')\p{L}/gu, (letter) => letter.toUpperCase());
+  if (findDirectionCode(word) === word || ROUTE_CODE.test(word)) return word;
+  return word.toLowerCase().replace(INITIAL_LETTER, (letter) => letter.toUpperCase());
 }
 
 /** "FOND", "DU", "LAC" gives "Fond Du Lac". */
@@ -17,11 +23,9 @@ export function formatWords(words) {
 function formatStreetName({ nameWords, streetType }) {
   const [name] = nameWords;
   const isBareNumber = nameWords.length === 1 && /^\d+$/.test(name);
-  if (!isBareNumber || !streetType) return formatWords(nameWords);
+  if (!isBareNumber || !streetType) return formatFractions(formatWords(nameWords));
   return name + ORDINAL_SUFFIXES[ordinalRules.select(Number(name))];
 }
-
-const formatHalves = (text) => text.replace(/\.5(?!\w)/g, " 1/2");
 
 /**
  * @param {import("./parseAddress.js").ParsedAddress} address
@@ -29,7 +33,7 @@ const formatHalves = (text) => text.replace(/\.5(?!\w)/g, " 1/2");
  */
 export function formatStreet(address) {
   const street = [
-    formatHalves(address.houseNumber),
+    formatFractions(address.houseNumber),
     capitalizeWord(address.predirectionWord),
     formatStreetName(address),
     findStreetType(address.streetType)?.name,
@@ -37,7 +41,7 @@ export function formatStreet(address) {
   ]
     .filter(Boolean)
     .join(" ");
-  return address.unit ? `${street}, Unit ${formatHalves(address.unit)}` : street;
+  return address.unit ? `${street}, Unit ${formatFractions(address.unit)}` : street;
 }
 
 /** @returns {string} Such as "Portland, OR 97214"; `zip` is optional. */

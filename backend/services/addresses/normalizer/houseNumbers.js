@@ -1,25 +1,27 @@
-const SINGLE_NUMBER = String.raw`\d{1,6}(?:\.5)?[A-Z]{0,2}`;
-const HOUSE_NUMBER = new RegExp(`^${SINGLE_NUMBER}(?:-(?:${SINGLE_NUMBER}|[A-Z])){0,4}$`);
+import { DIGITS_BY_CARDINAL, LEADING_ZEROS, NUMERIC_ORDINAL } from "./numberWords.js";
 
+/** "418", "80.5" or "53R". */
+const SINGLE_NUMBER = String.raw`\d{1,6}(?:\.[27]?5)?[A-Z]{0,2}`;
+/** One number, or up to five joined by hyphens: "168-170", "12-14-A". */
+const HOUSE_NUMBER = new RegExp(`^${SINGLE_NUMBER}(?:-(?:${SINGLE_NUMBER}|[A-Z])){0,4}$`);
 /** Wisconsin's grid numbers, such as "N89W16758". */
 const GRID_NUMBER = /^[NSEW]\d{1,5}(?:[NSEW]\d{1,5})?$/;
-const ORDINAL = /^\d+(ST|ND|RD|TH)$/;
-const NUMBER_WORDS = "ONE TWO THREE FOUR FIVE SIX SEVEN EIGHT NINE TEN".split(" ");
+
+/** Assessors write "2937--A" for the pair 2937 and 2937A. */
+const NUMBER_WITH_TWIN = /^(\d+)--([A-Z])$/;
+/** "12-A", which is "12A". */
+const HYPHENATED_SUFFIX = /^(\d+)-([A-Z])\b/;
+/** "1234-36", which is "1234-1236". */
+const ABBREVIATED_RANGE = /^(\d+)(\d\d)-(\d\d)$/;
 
 /** A wider span is a campus or a typing error; only its ends are indexed. */
 const MAX_RANGE_SPAN = 30;
 
 function normalizeHouseNumber(word) {
-  if (NUMBER_WORDS.includes(word)) {
-    return String(NUMBER_WORDS.indexOf(word) + 1);
-  }
-  return (
-    word
-      .replace(/^0+(?=\d)/, "")
-      // Assessors write "2937--A" for the pair 2937 and 2937A.
-      .replace(/^(\d+)--([A-Z])$/, "$1-$1$2")
-      .replace(/^(\d+)-([A-Z])\b/, "$1$2")
-  );
+  return (DIGITS_BY_CARDINAL.get(word) ?? word)
+    .replace(LEADING_ZEROS, "")
+    .replace(NUMBER_WITH_TWIN, "$1-$1$2")
+    .replace(HYPHENATED_SUFFIX, "$1$2");
 }
 
 /**
@@ -28,15 +30,12 @@ function normalizeHouseNumber(word) {
  */
 export function extractHouseNumber(words) {
   const [firstWord = "", secondWord = ""] = words;
-  if (/^[NSEW]\d/.test(secondWord) && GRID_NUMBER.test(firstWord + secondWord)) {
-    return {
-      houseNumber: firstWord + secondWord,
-      remainingWords: words.slice(2),
-    };
+  if (GRID_NUMBER.test(secondWord) && GRID_NUMBER.test(firstWord + secondWord)) {
+    return { houseNumber: firstWord + secondWord, remainingWords: words.slice(2) };
   }
   const houseNumber = normalizeHouseNumber(firstWord);
   const isValid = HOUSE_NUMBER.test(houseNumber) || GRID_NUMBER.test(houseNumber);
-  if (!isValid || ORDINAL.test(houseNumber)) return null;
+  if (!isValid || NUMERIC_ORDINAL.test(houseNumber)) return null;
   return { houseNumber, remainingWords: words.slice(1) };
 }
 
@@ -45,15 +44,11 @@ export function getBaseNumber(houseNumber) {
   return /\d+/.exec(houseNumber)[0];
 }
 
-/** "1234-36" abbreviates "1234-1236". */
-function expandRangeEnd(houseNumber) {
-  return houseNumber.replace(/^(\d+)(\d\d)-(\d\d)$/, "$1$2-$1$3");
-}
-
 /** "8-12" gives "8", "12" and "10". A single number gives no items. */
 export function listRangeNumbers(houseNumber) {
   if (!houseNumber.includes("-")) return [];
-  const numbers = expandRangeEnd(houseNumber)
+  const numbers = houseNumber
+    .replace(ABBREVIATED_RANGE, "$1$2-$1$3")
     .split("-")
     .filter((part) => /^\d/.test(part));
   const first = parseInt(numbers[0], 10);

@@ -1,4 +1,4 @@
-import { cleanAddressText } from "./cleanAddressText.js";
+import { cleanAddressText, removeCommas } from "./cleanAddressText.js";
 import { extractHouseNumber } from "./houseNumbers.js";
 import { parseLocality } from "./parseLocality.js";
 import { findStreetEndIndex, parseStreet } from "./parseStreet.js";
@@ -8,7 +8,12 @@ import { extractUnit, isBareUnit, normalizeUnit } from "./units.js";
 /** PostgreSQL's levenshtein refuses longer text; no real address is near it. */
 const MAX_PART_LENGTH = 255;
 
-const COUNTRY = /(?: ,)* (?:UNITED STATES(?: OF AMERICA)?|USA?)(?: ,)*$/;
+const LEADING_COMMAS = /^(?:, )+/;
+/** A phone that is set to Spanish fills in the country in Spanish. */
+const COUNTRY = /(?: ,)* (?:UNITED STATES(?: OF AMERICA)?|USA?|ESTADOS UNIDOS|EE ?UU)(?: ,)*$/;
+/** ", 97214 PORTLAND": a ZIP before the city, as in European addresses. */
+const ZIP_BEFORE_CITY = / , (\d{5}) ([A-Z]{3}\D*)$/;
+/** The last word, when the house number and another word precede it. The "+4" may be unfinished. */
 const ZIP = /(?<=\S \S+) (\d{5})(?:[ -]?\d{1,4}|-)?(?: ,)*$/;
 
 /**
@@ -28,17 +33,13 @@ const ZIP = /(?<=\S \S+) (\d{5})(?:[ -]?\d{1,4}|-)?(?: ,)*$/;
  * @property {string[]} cityWords The city as written, for display.
  */
 
-function extractZip(text) {
-  const match = ZIP.exec(text);
-  return {
-    zip: match?.[1] ?? "",
-    remainingText: match ? text.slice(0, match.index) : text,
-  };
+function extractZip(textWithCountry) {
+  const text = textWithCountry.replace(COUNTRY, "").replace(ZIP_BEFORE_CITY, " , $2 $1");
+  return { zip: ZIP.exec(text)?.[1] ?? "", remainingText: text.replace(ZIP, "") };
 }
 
-function keepAsStreet(words) {
-  const streetWords = words.filter((word) => word !== ",");
-  return { cityWords: [], state: "", streetWords };
+function parseWithoutLocality(words) {
+  return { cityWords: [], state: "", streetWords: removeCommas(words) };
 }
 
 /** Other words after a street type continue the name, as in "VIA DE LA VALLE". */
@@ -48,8 +49,8 @@ function findBareUnitIndex(streetWords) {
 }
 
 function parseText(text, splitLocality) {
-  const withoutUnit = extractUnit(cleanAddressText(text).replace(/^(, )+/, ""));
-  const { zip, remainingText } = extractZip(withoutUnit.remainingText.replace(COUNTRY, ""));
+  const withoutUnit = extractUnit(cleanAddressText(text).replace(LEADING_COMMAS, ""));
+  const { zip, remainingText } = extractZip(withoutUnit.remainingText);
   const number = extractHouseNumber(remainingText.split(" "));
   if (!number) return null;
 
@@ -87,7 +88,7 @@ export function parseAddress(text) {
  * @returns {ParsedAddress | null}
  */
 export function parseStreetLine(text) {
-  return parseText(text, keepAsStreet);
+  return parseText(text, parseWithoutLocality);
 }
 
 /**

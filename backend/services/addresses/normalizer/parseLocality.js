@@ -1,81 +1,60 @@
-import { findCityZips, findStateCode, findZip, isCityName } from "../zipTable.js";
+import { findZip } from "../zipTable.js";
+import { findDirectionCode, findDirectionName } from "./directions.js";
+import { extractState } from "./extractState.js";
+import { findKnownCityIndex, isKnownCity } from "./knownCities.js";
 import { findStreetEndIndex, isWholeStreet } from "./parseStreet.js";
 import { findStreetType } from "./streetTypes.js";
-import { findDirectionCode, normalizeCity } from "./streetWords.js";
-import { isBareUnit } from "./units.js";
+import { isBareUnit, isUnitPhrase } from "./units.js";
 
-const MAX_CITY_WORD_COUNT = 4;
-const MAX_STATE_WORD_COUNT = 3;
+/** Before a name these start a place, as in "UPPER ARLINGTON", and are no unit. */
+const PLACE_PREFIXES = ["UPPER", "LOWER"];
 
-const removeCommas = (words) => words.filter((word) => word !== ",");
-const hasStreetType = (words) => words.slice(1).some(findStreetType);
-
-function trimTrailingCommas(words) {
-  return words.slice(0, words.findLastIndex((word) => word !== ",") + 1);
+/** A segment is the words between two commas. */
+function splitSegments(words) {
+  return words
+    .join(" ")
+    .split(",")
+    .map((text) => text.split(" ").filter(Boolean))
+    .filter((segment) => segment.length > 0);
 }
 
-/** Start indexes of the suffixes of `words`, longest first; none spans a comma or is whole. */
-function listSuffixIndexes(words, maxWordCount) {
-  const firstIndex = Math.max(1, words.length - maxWordCount, words.lastIndexOf(",") + 1);
-  return [...words.keys()].slice(firstIndex);
+/** "N LAS VEGAS" gives "NORTH LAS VEGAS" when that is a postal city. */
+function expandCityDirection(segment, state) {
+  const directionName = findDirectionName(segment[0]);
+  if (!directionName || segment.length === 1) return segment;
+  const expandedSegment = segment.with(0, directionName);
+  return isKnownCity(expandedSegment, state) ? expandedSegment : segment;
 }
 
-function isKnownCity(cityWords, state) {
-  const city = normalizeCity(cityWords);
-  return state ? findCityZips(city, state).length > 0 : isCityName(city);
+/** Counts the words that continue the street line: "SE" in "SE WASHINGTON", or all of "TOWER A". */
+function countStreetWords(segment, state) {
+  if (findDirectionCode(segment.join("")) || isUnitPhrase(segment)) return segment.length;
+  if (isKnownCity(segment, state) || PLACE_PREFIXES.includes(segment[0])) return 0;
+  const cityIndex = findKnownCityIndex(segment, state);
+  if (cityIndex && isUnitPhrase(segment.slice(0, cityIndex))) return cityIndex;
+  // "EAST SIDE" is a place, so only a number or a quadrant is certain.
+  const isQuadrant = findDirectionCode(segment[0])?.length === 2;
+  return isQuadrant || /\d/.test(segment[0]) ? 1 : 0;
 }
 
-/** The index at which a postal city starts that ends `words`, or undefined. */
-function findKnownCityIndex(words, state) {
-  return listSuffixIndexes(words, MAX_CITY_WORD_COUNT).find((index) => {
-    const isStreetType = index === words.length - 1 && findStreetType(words[index]);
-    const isStreetName = index === 1 && findDirectionCode(words[0]);
-    return !isStreetType && !isStreetName && isKnownCity(words.slice(index), state);
-  });
-}
-
-/**
- * "CT", "NE" and "WASHINGTON" are also a street type, a direction and a city,
- * so they count as a state only with a city or ZIP of that state beside them.
- */
-function isStateReading(precedingWords, [word], state, zip) {
-  const followsStreet = precedingWords.includes(",") || hasStreetType(precedingWords);
-  const followsCity = findKnownCityIndex(trimTrailingCommas(precedingWords), state) !== undefined;
-  const agreesWithZip = findZip(zip)?.state === state;
-  if (findStreetType(word) || findDirectionCode(word)) {
-    return followsStreet && (followsCity || agreesWithZip);
+function splitWithCommas(words, state) {
+  const [streetWords = [], ...segments] = splitSegments(words);
+  const placeNames = [];
+  for (const [index, typedSegment] of segments.entries()) {
+    const segment = expandCityDirection(typedSegment, state);
+    // "TOWER" is a unit, except as the last segment before Minnesota.
+    const isCity = state && index === segments.length - 1 && isKnownCity(segment, state);
+    const followsCity = placeNames.some((placeName) => isKnownCity(placeName, state));
+    const placeIndex = isCity || followsCity ? 0 : countStreetWords(segment, state);
+    streetWords.push(...segment.slice(0, placeIndex));
+    if (placeIndex < segment.length) placeNames.push(segment.slice(placeIndex));
   }
-  return followsCity || (followsStreet && (agreesWithZip || word === state));
+  // Map apps put a neighborhood or a county beside the city.
+  const knownCity = state && placeNames.findLast((placeName) => isKnownCity(placeName, state));
+  return { streetWords, cityWords: knownCity || placeNames.flat() };
 }
 
-function extractState(words, zip) {
-  for (const index of listSuffixIndexes(words, MAX_STATE_WORD_COUNT)) {
-    const [precedingWords, stateWords] = [words.slice(0, index), words.slice(index)];
-    const state = findStateCode(stateWords.join(" "));
-    if (state && isStateReading(precedingWords, stateWords, state, zip)) {
-      return { state, remainingWords: trimTrailingCommas(precedingWords) };
-    }
-  }
-  return { state: "", remainingWords: words };
-}
-
-/** Skips a direction or unit that was typed after a comma: "PLACE, SE, WASHINGTON". */
-function findCityIndexAfterComma(words, state) {
-  const commaIndex = words.indexOf(",");
-  const knownCityIndex = findKnownCityIndex(words, state);
-  const isStreetPart = (word, index) => {
-    const direction = findDirectionCode(word);
-    const endsSegment = (words[index + 1] ?? ",") === ",";
-    return (
-      word === "," || isBareUnit(word) || direction?.length === 2 || (direction && endsSegment)
-    );
-  };
-  return words.findIndex(
-    (word, index) => index === knownCityIndex || (index > commaIndex && !isStreetPart(word, index)),
-  );
-}
-
-function findCityIndexWithoutComma(words, state) {
+function findCityIndex(words, state) {
   const knownCityIndex = findKnownCityIndex(words, state);
   const isKnownCityAfterStreet =
     knownCityIndex !== undefined &&
@@ -83,17 +62,14 @@ function findCityIndexWithoutComma(words, state) {
       !words.slice(knownCityIndex).some(findStreetType));
   if (isKnownCityAfterStreet) return knownCityIndex;
   const streetEndIndex = findStreetEndIndex(words);
-  return words.findIndex((word, index) => index >= streetEndIndex && !isBareUnit(word));
+  if (isUnitPhrase(words.slice(streetEndIndex))) return words.length;
+  const cityIndex = words.findIndex((word, index) => index >= streetEndIndex && !isBareUnit(word));
+  return cityIndex === -1 ? words.length : cityIndex;
 }
 
-/** Drops a neighborhood or county that map apps put beside the city. */
-function chooseCityWords(localityWords, state) {
-  const segments = localityWords
-    .join(" ")
-    .split(" , ")
-    .map((segment) => segment.split(" "));
-  const knownSegment = state && segments.findLast((segment) => isKnownCity(segment, state));
-  return removeCommas(knownSegment || localityWords);
+function splitWithoutCommas(words, state) {
+  const cityIndex = findCityIndex(words, state);
+  return { streetWords: words.slice(0, cityIndex), cityWords: words.slice(cityIndex) };
 }
 
 /**
@@ -102,15 +78,7 @@ function chooseCityWords(localityWords, state) {
  * @returns {{cityWords: string[], state: string, streetWords: string[]}}
  */
 export function parseLocality(words, zip) {
-  const { state, remainingWords } = extractState(trimTrailingCommas(words), zip);
-  const impliedState = state || findZip(zip)?.state;
-  const cityIndex = remainingWords.includes(",")
-    ? findCityIndexAfterComma(remainingWords, impliedState)
-    : findCityIndexWithoutComma(remainingWords, impliedState);
-  if (cityIndex === -1) return { cityWords: [], state, streetWords: removeCommas(remainingWords) };
-  return {
-    cityWords: chooseCityWords(remainingWords.slice(cityIndex), impliedState),
-    state,
-    streetWords: removeCommas(remainingWords.slice(0, cityIndex)),
-  };
+  const { state, remainingWords } = extractState(words, zip);
+  const splitCity = remainingWords.includes(",") ? splitWithCommas : splitWithoutCommas;
+  return { state, ...splitCity(remainingWords, state || findZip(zip)?.state) };
 }

@@ -1,98 +1,82 @@
+import { NAME_ENDINGS_BY_ABBREVIATION } from "./nameEndings.js";
+import { DIGITS_BY_ORDINAL, LEADING_ZEROS, NUMERIC_ORDINAL } from "./numberWords.js";
 import { findStreetType } from "./streetTypes.js";
 
-const DIRECTION_NAMES = {
-  N: "NORTH",
-  S: "SOUTH",
-  E: "EAST",
-  W: "WEST",
-  NE: "NORTHEAST",
-  NW: "NORTHWEST",
-  SE: "SOUTHEAST",
-  SW: "SOUTHWEST",
-};
-
-const DIRECTION_CODES = new Map(
-  Object.entries(DIRECTION_NAMES).flatMap(([code, name]) => [
-    [code, code],
-    [name, code],
-  ]),
-);
-
-const ORDINALS = `FIRST SECOND THIRD FOURTH FIFTH SIXTH SEVENTH EIGHTH NINTH
-  TENTH ELEVENTH TWELFTH THIRTEENTH FOURTEENTH FIFTEENTH SIXTEENTH SEVENTEENTH
-  EIGHTEENTH NINETEENTH`.split(/\s+/);
-
-const TENS = "TWENTY THIRTY FORTY FIFTY SIXTY SEVENTY EIGHTY NINETY".split(" ");
-
-/** Pairs such as ["FIFTH", "5"], ["TWENTIETH", "20"], ["TWENTYFIRST", "21"]. */
-const ORDINAL_NUMBERS = [
-  ...ORDINALS.map((ordinal, index) => [ordinal, index + 1]),
-  ...TENS.flatMap((tensWord, tensIndex) => {
-    const tens = (tensIndex + 2) * 10;
-    return [
-      [tensWord.replace(/Y$/, "IETH"), tens],
-      ...ORDINALS.slice(0, 9).map((ordinal, index) => [tensWord + ordinal, tens + index + 1]),
-    ];
-  }),
-].map(([word, number]) => [word, String(number)]);
-
-const PLACE_ABBREVIATIONS = new Map([
+/** The normalized form of a word in a street's or a city's name. */
+const PLACE_WORDS = new Map([
+  ...NAME_ENDINGS_BY_ABBREVIATION,
   ["SAINT", "ST"],
   ["SAINTE", "STE"],
   ["MOUNT", "MT"],
   ["FORT", "FT"],
-  ["HEIGHTS", "HTS"],
-  ["POINT", "PT"],
+  ["CENTRE", "CENTER"],
 ]);
 
-const NAME_WORDS = new Map([
-  ...PLACE_ABBREVIATIONS,
+const STREET_NAME_WORDS = new Map([
+  ...PLACE_WORDS,
+  ["STREET", "ST"],
+  ["DRIVE", "DR"],
   ["DOCTOR", "DR"],
   ["JUNIOR", "JR"],
   ["MONSIGNOR", "MSGR"],
   ["CORPORAL", "CPL"],
-  ["CENTRE", "CENTER"],
   ["MLK", "MARTINLUTHERKING"],
 ]);
 
+/** Inside a name these are rarely a street type: "ST PAUL", "DR KING", "LA SALLE", "CR 12". */
+const AMBIGUOUS_TYPE_WORDS = ["ST", "DR", "LA", "CR"];
+
 /** Replacements of a whole street name, applied after its words are joined. */
-const WHOLE_NAMES = new Map([
-  ...ORDINAL_NUMBERS,
+const WHOLE_STREET_NAMES = new Map([
+  ...DIGITS_BY_ORDINAL,
   ["MASS", "MASSACHUSETTS"],
   ["CONN", "CONNECTICUT"],
   ["COMM", "COMMONWEALTH"],
   ["EYE", "I"],
 ]);
 
-const KING_NAME_PATTERN = /^(DR)?MARTINL(UTHER)?KING(JR)?$/;
+/** Names with many spellings, as joined words. A route's pattern stops before its number. */
+const STREET_NAME_PATTERNS = [
+  [/^(?:DR)?MARTINL(?:UTHER)?KING(?:JR)?$/, "MARTINLUTHERKINGJR"],
+  [/^(?:CR(?=\d)|(?:COUNTY|CO|CTY)(?:ROAD|ROUTE|HIGHWAY))/, "COUNTYROAD"],
+  [/^(?:SR|STATE(?:ROAD|ROUTE|HIGHWAY))(?=\d)/, "STATEROUTE"],
+  [/^US(?:ROUTE)?(?=\d)/, "USHIGHWAY"],
+];
 
-/** @returns {string | undefined} "N" for "N" or "NORTH", and so on. */
-export function findDirectionCode(word) {
-  return DIRECTION_CODES.get(word);
-}
+const WHOLE_CITY_NAMES = new Map([
+  ["NYC", "NEWYORK"],
+  ["NEWYORKCITY", "NEWYORK"],
+]);
 
-/** Removes accents and punctuation from an uppercase word. */
+/** The period of a fraction stays, since "1.5" and "15" are different streets. */
+const ACCENT_OR_PUNCTUATION = /[^\p{L}\p{N}.]/gu;
+
 function stripMarks(word) {
-  return word.normalize("NFD").replace(/[^\p{L}\p{N}]/gu, "");
+  return word.normalize("NFD").replace(ACCENT_OR_PUNCTUATION, "");
 }
 
 function normalizeNameWord(word) {
-  const plainWord = stripMarks(word).replace(/^(\d+)(ST|ND|RD|TH)$/, "$1");
-  return NAME_WORDS.get(plainWord) ?? findStreetType(plainWord)?.code ?? plainWord;
+  const plainWord = stripMarks(word).replace(NUMERIC_ORDINAL, "$1").replace(LEADING_ZEROS, "");
+  const streetType = AMBIGUOUS_TYPE_WORDS.includes(plainWord) ? null : findStreetType(plainWord);
+  const fullWord = streetType?.name.toUpperCase() ?? plainWord;
+  return STREET_NAME_WORDS.get(fullWord) ?? fullWord;
 }
 
 /** Words are joined without spaces, so "MC KINLEY" equals "MCKINLEY". */
 export function normalizeStreetName(words) {
-  const name = words.map(normalizeNameWord).join("");
-  if (KING_NAME_PATTERN.test(name)) return "MARTINLUTHERKINGJR";
-  return WHOLE_NAMES.get(name) ?? name;
+  const name = STREET_NAME_PATTERNS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    words.map(normalizeNameWord).join(""),
+  );
+  return WHOLE_STREET_NAMES.get(name) ?? name;
 }
 
 export function normalizeCity(words) {
-  return words
+  const city = words
     .map(stripMarks)
-    .map((word) => PLACE_ABBREVIATIONS.get(word) ?? word)
+    .map((word) => PLACE_WORDS.get(word) ?? word)
     .join("");
+  return WHOLE_CITY_NAMES.get(city) ?? city;
 }
 
 /**
@@ -100,12 +84,7 @@ export function normalizeCity(words) {
  * and "15", "MOU" gives "MT". A plain prefix search cannot find these.
  */
 export function listNameCompletions(prefix) {
-  return [...NAME_WORDS, ...WHOLE_NAMES]
+  return [...STREET_NAME_WORDS, ...WHOLE_STREET_NAMES]
     .filter(([word]) => word.startsWith(prefix))
     .map(([, normalizedWord]) => normalizedWord);
-}
-
-/** The code of the first direction that starts with `prefix`: "N" for "NOR". */
-export function findDirectionByPrefix(prefix) {
-  return [...DIRECTION_CODES].find(([word]) => word.startsWith(prefix))?.[1];
 }
