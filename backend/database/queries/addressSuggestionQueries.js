@@ -31,10 +31,7 @@ export function listAddressesByPrefix(database, typed, limit) {
        AND $9 IN ('', state) AND (zip IS NULL OR $10 IN ('', zip))
      ORDER BY street_name, unit, house_number
      LIMIT $11`,
-    [
-      ...listTypedValues(typed),
-      limit,
-    ],
+    [...listTypedValues(typed), limit],
   );
 }
 
@@ -63,11 +60,6 @@ export function listSimilarAddresses(database, typed, { otherNames, maxDistance 
          + (postdirection <> $7)::integer + (zip IS DISTINCT FROM $10)::integer,
        street
      LIMIT $13`,
-    [
-      ...listTypedValues(typed),
-      otherNames,
-      maxDistance,
-      limit,
-    ],
+    [...listTypedValues(typed), otherNames, maxDistance, limit],
   );
 }

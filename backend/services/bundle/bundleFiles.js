@@ -36,9 +36,10 @@ export async function* generateBundleFiles(dependencies, { record, photosById })
 
   const writtenDigests = new Set();
   for (const photo of photosById.values()) {
+    if (writtenDigests.has(photo.sha256)) continue;
     const content = await readIntactPhoto(dependencies, photo);
     // The bundle check reports an entry as altered when its damaged photo is left out here.
-    if (!content || writtenDigests.has(photo.sha256)) continue;
+    if (!content) continue;
     writtenDigests.add(photo.sha256);
     yield { name: getPhotoFile(photo.sha256), content };
   }

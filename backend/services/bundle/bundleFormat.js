@@ -16,12 +16,12 @@ export function getPhotoFile(sha256) {
 }
 
 const isObject = (value) => typeof value === "object" && value !== null;
-const matches = (value, pattern) => typeof value === "string" && pattern.test(value);
+const isMatch = (value, pattern) => typeof value === "string" && pattern.test(value);
 const isArrayOf = (value, isItem) => Array.isArray(value) && value.every(isItem);
 const isMapOf = (value, isItem) => isObject(value) && Object.values(value).every(isItem);
 
 function isEvent(event) {
-  return matches(event?.kind, EVENT_KIND_PATTERN) && matches(event.subjectId, UUID_PATTERN);
+  return isMatch(event?.kind, EVENT_KIND_PATTERN) && isMatch(event.subjectId, UUID_PATTERN);
 }
 
 function isAnchor(anchor) {
@@ -29,13 +29,13 @@ function isAnchor(anchor) {
     typeof anchor?.checkpointFile === "string" &&
     Number.isInteger(anchor.eventCount) &&
     typeof anchor.isTestLedger === "boolean" &&
-    isArrayOf(anchor.inclusionPath, (node) => matches(node, HASH_PATTERN))
+    isArrayOf(anchor.inclusionPath, (node) => isMatch(node, HASH_PATTERN))
   );
 }
 
 /** A part has either fields or a hash, and a summary cannot be withheld. */
 function isParts(parts) {
-  const isPart = (part) => isObject(part) && isObject(part.fields) !== "hash" in part;
+  const isPart = (part) => isObject(part) && isObject(part.fields) !== Object.hasOwn(part, "hash");
   const digests = parts?.photos?.fields?.digests ?? [];
   return isMapOf(parts, isPart) && isObject(parts.summary?.fields) && Array.isArray(digests);
 }
@@ -55,9 +55,9 @@ export function parseRecordFile(bytes) {
 export function parseCheckpointFile(fileName, bytes) {
   return parseJsonFile(fileName, bytes, {
     schema: (schema) => schema === "checkpoint/1",
-    date: (date) => matches(date, DATE_PATTERN),
+    date: (date) => isMatch(date, DATE_PATTERN),
     treeSize: Number.isSafeInteger,
-    merkleRoot: (root) => matches(root, HASH_PATTERN),
+    merkleRoot: (root) => isMatch(root, HASH_PATTERN),
   });
 }
 
@@ -69,8 +69,9 @@ function parseJsonFile(fileName, bytes, validatorsByField) {
     throw new InvalidBundleError(`${fileName} is not JSON`, { cause });
   }
   for (const [field, isValid] of Object.entries(validatorsByField)) {
-    if (!isValid(document?.[field]))
+    if (!isValid(document?.[field])) {
       throw new InvalidBundleError(`${fileName} has an invalid ${field} field`);
+    }
   }
   return document;
 }

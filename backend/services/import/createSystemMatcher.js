@@ -1,3 +1,4 @@
+import { memoize } from "../../memoize.js";
 import { normalizeName } from "./normalizeName.js";
 
 const NAMES_BY_KIND = {
@@ -9,17 +10,22 @@ const NAMES_BY_KIND = {
 };
 
 /**
- * Matches a name to a system by its label, or by its kind when the home has only one of that kind.
+ * Matches a name to a system by its label, or else by its kind. A name that fits two systems
+ * matches neither.
  *
  * @returns {(name: string) => string | null} Gives the system's id.
  */
 export function createSystemMatcher(systems) {
-  const activeSystems = systems.filter((system) => !system.isArchived);
-  const kindPairs = Object.entries(NAMES_BY_KIND).flatMap(([kind, names]) => {
-    const systemsOfKind = activeSystems.filter((system) => system.kind === kind);
-    return systemsOfKind.length === 1 ? names.map((name) => [name, systemsOfKind[0].id]) : [];
+  const activeSystems = systems
+    .filter((system) => !system.isArchived)
+    .map(({ id, kind, label }) => ({ id, kind, name: normalizeName(label) }));
+
+  return memoize((text) => {
+    const name = normalizeName(text);
+    if (name === "") return null;
+    const labelMatches = activeSystems.filter((system) => system.name === name);
+    const kindMatches = activeSystems.filter(({ kind }) => NAMES_BY_KIND[kind]?.includes(name));
+    const matches = labelMatches.length > 0 ? labelMatches : kindMatches;
+    return matches.length === 1 ? matches[0].id : null;
   });
-  const labelPairs = activeSystems.map((system) => [normalizeName(system.label), system.id]);
-  const idByName = new Map([...kindPairs, ...labelPairs].filter(([name]) => name !== ""));
-  return (name) => idByName.get(normalizeName(name)) ?? null;
 }

@@ -2,16 +2,30 @@ import { isCalendarDate } from "@homestamp/domain/dates";
 
 export const DATE_ORDERS = ["month_first", "day_first", "year_first"];
 
-const MAX_CELL_LENGTH = 60;
+const MAX_CELL_LENGTH = 80;
 const CENTURY_PIVOT = 50;
 const MONTH_NAMES =
   "january february march april may june july august september october november december".split(
     " ",
   );
+// The patterns apply to lower-case text.
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? +/;
+const MERIDIEM_SOURCE = String.raw` ?[ap]\.?m\.?`;
+// "14:03:22.5", "2:00pm" or "2 pm".
+const CLOCK_SOURCE = String.raw`\d\d?(:\d\d(:\d\d([.,]\d+)?)?(${MERIDIEM_SOURCE})?|${MERIDIEM_SOURCE})`;
+// "z", "est", "-08:00" or "gmt-0700 (pacific daylight time)".
+const ZONE_SOURCE = String.raw` ?(z|utc|[a-z]{1,3}t)?([+-]\d\d?(:?\d\d)?)?( ?\([^)]+\))?`;
 // The day is kept as written, whatever the time and zone after it.
-const TIME_PATTERN =
-  /(t|,? +(at )?)\d\d?:\d\d(:\d\d([.,]\d+)?)? ?([ap]\.?m\.?)? ?(z|utc|gmt)?([+-]\d\d(:?\d\d)?)?$/;
+const TIME_PATTERN = new RegExp(`(t|,? +(at )?)${CLOCK_SOURCE}${ZONE_SOURCE}$`);
+// The "th of" in "25th of march".
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(st|nd|rd|th)\b( of)?/;
+// "20180325".
+const COMPACT_DATE_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
+const DATE_CHARACTERS_PATTERN = /^[a-z\d ,./'’–-]+$/;
+const PART_PATTERN = /[a-z]+|\d+/g;
+const YEAR_PATTERN = /^(\d\d|\d{4})$/;
+
+// The indexes of the year, the month and the day.
 const PART_INDEXES_BY_ORDER = {
   month_first: [2, 0, 1],
   day_first: [2, 1, 0],
@@ -50,9 +64,9 @@ function splitParts(cell) {
     .replace(/^'/, "")
     .replace(WEEKDAY_PATTERN, "")
     .replace(TIME_PATTERN, "")
-    .replace(/(?<=\d)(st|nd|rd|th)\b( of)?/, "")
-    .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, "$1-$2-$3");
-  return /^[a-z\d ,./'’–-]+$/.test(text) ? (text.match(/[a-z]+|\d+/g) ?? []) : [];
+    .replace(ORDINAL_SUFFIX_PATTERN, "")
+    .replace(COMPACT_DATE_PATTERN, "$1-$2-$3");
+  return DATE_CHARACTERS_PATTERN.test(text) ? (text.match(PART_PATTERN) ?? []) : [];
 }
 
 function findFixedOrder([first = "", second = ""]) {
@@ -62,10 +76,11 @@ function findFixedOrder([first = "", second = ""]) {
 }
 
 function createDate(year, month, day) {
-  if (!/^(\d\d){1,2}$/.test(year)) return null;
+  if (!YEAR_PATTERN.test(year)) return null;
   const century = Number(year) < CENTURY_PIVOT ? "20" : "19";
   const monthNumber =
     month.length >= 3 ? String(MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 1) : month;
-  const date = `${year.length === 2 ? century + year : year}-${monthNumber.padStart(2, "0")}-${day.padStart(2, "0")}`;
+  const fullYear = year.length === 2 ? century + year : year;
+  const date = `${fullYear}-${monthNumber.padStart(2, "0")}-${day.padStart(2, "0")}`;
   return isCalendarDate(date) ? date : null;
 }

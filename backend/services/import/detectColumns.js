@@ -1,15 +1,17 @@
 import { parseCents } from "@homestamp/domain/money";
 import { isDateCell } from "./dateCells.js";
-import { FIELDS, rankHeader } from "./headerNames.js";
+import { FIELDS, isMisleadingHeader, rankHeader } from "./headerNames.js";
 
 const SAMPLE_ROW_COUNT = 50;
 const SAMPLE_CELL_LENGTH = 100;
+const DOLLAR_SIGN_OR_CENTS_PATTERN = /\$|[.,]\d\d$/;
+const WORD_PATTERN = /\p{L}{3}/u;
 
 // Used for a field that no header names, when exactly one unassigned column has such values.
 const VALUE_TESTS = {
   date: isDateCell,
-  cost: (cell) => /\$|[.,]\d\d$/.test(cell) && parseCents(cell) !== null,
-  description: (cell) => /\p{L}{3}/u.test(cell) && !isDateCell(cell),
+  cost: (cell) => DOLLAR_SIGN_OR_CENTS_PATTERN.test(cell) && parseCents(cell) !== null,
+  description: (cell) => WORD_PATTERN.test(cell) && !isDateCell(cell),
 };
 
 /**
@@ -23,11 +25,11 @@ const VALUE_TESTS = {
 export function detectColumns({ headers, rows }, chosenColumns) {
   const columns = { ...chosenColumns };
   const ambiguousFields = [];
-  const listUnassigned = () =>
+  const listUnassignedIndexes = () =>
     [...headers.keys()].filter((index) => !Object.values(columns).includes(index));
 
   for (const field of FIELDS.filter((name) => !(name in columns))) {
-    const indexes = findBestNamed(listUnassigned(), headers, field);
+    const indexes = listBestNamedIndexes(listUnassignedIndexes(), headers, field);
     if (indexes.length > 0) columns[field] = indexes.length === 1 ? indexes[0] : null;
     if (indexes.length > 1) ambiguousFields.push(field);
   }
@@ -36,7 +38,10 @@ export function detectColumns({ headers, rows }, chosenColumns) {
   for (const [field, isValue] of Object.entries(VALUE_TESTS)) {
     if (field in columns) continue;
     if (field === "description" && Number.isInteger(columns.notes)) continue;
-    const indexes = listUnassigned().filter((index) => hasMostly(sampleRows, index, isValue));
+    const indexes = listUnassignedIndexes().filter(
+      (index) =>
+        !isMisleadingHeader(headers[index], field) && hasMostlyValues(sampleRows, index, isValue),
+    );
     if (indexes.length === 1) columns[field] = indexes[0];
     if (indexes.length > 1) ambiguousFields.push(field);
   }
@@ -47,7 +52,7 @@ export function detectColumns({ headers, rows }, chosenColumns) {
   };
 }
 
-function findBestNamed(indexes, headers, field) {
+function listBestNamedIndexes(indexes, headers, field) {
   const ranks = indexes.map((index) => rankHeader(headers[index], field));
   const bestRank = Math.min(...ranks);
   return bestRank === Infinity
@@ -55,7 +60,7 @@ function findBestNamed(indexes, headers, field) {
     : indexes.filter((_index, position) => ranks[position] === bestRank);
 }
 
-function hasMostly(rows, index, isValue) {
+function hasMostlyValues(rows, index, isValue) {
   const cells = rows.map((row) => row.cells[index]?.slice(0, SAMPLE_CELL_LENGTH)).filter(Boolean);
   return cells.filter(isValue).length > cells.length / 2;
 }

@@ -2,6 +2,7 @@ import { isDateCell } from "./dateCells.js";
 import { countNamedFields } from "./headerNames.js";
 
 const MAX_COLUMN_COUNT = 200;
+// An amount or a date, which no header starts like.
 const VALUE_START_PATTERN = /^[$\d]/;
 
 /**
@@ -21,7 +22,7 @@ export function findHeader(allRecords) {
   }
 
   const datedIndex = records.findIndex(
-    (cells) => countFilled(cells) >= 2 && cells.some(isDateCell),
+    (cells) => countFilledCells(cells) >= 2 && cells.some(isDateCell),
   );
   if (datedIndex < 0) return { headers: [], firstDataIndex: 0, score: 0 };
 
@@ -32,12 +33,12 @@ export function findHeader(allRecords) {
   }
   return {
     headers: records[datedIndex].map(() => ""),
-    firstDataIndex: records.findIndex((cells) => countFilled(cells) >= 2),
+    firstDataIndex: records.findIndex((cells) => countFilledCells(cells) >= 2),
     score: 1,
   };
 }
 
-function countFilled(cells) {
+function countFilledCells(cells) {
   return cells.filter(Boolean).length;
 }
 
@@ -45,5 +46,5 @@ function countFilled(cells) {
 function isHeaderLike(cells) {
   const valueCount = cells.filter((cell) => VALUE_START_PATTERN.test(cell)).length;
   const hasMostlyNames = valueCount === 0 || valueCount < countNamedFields(cells) - 1;
-  return countFilled(cells) >= 2 && hasMostlyNames && !cells.some(isDateCell);
+  return countFilledCells(cells) >= 2 && hasMostlyNames && !cells.some(isDateCell);
 }

@@ -13,6 +13,7 @@ import {
 import { parseRow } from "./parseRow.js";
 import { readTable } from "./readTable.js";
 
+// "Total", "Subtotal:", "Grand total cost" or "Sum".
 const TOTAL_LABEL_PATTERN = /^((grand|sub) ?)?(totals?|sum)( cost| spent)?:?$/i;
 
 /**

@@ -1,7 +1,10 @@
 import { LIMITS } from "@homestamp/domain/limits";
 import { unescapeFormula } from "../formulaEscaping.js";
 
+// "180", or text that ends like "61.20".
 const AMOUNT_END_PATTERN = /^\$?\d+$|\d[.,]\d\d$/;
+// "1,284.50" or "$1,284", which an unquoted cell splits at the comma.
+const GROUPED_AMOUNT_PATTERN = /^(\$?\d{1,3},\d{3}\.\d\d|\$\d{1,3},\d{3})$/;
 
 /**
  * Converts one row. Each problem names a field, or null when the row as a whole is at fault.
@@ -34,6 +37,9 @@ export function parseRow(
   if (cells.length <= columns.cost && AMOUNT_END_PATTERN.test(cells.at(-1))) {
     return { values, problems: [{ field: null, code: "missing_cells" }] };
   }
+  if (isCostSplit(cells, columns)) {
+    return { values, problems: [{ field: "cost", code: "extra_cells" }] };
+  }
   const codeByField = {
     date: findDateProblem(getText("date"), dates, date, today),
     description: values.description.length > LIMITS.textLength && "description_too_long",
@@ -46,10 +52,21 @@ export function parseRow(
   return { values, problems };
 }
 
+/** With the row's last cell left out, a split amount has the right cell count and ends in a text column. */
+function isCostSplit(cells, columns) {
+  if (columns.cost === null) return false;
+  const nextIndex = columns.cost + 1;
+  const isNextImported = Object.values(columns).includes(nextIndex);
+  return (
+    isNextImported && GROUPED_AMOUNT_PATTERN.test(`${cells[columns.cost]},${cells[nextIndex]}`)
+  );
+}
+
 function findDateProblem(cell, dates, date, today) {
   if (cell.trim() === "") return "missing_date";
-  if (date === null)
+  if (date === null) {
     return Object.values(dates).some(Boolean) ? "other_date_order" : "invalid_date";
+  }
   if (date > today) return "future_date";
   return date < LIMITS.earliestEntryDate ? "date_too_early" : null;
 }

@@ -10,6 +10,9 @@ const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 40;
 // Leaves room for a title and an empty row after every entry.
 const MAX_RECORD_COUNT = LIMITS.importRows * 2 + SAMPLE_ROW_COUNT;
+// Old Mac files end lines with CR, and a file converted twice with CR CR LF.
+const CARRIAGE_RETURN_PATTERN = /\r+\n?/g;
+const BLANK_OR_SEPARATOR_PATTERN = /[\s,;|]/;
 
 const PARSER_OPTIONS = {
   record_delimiter: "\n",
@@ -43,15 +46,17 @@ export function readTable(file) {
 
 function decodeText(file) {
   if (file.length > LIMITS.importBytes) throw new ApiError(importErrors.fileTooLarge);
-  // UTF-16 text is valid UTF-8 as long as it is ASCII, but it contains NUL bytes.
+  // PostgreSQL stores no NUL, which UTF-16 text and workbooks contain.
   if (!isUtf8(file) || file.includes(0)) throw new ApiError(importErrors.notUtf8);
-  return removeTrailingEmptyRows(new TextDecoder().decode(file).replace(/\r+\n?/g, "\n"));
+  return removeTrailingEmptyRows(
+    new TextDecoder().decode(file).replace(CARRIAGE_RETURN_PATTERN, "\n"),
+  );
 }
 
 // A spreadsheet also saves the formatted but empty rows below its data, sometimes a million of them.
 function removeTrailingEmptyRows(text) {
   let lastIndex = text.length - 1;
-  while (lastIndex >= 0 && /[\s,;|]/.test(text[lastIndex])) lastIndex -= 1;
+  while (lastIndex >= 0 && BLANK_OR_SEPARATOR_PATTERN.test(text[lastIndex])) lastIndex -= 1;
   const lineEnd = text.indexOf("\n", lastIndex);
   return lineEnd < 0 ? text : text.slice(0, lineEnd);
 }
@@ -70,7 +75,7 @@ function parseRecords(text, delimiter) {
   try {
     return parse(text, { ...PARSER_OPTIONS, delimiter, to: MAX_RECORD_COUNT + 1 });
   } catch (error) {
-    if (!/QUOTE/.test(error.code)) throw error;
+    if (!error.code?.includes("QUOTE")) throw error;
     const row = error.records + 1;
     throw new ApiError(importErrors.unclosedQuote, {
       message: `Row ${row}, column ${error.index + 1}: a quotation mark is missing or misplaced`,

@@ -16,7 +16,7 @@ function parsePublishedAddress(text, state) {
 
 /** Restores the leading zeros that spreadsheets drop, and ignores the "+4". */
 function readZip(text, state) {
-  const digits = text.split(/[-. ]/)[0];
+  const [digits] = text.split(/\D/);
   const zip = digits.padStart(digits.length > 5 ? 9 : 5, "0").slice(0, 5);
   return findZip(zip)?.state === state ? zip : null;
 }
@@ -51,23 +51,25 @@ function listRangeAliases(address) {
  * @returns {{rows: object[], skipReason?: string}} `rows` is empty when there is a reason.
  */
 export function createAddressRows(cells, mapping) {
-  const skip = (skipReason) => ({ rows: [], skipReason });
+  const createSkipResult = (skipReason) => ({ rows: [], skipReason });
   const { state } = mapping;
-  if (!cells.address) return skip("the address is empty or its join has no match");
+  if (!cells.address) return createSkipResult("the address is empty or its join has no match");
   const parsed = parsePublishedAddress(cells.address, state);
-  if (!parsed?.streetName) return skip(`"${cells.address}" lacks a house number or a street`);
+  if (!parsed?.streetName) {
+    return createSkipResult(`"${cells.address}" lacks a house number or a street`);
+  }
 
   const unitWords = splitWords(cells.unit ?? "").filter((word) => !isUnitDesignator(word));
   const unit = normalizeUnit(unitWords) || parsed.unit;
   if (!unit && splitWords(cells.address).some(isUnitDesignator)) {
-    return skip(`the unit of "${cells.address}" is unreadable`);
+    return createSkipResult(`the unit of "${cells.address}" is unreadable`);
   }
 
   const cityWords = splitWords(cells.city || mapping.city);
   const city = normalizeCity(cityWords);
   const zip = readZip(cells.zip || parsed.zip, state);
   if (!zip && findCityZips(city, state).length === 0) {
-    return skip(`"${cells.address}" has neither a ZIP nor a postal city of ${state}`);
+    return createSkipResult(`"${cells.address}" has neither a ZIP nor a postal city of ${state}`);
   }
 
   const written = { ...parsed, unit, city, state, zip, cityName: formatWords(cityWords) };

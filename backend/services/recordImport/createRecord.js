@@ -18,11 +18,13 @@ function readCells(values, fields) {
 /** A join that gives one address two ZIPs, as on a corner lot, leaves its ZIP unknown. */
 function mergeAddressRows(rows) {
   const rowsByKey = new Map();
-  for (const row of rows.toSorted((a, b) => a.isAlias - b.isAlias)) {
+  for (const row of rows.toSorted((first, second) => first.isAlias - second.isAlias)) {
     const earlierRow = rowsByKey.get(row.addressKey);
-    if (!earlierRow) rowsByKey.set(row.addressKey, row);
-    else if (earlierRow.zip !== row.zip && findCityZips(row.city, row.state).length > 0)
+    if (!earlierRow) {
+      rowsByKey.set(row.addressKey, row);
+    } else if (earlierRow.zip !== row.zip && findCityZips(row.city, row.state).length > 0) {
       earlierRow.zip = null;
+    }
   }
   return [...rowsByKey.values()];
 }

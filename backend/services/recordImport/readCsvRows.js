@@ -6,6 +6,8 @@ import { OperatorError } from "../../errors/OperatorError.js";
 /** A title or notes may precede the header, in at most this many rows. */
 const MAX_TITLE_ROW_COUNT = 10;
 const MISSING_VALUE = /^(null|n\/?a|none|nan|-)$/i;
+/** Data tools write whole numbers as "101.0", also in codes, units and join keys. */
+const WHOLE_NUMBER_WITH_DECIMALS = /^(\d+)\.0+$/;
 
 const CSV_OPTIONS = {
   bom: true,
@@ -62,8 +64,7 @@ function readCell(text, column, position) {
   if (text.includes("\uFFFD") || text.includes("\0")) {
     throw new OperatorError(`${position}: ${column} is not UTF-8 text; save the file as UTF-8`);
   }
-  // Data tools write whole numbers as "101.0", also in codes, units and join keys.
-  return MISSING_VALUE.test(text) ? "" : text.replace(/^(\d+)\.0+$/, "$1");
+  return MISSING_VALUE.test(text) ? "" : text.replace(WHOLE_NUMBER_WITH_DECIMALS, "$1");
 }
 
 /**

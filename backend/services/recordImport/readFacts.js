@@ -3,10 +3,11 @@ import { OperatorError } from "../../errors/OperatorError.js";
 
 /** "1840", "1,840", "-71.1" and "4.2E+01". A decimal comma is refused, not guessed. */
 const NUMBER = /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[+-]?\d+)?$/i;
+const PUNCTUATION = /[^A-Z0-9]/g;
 
 function findHeatingType(text, heatingTypes = {}) {
-  const simplify = (name) => name.toUpperCase().replace(/[^A-Z0-9]/g, "");
-  const name = Object.keys(heatingTypes).find((key) => simplify(key) === simplify(text));
+  const normalizeCode = (code) => code.toUpperCase().replace(PUNCTUATION, "");
+  const name = Object.keys(heatingTypes).find((key) => normalizeCode(key) === normalizeCode(text));
   return heatingTypes[name];
 }
 

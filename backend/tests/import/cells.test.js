@@ -21,10 +21,28 @@ describe("date cells", () => {
     "2019-03-01T00:00:00.000Z",
     "March 1st, 2019",
     "Friday, March 1, 2019",
+    "March 1, 2019 2:00 PM (EST)",
+    "3/1/2019 2 pm",
+    "Fri Mar 01 2019 00:00:00 GMT-0800 (Pacific Standard Time)",
     "1-MAR-19",
     "1 Mar. 2019",
   ])("reads %s as 2019-03-01", (cell) => {
     expect(readDateCell(cell).month_first).toBe("2019-03-01");
+  });
+
+  test("reads any date in the date styles of US English", () => {
+    const dates = fc.date({
+      min: new Date("1950-01-01"),
+      max: new Date("2049-12-31"),
+      noInvalidDate: true,
+    });
+    const dateStyles = fc.constantFrom("short", "medium", "long", "full");
+    const property = fc.property(dates, dateStyles, (date, dateStyle) => {
+      const cell = date.toLocaleString("en-US", { dateStyle, timeStyle: "long", timeZone: "UTC" });
+      expect(readDateCell(cell).month_first).toBe(date.toISOString().slice(0, 10));
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
   });
 
   test("reads a two-digit year from 50 as the 20th century", () => {
@@ -67,6 +85,10 @@ describe("cost cells", () => {
 
   test("refuses 1,250 in a column that has decimal commas", () => {
     expect(parseCost("1,250", ["61,20"])).toEqual({ problem: "ambiguous_cost" });
+  });
+
+  test("refuses an amount under a header that names another currency", () => {
+    expect(createCostParser("Cost (EUR)", ["20"])("20")).toEqual({ problem: "invalid_cost" });
   });
 
   test("reads any amount in the number format of five locales", () => {

@@ -141,6 +141,15 @@ describe("systems and types", () => {
     expect(result.items[0].systemId).toBe(systems.find(({ kind }) => kind === "hvac").id);
   });
 
+  test("leaves a row unlinked when two systems have its label", async () => {
+    await createSystem(owner, { label: "Freezer" });
+    await createSystem(owner, { label: "Freezer" });
+
+    const result = await importFile(createCsv("date,system", "2018-03-25,Freezer"));
+
+    expect(result).toMatchObject({ items: [{ systemId: null }], unknownSystems: ["Freezer"] });
+  });
+
   test("reports the system and type names that it does not know", async () => {
     const result = await importFile(createCsv("date,system,type", "2018-03-25,Pool,Upgrade"));
 

@@ -61,6 +61,18 @@ describe("file layout", () => {
     expect(rows[0].description).toBe("Faucet\nUnder warranty");
   });
 
+  test("takes the description from a name column beside the notes", () => {
+    const { rows } = parseFile(createCsv("Name,Notes,Date", "Faucet,Under warranty,2018-03-25"));
+
+    expect(rows[0].description).toBe("Faucet\nUnder warranty");
+  });
+
+  test("does not take an estimate for the cost", () => {
+    const { rows } = parseFile(createCsv("Date,Project,Estimate", "2018-03-25,Roof,$900.00"));
+
+    expect(rows[0].costCents).toBeNull();
+  });
+
   test("reports the skipped total row", () => {
     const file = createCsv(HEADER, "2018-03-25,Faucet,5", ",Grand total,5");
 
@@ -85,6 +97,16 @@ describe("refused files", () => {
     ["an unclosed quote", createCsv(text, '2018-03-26,"Roof,5'), "import_unclosed_quote"],
     ["no date column", createCsv("description,cost", "Faucet,5"), "import_columns_required"],
     ["two cost columns", createCsv("date,cost,cost", "2018-03-25,5,6"), "import_columns_required"],
+    [
+      "a cost beside a total",
+      createCsv("date,quantity,cost,total", "2018-03-25,3,20,60"),
+      "import_columns_required",
+    ],
+    [
+      "a due date as the only date",
+      createCsv("task,next due,cost", "Gutters,2018-03-25,5"),
+      "import_columns_required",
+    ],
     ["too many bytes", Buffer.alloc(LIMITS.importBytes + 1, "a"), "import_file_too_large"],
     [
       "too many rows",
@@ -117,6 +139,12 @@ describe("invalid rows", () => {
     const error = getError(createCsv(HEADER, "2018-03-25,Faucet,5", line));
 
     expect(error.details.problems).toMatchObject([{ row: 3, column, code }]);
+  });
+
+  test("refuses an unquoted amount whose thousands end in the vendor column", () => {
+    const error = getError(createCsv("date,cost,vendor", "2018-03-25,$1,284.50"));
+
+    expect(error.details.problems).toMatchObject([{ row: 2, column: "cost", code: "extra_cells" }]);
   });
 
   test("numbers rows as a spreadsheet does", () => {
