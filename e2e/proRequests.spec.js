@@ -2,13 +2,13 @@ import { getButton, getField, getText, openTab, signInToTabs } from "./support/a
 import { PASSWORD, takeEmail, waitForCode } from "./support/api";
 import { addSinkPhoto, LEAK_TEXT, submitProblem } from "./support/diagnosis";
 import { expect, test } from "./support/fixtures";
-import { createNeighborhood, sendQuote, sendRequest } from "./support/pros";
+import { createOwnerWithPros, sendQuote, sendRequest } from "./support/pros";
 
 test("acceptance 8: accepting one of three quotes declines the others, and the completed job appears on the timeline", async ({
   page,
   secondPhone: proPage,
 }) => {
-  const { owner, pros } = await createNeighborhood("83702");
+  const { owner, pros } = await createOwnerWithPros("83702");
   await signInToTabs(page, owner);
   await signInToTabs(proPage, pros[0]);
 
@@ -60,7 +60,7 @@ test("acceptance 8: accepting one of three quotes declines the others, and the c
 test("a new pro signs up, sets up a business, verifies and receives a request", async ({
   page,
 }) => {
-  const { owner } = await createNeighborhood("59801", 0);
+  const { owner } = await createOwnerWithPros("59801", 0);
   const email = await takeEmail();
   await page.goto("/");
   await getButton(page, "I'm a pro").click();
@@ -85,7 +85,7 @@ test("a new pro signs up, sets up a business, verifies and receives a request", 
 });
 
 test("an owner follows the activity to a declined request and sends it again", async ({ page }) => {
-  const { owner, pros } = await createNeighborhood("99201", 2);
+  const { owner, pros } = await createOwnerWithPros("99201", 2);
   const request = await sendRequest(owner, { proIds: [pros[0].user.id] });
   await pros[0].api.post(`/requests/${request.id}/decline`);
   await signInToTabs(page, owner);

@@ -9,9 +9,7 @@ import {
 } from "./support/actions";
 import { createAccount, createOwner, waitForCode } from "./support/api";
 import { expect, test } from "./support/fixtures";
-import { addRepair, getToday, offerHome } from "./support/passport";
-
-const NEXT_YEAR = `${new Date().getFullYear() + 1}-06-15`;
+import { addRepair, getToday, NEXT_YEAR_DATE, offerHome } from "./support/passport";
 
 test("acceptance 12: after the buyer accepts, the buyer has the timeline and the seller no longer has the home", async ({
   page,
@@ -47,7 +45,7 @@ test("acceptance 12: after the buyer accepts, the buyer has the timeline and the
 test("a buyer sees the offer after verifying the e-mail address", async ({ page }) => {
   const buyer = await createAccount();
   const code = await waitForCode(buyer.email);
-  await offerHome(await createOwner(), buyer.email, NEXT_YEAR);
+  await offerHome(await createOwner(), buyer.email, NEXT_YEAR_DATE);
   await signIn(page, buyer);
 
   await getButton(page, /^Buying a home\?/).click();
@@ -62,7 +60,7 @@ test("the seller hands over an accepted transfer by changing its date to today",
   owner,
 }) => {
   const buyer = await createAccount({ isVerified: true });
-  const transfer = await offerHome(owner, buyer.email, NEXT_YEAR);
+  const transfer = await offerHome(owner, buyer.email, NEXT_YEAR_DATE);
   await buyer.api.post(`/transfers/${transfer.id}/accept`);
   await openTab(page, "Passport");
   await getButton(page, /^Handing over/i).click();

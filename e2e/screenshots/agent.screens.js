@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { getButton, getField, getText, signInToTabs } from "../support/actions";
+import { getButton, getText, signInToTabs } from "../support/actions";
 import { openAgentWithPlus, sendMessage } from "../support/agent";
 import { createOwner } from "../support/api";
 import { expect, test } from "../support/fixtures";
-import { captureScreen, captureText } from "../support/screenshots";
+import { captureSkeleton, holdRequests } from "../support/queryStates";
+import { captureText } from "../support/screenshots";
 
-const MESSAGES_URL = "**/agent/messages*";
 const LAST_YEAR = new Date().getFullYear() - 1;
 const ENTRIES = [
   ["02-03", "repair", "Furnace igniter", 21400],
@@ -64,13 +64,11 @@ test("sending, failed and offline", async ({ page, context, owner }) => {
 
 test("loading and error", async ({ page }) => {
   await signInToTabs(page, await createOwner());
-  const heldRoute = new Promise((resolve) => page.route(MESSAGES_URL, resolve));
+  const failRequests = await holdRequests(page, "/agent/messages");
   await getButton(page, /Home Agent/).click();
-  await expect(getField(page, "Ask about your home")).toBeVisible();
-  await captureScreen(page, "agent-loading");
+  await captureSkeleton(page, "agent-loading");
 
-  const headers = { "Access-Control-Allow-Origin": "*" };
-  await (await heldRoute).fulfill({ status: 500, headers, json: { code: "internal_error" } });
+  failRequests();
   await captureText(page, "Retry", "agent-error");
 });
 

@@ -70,6 +70,9 @@ test("guides", async ({ page, owner }) => {
   await page.goto("/guides/outlet_overheating");
   await captureText(page, "Stop and call a pro", "guide-hazard");
 
+  await page.goto("/guides/unknown_code");
+  await captureText(page, "This guide isn't here", "guide-missing");
+
   await page.goto("/emergency");
   await getButton(page, /^You smell gas/).click();
   await captureText(page, "Make no spark", "emergency");

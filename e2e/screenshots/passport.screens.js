@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import {
   getButton,
   getField,
@@ -7,19 +8,19 @@ import {
   signIn,
   signInToTabs,
 } from "../support/actions";
-import { createAccount, createOwner } from "../support/api";
+import { createAccount, createOwner, takeSampleHome } from "../support/api";
 import { test } from "../support/fixtures";
 import {
   addRepair,
   createShareLink,
   getHeading,
-  getToday,
+  NEXT_YEAR_DATE,
   offerHome,
+  sellHome,
   verifyCode,
 } from "../support/passport";
 import { captureFrom, captureLocator } from "../support/screenshots";
 
-const CLOSING_DATE = `${new Date().getFullYear() + 1}-03-12`;
 const FULL_DISCLOSURE = { includesDescriptions: true, includesCosts: true, includesPhotos: true };
 
 test("passport tab", async ({ page, api, sampleOwner }) => {
@@ -35,6 +36,9 @@ test("passport tab", async ({ page, api, sampleOwner }) => {
 
   await getButton(page, "PDF report and more").click();
   await captureLocator(getText(page, "Copy the link"), "passport-link-sheet");
+  await getButton(page, "Close").click({ position: { x: 10, y: 10 } });
+  await getButton(page, "Revoke").click();
+  await captureLocator(getButton(page, "Revoke link"), "passport-revoke");
   await sampleOwner.api.delete(`/share-links/${link.id}`);
 });
 
@@ -45,10 +49,11 @@ test("passport states", async ({ page, context, owner }) => {
   await captureLocator(getText(page, /first anchor/), "passport-empty");
 
   await getButton(page, "Create a link").click();
+  await captureLocator(getText(page, "What it shows"), "share-link-form");
   await page.getByRole("radio", { name: "Other" }).click();
   await getField(page, "Days, from 1 to 90").fill("120");
   await getButton(page, "Create link").click();
-  await captureLocator(getText(page, "Enter 90 or less."), "share-link-form");
+  await captureLocator(getText(page, "Enter 90 or less."), "share-link-form-invalid");
 
   await page.route(/\/share-links|\/homes\/.*\/passport/, (route) => route.abort());
   await page.goto("/passport");
@@ -75,9 +80,6 @@ test("verify an authentic record", async ({ secondPhone: page, api, sampleOwner 
   });
   await page.reload();
   await captureLocator(getText(page, /1 entry doesn't match/), "verify-mismatch");
-
-  await page.goto(link.url);
-  await captureLocator(getHeading(page, "Authentic"), "passport-page");
   await sampleOwner.api.delete(`/share-links/${link.id}`);
 });
 
@@ -103,6 +105,28 @@ test("verify other states", async ({ page, api }) => {
   await captureLocator(getHeading(page, "This link has expired"), "verify-expired");
 });
 
+test("the server's pages", async ({ secondPhone: page, api, sampleOwner }) => {
+  await api.post("/dev/anchor");
+  const link = await createShareLink(sampleOwner, FULL_DISCLOSURE);
+  await page.goto(link.url);
+  await captureLocator(getHeading(page, "Authentic"), "passport-page");
+  await captureFrom(getHeading(page, "Home and systems"), "passport-page-systems");
+  await captureFrom(getHeading(page, "The record"), "passport-page-entries");
+  await captureFrom(getText(page, "Passport code"), "passport-page-proof");
+
+  await sampleOwner.api.delete(`/share-links/${link.id}`);
+  await page.reload();
+  await captureLocator(getHeading(page, "This link has expired"), "passport-page-expired");
+  await getField(page, "Passport code").fill("AAAA BBBB");
+  await getButton(page, "Verify").click();
+  await captureLocator(getText(page, /couldn't find/), "passport-page-unknown");
+  await page.goto(`${process.env.E2E_API_URL}/passport`);
+  await captureLocator(getField(page, "Passport code"), "passport-page-form");
+
+  await page.goto((await createShareLink(await createOwner())).url);
+  await captureLocator(getText(page, /first anchor/), "passport-page-unanchored");
+});
+
 test("transfer as the seller", async ({ page }) => {
   await signInToTabs(page, await createOwner());
   await openTab(page, "Passport");
@@ -110,7 +134,7 @@ test("transfer as the seller", async ({ page }) => {
   await captureLocator(getField(page, "Buyer's e-mail"), "transfer-form");
 
   await getField(page, "Buyer's e-mail").fill("jordan.sample@example.com");
-  await pickDate(page, "Closing date", CLOSING_DATE);
+  await pickDate(page, "Closing date", NEXT_YEAR_DATE);
   await getButton(page, "Invite the buyer").click();
   await captureLocator(getButton(page, "Send invitation"), "transfer-confirm");
   await getButton(page, "Send invitation").click();
@@ -120,7 +144,7 @@ test("transfer as the seller", async ({ page }) => {
 test("transfer as the buyer", async ({ page }) => {
   const seller = await createOwner();
   const buyer = await createAccount({ isVerified: true });
-  const transfer = await offerHome(seller, buyer.email, CLOSING_DATE);
+  const transfer = await offerHome(seller, buyer.email, NEXT_YEAR_DATE);
   await signIn(page, buyer);
   await captureLocator(getButton(page, /^Coming to you/i), "transfer-card");
 
@@ -135,9 +159,21 @@ test("transfer as the buyer", async ({ page }) => {
 });
 
 test("completed transfer", async ({ page, owner }) => {
-  const buyer = await createAccount({ isVerified: true });
-  const transfer = await offerHome(owner, buyer.email, getToday());
-  await buyer.api.post(`/transfers/${transfer.id}/accept`);
+  await sellHome(owner);
   await page.reload();
   await captureLocator(getText(page, /now belongs to/), "transfer-completed");
+});
+
+test("completed transfer between two owners", async ({ page, secondPhone, owner }) => {
+  const { address } = await takeSampleHome();
+  const soldHome = await owner.api.post("/homes", { id: randomUUID(), address });
+  const buyer = await sellHome({ ...owner, home: soldHome });
+  await page.goto("/activity");
+  await getButton(page, /The record has been handed over/).click();
+  await captureLocator(getHeading(page, "Handed over"), "transfer-handed-over");
+
+  await signInToTabs(secondPhone, buyer);
+  await secondPhone.goto("/activity");
+  await getButton(secondPhone, /The record is yours/).click();
+  await captureLocator(getHeading(secondPhone, "Welcome home"), "transfer-received");
 });

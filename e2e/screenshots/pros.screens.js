@@ -2,7 +2,9 @@ import { getButton, getField, openTab, signInToTabs } from "../support/actions";
 import { createAccount } from "../support/api";
 import { addSinkPhoto, LEAK_TEXT, submitProblem } from "../support/diagnosis";
 import { test } from "../support/fixtures";
-import { acceptQuote, createNeighborhood, sendQuote, sendRequest } from "../support/pros";
+import { captureSubmitStates } from "../support/formStates";
+import { sellHome } from "../support/passport";
+import { acceptQuote, createOwnerWithPros, sendQuote, sendRequest } from "../support/pros";
 import { captureQueryStates } from "../support/queryStates";
 import { captureText } from "../support/screenshots";
 
@@ -33,7 +35,7 @@ test("pro set-up", async ({ page }) => {
 });
 
 test("pro tabs with no work", async ({ page }) => {
-  const { pros } = await createNeighborhood("97501", 1);
+  const { pros } = await createOwnerWithPros("97501", 1);
   await signInToTabs(page, pros[0]);
   await captureText(page, "No open requests", "pro-inbox-empty");
   await openTab(page, "Jobs");
@@ -46,8 +48,35 @@ test("pro tabs with no work", async ({ page }) => {
   await captureQueryStates(page, { path: "/inbox", apiPath: "/pro/requests", name: "pro-inbox" });
 });
 
-test("from lead to completed job", async ({ page, secondPhone }) => {
-  const { owner, pros } = await createNeighborhood("97401");
+test("a suspended pro", async ({ page }) => {
+  const { pros } = await createOwnerWithPros("96001", 1);
+  const { profile } = await pros[0].api.get("/pro/profile");
+  // Only an operator's command suspends a pro.
+  await page.route(`${process.env.E2E_API_URL}/pro/profile`, (route) =>
+    route.fulfill({ json: { profile: { ...profile, isSuspended: true } } }),
+  );
+  await signInToTabs(page, pros[0]);
+  await captureText(page, "Your account is suspended", "pro-suspended");
+  await openTab(page, "Account");
+  await captureText(page, "Your account is suspended.", "pro-account-suspended");
+});
+
+test("a job that a buyer inherited", async ({ page, secondPhone }) => {
+  const { owner, pros } = await createOwnerWithPros("95926", 1);
+  const request = await sendRequest(owner);
+  await acceptQuote(owner, await sendQuote(pros[0], request, 18_500));
+  const buyer = await sellHome(owner);
+
+  await signInToTabs(page, pros[0]);
+  await page.goto(`/requests/${request.id}`);
+  await captureText(page, "This home has a new owner", "pro-job-inherited");
+  await signInToTabs(secondPhone, buyer);
+  await secondPhone.goto(`/requests/${request.id}`);
+  await captureText(secondPhone, "The previous owner booked", "request-inherited");
+});
+
+test("from request to completed job", async ({ page, secondPhone }) => {
+  const { owner, pros } = await createOwnerWithPros("97401");
   const urgentFields = { issueCode: "water_heater_tank_leak", window: "As soon as possible" };
   const lostRequest = await sendRequest(owner, urgentFields);
   const request = await sendRequest(owner, {
@@ -62,6 +91,11 @@ test("from lead to completed job", async ({ page, secondPhone }) => {
   await getButton(page, "Write a quote").click();
   await getField(page, "Total price").fill("185");
   await captureText(page, "Earliest date", "pro-quote-form");
+  await captureSubmitStates(page, {
+    buttonName: "Send quote",
+    apiPath: "/quotes",
+    name: "pro-quote-form",
+  });
   await getButton(page, "Send quote").click();
   await captureText(page, "Revise quote", "pro-request-quoted");
 
@@ -76,6 +110,11 @@ test("from lead to completed job", async ({ page, secondPhone }) => {
   await getField(page, "Why it cost more").fill("The shutoff valve was seized.");
   await getField(page, "Work done").fill("Replaced the trap and one valve");
   await captureText(page, "Invoice photo", "pro-complete-job");
+  await captureSubmitStates(page, {
+    buttonName: "Add to the record",
+    apiPath: `/requests/${request.id}/complete`,
+    name: "pro-complete-job",
+  });
   await getButton(page, "Add to the record").click();
   await captureText(page, /^Quoted$/, "pro-job-done");
 
@@ -83,5 +122,5 @@ test("from lead to completed job", async ({ page, secondPhone }) => {
   await page.getByRole("radio", { name: "Past" }).click();
   await captureText(page, "Went to another pro", "pro-jobs-past");
   await getButton(page, /Went to another pro/).click();
-  await captureText(page, "The homeowner chose another pro", "pro-request-lost");
+  await captureText(page, "From the homeowner", "pro-request-lost");
 });

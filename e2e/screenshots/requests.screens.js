@@ -4,12 +4,13 @@ import { getButton, getField, openTab, pickOption, signInToTabs } from "../suppo
 import { createOwner } from "../support/api";
 import { addSinkPhoto, LEAK_TEXT, submitProblem } from "../support/diagnosis";
 import { test } from "../support/fixtures";
-import { acceptQuote, createNeighborhood, sendQuote, sendRequest } from "../support/pros";
-import { captureQueryStates } from "../support/queryStates";
+import { captureSubmitStates } from "../support/formStates";
+import { acceptQuote, createOwnerWithPros, sendQuote, sendRequest } from "../support/pros";
+import { captureQueryStates, captureSkeleton, holdRequests } from "../support/queryStates";
 import { captureText } from "../support/screenshots";
 
 test("request form", async ({ page, context }) => {
-  const { owner } = await createNeighborhood("98901");
+  const { owner } = await createOwnerWithPros("98901");
   const homeId = owner.home.id;
   const { items: systems } = await owner.api.get(`/systems?homeId=${homeId}`);
   const systemId = systems.find(({ kind }) => kind === "plumbing").id;
@@ -24,10 +25,21 @@ test("request form", async ({ page, context }) => {
   await openTab(page, "Diagnose");
   await addSinkPhoto(page);
   await submitProblem(page, LEAK_TEXT);
+  const failMatches = await holdRequests(page, "/pro-matches");
   await getButton(page, "Get a pro").click();
+  await captureSkeleton(page, "request-form-loading");
+  failMatches();
+  await captureText(page, "Retry", "request-form-pros-error");
+  await page.unrouteAll();
+  await getButton(page, "Retry").click();
   await captureText(page, "Goes to 3 pros", "request-form");
   await captureText(page, "Replaced both shutoff valves", "request-form-history");
   await captureText(page, "Only for the pro you accept", "request-form-notes");
+  await captureSubmitStates(page, {
+    buttonName: "Send to 3 pros",
+    apiPath: "/requests",
+    name: "request-form",
+  });
   await getButton(page, "Choose entries").click();
   await captureText(page, "History to share", "request-form-history-sheet");
 
@@ -44,23 +56,38 @@ test("request form", async ({ page, context }) => {
   await captureText(page, "Couldn't reach Homestamp", "request-form-offline");
 });
 
-test("request detail", async ({ page }) => {
-  const { owner, pros } = await createNeighborhood("97701");
-  const request = await sendRequest(owner, { description: LEAK_TEXT });
-  const reopen = () => page.goto(`/requests/${request.id}`);
+test("a request with a hazard", async ({ page, secondPhone }) => {
+  const { owner, pros } = await createOwnerWithPros("99362", 1);
   await signInToTabs(page, owner);
-  await reopen();
+  await page.goto("/guides/sink_drain_leak");
+  await getButton(page, "Get a pro").click();
+  await getField(page, "Details (optional)").fill("It drips, and I smell gas in the cabinet");
+  await captureText(page, "Stop and call a pro", "request-form-hazard");
+  await getButton(page, "Send to 1 pro").click();
+  await captureText(page, "Sent only to 1 pro", "request-hazard");
+
+  await signInToTabs(secondPhone, pros[0]);
+  await getButton(secondPhone, /^View and quote/).click();
+  await captureText(secondPhone, "Safety hazard reported", "pro-request-hazard");
+});
+
+test("request detail", async ({ page }) => {
+  const { owner, pros } = await createOwnerWithPros("97701");
+  const request = await sendRequest(owner, { description: LEAK_TEXT });
+  const openRequest = () => page.goto(`/requests/${request.id}`);
+  await signInToTabs(page, owner);
+  await openRequest();
   await captureText(page, "Waiting to hear from", "request-waiting");
 
   const quote = await sendQuote(pros[0], request, 18_500, "I can replace the trap today.");
   await sendQuote(pros[1], request, 36_000, "Includes a new tailpiece.");
-  await reopen();
+  await openRequest();
   await captureText(page, "2 quotes", "request-quotes");
   await getButton(page, "Accept quote from Riverside Plumbing").click();
   await captureText(page, "They get your address", "request-accept");
 
   await acceptQuote(owner, quote);
-  await reopen();
+  await openRequest();
   await captureText(page, "Agree on a time", "request-scheduled");
 
   await pros[0].api.post(`/requests/${request.id}/complete`, {
@@ -68,7 +95,7 @@ test("request detail", async ({ page }) => {
     costReason: "The shutoff valve was seized.",
     workDone: "Replaced the trap and one valve",
   });
-  await reopen();
+  await openRequest();
   await captureText(page, "View on timeline", "request-done");
 
   const declined = await sendRequest(owner, {

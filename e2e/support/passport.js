@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { getButton, getField } from "./actions";
+import { createAccount } from "./api";
+
+export const NEXT_YEAR_DATE = `${new Date().getFullYear() + 1}-03-12`;
 
 /** Today where the test homes and the browser are. */
 export function getToday() {
@@ -27,6 +30,14 @@ export function createShareLink({ api, home }, fields) {
 
 export function offerHome({ api, home }, buyerEmail, closingDate) {
   return api.post("/transfers", { id: randomUUID(), homeId: home.id, buyerEmail, closingDate });
+}
+
+/** Transfers the seller's home today, and returns the new buyer. */
+export async function sellHome(seller) {
+  const buyer = await createAccount({ isVerified: true });
+  const transfer = await offerHome(seller, buyer.email, getToday());
+  await buyer.api.post(`/transfers/${transfer.id}/accept`);
+  return buyer;
 }
 
 /** Enters `code` as a verifier with no account does, from the first screen. */

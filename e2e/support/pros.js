@@ -16,7 +16,7 @@ async function createPro(zip, businessName) {
  * An owner and `proCount` plumbers in one ZIP. Each test passes a ZIP that is more than 25 km from
  * those of the other tests and from the sample pros in Portland.
  */
-export async function createNeighborhood(zip, proCount = 3) {
+export async function createOwnerWithPros(zip, proCount = 3) {
   const account = await createAccount();
   const pros = [];
   for (const businessName of BUSINESS_NAMES.slice(0, proCount)) {

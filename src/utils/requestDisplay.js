@@ -24,6 +24,6 @@ export function getRequestPhotoPath(requestId, photoId) {
 }
 
 /** An open request that every pro has declined. */
-export function isUnanswerable({ status, pros }) {
+export function isDeclinedByAllPros({ status, pros }) {
   return status === "open" && pros.every((pro) => pro.hasDeclined);
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { radii, sizes, spacing } from "../../styles/tokens";
 import { IconButton, Input } from "../common";
 
@@ -12,6 +13,7 @@ const MAX_INPUT_HEIGHT = 120;
 export function Composer({ text, onChangeText, canSend, onSend }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const isSendEnabled = canSend && text.trim() !== "";
   const borderColor = isFocused ? colors.primary : colors.outline;
@@ -21,7 +23,7 @@ export function Composer({ text, onChangeText, canSend, onSend }) {
         multiline
         rows={text === "" ? 1 : undefined}
         aria-label={t("agent.composer.label")}
-        placeholder={t("agent.composer.label")}
+        placeholder={t(isLargeText ? "agent.composer.shortLabel" : "agent.composer.label")}
         maxLength={LIMITS.textLength}
         enterKeyHint="send"
         submitBehavior="submit"

@@ -32,7 +32,7 @@ export function MessageList({ messages, onRetry, onShowEarlier, isLoadingEarlier
     scrollView.current?.scrollTo({ y: latest.current.offsetY - spacing.sm, animated: false });
   }
 
-  // An earlier page and expanded links also change the layout, and must not move the reader.
+  // An earlier page and expanded links also change the layout, and must not change the scroll offset.
   function trackLatestExchange({ nativeEvent }) {
     const { id, status } = messages.at(-1);
     const key = `${id} ${status}`;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { sizes, spacing } from "../../styles/tokens";
-import { Icon, Text, Touchable } from "../common";
+import { Icon, Row, Text, Touchable } from "../common";
 
 /** Hazard detection has false negatives, so this shows whether or not a hazard was detected. */
 export function EmergencyLink() {
@@ -14,10 +14,12 @@ export function EmergencyLink() {
       <Text variant="secondary" maxFontSizeMultiplier={1.3}>
         {t("guides.hazardCaveat")}
       </Text>
-      <Icon name="alarm-light-outline" size={18} color="error" />
-      <Text variant="notice" color="error" maxFontSizeMultiplier={1.3}>
-        {t("diagnosis.links.emergency")}
-      </Text>
+      <Row gap={spacing.xs}>
+        <Icon name="alarm-light-outline" size={18} color="error" />
+        <Text variant="notice" color="error" maxFontSizeMultiplier={1.3}>
+          {t("diagnosis.links.emergency")}
+        </Text>
+      </Row>
     </Touchable>
   );
 }

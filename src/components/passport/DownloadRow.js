@@ -28,7 +28,7 @@ export function DownloadRow({ code, kind }) {
   const [isDownloading, setIsDownloading] = useState(false);
   const { icon, apiName, fileName, mimeType } = DOWNLOADS[kind];
 
-  async function download() {
+  async function downloadFile() {
     setIsDownloading(true);
     try {
       await sharing.shareDownload({ path: `/verify/${code}/${apiName}`, fileName, mimeType });
@@ -49,7 +49,7 @@ export function DownloadRow({ code, kind }) {
         ) : undefined
       }
       disabled={isDownloading}
-      onPress={download}
+      onPress={downloadFile}
     />
   );
 }

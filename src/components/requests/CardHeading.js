@@ -1,19 +1,20 @@
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { Column, Row, Text } from "../common";
 
-/** The first line of a card: a picture, a title with its subtitle, and a value. */
-export function CardHeading({ left, title, subtitle, value }) {
+/** The first line of a card. With large text, `left` is hidden and `value` moves below the title. */
+export function CardHeading({ left, title, subtitle, value, right }) {
+  const isLargeText = useIsLargeText();
+  const valueText = Boolean(value) && <Text variant="heading">{value}</Text>;
   return (
     <Row>
-      {left}
+      {!isLargeText && left}
       <Column fill gap={0}>
         <Text variant="button">{title}</Text>
         {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+        {isLargeText && valueText}
       </Column>
-      {Boolean(value) && (
-        <Text variant="heading" maxFontSizeMultiplier={1.3}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
+      {right}
     </Row>
   );
 }

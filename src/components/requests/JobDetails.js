@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { joinDetails } from "../../utils/format";
 import { formatFairRange } from "../../utils/requestDisplay";
-import { Card, Row, Text } from "../common";
-import { Fact } from "./Fact";
+import { Card, Text } from "../common";
+import { Fact, FactGrid } from "./Fact";
 import { RequestPhotos } from "./RequestPhotos";
 
 function describeSystem({ label, brand, model, installYear }, t) {
@@ -16,18 +16,19 @@ export function JobDetails({ request, children }) {
   const { t } = useTranslation();
   const { id, snapshot, window, notes } = request;
   const { description, photoIds, part, system, locality } = snapshot;
+  const facts = [
+    { label: t("requests.facts.fairPrice"), value: formatFairRange(snapshot) },
+    { label: t("requests.facts.area"), value: locality },
+    { label: t("requests.facts.when"), value: window },
+    { label: t("requests.facts.part"), value: part },
+    { label: t("requests.facts.system"), value: system && describeSystem(system, t) },
+  ];
   return (
     <Card>
       {children}
       <RequestPhotos requestId={id} photoIds={photoIds} />
       {description !== "" && <Text>{description}</Text>}
-      <Row>
-        <Fact fill label={t("requests.facts.fairPrice")} value={formatFairRange(snapshot)} />
-        <Fact fill label={t("requests.facts.area")} value={locality} />
-      </Row>
-      <Fact label={t("requests.facts.when")} value={window} />
-      <Fact label={t("requests.facts.part")} value={part} />
-      <Fact label={t("requests.facts.system")} value={system && describeSystem(system, t)} />
+      <FactGrid facts={facts} />
       <Fact label={t("requests.facts.notes")} value={notes} variant="body" />
     </Card>
   );

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { formatDate } from "../../utils/format";
 import { formatPrice } from "../../utils/requestDisplay";
-import { Row } from "../common";
-import { Fact } from "./Fact";
+import { Fact, FactGrid } from "./Fact";
 import { RequestPhotos } from "./RequestPhotos";
 
 /** The costs, work and invoice of a completed job. */
@@ -11,12 +10,13 @@ export function JobResult({ request }) {
   const { t } = useTranslation();
   const { quotedCents, finalCostCents, costReason, workDone, completedOn, invoicePhotoId } =
     request.job;
+  const costs = [
+    { label: t("requests.job.finalCost"), value: formatPrice(finalCostCents) },
+    { label: t("requests.job.quoted"), value: formatPrice(quotedCents) },
+  ];
   return (
     <>
-      <Row>
-        <Fact fill label={t("requests.job.finalCost")} value={formatPrice(finalCostCents)} />
-        <Fact fill label={t("requests.job.quoted")} value={formatPrice(quotedCents)} />
-      </Row>
+      <FactGrid facts={costs} />
       <Fact variant="body" label={t("requests.job.costReason")} value={costReason} />
       <Fact
         variant="body"

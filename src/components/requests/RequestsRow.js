@@ -1,5 +1,4 @@
 import { isLiveRequest } from "@homestamp/domain/proRequests";
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -7,14 +6,13 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { selectCurrentHomeId } from "../../store/record/recordSelectors";
 import { useListOwnerRequestsInfiniteQuery } from "../../store/requests/requestsApi";
 import { joinDetails } from "../../utils/format";
-import { ListRow } from "../common";
+import { RouteRow } from "../common";
 
 const POLLING_INTERVAL_MS = 60_000;
 
 /** The dashboard's link to the requests, with the quotes and jobs that are waiting. */
 export function RequestsRow() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const homeId = useSelector(selectCurrentHomeId);
   const query = useLiveQuery(useListOwnerRequestsInfiniteQuery, homeId, POLLING_INTERVAL_MS);
   const liveRequests = query.currentData?.pages[0].items.filter(isLiveRequest) ?? [];
@@ -26,12 +24,12 @@ export function RequestsRow() {
 
   const summary = joinDetails(["quoted", "accepted", "open"].map(describeStatus));
   return (
-    <ListRow
+    <RouteRow
+      routeName="Requests"
       icon="account-hard-hat-outline"
       tone="accent"
       title={t("requests.list.title")}
       subtitle={summary || t("requests.row.empty")}
-      onPress={() => navigation.navigate("Requests")}
     />
   );
 }

@@ -24,10 +24,10 @@ function findBlockerName(profile, user) {
 function Blocker({ name }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { routeName, ...picture } = BLOCKERS[name];
+  const { routeName, ...iconProps } = BLOCKERS[name];
   return (
     <EmptyState
-      {...picture}
+      {...iconProps}
       title={t(`pros.blockers.${name}.title`)}
       message={t(`pros.blockers.${name}.message`)}
       actionLabel={routeName && t(`pros.blockers.${name}.action`)}

@@ -14,7 +14,7 @@ const APPEARANCE_BY_OUTCOME = {
   missing: { color: "error", icon: "alert-circle-outline" },
 };
 
-/** Words the API's CheckResult. The date is the first anchor's block time, which the ledger proves. */
+/** Describes the API's CheckResult. The date is the first anchor's block time, which the ledger proves. */
 function describeCheck({ status, reason, firstBlockTime, isEdited }, t) {
   const date = firstBlockTime && formatDate(getBlockDate(firstBlockTime));
   if (status === "authentic" && !isEdited)

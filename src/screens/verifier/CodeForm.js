@@ -15,7 +15,7 @@ export function CodeForm({ unknownCode, onSubmit }) {
     defaultValues: { code: unknownCode && formatShareCode(unknownCode) },
     mode: unknownCode ? "onChange" : "onSubmit",
   });
-  const submit = handleSubmit(({ code }) => onSubmit(normalizeShareCode(code)));
+  const submitCode = handleSubmit(({ code }) => onSubmit(normalizeShareCode(code)));
 
   useEffect(() => {
     if (unknownCode) trigger("code");
@@ -31,7 +31,7 @@ export function CodeForm({ unknownCode, onSubmit }) {
     <Screen
       title={t("verify.title")}
       offlineMessage={t("verify.offline")}
-      footer={<Button label={t("verify.form.submit")} onPress={submit} />}
+      footer={<Button label={t("verify.form.submit")} onPress={submitCode} />}
     >
       <FormIntro
         icon="shield-search"
@@ -48,7 +48,7 @@ export function CodeForm({ unknownCode, onSubmit }) {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitCode}
       />
     </Screen>
   );

@@ -52,9 +52,7 @@ async function sendMessage(text) {
 }
 
 function failWith(status, code) {
-  return () => {
-    throw new FakeApiError(status, code);
-  };
+  return () => Promise.reject(new FakeApiError(status, code));
 }
 
 test("shows the answer to a typed question", async () => {

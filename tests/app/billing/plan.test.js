@@ -1,6 +1,7 @@
 import { PRODUCT_IDS } from "@homestamp/domain/plan";
 import { screen } from "@testing-library/react-native";
 
+import { FakeApiError } from "../../support/fakeServer";
 import { pressButton, renderOwnerApp } from "../../support/renderApp";
 import { addBillingRoutes } from "./fakeBillingRoutes";
 
@@ -28,6 +29,18 @@ test.each([
   await renderPlan({ plan: "plus", plusExpiresAt: PERIOD_END, planRenewsAt });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("keeps the stored plan and offers Retry when the refresh fails", async () => {
+  await renderOwnerApp({
+    user: { freeDiagnosesUsed: 3 },
+    route: ["Plan"],
+    arrange: ({ server }) =>
+      server.on("GET /me", () => Promise.reject(new FakeApiError(500, "internal_error"))),
+  });
+
+  expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  expect(screen.getByText("3 of 5 free diagnoses used")).toBeOnTheScreen();
 });
 
 test("opens the store's page for Plus", async () => {

@@ -18,9 +18,7 @@ function renderPurchaseSheet({ reason = "diagnoses", outcome = "success", arrang
 }
 
 function failVerification(server, error) {
-  return server.on("POST /billing/verify", () => {
-    throw error;
-  });
+  return server.on("POST /billing/verify", () => Promise.reject(error));
 }
 
 describe("the purchase sheet", () => {

@@ -1,9 +1,9 @@
 import { describeHazard } from "@homestamp/domain/hazards/advice";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
-import { DeviceEventEmitter } from "react-native";
 
 import { FakeApiError, FakeNetworkError } from "../../support/fakeServer";
+import { closeKeyboard, openKeyboard } from "../../support/keyboard";
 import { fillField, pressButton, renderOwnerApp } from "../../support/renderApp";
 import { buildDiagnosis } from "./diagnosisFixtures";
 
@@ -24,16 +24,14 @@ async function submitProblem(text = "The sink is slow") {
 }
 
 function failRequests(server, error) {
-  return server.on(ROUTE, () => {
-    throw error;
-  });
+  return server.on(ROUTE, () => Promise.reject(error));
 }
 
 function listSentIds(server) {
   return server.listRequests(ROUTE).map(({ body }) => body.id);
 }
 
-afterEach(() => act(async () => DeviceEventEmitter.emit("keyboardDidHide", {})));
+afterEach(closeKeyboard);
 
 test.each([
   [{ freeDiagnosesUsed: 2 }, "3 free left"],
@@ -127,7 +125,7 @@ describe("submitting", () => {
 });
 
 describe("typing", () => {
-  test("a danger shows the stop banner with no diagnosis left", async () => {
+  test("a hazard shows the stop banner with no diagnosis left", async () => {
     await renderDiagnoseTab({ freeDiagnosesUsed: 5 });
 
     await fillField(TEXT_LABEL, "I smell gas");
@@ -135,7 +133,7 @@ describe("typing", () => {
     expect(screen.getByText("Stop and call a pro")).toBeOnTheScreen();
   });
 
-  test("a denied danger shows no banner", async () => {
+  test("a negated hazard shows no banner", async () => {
     await renderDiagnoseTab();
 
     await fillField(TEXT_LABEL, "The furnace is off but there is no gas smell");
@@ -143,7 +141,7 @@ describe("typing", () => {
     expect(screen.queryByText("Stop and call a pro")).toBeNull();
   });
 
-  test("a danger offers to call 911", async () => {
+  test("a hazard offers to call 911", async () => {
     await renderDiagnoseTab();
     await fillField(TEXT_LABEL, "I smell gas");
 
@@ -152,12 +150,11 @@ describe("typing", () => {
     expect(openURL).toHaveBeenCalledWith("tel:911");
   });
 
-  test("a danger keeps a warning above the open keyboard", async () => {
+  test("a hazard keeps a warning above the open keyboard", async () => {
     await renderDiagnoseTab();
     await fillField(TEXT_LABEL, "I smell gas");
 
-    const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 300 };
-    await act(async () => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates }));
+    await openKeyboard();
 
     expect(screen.getByText(/^Possible gas leak\. /)).toBeOnTheScreen();
   });

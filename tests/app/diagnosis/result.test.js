@@ -93,9 +93,7 @@ describe("a question", () => {
 
   test("stays open when the answer does not reach the server", async () => {
     const { server } = await renderDiagnosis(buildPendingDiagnosis());
-    server.on(ROUTE, () => {
-      throw new FakeNetworkError();
-    });
+    server.on(ROUTE, () => Promise.reject(new FakeNetworkError()));
 
     await chooseOption("Several");
 
@@ -127,13 +125,13 @@ describe("a failure", () => {
     });
   });
 
-  test("links to emergency help", async () => {
+  test("links to the free guides", async () => {
     await renderDiagnosis(failed);
     await screen.findByText("Couldn't diagnose—try again");
 
-    await pressButton(/Emergency help/);
+    await pressButton(/^DIY guides/);
 
-    expect(await screen.findByText("You smell gas")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Search guides")).toBeOnTheScreen();
   });
 });
 

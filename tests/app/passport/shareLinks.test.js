@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { FakeApiError } from "../../support/fakeServer";
 import { fillField, pressButton, renderOwnerApp } from "../../support/renderApp";
-import { CODE, buildShareLink, buildVerdict } from "./passportFactories";
+import { CODE, buildShareLink, buildVerdict } from "./passportFixtures";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 

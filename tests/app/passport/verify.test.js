@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { getInitialURL } from "expo-linking";
 import { FakeApiError, FakeNetworkError, createFakeServer } from "../../support/fakeServer";
 import { fillField, pressButton, renderApp } from "../../support/renderApp";
-import { CODE, buildPassport, buildSharedEntry } from "./passportFactories";
+import { CODE, buildPassport, buildSharedEntry } from "./passportFixtures";
 
 jest.mock("expo-crypto", () => ({
   CryptoDigestAlgorithm: { SHA256: "SHA-256" },
@@ -22,11 +22,7 @@ function openPassport(handler) {
   return renderApp({ server: createServer(handler), route: ["Verify", { code: CODE }] });
 }
 
-function throwError(error) {
-  return () => {
-    throw error;
-  };
-}
+const failWith = (error) => () => Promise.reject(error);
 
 test("verifies a code typed in lower case, with no account", async () => {
   await renderApp({ server: createServer(() => buildPassport()) });
@@ -129,7 +125,7 @@ test("does not send a code of the wrong length", async () => {
 });
 
 test("keeps an unknown code in its field with an error", async () => {
-  await openPassport(throwError(new FakeApiError(404, "share_link_not_found")));
+  await openPassport(failWith(new FakeApiError(404, "share_link_not_found")));
 
   expect(await screen.findByText(/couldn't find that passport/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Passport code")).toHaveDisplayValue("K7QM 4XPD");
@@ -138,7 +134,7 @@ test("keeps an unknown code in its field with an error", async () => {
 test("shows no data when a link that it verified before is revoked", async () => {
   const { server } = await openPassport(() => buildPassport());
   await pressButton("Enter another code");
-  server.on(VERIFY_ROUTE, throwError(new FakeApiError(410, "share_link_expired")));
+  server.on(VERIFY_ROUTE, failWith(new FakeApiError(410, "share_link_expired")));
 
   await fillField("Passport code", CODE);
   await pressButton("Verify");
@@ -148,7 +144,7 @@ test("shows no data when a link that it verified before is revoked", async () =>
 });
 
 test("verifies on Retry after a network failure", async () => {
-  const { server } = await openPassport(throwError(new FakeNetworkError()));
+  const { server } = await openPassport(failWith(new FakeNetworkError()));
   await screen.findByRole("button", { name: "Retry" });
   server.on(VERIFY_ROUTE, () => buildPassport());
 

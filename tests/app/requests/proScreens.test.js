@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
 import { FakeApiError } from "../../support/fakeServer";
 import { fillField, pressButton } from "../../support/renderApp";
 import { buildRequest, JOB, PROFILE, QUOTE, renderProApp, REQUEST_ROUTE } from "./requestFixtures";
@@ -61,6 +62,18 @@ describe("quote form", () => {
 
     expect(server.listRequests("PATCH /quotes/:id")[0].body.amountCents).toBe(128_450);
   });
+});
+
+test("opens a job's address in the phone's maps app", async () => {
+  const contact = { address: "418 Alder St #2, Portland, OR 97214", phone: null, email: null };
+  const request = buildRequest({ status: "accepted", stage: "scheduled", job: JOB, contact });
+  await renderProApp({ request, route: REQUEST_ROUTE });
+
+  await pressButton("Directions");
+
+  expect(openURL).toHaveBeenCalledWith(
+    expect.stringMatching(/^(maps|geo):.*=418%20Alder%20St%20%232%2C%20Portland/),
+  );
 });
 
 describe("complete job", () => {

@@ -1,3 +1,4 @@
+import { describeHazard } from "@homestamp/domain/hazards/advice";
 import { act, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { FakeApiError } from "../../support/fakeServer";
@@ -44,6 +45,18 @@ test("explains a revision and shows the new price", async () => {
 
   expect(await screen.findByText(/just changed this quote/)).toBeOnTheScreen();
   expect(await screen.findByText("$250")).toBeOnTheScreen();
+});
+
+test.each([
+  ["open", 1],
+  ["cancelled", 0],
+])("with a hazard and the status %s shows %i stop banners", async (status, expectedCount) => {
+  const snapshot = { ...buildRequest().snapshot, hazards: [describeHazard("gas_leak")] };
+
+  await renderDetail({ status, cancelReason: "owner", snapshot });
+  await screen.findByText("What was sent");
+
+  expect(screen.queryAllByText("Stop and call a pro")).toHaveLength(expectedCount);
 });
 
 test("calls the pro of a scheduled job", async () => {

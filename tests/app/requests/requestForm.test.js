@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { FakeApiError } from "../../support/fakeServer";
-import { pressButton, renderOwnerApp } from "../../support/renderApp";
+import { closeKeyboard, openKeyboard } from "../../support/keyboard";
+import { fillField, pressButton, renderOwnerApp } from "../../support/renderApp";
 import { buildRequest, createPage, RIVERSIDE } from "./requestFixtures";
+
+afterEach(closeKeyboard);
 
 async function renderForm({ pros = [RIVERSIDE] } = {}) {
   const rows = {};
@@ -64,6 +67,15 @@ test("matches by the home's address when location is denied", async () => {
   await pressButton("Use my location");
 
   expect(await screen.findByText(/matched by your home's address/)).toBeOnTheScreen();
+});
+
+test("keeps the warning of a typed hazard above the open keyboard", async () => {
+  await renderForm();
+  await openKeyboard();
+
+  await fillField("Details (optional)", "I smell gas");
+
+  expect(screen.getByText(/^Possible gas leak\. /)).toBeOnTheScreen();
 });
 
 test("shows the new pros when a previewed one became unavailable", async () => {

@@ -143,10 +143,6 @@
 }
 .app-link {
   flex-basis: 100%;
-  padding: 12px 0;
-  color: var(--link);
-  font-size: 0.8125rem;
-  font-weight: 700;
 }
 .code {
   font-size: 1.25rem;
@@ -212,6 +208,10 @@
 @media screen and (max-width: 380px) {
   .row .tile {
     display: none;
+  }
+  .link img {
+    width: 80px;
+    height: 80px;
   }
 }
 

@@ -6,7 +6,7 @@ import { useClearAgentChatMutation } from "../../../store/agent/agentApi";
 
 export function ClearChatButton({ homeId, disabled }) {
   const { t } = useTranslation();
-  const clearing = useConfirmedMutation(useClearAgentChatMutation);
+  const clearMutation = useConfirmedMutation(useClearAgentChatMutation);
   const dialog = {
     title: t("agent.clear.title"),
     message: t("agent.clear.message"),
@@ -21,7 +21,7 @@ export function ClearChatButton({ homeId, disabled }) {
       color="textSecondary"
       label={t("agent.clear.action")}
       disabled={disabled}
-      onPress={() => clearing.run(homeId, dialog)}
+      onPress={() => clearMutation.run(homeId, dialog)}
     />
   );
 }

@@ -2,8 +2,18 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
 import { useSelector } from "react-redux";
 
+import { LegalLinks } from "../../../components/billing/LegalLinks";
 import { UnsettledPurchaseBanner } from "../../../components/billing/UnsettledPurchaseBanner";
-import { Button, ErrorBanner, ListCard, ListRow, Screen } from "../../../components/common";
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  ListCard,
+  ListRow,
+  Screen,
+  Text,
+} from "../../../components/common";
+import { useIsOnline } from "../../../hooks/useIsOnline";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import {
   useGetEntitlementQuery,
@@ -15,6 +25,7 @@ import { useRestorePurchases } from "./useRestorePurchases";
 
 export function PlanScreen({ navigation }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   // The stored user shows at once, also offline. The query replaces it with the server's.
   const user = useSelector(selectUser);
   const entitlement = useGetEntitlementQuery(undefined, { refetchOnMountOrArgChange: true });
@@ -33,7 +44,14 @@ export function PlanScreen({ navigation }) {
   return (
     <Screen title={t("billing.plan.title")} footer={upgradeButton} {...refreshProps}>
       <UnsettledPurchaseBanner />
-      {!entitlement.error?.isNetworkError && <ErrorBanner error={entitlement.error} />}
+      {entitlement.isError && isOnline && (
+        <Banner
+          tone="warning"
+          message={t("billing.plan.refreshFailed")}
+          actionLabel={t("common.retry")}
+          onAction={() => entitlement.refetch()}
+        />
+      )}
       <PlanSummary user={user} />
       <ListCard>
         <ListRow
@@ -51,6 +69,10 @@ export function PlanScreen({ navigation }) {
         />
       </ListCard>
       <ErrorBanner error={settingsRequest.error} />
+      <Text variant="secondary" align="center">
+        {t("billing.plan.renewalNotice")}
+      </Text>
+      <LegalLinks />
     </Screen>
   );
 }

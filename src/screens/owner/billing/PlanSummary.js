@@ -43,12 +43,12 @@ export function PlanSummary({ user }) {
           <Text variant="section">{usageText}</Text>
         </Column>
         <ProgressBar value={user.freeDiagnosesUsed / FREE_DIAGNOSIS_COUNT} />
-        <Column gap={0}>
-          <Text variant="secondary">
+        {user.diagnosisCredits > 0 && (
+          <Text variant="rowTitle">
             {t("billing.plan.credits", { count: user.diagnosisCredits })}
           </Text>
-          {isPlus && <Text variant="secondary">{t("billing.plan.keptDuringPlus")}</Text>}
-        </Column>
+        )}
+        {isPlus && <Text variant="secondary">{t("billing.plan.keptDuringPlus")}</Text>}
       </Card>
     </>
   );

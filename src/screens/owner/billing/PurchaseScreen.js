@@ -8,9 +8,11 @@ import {
   Column,
   IconTile,
   LinkRow,
+  Row,
   SheetFrame,
   Skeleton,
   Text,
+  TextLink,
 } from "../../../components/common";
 import { HazardBanner } from "../../../components/diagnosis/HazardBanner";
 import { useGetProductsQuery } from "../../../store/billing/billingApi";
@@ -57,13 +59,19 @@ export function PurchaseScreen({ navigation, route }) {
     if (await restorePurchases()) closeSheet();
   }
 
+  const restoreLink = { label: t("billing.purchase.restore"), onPress: restoreAndClose };
+  const freeHelpLinks = [
+    { label: t("guides.browse"), onPress: () => navigation.replace("GuideLibrary") },
+    { label: t("diagnosis.links.emergency"), onPress: () => navigation.replace("Emergency") },
+  ];
+
   return (
     <SheetFrame onClose={closeSheet}>
-      {hazards.length > 0 ? (
-        <HazardBanner hazards={hazards} />
-      ) : (
+      <HazardBanner hazards={hazards} />
+      <Row justify="space-between">
         <IconTile icon={icon} tone="accent" size={56} />
-      )}
+        <TextLink label={t("billing.purchase.notNow")} onPress={closeSheet} />
+      </Row>
       <Column gap={spacing.xs}>
         <Text role="heading" variant="headline">
           {t(`billing.purchase.title.${reason}`, { count: FREE_DIAGNOSIS_COUNT })}
@@ -73,22 +81,8 @@ export function PurchaseScreen({ navigation, route }) {
       <UnsettledPurchaseBanner />
       <OfferedProducts productIds={productIds} onPurchased={closeSheet} />
       <Column gap={0}>
-        <LinkRow
-          links={[
-            { label: t("billing.purchase.notNow"), onPress: closeSheet },
-            { label: t("billing.purchase.restore"), onPress: restoreAndClose },
-          ]}
-        />
-        <LinkRow
-          links={[
-            { label: t("guides.browse"), onPress: () => navigation.replace("GuideLibrary") },
-            {
-              label: t("diagnosis.links.emergency"),
-              onPress: () => navigation.replace("Emergency"),
-            },
-          ]}
-        />
-        <LegalLinks />
+        <LinkRow links={freeHelpLinks} />
+        <LegalLinks leadingLinks={[restoreLink]} />
       </Column>
     </SheetFrame>
   );

@@ -6,12 +6,11 @@ import { useDispatch } from "react-redux";
 import { QuotaBadge } from "../../../components/billing/QuotaBadge";
 import { UnsettledPurchaseBanner } from "../../../components/billing/UnsettledPurchaseBanner";
 import {
-  Banner,
   Button,
   Column,
   HeroPanel,
   Icon,
-  ListRow,
+  RouteRow,
   Row,
   Screen,
   Text,
@@ -19,7 +18,9 @@ import {
 import { EmergencyLink } from "../../../components/diagnosis/EmergencyLink";
 import { FreeHelpCard } from "../../../components/diagnosis/FreeHelpCard";
 import { HazardBanner } from "../../../components/diagnosis/HazardBanner";
+import { HazardSummary } from "../../../components/diagnosis/HazardSummary";
 import { useIsKeyboardVisible } from "../../../hooks/useIsKeyboardVisible";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { userRefreshRequested } from "../../../store/session/sessionSlice";
 import { spacing } from "../../../styles/tokens";
@@ -30,6 +31,7 @@ import { useDiagnosisForm } from "./useDiagnosisForm";
 
 function Introduction() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <HeroPanel>
       <Row>
@@ -41,21 +43,20 @@ function Introduction() {
             {t("diagnosis.capture.heroMessage")}
           </Text>
         </Column>
-        <Icon name="home-search-outline" size={56} color="onPrimary" />
+        {!isLargeText && <Icon name="home-search-outline" size={56} color="onPrimary" />}
       </Row>
     </HeroPanel>
   );
 }
 
-export function DiagnoseScreen({ navigation }) {
+export function DiagnoseScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { control, hazards, submit, isDiagnosing, error } = useDiagnosisForm();
-  const hasHazard = hazards.length > 0;
-  // The full banner would push the field under the keyboard, so the footer warns while it is open.
-  const hasFullBanner = hasHazard && !isKeyboardVisible;
+  const { control, hazards, submitProblem, isDiagnosing, error } = useDiagnosisForm();
+  const hasFullBanner = hazards.length > 0 && !isKeyboardVisible;
 
   // The quota can change on another device or at the store.
   useFocusEffect(
@@ -66,16 +67,10 @@ export function DiagnoseScreen({ navigation }) {
 
   const footer = (
     <>
-      {hasHazard && isKeyboardVisible && (
-        <Banner
-          tone="error"
-          icon="hand-back-right"
-          message={t("diagnosis.hazard.summary", hazards[0])}
-        />
-      )}
+      {isKeyboardVisible && <HazardSummary hazards={hazards} />}
       {isOnline && <DiagnosisErrorBanner error={error} />}
       {(Boolean(error) || !isOnline) && <EmergencyLink />}
-      <Button label={t("diagnosis.capture.submit")} disabled={!isOnline} onPress={submit} />
+      <Button label={t("diagnosis.capture.submit")} disabled={!isOnline} onPress={submitProblem} />
     </>
   );
 
@@ -83,7 +78,7 @@ export function DiagnoseScreen({ navigation }) {
     <Screen
       large
       title={t("diagnosis.capture.title")}
-      right={<QuotaBadge />}
+      right={!isLargeText && <QuotaBadge />}
       offlineMessage={t("diagnosis.capture.offline")}
       footer={isDiagnosing ? <EmergencyLink /> : footer}
     >
@@ -92,15 +87,16 @@ export function DiagnoseScreen({ navigation }) {
         <DiagnosisProgress />
       ) : (
         <>
+          {isLargeText && <QuotaBadge />}
           {!hasFullBanner && <Introduction />}
           <UnsettledPurchaseBanner />
           <DiagnoseFields control={control} />
           <FreeHelpCard>
-            <ListRow
+            <RouteRow
+              routeName="DiagnosisHistory"
               icon="history"
               title={t("diagnosis.links.history")}
               subtitle={t("diagnosis.links.historyDetail")}
-              onPress={() => navigation.navigate("DiagnosisHistory")}
             />
           </FreeHelpCard>
         </>

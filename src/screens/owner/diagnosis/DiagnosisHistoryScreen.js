@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { EmptyState, ListCard, PagedQuery, Screen } from "../../../components/common";
+import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useListDiagnosesInfiniteQuery } from "../../../store/diagnosis/diagnosisApi";
 import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
 import { DiagnosisRow } from "./DiagnosisRow";
@@ -9,6 +10,7 @@ import { DiagnosisRow } from "./DiagnosisRow";
 export function DiagnosisHistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useListDiagnosesInfiniteQuery(useSelector(selectCurrentHomeId));
+  const refreshProps = usePullToRefresh(query.refetch);
 
   const emptyState = (
     <EmptyState
@@ -22,7 +24,7 @@ export function DiagnosisHistoryScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t("diagnosis.history.title")} onRefresh={query.refetch}>
+    <Screen title={t("diagnosis.history.title")} {...refreshProps}>
       <PagedQuery query={query} empty={emptyState}>
         {(diagnoses) => (
           <ListCard>

@@ -34,11 +34,11 @@ export function useDiagnosisForm() {
     navigation.navigate("Diagnosis", { diagnosisId: data.id });
   }
 
-  function submit() {
+  function submitProblem() {
     // After an error only the server knows whether this id was already paid for.
     if (!choosePaymentSource(user) && !request.isError) return promptPurchase(hazards);
     return handleSubmit(sendDiagnosis)();
   }
 
-  return { control, hazards, submit, isDiagnosing: request.isLoading, error: request.error };
+  return { control, hazards, submitProblem, isDiagnosing: request.isLoading, error: request.error };
 }

@@ -79,6 +79,6 @@ export function GuideLibraryScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: spacing.gutter },
-  list: { flexGrow: 1, gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.xs },
+  list: { flexGrow: 1, gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.sm },
   card: { paddingVertical: 0 },
 });

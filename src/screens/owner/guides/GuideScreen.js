@@ -2,8 +2,8 @@ import { findIssue } from "@homestamp/domain/catalog/issues";
 import { addIssueHazard } from "@homestamp/domain/issueHazards";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useTranslation } from "react-i18next";
-
 import { useSelector } from "react-redux";
+
 import { Badge, EmptyState, Screen } from "../../../components/common";
 import { useGetDiagnosisQuery } from "../../../store/diagnosis/diagnosisApi";
 import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
@@ -16,7 +16,6 @@ export function GuideScreen({ navigation, route }) {
   const { issueCode, diagnosisId } = route.params;
   const issue = findIssue(issueCode);
   const { data: diagnosis } = useGetDiagnosisQuery(diagnosisId ?? skipToken);
-
   const hasHome = useSelector(selectCurrentHomeId) !== null;
 
   function openRequestForm() {

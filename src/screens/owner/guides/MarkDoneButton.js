@@ -15,7 +15,6 @@ import { getGuideKind } from "./guideKind";
 /** @param {string[]} props.photoIds Uploaded photos of the problem, to attach to the entry. */
 export function MarkDoneButton({ issue, photoIds }) {
   const { t } = useTranslation();
-
   const navigation = useNavigation();
   const writeRecord = useRecordWrite();
   const { createId } = useServices();

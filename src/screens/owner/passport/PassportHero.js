@@ -4,6 +4,7 @@ import { useTheme } from "react-native-paper";
 import { useSelector } from "react-redux";
 import { Badge, Column, HeroPanel, Icon, Row, Stat, Text } from "../../../components/common";
 import { getVerdictAppearance } from "../../../components/passport/verdictText";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useIsNarrowWindow } from "../../../hooks/useIsNarrowWindow";
 import { selectAnchors, selectEntries } from "../../../store/record/recordSelectors";
 import { radii, spacing } from "../../../styles/tokens";
@@ -28,6 +29,7 @@ function Seal({ verdict }) {
 /** Without a `verdict`, as when offline, it shows what the phone's copy of the record knows. */
 export function PassportHero({ home, verdict }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowWindow();
   const entries = useSelector(selectEntries);
   const storedAnchor = useSelector(selectAnchors).at(-1);
@@ -43,11 +45,7 @@ export function PassportHero({ home, verdict }) {
           <Text variant="overline" color="onPrimary">
             {t("passport.name")}
           </Text>
-          <Text
-            variant={isNarrow ? "section" : "heading"}
-            color="onPrimary"
-            maxFontSizeMultiplier={1.5}
-          >
+          <Text variant={isNarrow && !isLargeText ? "section" : "heading"} color="onPrimary">
             {street}
           </Text>
           <Text variant="secondary" color="onPrimary">
@@ -60,7 +58,7 @@ export function PassportHero({ home, verdict }) {
             <Badge tone="onHero" icon="flask-outline" label={t("entries.testLedger")} />
           )}
         </Column>
-        {verdict && <Seal verdict={verdict} />}
+        {verdict && !isLargeText && <Seal verdict={verdict} />}
       </Row>
       <Row wrap gap={spacing.gutter}>
         <Stat

@@ -46,7 +46,10 @@ export function ShareLinkCard({ link }) {
   const today = useSelector(selectToday);
   const { shareLink, revokeLink, isRevoking } = useShareLinkActions(link);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const daysLeft = Math.max(0, getDaysBetween(today, getLocalDate(new Date(link.expiresAt))));
+  const remainingDayCount = Math.max(
+    0,
+    getDaysBetween(today, getLocalDate(new Date(link.expiresAt))),
+  );
   const disclosedFields = DISCLOSURE_FIELDS.filter((field) => link[field]);
 
   return (
@@ -57,10 +60,12 @@ export function ShareLinkCard({ link }) {
           <Text variant="secondary" numberOfLines={2}>
             {link.label ?? t("passport.links.unnamed")}
           </Text>
-          <Text selectable variant="heading">
+          <Text selectable variant="heading" style={styles.code}>
             {formatShareCode(link.code)}
           </Text>
-          <Text variant="secondary">{t("passport.links.expires", { count: daysLeft })}</Text>
+          <Text variant="secondary">
+            {t("passport.links.expires", { count: remainingDayCount })}
+          </Text>
           <Text variant="secondary">{t("passport.links.opened", { count: link.openCount })}</Text>
         </Column>
       </Row>
@@ -99,6 +104,7 @@ export function ShareLinkCard({ link }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
+  code: { letterSpacing: 1 },
   qrCode: { padding: spacing.sm, borderRadius: spacing.gap },
   stackedDetails: { width: "100%" },
   details: { flexGrow: 1, flexBasis: 130 },

@@ -36,7 +36,7 @@ export function ShareLinkFormScreen() {
     doneMessage: t("passport.form.created"),
     async onSubmit({ expiryPreset, customDays, ...values }) {
       const expiresInDays = expiryPreset ?? customDays;
-      // A new id each time: a repeated one would return a link with the choices of an earlier try.
+      // A new id each time: a repeated one would return a link with the choices of an earlier attempt.
       await createShareLink({ id: createId(), homeId, expiresInDays, ...values }).unwrap();
     },
   });

@@ -30,7 +30,12 @@ export function ShareLinkSheet({ link, visible, onClose }) {
       <ListCard>
         <DownloadRow code={link.code} kind="report" />
         <DownloadRow code={link.code} kind="proof" />
-        <ListRow icon="content-copy" title={t("passport.links.copy")} onPress={copyLink} />
+        <ListRow
+          icon="content-copy"
+          title={t("passport.links.copy")}
+          right={null}
+          onPress={copyLink}
+        />
         <ListRow
           icon="eye-outline"
           title={t("passport.links.preview")}

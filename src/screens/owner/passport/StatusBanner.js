@@ -8,7 +8,7 @@ import {
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { formatShortDate } from "../../../utils/format";
 
-/** Words the verdict that a verifier would get now. */
+/** Describes the verdict that a verifier would get now. */
 export function StatusBanner({ query }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

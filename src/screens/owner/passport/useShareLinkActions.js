@@ -10,7 +10,6 @@ import { splitAddress } from "../../../utils/format";
 export function useShareLinkActions(link) {
   const { t } = useTranslation();
   const { sharing } = useServices();
-
   const home = useSelector(selectCurrentHome);
   const revocation = useConfirmedMutation(useRevokeShareLinkMutation);
 

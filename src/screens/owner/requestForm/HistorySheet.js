@@ -17,12 +17,12 @@ const PAGE_SIZE = 8;
 
 function EntryChoices({ entries, systemId, selectedIds, onChange }) {
   const { t } = useTranslation();
-  const [firstSelectedIds] = useState(selectedIds);
+  const [initialSelectedIds] = useState(selectedIds);
   const [rowCount, setRowCount] = useState(Math.max(PAGE_SIZE, selectedIds.length));
   const isFull = selectedIds.length >= REQUEST_LIMITS.historyCount;
 
   const isRelated = (entry) =>
-    firstSelectedIds.includes(entry.id) || (systemId !== null && entry.systemId === systemId);
+    initialSelectedIds.includes(entry.id) || (systemId !== null && entry.systemId === systemId);
   const orderedEntries = [
     ...entries.filter(isRelated),
     ...entries.filter((row) => !isRelated(row)),

@@ -50,7 +50,7 @@ export function MatchedPros({ query, position, onLocate }) {
   const [isLocating, setIsLocating] = useState(false);
   const { items = [], isPositionUsed } = query.currentData ?? {};
 
-  async function locatePhone() {
+  async function requestPosition() {
     setIsLocating(true);
     onLocate(await location.getPosition());
     setIsLocating(false);
@@ -61,17 +61,17 @@ export function MatchedPros({ query, position, onLocate }) {
     return isPositionUsed ? "used" : "tooFar";
   }
 
-  const hasAsked = position !== undefined;
+  const isPositionRequested = position !== undefined;
   return (
     <>
       <SectionHeader
         title={t("requests.form.pros", { count: items.length })}
         actionLabel={t("requests.form.location.action")}
-        onAction={hasAsked || isLocating ? undefined : locatePhone}
+        onAction={isPositionRequested || isLocating ? undefined : requestPosition}
         detail={isLocating && t("requests.form.location.locating")}
       />
       <ProList query={query} />
-      {hasAsked && query.currentData && (
+      {isPositionRequested && query.currentData && (
         <Text variant="secondary" aria-live="polite">
           {t(`requests.form.location.${getLocationKey()}`)}
         </Text>

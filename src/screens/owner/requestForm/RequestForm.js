@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { Banner, PickerField, Screen, SectionHeader, TextField } from "../../../components/common";
 import { HazardBanner } from "../../../components/diagnosis/HazardBanner";
+import { HazardSummary } from "../../../components/diagnosis/HazardSummary";
 import { PhoneField } from "../../../components/requests/PhoneField";
+import { useIsKeyboardVisible } from "../../../hooks/useIsKeyboardVisible";
 import { HistorySection } from "./HistorySection";
 import { JobFields } from "./JobFields";
 import { JobPreview } from "./JobPreview";
@@ -15,18 +17,26 @@ import { useRequestForm } from "./useRequestForm";
 
 export function RequestForm({ source }) {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const request = useRequestForm(source);
   const { form, values, record, snapshot, matches } = request;
   const { control } = form;
   const { issue, diagnosis, replacedRequest } = source;
 
+  const footer = (
+    <>
+      {isKeyboardVisible && <HazardSummary hazards={snapshot.hazards} />}
+      <SendFooter {...request} />
+    </>
+  );
+
   return (
     <Screen
       title={t("requests.form.title")}
       offlineMessage={t("requests.form.offline")}
-      footer={<SendFooter {...request} />}
+      footer={footer}
     >
-      <HazardBanner hazards={snapshot.hazards} />
+      {!isKeyboardVisible && <HazardBanner hazards={snapshot.hazards} />}
       {replacedRequest && isTakingQuotes(replacedRequest) && (
         <Banner message={t("requests.form.replaces")} />
       )}

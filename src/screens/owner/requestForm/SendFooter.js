@@ -4,7 +4,7 @@ import { Banner, Button, ErrorBanner } from "../../../components/common";
 import { useServices } from "../../../context/ServicesContext";
 import { useToast } from "../../../context/ToastContext";
 import { getErrorMessage } from "../../../utils/errors";
-import { writeJobSummary } from "./writeJobSummary";
+import { formatJobSummary } from "./formatJobSummary";
 
 function SendError({ error, openRequest }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function SendFooter({ form, values, snapshot, matches, openRequest }) {
 
   function shareSummary() {
     sharing
-      .shareText(writeJobSummary(values, snapshot))
+      .shareText(formatJobSummary(values, snapshot))
       .catch(() => showToast(t("common.unexpectedError")));
   }
 

@@ -45,7 +45,7 @@ export function JobCard({ request }) {
       />
       {Boolean(message) && <Text>{message}</Text>}
       <ContactButtons phone={phone} email={email} />
-      <Text variant="secondary">{t("requests.job.nextStep")}</Text>
+      {!request.isInherited && <Text variant="secondary">{t("requests.job.nextStep")}</Text>}
     </Card>
   );
 }

@@ -1,9 +1,10 @@
-import { isTakingQuotes } from "@homestamp/domain/proRequests";
+import { isLiveRequest, isTakingQuotes } from "@homestamp/domain/proRequests";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
 import { QueryState, Screen } from "../../../components/common";
+import { HazardBanner } from "../../../components/diagnosis/HazardBanner";
 import { SharedDetails } from "../../../components/requests/SharedDetails";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
 import { useGetRequestQuery } from "../../../store/requests/requestsApi";
@@ -31,6 +32,9 @@ export function RequestDetailScreen({ route }) {
       <QueryState query={query}>
         {(request) => (
           <>
+            {isLiveRequest(request) && (
+              <HazardBanner hazards={request.snapshot.hazards} screenHeading={request.title} />
+            )}
             <RequestProgress request={request} />
             <RequestNotice request={request} />
             {request.job && request.status !== "cancelled" && <JobCard request={request} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "../../../components/common";
-import { isUnanswerable } from "../../../utils/requestDisplay";
+import { isDeclinedByAllPros } from "../../../utils/requestDisplay";
 
 /** Explains a state that the progress bar cannot show. */
 export function RequestNotice({ request }) {
@@ -11,8 +11,8 @@ export function RequestNotice({ request }) {
     const message = t(`requests.cancelled.${cancelReason}`, { businessName: job?.businessName });
     return <Banner tone="warning" icon="close-circle-outline" message={message} />;
   }
-  if (isUnanswerable(request)) {
-    return <Banner tone="warning" message={t("requests.detail.unanswerable")} />;
+  if (isDeclinedByAllPros(request)) {
+    return <Banner tone="warning" message={t("requests.detail.declinedByAll")} />;
   }
   if (isInherited && status === "accepted") {
     return <Banner icon="home-switch-outline" message={t("requests.detail.inherited")} />;

@@ -25,7 +25,11 @@ function Steps({ status }) {
       {STEPS.map((step, index) => {
         const isReached = index <= currentIndex;
         return (
-          <Column key={step} gap={spacing.xs} style={styles.step}>
+          <Column
+            key={step}
+            gap={spacing.xs}
+            style={[styles.step, step === "accepted" && styles.wideStep]}
+          >
             <View
               style={[styles.bar, { backgroundColor: colors[isReached ? "primary" : "track"] }]}
             />
@@ -63,6 +67,8 @@ export function RequestProgress({ request }) {
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, minWidth: "20%" },
+  step: { flex: 1 },
+  // "Scheduled" needs more than a quarter of a 320-point screen.
+  wideStep: { minWidth: 72 },
   bar: { height: 8, borderRadius: radii.pill },
 });

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "../../../components/common";
 import { getRequestIcon } from "../../../components/requests/requestIcon";
 import { formatTimeAgo, joinDetails } from "../../../utils/format";
-import { formatPrice, isUnanswerable } from "../../../utils/requestDisplay";
+import { formatPrice, isDeclinedByAllPros } from "../../../utils/requestDisplay";
 
 const TONES = {
   open: "primary",
-  unanswerable: "warning",
+  declinedByAll: "warning",
   quoted: "accent",
   accepted: "primary",
   completed: "success",
@@ -19,7 +19,7 @@ export function RequestRow({ request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, title, quotes, job, createdAt } = request;
-  const status = isUnanswerable(request) ? "unanswerable" : request.status;
+  const status = isDeclinedByAllPros(request) ? "declinedByAll" : request.status;
   const details = job
     ? [job.businessName, formatPrice(job.finalCostCents ?? job.quotedCents)]
     : [

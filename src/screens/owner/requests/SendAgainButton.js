@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 
 import { Button } from "../../../components/common";
 import { selectCurrentHomeId } from "../../../store/record/recordSelectors";
-import { isUnanswerable } from "../../../utils/requestDisplay";
+import { isDeclinedByAllPros } from "../../../utils/requestDisplay";
 
 export function SendAgainButton({ request }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function SendAgainButton({ request }) {
   if (!isCurrentHome || !(isTakingQuotes(request) || isEnded)) return null;
   return (
     <Button
-      variant={isEnded || isUnanswerable(request) ? "primary" : "text"}
+      variant={isEnded || isDeclinedByAllPros(request) ? "primary" : "text"}
       icon="send-outline"
       label={t("requests.detail.sendAgain")}
       onPress={() => navigation.navigate("RequestForm", { replacesRequestId: request.id })}

@@ -31,8 +31,8 @@ function ClosingDateForm({ transfer }) {
     defaultValues: { closingDate: transfer.closingDate },
     codeToField: { closing_date_too_late: "closingDate" },
     async onSubmit({ closingDate }) {
-      const movesNow = transfer.status === "accepted" && closingDate <= today;
-      if (movesNow && !(await confirmImmediateMove())) return;
+      const isImmediate = transfer.status === "accepted" && closingDate <= today;
+      if (isImmediate && !(await confirmImmediateMove())) return;
       await changeClosingDate({ id: transfer.id, closingDate }).unwrap();
       showToast(t("transfers.dateChanged"));
     },

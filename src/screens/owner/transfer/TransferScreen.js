@@ -12,9 +12,9 @@ export function TransferScreen({ navigation, route }) {
   const query = useTransfers();
   const latest = query.data?.find((transfer) => transfer.homeId === homeId);
   const isLive = latest && isTransferLive(latest);
-  const isHandedOver = latest?.status === "completed" && latest.side === "seller";
+  const isSold = latest?.status === "completed" && latest.side === "seller";
 
-  if (query.data && !isLive && !isHandedOver) {
+  if (query.data && !isLive && !isSold) {
     return (
       <TransferForm homeId={homeId} cancelledTransfer={latest?.status === "cancelled" && latest} />
     );

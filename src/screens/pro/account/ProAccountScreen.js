@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AccountSettings } from "../../../components/account/AccountSettings";
 import { IdentityCard } from "../../../components/account/IdentityCard";
-import { ListCard, RouteRow, Screen, SwitchRow } from "../../../components/common";
+import { Banner, ListCard, RouteRow, Screen, SwitchRow } from "../../../components/common";
 import { ProAvatar } from "../../../components/requests/ProAvatar";
 import { useGetProProfileQuery } from "../../../store/pros/prosApi";
 import { joinDetails } from "../../../utils/format";
@@ -41,6 +41,7 @@ export function ProAccountScreen() {
   const { data: profile } = useGetProProfileQuery();
   return (
     <Screen large title={t("account.title")}>
+      {profile?.isSuspended && <Banner tone="error" message={t("pros.errors.pro_suspended")} />}
       {profile ? (
         <BusinessCard profile={profile} />
       ) : (

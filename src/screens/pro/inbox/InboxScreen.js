@@ -7,7 +7,7 @@ import { useLiveQuery } from "../../../hooks/useLiveQuery";
 import { useListProRequestsInfiniteQuery } from "../../../store/requests/requestsApi";
 import { ProGate } from "../ProGate";
 import { useAvailability } from "../useAvailability";
-import { LeadCard } from "./LeadCard";
+import { RequestCard } from "./RequestCard";
 
 function Inbox({ profile }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ function Inbox({ profile }) {
   const headerItems = (
     <>
       {isAcceptingJobs && !isLargeText && (
-        <Badge tone="success" icon="check" label={t("pros.availability.on")} />
+        <Badge tone="success" icon="check" label={t("pros.availability.label")} />
       )}
       <ActivityButton />
     </>
@@ -27,7 +27,9 @@ function Inbox({ profile }) {
     <EmptyState
       icon="inbox-outline"
       title={t("pros.inbox.emptyTitle")}
-      message={isAcceptingJobs && t("pros.inbox.emptyMessage", { base: profile.base })}
+      message={t(isAcceptingJobs ? "pros.inbox.emptyMessage" : "pros.inbox.pausedMessage", {
+        base: profile.base,
+      })}
     />
   );
 
@@ -49,7 +51,9 @@ function Inbox({ profile }) {
         />
       )}
       <PagedQuery query={query} empty={emptyState}>
-        {(requests) => requests.map((request) => <LeadCard key={request.id} request={request} />)}
+        {(requests) =>
+          requests.map((request) => <RequestCard key={request.id} request={request} />)
+        }
       </PagedQuery>
     </Screen>
   );

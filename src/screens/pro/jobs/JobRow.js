@@ -15,6 +15,11 @@ export function JobRow({ request }) {
   const overline = isScheduled
     ? t("requests.quotes.earliest", { date: formatWeekdayDate(job.earliestDate) })
     : t(`pros.stages.${stage}`);
+  const location = contact ? splitAddress(contact.address).street : snapshot.locality;
+  const details = joinDetails([
+    job && formatPrice(job.finalCostCents ?? job.quotedCents),
+    !isScheduled && formatDate(job?.completedOn ?? createdAt),
+  ]);
   return (
     <ListRow
       icon={getRequestIcon(request)}
@@ -22,11 +27,7 @@ export function JobRow({ request }) {
       overline={overline}
       title={title}
       titleLines={2}
-      subtitle={joinDetails([
-        contact ? splitAddress(contact.address).street : snapshot.locality,
-        job && formatPrice(job.finalCostCents ?? job.quotedCents),
-        !isScheduled && formatDate(job?.completedOn ?? createdAt),
-      ])}
+      subtitle={`${location}\n${details}`}
       onPress={() => navigation.navigate("RequestDetail", { requestId: id })}
     />
   );

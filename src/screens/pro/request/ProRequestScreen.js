@@ -5,7 +5,7 @@ import { JobResult } from "../../../components/requests/JobResult";
 import { SharedDetails } from "../../../components/requests/SharedDetails";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
 import { useGetRequestQuery } from "../../../store/requests/requestsApi";
-import { LeadHeading } from "../LeadHeading";
+import { RequestHeading } from "../RequestHeading";
 import { ContactCard } from "./ContactCard";
 import { OwnQuoteCard } from "./OwnQuoteCard";
 import { WithdrawButton } from "./WithdrawButton";
@@ -18,8 +18,7 @@ const ACTIONS_BY_STAGE = {
 
 function getNoticeKey({ stage, cancelReason, isInherited }) {
   if (stage === "cancelled") return `cancelled.${cancelReason}`;
-  if (stage === "scheduled") return isInherited ? "inherited" : null;
-  return stage === "lost" || stage === "declined" ? stage : null;
+  return stage === "scheduled" && isInherited ? "inherited" : null;
 }
 
 function RequestBody({ request }) {
@@ -30,7 +29,7 @@ function RequestBody({ request }) {
   return (
     <>
       <Card>
-        <LeadHeading request={request} />
+        <RequestHeading request={request} />
         {request.stage === "completed" && <JobResult request={request} />}
       </Card>
       {noticeKey && <Banner message={t(`pros.notices.${noticeKey}`)} />}

@@ -17,6 +17,7 @@ import {
 import { PriceBadge } from "../../../components/requests/PriceBadge";
 import { useServices } from "../../../context/ServicesContext";
 import { useClosingApiForm } from "../../../hooks/useClosingApiForm";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { selectToday } from "../../../store/device/deviceSlice";
 import {
   useCreateQuoteMutation,
@@ -24,7 +25,7 @@ import {
   useReviseQuoteMutation,
 } from "../../../store/requests/requestsApi";
 import { formatFairRange } from "../../../utils/requestDisplay";
-import { LeadHeading } from "../LeadHeading";
+import { RequestHeading } from "../RequestHeading";
 
 function QuoteForm({ request }) {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ function QuoteForm({ request }) {
   });
   const { control } = form;
   const amountCents = useWatch({ control, name: "amountCents" });
+  const hasBadge = !useIsLargeText() && amountCents > 0;
   const range = formatFairRange(request.snapshot);
 
   return (
@@ -59,7 +61,7 @@ function QuoteForm({ request }) {
       submitLabel={t(`pros.quote.${mode}.submit`)}
     >
       <Card>
-        <LeadHeading request={request} />
+        <RequestHeading request={request} />
       </Card>
       <MoneyField
         required
@@ -67,9 +69,9 @@ function QuoteForm({ request }) {
         name="amountCents"
         label={t("pros.quote.amount")}
         hint={range ? t("pros.quote.amountHint", { range }) : undefined}
+        right={hasBadge && <PriceBadge amountCents={amountCents} snapshot={request.snapshot} />}
         rules={{ min: { value: 1, message: t("pros.quote.amountAboveZero") } }}
       />
-      {amountCents > 0 && <PriceBadge amountCents={amountCents} snapshot={request.snapshot} />}
       <DateField
         required
         control={control}

@@ -12,17 +12,17 @@ import { formatTimeAgo, joinDetails } from "../../utils/format";
 import { getRequestPhotoPath } from "../../utils/requestDisplay";
 import { STAGE_TONES } from "./stageTones";
 
-const PICTURE_SIZE = 60;
+const THUMBNAIL_SIZE = 60;
 
-function Picture({ request }) {
+function Thumbnail({ request }) {
   const [photoId] = request.snapshot.photoIds;
-  if (!photoId) return <IconTile icon={getRequestIcon(request)} size={PICTURE_SIZE} />;
+  if (!photoId) return <IconTile icon={getRequestIcon(request)} size={THUMBNAIL_SIZE} />;
   const path = getRequestPhotoPath(request.id, photoId);
   return <RecordPhoto photoId={photoId} path={path} style={styles.photo} />;
 }
 
-/** A request's picture, title, locality and badges, as a pro sees them. */
-export function LeadHeading({ request }) {
+/** A request's thumbnail, title, locality and badges, as a pro sees them. */
+export function RequestHeading({ request }) {
   const { t } = useTranslation();
   const { title, stage, snapshot, distanceMiles, proCount, createdAt } = request;
   const isOpen = isTakingQuotes(request) && stage !== "declined";
@@ -33,7 +33,7 @@ export function LeadHeading({ request }) {
   ]);
   return (
     <>
-      <CardHeading left={<Picture request={request} />} title={title} subtitle={subtitle} />
+      <CardHeading left={<Thumbnail request={request} />} title={title} subtitle={subtitle} />
       <Row wrap gap={spacing.sm}>
         {stage !== "new" && <Badge tone={STAGE_TONES[stage]} label={t(`pros.stages.${stage}`)} />}
         {isOpen && snapshot.urgency && <UrgencyBadge urgency={snapshot.urgency} />}
@@ -44,5 +44,5 @@ export function LeadHeading({ request }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: PICTURE_SIZE },
+  photo: { width: THUMBNAIL_SIZE },
 });

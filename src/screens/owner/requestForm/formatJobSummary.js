@@ -9,7 +9,7 @@ function describeEntry(entry) {
 }
 
 /** Plain text for a contractor outside Homestamp. Like a request, it has no street address. */
-export function writeJobSummary({ title, window, notes }, snapshot) {
+export function formatJobSummary({ title, window, notes }, snapshot) {
   const { description, part, system, locality, history } = snapshot;
   const facts = { part, system: system?.label, area: locality, when: window, notes };
   const factLines = Object.entries(facts)

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { Button, Card, Row } from "../../../components/common";
-import { Fact } from "../../../components/requests/Fact";
+import { Button, Card } from "../../../components/common";
+import { FactGrid } from "../../../components/requests/Fact";
 import { formatFairRange, formatPrice } from "../../../utils/requestDisplay";
-import { LeadHeading } from "../LeadHeading";
+import { RequestHeading } from "../RequestHeading";
 
-export function LeadCard({ request }) {
+export function RequestCard({ request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [quote] = request.quotes;
@@ -17,11 +16,8 @@ export function LeadCard({ request }) {
     : { label: t("requests.facts.fairPrice"), value: formatFairRange(request.snapshot) };
   return (
     <Card>
-      <LeadHeading request={request} />
-      <Row style={styles.facts}>
-        <Fact fill {...price} />
-        <Fact fill label={t("requests.facts.when")} value={request.window} />
-      </Row>
+      <RequestHeading request={request} />
+      <FactGrid facts={[price, { label: t("requests.facts.when"), value: request.window }]} />
       <Button
         compact
         variant="tonal"
@@ -32,7 +28,3 @@ export function LeadCard({ request }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  facts: { alignItems: "flex-start" },
-});
