@@ -44,7 +44,10 @@ export function describePassport(passport) {
         value: formatNumber(passport.entryCount),
         label: passport.entryCount === 1 ? "entry" : "entries",
       },
-      { value: formatNumber(passport.proEntryCount), label: "by pros" },
+      {
+        value: formatNumber(passport.proEntryCount),
+        label: passport.proEntryCount === 1 ? "pro job" : "pro jobs",
+      },
     ],
     systems: passport.systems.map(describeSystem),
     entryGroups: groupEntries(passport.entries.map((entry) => describeEntry(entry, systemLabels))),

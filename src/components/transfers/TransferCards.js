@@ -5,7 +5,7 @@ import { selectHomes } from "../../store/record/recordSelectors";
 import { selectUser } from "../../store/session/sessionSlice";
 import { formatDate, splitAddress } from "../../utils/format";
 import { Banner, ListCard, ListRow, RouteRow } from "../common";
-import { isTransferLive, useTransfers } from "./useTransfers";
+import { isCompletedSale, isTransferLive, useTransfers } from "./useTransfers";
 
 export function TransferRow({ transfer }) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function TransferCards() {
   const isEmailVerified = useSelector((state) => selectUser(state)?.isEmailVerified);
   const liveTransfers = transfers.filter(isTransferLive);
   const [latest] = transfers;
-  const hasSoldLastHome = !hasHome && latest?.status === "completed" && latest.side === "seller";
+  const hasSoldLastHome = !hasHome && isCompletedSale(latest);
   const needsVerifyHint = !hasHome && !isEmailVerified && !hasSoldLastHome;
 
   return (

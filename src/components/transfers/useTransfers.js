@@ -11,3 +11,7 @@ export function useTransfers() {
 export function isTransferLive({ status }) {
   return status === "pending" || status === "accepted";
 }
+
+export function isCompletedSale(transfer) {
+  return transfer?.status === "completed" && transfer.side === "seller";
+}

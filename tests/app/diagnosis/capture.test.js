@@ -64,6 +64,19 @@ describe("submitting", () => {
     expect(server.listRequests(ROUTE)[0].body.photoIds).toEqual([upload.body.id]);
   });
 
+  test("times out after 30 s", async () => {
+    const { services } = await renderOwnerApp({
+      route: ["Tabs", { screen: "Diagnose" }],
+      arrange: (app) => jest.spyOn(app.services, "httpAdapter"),
+    });
+
+    await submitProblem();
+
+    expect(services.httpAdapter).toHaveBeenCalledWith(
+      expect.objectContaining({ url: "/diagnoses", timeout: 30_000 }),
+    );
+  });
+
   test("keeps the description when no reply arrives", async () => {
     const { server } = await renderDiagnoseTab();
     failRequests(server, new FakeNetworkError());

@@ -33,6 +33,18 @@ test("marks the listed activities as read", async () => {
   expect(server.listRequests("POST /activities/read")[0].body).toEqual({ throughId: 7 });
 });
 
+test("the purchase of a home that was sold since opens its sale", async () => {
+  const purchase = { ...TRANSFER, side: "buyer", status: "completed" };
+  const sale = { ...purchase, id: "sale", side: "seller", buyerEmail: "jordan@example.com" };
+  const details = { address: purchase.address };
+  const activity = { kind: "transfer_completed_buyer", transferId: purchase.id, details };
+  await renderActivity(activity, [sale, purchase]);
+
+  await pressButton(/The record is yours/);
+
+  expect(await screen.findByText(/now belongs to jordan@example\.com/)).toBeOnTheScreen();
+});
+
 test.each([
   ["seller", "transfer_accepted_seller", /^Your buyer accepted/, "The buyer accepted"],
   ["buyer", "transfer_rescheduled_buyer", /^The closing date changed/, "You accepted"],

@@ -64,6 +64,21 @@ describe("quote form", () => {
   });
 });
 
+test.each([
+  ["new", "Decline request", "Decline", "POST /requests/:id/decline"],
+  ["quoted", "Withdraw quote", "Withdraw", "POST /requests/:id/decline"],
+  ["scheduled", "Cancel job", "Yes, cancel", "POST /requests/:id/cancel"],
+])("a %s request ends with %j", async (stage, buttonName, confirmLabel, expectedRoute) => {
+  const request = buildRequest({ stage });
+  const { server } = await renderProApp({ request, route: REQUEST_ROUTE });
+  server.on(expectedRoute, () => request);
+
+  await pressButton(buttonName);
+  await pressButton(confirmLabel);
+
+  expect(server.listRequests(expectedRoute)).toHaveLength(1);
+});
+
 test("opens a job's address in the phone's maps app", async () => {
   const contact = { address: "418 Alder St #2, Portland, OR 97214", phone: null, email: null };
   const request = buildRequest({ status: "accepted", stage: "scheduled", job: JOB, contact });

@@ -59,6 +59,19 @@ test.each([
   expect(screen.queryAllByText("Stop and call a pro")).toHaveLength(expectedCount);
 });
 
+test.each([
+  ["Yes, cancel", 1],
+  ["Keep it", 0],
+])("answering %j to Cancel request sends %i cancellations", async (answer, expectedCount) => {
+  const { server } = await renderDetail();
+  server.on("POST /requests/:id/cancel", () => buildRequest());
+
+  await pressButton("Cancel request");
+  await pressButton(answer);
+
+  expect(server.listRequests("POST /requests/:id/cancel")).toHaveLength(expectedCount);
+});
+
 test("calls the pro of a scheduled job", async () => {
   await renderDetail({ status: "accepted", job: JOB });
 

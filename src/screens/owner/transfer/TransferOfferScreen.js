@@ -1,12 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { Button, EmptyState, ErrorBanner, QueryState, Screen } from "../../../components/common";
-import { isTransferLive, useTransfers } from "../../../components/transfers/useTransfers";
+import {
+  isCompletedSale,
+  isTransferLive,
+  useTransfers,
+} from "../../../components/transfers/useTransfers";
 import { selectHomes } from "../../../store/record/recordSelectors";
 import { currentHomeChanged } from "../../../store/settings/settingsSlice";
 import { useAcceptTransferMutation } from "../../../store/transfers/transfersApi";
 import { splitAddress } from "../../../utils/format";
 import { CancelTransferButton } from "./CancelTransferButton";
+import { SoldNotice } from "./SoldNotice";
 import { TransferSummary } from "./TransferSummary";
 import { TransferTerms } from "./TransferTerms";
 
@@ -59,6 +64,8 @@ export function TransferOfferScreen({ navigation, route }) {
   const transfer = query.data?.find(
     ({ id, side }) => id === route.params.transferId && side === "buyer",
   );
+  // An old activity can open the purchase of a home that this account has sold since.
+  const latest = query.data?.find(({ homeId }) => homeId === transfer?.homeId);
 
   const footer = transfer?.status === "pending" && (
     <>
@@ -77,7 +84,13 @@ export function TransferOfferScreen({ navigation, route }) {
       footer={footer}
     >
       <QueryState query={query}>
-        {() => <OfferContent transfer={transfer} navigation={navigation} />}
+        {() =>
+          isCompletedSale(latest) ? (
+            <SoldNotice transfer={latest} />
+          ) : (
+            <OfferContent transfer={transfer} navigation={navigation} />
+          )
+        }
       </QueryState>
     </Screen>
   );
