@@ -50,7 +50,7 @@ test("acceptance 8: accepting one of three quotes declines the others, and the c
     await expect(getText(proPage, "Job completed")).toBeVisible();
   });
 
-  await expect(getButton(page, "View on timeline")).toBeVisible();
+  await expect(getButton(page, "View entry")).toBeVisible();
   await page.goto("/timeline");
   await getButton(page, /Replaced the trap and washers/).click();
   await expect(getText(page, "Riverside Plumbing")).toBeVisible();

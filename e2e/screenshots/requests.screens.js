@@ -96,7 +96,7 @@ test("request detail", async ({ page }) => {
     workDone: "Replaced the trap and one valve",
   });
   await openRequest();
-  await captureText(page, "View on timeline", "request-done");
+  await captureText(page, "View entry", "request-done");
 
   const declined = await sendRequest(owner, {
     issueCode: "water_hammer",

@@ -43,7 +43,7 @@ export function DownloadRow({ code, kind }) {
       icon={icon}
       title={t(`passport.downloads.${kind}`)}
       subtitle={t(`passport.downloads.${kind}Detail`)}
-      right={
+      accessory={
         isDownloading ? (
           <ActivityIndicator size="small" aria-label={t("common.loading")} />
         ) : undefined

@@ -1,17 +1,17 @@
 import { StyleSheet } from "react-native";
 import { Column, IconTile, Row, Text } from "../../components/common";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
-import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { spacing } from "../../styles/tokens";
 import { CheckLine } from "./CheckLine";
 
 /** A row of a shared record: a system or an entry, with the result of its check. */
 export function SharedItem({ icon, tone, title, subtitle, right, check, children }) {
   const isLargeText = useIsLargeText();
-  const isNarrow = useIsNarrowWindow();
+  const isCompact = useIsCompactLayout();
   return (
     <Row style={styles.item}>
-      {!isLargeText && !isNarrow && <IconTile icon={icon} tone={tone} />}
+      {!isCompact && <IconTile icon={icon} tone={tone} />}
       <Column fill gap={spacing.xs}>
         <Column gap={0}>
           <Row wrap justify="space-between" gap={0}>

@@ -89,7 +89,7 @@ test("downloads the entry of a job that was completed in the meantime", async ()
 
   await act(async () => services.appState.emit(true));
 
-  expect(await screen.findByRole("button", { name: "View on timeline" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "View entry" })).toBeOnTheScreen();
 });
 
 test("tells a buyer that the previous owner booked the job", async () => {

@@ -37,7 +37,7 @@ export function AgentIntro({ canSend, onAsk }) {
           <ListRow
             key={text}
             title={text}
-            right={<Icon name="arrow-top-right" size={20} color="link" />}
+            accessory={<Icon name="arrow-top-right" size={20} color="link" />}
             disabled={!canSend}
             onPress={() => onAsk({ text })}
           />

@@ -64,7 +64,9 @@ export function PlanScreen({ navigation }) {
           icon="restore"
           title={t("billing.restore.action")}
           subtitle={t("billing.restore.detail")}
-          right={isRestoring ? <ActivityIndicator aria-label={t("common.loading")} /> : undefined}
+          accessory={
+            isRestoring ? <ActivityIndicator aria-label={t("common.loading")} /> : undefined
+          }
           onPress={restorePurchases}
         />
       </ListCard>

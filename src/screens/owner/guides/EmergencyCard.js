@@ -25,7 +25,7 @@ export function EmergencyCard({ emergency: { code, title, signs, steps, emergenc
         title={title}
         subtitle={signs}
         aria-expanded={isExpanded}
-        right={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} color="textSecondary" />}
+        accessory={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} color="textSecondary" />}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded &&

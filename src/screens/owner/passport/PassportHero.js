@@ -40,8 +40,8 @@ export function PassportHero({ home, verdict }) {
 
   return (
     <HeroPanel>
-      <Row style={styles.heading}>
-        <Column fill gap={spacing.xs}>
+      <Row style={[styles.heading, isLargeText && styles.stacked]}>
+        <Column fill={!isLargeText} gap={spacing.xs}>
           <Text variant="overline" color="onPrimary">
             {t("passport.name")}
           </Text>
@@ -58,7 +58,7 @@ export function PassportHero({ home, verdict }) {
             <Badge tone="onHero" icon="flask-outline" label={t("entries.testLedger")} />
           )}
         </Column>
-        {verdict && !isLargeText && <Seal verdict={verdict} />}
+        {verdict && <Seal verdict={verdict} />}
       </Row>
       <Row wrap gap={spacing.gutter}>
         <Stat
@@ -83,6 +83,7 @@ export function PassportHero({ home, verdict }) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: "flex-start", minHeight: SEAL_SIZE },
+  stacked: { flexDirection: "column" },
   seal: {
     width: SEAL_SIZE,
     height: SEAL_SIZE,

@@ -48,7 +48,9 @@ export function TransferSummary({ transfer }) {
           subtitle={side === "seller" ? transfer.buyerEmail : transfer.sellerEmail}
         />
         <Step isDone={status === "accepted"} title={t(`transfers.steps.${side}.${status}`)} />
-        <Step
+        <ListRow
+          icon="key-variant"
+          tone={status === "accepted" ? "primary" : "neutral"}
           title={t(`transfers.steps.${side}.moves`)}
           subtitle={t(`transfers.steps.when.${status}`, { date: formatDate(closingDate) })}
         />
