@@ -28,6 +28,13 @@ test.each([
   ["on Tuesday", "2027-01-05", "2027-01-05"],
   ["Dec 3rd", "2026-12-03", "2026-12-03"],
   ["3/4/25", "2025-03-04", "2025-03-04"],
+  ["3/4/98", "1998-03-04", "1998-03-04"],
+  ["3/2026", "2026-03-01", "2026-03-31"],
+  ["since the end of 2025", "2026-01-01", undefined],
+  ["since the start of the year", "2027-01-01", undefined],
+  ["through March", undefined, "2026-03-31"],
+  ["last weekend", "2027-01-02", "2027-01-03"],
+  ["next January", "2028-01-01", "2028-01-31"],
   ["the 28th", "2026-12-28", "2026-12-28"],
 ])("reads %s", (phrase, from, to) => {
   const period = parsePeriod(phrase, { today });

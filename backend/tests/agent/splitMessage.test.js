@@ -48,3 +48,9 @@ test("does not take the previous subject for a remark's unknown one", () => {
 
   expect(askInOrder(messages).text).toMatch(/^I found no entries for “hot tub fixed”/);
 });
+
+test("declines a remark of more than 30 words", () => {
+  const remark = Array.from({ length: 31 }, (_, index) => `word${index}`).join(" ");
+
+  expect(askQuestion(`I ${remark}. Who did it?`).text).toMatch(/^That's a lot at once/);
+});

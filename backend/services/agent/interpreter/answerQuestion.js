@@ -3,14 +3,13 @@ import { combineResults } from "../tools/combineResults.js";
 import { runTool } from "../tools/index.js";
 import { UnclearInputError } from "../UnclearInputError.js";
 import { planDraft } from "./drafts/planDraft.js";
-import { ABILITIES, findFixedReply } from "./fixedReplies.js";
+import { ABILITIES, findFixedReply, TOO_LONG_REPLY } from "./fixedReplies.js";
 import { splitMessage } from "./message/splitMessage.js";
 import { planCalls } from "./planCalls.js";
 import { MOVE_IN_PATTERN } from "./rephraseQuestion.js";
 
 const MAX_QUESTION_COUNT = 3;
 const MAX_MESSAGE_LENGTH = 1000;
-const TOO_LONG_REPLY = "That's a lot at once. Please send one short question at a time.";
 const MOVE_IN_NOTE = "I don't know when you moved in, so this covers everything recorded.";
 
 function planMessagePart(record, text, previousCall) {

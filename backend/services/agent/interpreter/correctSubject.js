@@ -3,7 +3,10 @@ import { listRequiredTerms, listStems } from "../language/terms.js";
 import { isTypoOf } from "../language/typos.js";
 import { hasEntryAbout } from "../tools/selectEntries.js";
 
-function listRecordWords({ entries }) {
+// Each word is searched for in every entry, and a longer subject matches nothing anyway.
+const MAX_WORD_COUNT = 8;
+
+function listEntryWords({ entries }) {
   const text = entries.map(({ description, vendor }) => `${description} ${vendor ?? ""}`).join(" ");
   return new Set(splitWords(foldText(text)));
 }
@@ -13,9 +16,9 @@ export function correctSubject(record, words) {
   const unlistedStems = listRequiredTerms(listStems(words.join(" ")));
   const isUnknown = (word) =>
     unlistedStems.includes(listStems(word)[0]) && !hasEntryAbout(record, word);
-  if (!words.some(isUnknown)) return words;
+  if (words.length > MAX_WORD_COUNT || !words.some(isUnknown)) return words;
 
-  const recordWords = listRecordWords(record);
+  const recordWords = listEntryWords(record);
   const formsCompound = (index) => recordWords.has(`${words[index]}${words[index + 1]}`);
   return words.flatMap((word, index) => {
     if (formsCompound(index - 1)) return [];

@@ -5,6 +5,8 @@ export const ABILITIES = `I can answer from your record:
 • what's due, and how to raise your score
 I can also find a DIY guide, or draft an entry from a sentence like “I cleaned the gutters yesterday”.`;
 
+export const TOO_LONG_REPLY = "That's a lot at once. Please send one short question at a time.";
+
 const HOUSE = "(the|my|this|our) (house|home|place)";
 const UNRECORDED_FACTS = [
   "how (much time|many hours)|how long did .* (take|last)", // durations

@@ -7,8 +7,12 @@ import { removeVerbs } from "../../language/subjects.js";
 import { findTopics, listStems } from "../../language/terms.js";
 import { omitUndefined } from "../../omitUndefined.js";
 import { hasEntryAbout } from "../../tools/selectEntries.js";
+import { UnclearInputError } from "../../UnclearInputError.js";
+import { TOO_LONG_REPLY } from "../fixedReplies.js";
 import { hasPronoun } from "../followUps/followUpKinds.js";
 
+// Each word is searched for in every entry.
+const MAX_WORD_COUNT = 30;
 // A phrase such as "On average," has no subject or full stop, and is part of its question.
 const SENTENCE_PATTERN =
   /^(?:i|im|ive|we|were|weve|my|our|its|this is)\b|^the .* (?:is|are|was|has)\b|[.!]$/;
@@ -21,6 +25,7 @@ const PLAN_DATE_PATTERN =
 /** The words of `text` that name a topic or occur in an entry. */
 function listRecordWords(record, text) {
   const words = removeFiller(text, "and or");
+  if (words.length > MAX_WORD_COUNT) throw new UnclearInputError(TOO_LONG_REPLY);
   const namesTopic = (phrase) => findTopics(listStems(phrase)).length > 0;
   const isTopicPair = (first = "", second = "") =>
     !namesTopic(first) && !namesTopic(second) && namesTopic(`${first} ${second}`);
