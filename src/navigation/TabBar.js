@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { Icon, Text, Touchable } from "../components/common";
+import { useIsNarrowWindow } from "../hooks/useIsNarrowWindow";
 import { radii, spacing } from "../styles/tokens";
 import { TAB_ICONS } from "./tabIcons";
 
@@ -32,6 +33,7 @@ function TabIcon({ routeName, isSelected }) {
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
 
   function selectTab({ key, name }) {
     const event = navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
@@ -62,7 +64,7 @@ export function TabBar({ state, navigation, insets }) {
               variant="label"
               color={isSelected ? "link" : "textSecondary"}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={isNarrowWindow ? 1 : 1.15}
             >
               {t(`common.tabs.${route.name}`)}
             </Text>

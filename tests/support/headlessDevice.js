@@ -95,6 +95,7 @@ export function createHeadlessDevice({ apiUrl = "http://api.test", httpAdapter }
     services,
     sync,
     waitUntil,
+    waitUntilIdle: () => waitUntil(isIdle),
     dispatch: (action) => store.dispatch(action),
     select: (selector, ...parameters) => selector(store.getState(), ...parameters),
     setOnline: services.connectivity.emit,

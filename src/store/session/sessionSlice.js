@@ -33,7 +33,7 @@ const sessionSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(deviceStateRestored, (_state, { payload }) => {
       const { token, user, isSessionExpired = false } = payload;
-      // The iOS keychain outlives an uninstall, and an Android backup omits the secure store.
+      // The iOS keychain outlives an uninstall, so a token can exist without its user.
       if (!user) return SIGNED_OUT;
       const isExpired = isSessionExpired || !token;
       return { ...SIGNED_OUT, status: "signedIn", token, user, isExpired };

@@ -40,7 +40,12 @@ function getEntryChanges(row, serverRecord) {
     };
     return [{ resource, operation: "create", row, values }, ...deletions];
   }
-  if (row.updatedAt <= serverRow.updatedAt) return [];
+  if (row.updatedAt <= serverRow.updatedAt) {
+    // Another phone may have sent back an older copy. With its own values as the base, the update
+    // is a conflict, which the owner resolves.
+    const updates = row.deletedAt ? [] : getUpdates(resource, row, serverRow);
+    return updates.map((update) => ({ ...update, baseValues: update.values }));
+  }
   const restorations = serverRow.deletedAt ? [{ resource, operation: "restore", row }] : [];
   return [...restorations, ...getUpdates(resource, row, serverRow), ...deletions];
 }

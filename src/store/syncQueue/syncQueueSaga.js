@@ -16,7 +16,7 @@ import { draftSubmitted } from "../onboarding/onboardingSlice";
 import { uploadDraft } from "../onboarding/uploadDraft";
 import { loadAccount } from "../persistence/accountDocuments";
 import { accountRestored, deviceStateRestored } from "../persistence/persistenceActions";
-import { selectIsAccountRestored } from "../record/recordSlice";
+import { selectHomeRecords, selectIsAccountRestored } from "../record/recordSlice";
 import { selectUser, sessionEnded, sessionStarted } from "../session/sessionSlice";
 import { getRetryDelayMs } from "./backoff";
 import { downloadAllChanges, downloadHomeChanges } from "./downloadChanges";
@@ -26,6 +26,7 @@ import {
   refreshFinished,
   refreshRequested,
   refreshStarted,
+  selectItems,
   selectNextItem,
   selectRefreshStatus,
   syncFailed,
@@ -37,6 +38,14 @@ const SYNC_TRIGGERS = [isQueueEdit, isResumeAction, refreshRequested.match, draf
 function* restoreAccount() {
   const user = yield select(selectUser);
   yield put(accountRestored(yield call(loadAccount, yield getContext("documents"), user.id)));
+}
+
+function* downloadQueuedHomes() {
+  const sendableItems = (yield select(selectItems)).filter((item) => !item.error);
+  for (const homeId of Object.keys(yield select(selectHomeRecords))) {
+    if (sendableItems.some((item) => item.homeId === homeId))
+      yield call(downloadHomeChanges, homeId);
+  }
 }
 
 /** Sends every item that can be sent, then reads the feeds of the homes that changed. */
@@ -59,6 +68,8 @@ function* syncOnce() {
     yield put(refreshStarted());
     yield call(downloadAllChanges);
     yield put(refreshFinished());
+  } else {
+    yield call(downloadQueuedHomes);
   }
   do {
     yield call(sendQueue);

@@ -117,7 +117,7 @@ describe("a draft whose upload met an expired session", () => {
   });
 });
 
-test("asks for a sign-in when a backup restored the user without the token", async () => {
+test("asks for a sign-in when the secure store has lost the token", async () => {
   const { device } = await createOwnerSetup();
   await device.services.tokenStorage.deleteToken();
 
