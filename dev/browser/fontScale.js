@@ -28,14 +28,15 @@ export function simulateFontScale(fontScale) {
   reportFontScale();
   Dimensions.addEventListener("change", reportFontScale);
 
-  const scaledElements = new WeakSet();
+  // A render that changes a text's font size overwrites the scaled size.
+  const scaledSizes = new WeakMap();
   const observer = new MutationObserver(() => {
     for (const element of document.querySelectorAll(TEXT_SELECTOR)) {
-      if (!scaledElements.has(element)) {
-        scaledElements.add(element);
+      if (scaledSizes.get(element) !== element.style.fontSize) {
         scaleText(element, fontScale);
+        scaledSizes.set(element, element.style.fontSize);
       }
     }
   });
-  observer.observe(document.body, { childList: true, subtree: true });
+  observer.observe(document.body, { childList: true, subtree: true, attributeFilter: ["style"] });
 }

@@ -64,7 +64,7 @@ test("dashboard of a new home", async ({ page, owner }) => {
 
 test("dashboard of a long address while the server is unreachable", async ({ page }) => {
   const account = await createAccount();
-  const address = "12045 Northeast Martin Luther King Boulevard Apt 14B, Portland, OR 97211";
+  const address = "12045 NE Martin Luther King Blvd Apt 14B, Portland, OR 97211";
   await account.api.post("/homes", { id: randomUUID(), address });
   await signInToTabs(page, account);
   await page.route("**/homes", (route) => route.abort());

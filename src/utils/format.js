@@ -42,9 +42,9 @@ export function formatTimeAgo(timestamp, now = new Date()) {
   return formatShortDate(timestamp);
 }
 
-/** Splits "418 Alder Street, Portland, OR 97214" at its first comma. */
+/** Splits "418 Alder Street, Unit 2, Portland, OR 97214" before the city. */
 export function splitAddress(address) {
-  const [street, ...localityParts] = address.split(",");
+  const [street, ...localityParts] = address.split(/,(?! Unit )/);
   return { street, locality: localityParts.join(",").trim() };
 }
 

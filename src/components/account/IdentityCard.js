@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { selectUser } from "../../store/session/sessionSlice";
 import { joinDetails } from "../../utils/format";
-import { Banner, IconTile, ListCard, ListRow } from "../common";
+import { Banner, ListCard, ListRow } from "../common";
 
 /** The signed-in address, with a prompt to verify it when needed. */
 export function IdentityCard() {
@@ -14,7 +14,7 @@ export function IdentityCard() {
     <>
       <ListCard>
         <ListRow
-          left={<IconTile icon="account" size={52} />}
+          icon="account"
           title={email}
           subtitle={joinDetails([t(`account.${role}`), isEmailVerified && t("account.verified")])}
         />

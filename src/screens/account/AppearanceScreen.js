@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { Column, IconTile, RadioCard, Screen } from "../../components/common";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { appearanceChanged, selectAppearance } from "../../store/settings/settingsSlice";
 
 const APPEARANCE_ICONS = { system: "cellphone", light: "weather-sunny", dark: "weather-night" };
@@ -9,6 +10,7 @@ export function AppearanceScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const selectedAppearance = useSelector(selectAppearance);
+  const isLargeText = useIsLargeText();
   const title = t("account.appearance.title");
   return (
     <Screen title={title} offlineMessage={null}>
@@ -18,7 +20,7 @@ export function AppearanceScreen() {
             key={appearance}
             label={t(`account.appearance.${appearance}`)}
             selected={appearance === selectedAppearance}
-            right={<IconTile icon={icon} />}
+            right={!isLargeText && <IconTile icon={icon} />}
             onPress={() => dispatch(appearanceChanged(appearance))}
           />
         ))}

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { en } from "../../../src/locales/en";
 import { getErrorMessage } from "../../../src/utils/errors";
-import { formatDate, formatNumber, formatTimeAgo } from "../../../src/utils/format";
+import { formatDate, formatNumber, formatTimeAgo, splitAddress } from "../../../src/utils/format";
 import { parseNumber } from "../../../src/utils/parseNumber";
 
 test("each API error code has one wording", () => {
@@ -14,6 +14,13 @@ test("an unknown error code does not show the server's message", () => {
   const message = getErrorMessage({ status: 400, code: "new_code", message: "id must be a UUID" });
 
   expect(message).toBe("Something went wrong. Please try again.");
+});
+
+test.each([
+  ["418 Alder Street, Portland, OR 97214", "418 Alder Street"],
+  ["418 Alder Street, Unit 2, Portland, OR 97214", "418 Alder Street, Unit 2"],
+])("splitAddress splits %s before the city", (address, street) => {
+  expect(splitAddress(address)).toEqual({ street, locality: "Portland, OR 97214" });
 });
 
 test("formatDate keeps the calendar day", () => {

@@ -73,6 +73,7 @@ export function ZoomablePhoto({ photoId, path, label, onSwipe }) {
         title={t("photos.unavailableTitle")}
         message={t("photos.unavailable")}
         actionLabel={t("common.retry")}
+        actionIcon="refresh"
         onAction={() => setStatus("loading")}
       />
     );

@@ -6,7 +6,6 @@ import { useSelector } from "react-redux";
 
 import { ActivityButton } from "../../../components/activity/ActivityButton";
 import { Icon, IconButton, Row, Text, Touchable } from "../../../components/common";
-import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useIsNarrowWindow } from "../../../hooks/useIsNarrowWindow";
 import { selectIsForeground } from "../../../store/device/deviceSlice";
 import { selectCurrentHome } from "../../../store/record/recordSelectors";
@@ -44,7 +43,6 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const home = useSelector(selectCurrentHome);
   const isNarrow = useIsNarrowWindow();
-  const isLargeText = useIsLargeText();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   if (!home) return null;
   const { street } = splitAddress(home.address);
@@ -60,7 +58,8 @@ export function HomeHeader() {
         <Row gap={2}>
           <Text
             variant={getStreetVariant(street, isNarrow)}
-            numberOfLines={isLargeText ? 3 : 2}
+            numberOfLines={3}
+
             maxFontSizeMultiplier={1.5}
             style={styles.street}
           >

@@ -45,6 +45,7 @@ export function SyncStatusScreen() {
   const rows = useSelector(selectUnsyncedRows);
   const isOnline = useSelector(selectIsOnline);
   const syncError = useSelector(selectSyncError);
+  const isConnected = isOnline && !syncError;
   const stoppedRows = rows.filter((row) => row.status === "needsAttention");
   const pendingRows = rows.filter((row) => row.status === "pending");
 
@@ -63,8 +64,8 @@ export function SyncStatusScreen() {
       {isOnline && syncError && <Banner tone="warning" message={getErrorMessage(syncError)} />}
       {rows.length === 0 && (
         <EmptyState
-          icon="cloud-check-outline"
-          tone="success"
+          icon={isConnected ? "cloud-check-outline" : "cloud-outline"}
+          tone={isConnected ? "success" : "primary"}
           title={t("sync.doneTitle")}
           message={t("sync.doneMessage")}
         />

@@ -1,6 +1,7 @@
 import { LIMITS } from "@homestamp/domain/limits";
 import { getDefaultLifeYears } from "@homestamp/domain/systemTypes";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -38,6 +39,7 @@ export function TagApplianceScreen({ route }) {
   const form = useRecordForm(getFormValues(system, route.params?.subtype ?? null));
   const [entryId] = useState(useServices().createId);
   const { control, getValues, setValue } = form;
+  const hasPhoto = useWatch({ control, name: "photos" }).length > 0;
   const kind = system?.kind ?? "appliance";
 
   function applyDefaultLabel() {
@@ -73,7 +75,7 @@ export function TagApplianceScreen({ route }) {
         control={control}
         name="photos"
         maxCount={LIMITS.photosPerEntry}
-        hint={t("systems.tag.photoHint")}
+        hint={hasPhoto ? undefined : t("systems.tag.photoHint")}
       />
       <LabelReader form={form} />
       <SubtypeField control={control} kind={kind} rules={{ onChange: applyDefaultLabel }} />
@@ -81,6 +83,7 @@ export function TagApplianceScreen({ route }) {
         control={control}
         name="label"
         label={t("systems.form.label")}
+        placeholder={t("systems.tag.labelPlaceholder")}
         maxLength={LIMITS.nameLength}
       />
       <YearField control={control} name="installYear" label={t("systems.form.installYear")} />
