@@ -93,6 +93,8 @@ test.each([
   ["Riverside fixed the sink today, $75", { vendor: "Riverside Plumbing LLC" }],
   ["Fixed the sink, $120. Can you add that?", { description: "Fixed the sink" }],
   ["Replaced the flapper, which cost $9", { costCents: 900, description: "Replaced the flapper" }],
+  ["Note: see if the valve leaks", { description: "See if the valve leaks" }],
+  ["Fixed the sink. We paid $40.", { description: "Fixed the sink" }],
   ["note: the bedroom color is Sea Salt", { type: "note" }],
 ])("drafts: %s", (text, expectedDraft) => {
   expect(askQuestion(text).draft).toMatchObject(expectedDraft);

@@ -18,6 +18,8 @@ test.each([
 });
 
 test.each([
+  ["Can you help me? What did I spend in 2025?", "$4,058.00"],
+  ["I smell gas. How much have I spent in total?", "$6,809.49"],
   ["We're refinancing. What did we spend in 2025?", "$4,058.00"],
   ["How old is the roof? The insurance company wants to know.", "18 years old"],
   ["I was wondering whether we ever painted the deck", "Aug 19, 2026"],

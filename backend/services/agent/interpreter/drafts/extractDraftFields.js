@@ -22,7 +22,7 @@ const UNMARKED_COST_PATTERN = new RegExp(
 const NON_DATE_PATTERN = /^(for |\d{4}$)/i;
 const SPEAKER_PATTERN =
   /^(?:(?:i|we)(?:['’]ve)? )?(?:just |finally )?(?:(?:spent |paid )?(?:on|for) (?:an? |the )?)?/i;
-const DANGLING_TEXT_PATTERN = /^[\s,.:;–-]+|(?:[\s,.:;!?–-]|\b(?:and|spent|(?:i )?paid)\b)+$/gi;
+const DANGLING_TEXT_PATTERN = /^[\s,.:;–-]+|(?:[\s,.:;!?–-]|\b(?:and|spent|(?:i |we )?paid)\b)+$/gi;
 
 /** With several amounts or a unit price the total is unknown, so the owner enters it. */
 function extractMarkedCost(text) {

@@ -5,7 +5,7 @@ import { extractDraftFields } from "./extractDraftFields.js";
 import { findDraftVendor } from "./findDraftVendor.js";
 
 const COMMAND_PATTERN =
-  /^(?:(?:please|can you|could you) )*(?:(?:log|record|add(?! up)|save|draft|create|make)\b(?: (?:an?|this|new))*(?: (?:entry|note))?(?: (?:that|for|saying))?|note(?: that|:))[:,]? */i;
+  /^(?:(?:please|can you|could you) )*(?:(?:log|record|add(?! up)|save|draft|create|make)(?! of)\b(?: (?:an?|this|new))*(?: (?:entry|note))?(?: (?:that|for|saying))?|note(?: that|:))[:,]? */i;
 const CORRECTION_PATTERN =
   /^(\W|actually|no|sorry|oops|it|that|was|make|the|cost|date|price|is|and|change|to)*$/i;
 
@@ -36,6 +36,11 @@ const WORK_PATTERN = new RegExp(
 // Without a verb, "breakdown for 2026" has a year and "jobs over $500" a cost range.
 const NON_PRICE_PATTERN = /\b(over|under|above|below|than|between)\b|\b(for|cost) (19|20)\d\d\W*$/;
 
+/** True for "Log…", "Add an entry…" or "Note: …". */
+export function isDraftCommand(message) {
+  return COMMAND_PATTERN.test(message) && !/\b(reminder|task)\b/i.test(message);
+}
+
 /** "Actually it was $150" corrects the previous draft. */
 function planCorrection(record, text, previousCall) {
   if (previousCall?.name !== "draft_entry" || text.includes("?")) return null;
@@ -55,7 +60,7 @@ function planNewDraft(record, message) {
   const [command = ""] = COMMAND_PATTERN.exec(message) ?? [];
   const text = message.slice(command.length);
   const normalizedText = normalizeQuestion(text);
-  const isCommand = command !== "" && !/\b(reminder|task)\b/.test(normalizedText);
+  const isCommand = isDraftCommand(message);
   if (!isCommand && NON_REPORT_PATTERNS.some((pattern) => pattern.test(normalizedText)))
     return null;
 

@@ -18,6 +18,8 @@ const SENTENCE_PATTERN =
   /^(?:i|im|ive|we|were|weve|my|our|its|this is)\b|^the .* (?:is|are|was|has)\b|[.!]$/;
 const FILTER_HINT_PATTERN =
   /\d|\b(?:only|just(?! (?:wonder|curious|want|need|try|check))|not(?! sure)|except|ignore|exclude|skip|leave|count|include|mean|average|year|month|week|spring|summer|fall|winter)\b/;
+const WHOLE_RECORD_PATTERN =
+  /\bhave (?:i|we) spent (?:in total|overall)|\b(?:the|my|our) (?:house|home)\b/;
 // "We list the house next month" dates a plan, not the question.
 const PLAN_DATE_PATTERN =
   /(?<=\b(?:selling|listing|moving|closing|refinancing)\b.*)\b(?:next|this|in the) \w+/;
@@ -46,7 +48,10 @@ function namesObject(record, text) {
 export function isIncidentalRemark(record, remark, question) {
   const text = normalizeQuestion(remark).replace(PLAN_DATE_PATTERN, "");
   if (!SENTENCE_PATTERN.test(text) || FILTER_HINT_PATTERN.test(text)) return false;
-  return !namesObject(record, text) || namesObject(record, normalizeQuestion(question));
+  const questionText = normalizeQuestion(question);
+  const isSelfContained =
+    WHOLE_RECORD_PATTERN.test(questionText) || namesObject(record, questionText);
+  return isSelfContained || !namesObject(record, text);
 }
 
 /** In "We had the roof fixed in 2025. Who did it?", the search that "it" refers to. */

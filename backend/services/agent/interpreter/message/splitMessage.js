@@ -1,5 +1,6 @@
 import { AUXILIARY, REQUEST_VERB, WH_WORD } from "../../language/questionWords.js";
 import { convertSpokenNumbers } from "../../language/spokenNumbers.js";
+import { isDraftCommand } from "../drafts/planDraft.js";
 import { createRemarkCall, isIncidentalRemark } from "./remarks.js";
 import { rephraseClaim } from "./rephraseClaim.js";
 
@@ -7,6 +8,9 @@ const GREETING_PATTERN =
   /^(?:(?:(?:hi|hey|hello)(?: there)?|good (?:morning|afternoon|evening)|so|ok|okay|alright|well|um+|uh+|hmm+|oh|yo|sorry|thanks|great|cool|no(?=,? i mean)|btw|by the way|(?:a |one )?(?:quick|dumb|silly|more|another) question|(?:just |out of )curi(?:ous|osity))\b[\s,.!:;-]+)+(?=\w)/i;
 const CLOSING_PATTERN =
   /[,.]? (?:(?:(?:can|could) you|please) (?:help(?: me)?(?: out)?|(?:add|log|save|record) (?:it|that|this))|thanks|thank you|thx)\W*$/i;
+// "Can you help me?" before the question itself.
+const OPENING_REQUEST_PATTERN =
+  /^(?:(?:can|could) you (?:help|tell|remind)(?: me)?(?: out| with something)?|can i ask(?: you)?(?: a question| something)?|do you know)[?,:] (?=\w)/i;
 const PURPOSE_PATTERN =
   /,? for (?:(?:my|our|the) )?(?:taxes|tax purposes|accountant|realtor)\b|,? for (?:my|our|the) insurance\b/i;
 
@@ -25,7 +29,7 @@ const CLAUSE_SEPARATOR = new RegExp(
 
 // The verb before an indirect question, as in "my realtor asked when the roof was done".
 const ASKING_VERB =
-  "know|(?:tell|remind) me|remember|recall|forg[eo]t|wonder(?:ing)?|curious|ask(?:ed|ing|s)|find out|figure out|see|check|any idea|not sure|but";
+  "know|(?:tell|remind) me|remember|recall|forg[eo]t|wonder(?:ing)?|curious|ask(?:ed|ing|s)|find out|figure out|(?<=^|you |me |please )(?:see|check)|any idea|not sure|but";
 const INDIRECT_QUESTION_PATTERN = new RegExp(
   `^(.*?\\b(?:${ASKING_VERB}))[,:]? (?:(?:if|whether) (.*?)|(${WH_WORD}\\b.*?))[.?!]*$`,
   "i",
@@ -46,8 +50,11 @@ function splitIndirectQuestion(clause) {
 function splitClauses(message) {
   const text = convertSpokenNumbers(message.replace(/\s+/g, " ").trim())
     .replace(GREETING_PATTERN, "")
+    .replace(OPENING_REQUEST_PATTERN, "")
     .replace(CLOSING_PATTERN, "")
     .replace(PURPOSE_PATTERN, "");
+  // An entry keeps the owner's text, even where it reads as a question.
+  if (isDraftCommand(text)) return [{ text, isQuestion: false }];
   return rephraseClaim(text).split(CLAUSE_SEPARATOR).flatMap(splitIndirectQuestion);
 }
 
