@@ -44,7 +44,7 @@ test("tasks added offline, and then removed on another phone", async ({ page, co
 
   await goBack(page);
   await captureLocator(getText(page, "Nothing to do"), "tasks-empty");
-  await getButton(page, "Plan a task").click();
+  await getButton(page, "Add a task").click();
   await getButton(page, "Save task").click();
   await captureLocator(getText(page, "Please fill this in."), "task-form-error");
 });

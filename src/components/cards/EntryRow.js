@@ -32,17 +32,17 @@ function Thumbnail({ entry }) {
 
 /**
  * One entry in a list. Pressing it opens the entry.
- * @param props.hidesSystem names the vendor instead, for a list of one system's entries
+ * @param props.showsType names the type in place of the system, for a list of one system's entries
  */
-export function EntryRow({ entry, hidesSystem, style, ...touchableProps }) {
+export function EntryRow({ entry, showsType, style, ...touchableProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const isCompact = useIsCompactLayout();
   const today = useSelector(selectToday);
   const system = useSelector((state) => selectSystemById(state, entry.systemId));
-  const systemLabel = hidesSystem ? null : system?.label;
-  const context = systemLabel ?? entry.vendor ?? t(`entries.types.${entry.type}`);
+  const typeLabel = t(`entries.types.${entry.type}`);
+  const context = showsType ? typeLabel : (system?.label ?? entry.vendor ?? typeLabel);
   const cost = entry.costCents !== null && (
     <Text variant="rowTitle">{formatCents(entry.costCents)}</Text>
   );

@@ -1,7 +1,14 @@
 import { useTranslation } from "react-i18next";
 
-import { HeroPanel, ListCard, ListRow, SectionHeader, Text } from "../../../components/common";
-import { AddressHeading } from "../../../components/home/AddressHeading";
+import {
+  Column,
+  HeroPanel,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  Text,
+} from "../../../components/common";
+import { splitAddress } from "../../../utils/format";
 
 const CONTENT_ICONS = {
   report: "file-document-outline",
@@ -13,10 +20,18 @@ const CONTENT_ICONS = {
 
 export function ExportContents({ home }) {
   const { t } = useTranslation();
+  const { street, locality } = splitAddress(home.address);
   return (
     <>
       <HeroPanel>
-        <AddressHeading address={home.address} />
+        <Column gap={0}>
+          <Text role="heading" variant="heading" color="onPrimary">
+            {street}
+          </Text>
+          <Text variant="secondary" color="onPrimary">
+            {locality}
+          </Text>
+        </Column>
         <Text color="onPrimary">{t("export.message")}</Text>
       </HeroPanel>
       <SectionHeader title={t("export.contents.title")} />

@@ -13,7 +13,9 @@ import { spacing } from "../../../styles/tokens";
 import { splitAddress } from "../../../utils/format";
 import { HomeSwitcher } from "./HomeSwitcher";
 
-const MAX_SHORT_STREET_LENGTH = 17;
+// The characters that fit one line of the larger variant.
+const LINE_LENGTH = 20;
+const NARROW_LINE_LENGTH = 15;
 
 function getDayPeriod(hour) {
   if (hour >= 4 && hour < 12) return "morning";
@@ -22,9 +24,8 @@ function getDayPeriod(hour) {
 }
 
 function getStreetVariant(street, isNarrow) {
-  const isLong = street.length > MAX_SHORT_STREET_LENGTH;
-  if (isNarrow) return isLong ? "rowTitle" : "section";
-  return isLong ? "section" : "heading";
+  if (isNarrow) return street.length > NARROW_LINE_LENGTH ? "rowTitle" : "section";
+  return street.length > LINE_LENGTH ? "section" : "heading";
 }
 
 function Greeting() {

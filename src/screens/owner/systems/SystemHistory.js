@@ -31,7 +31,7 @@ export function SystemHistory({ system }) {
       ) : (
         <ListCard>
           {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
-            <EntryRow key={entry.id} entry={entry} hidesSystem />
+            <EntryRow key={entry.id} entry={entry} showsType />
           ))}
         </ListCard>
       )}
