@@ -54,8 +54,9 @@ export function createOcr({ maxPendingCount = 8 } = {}) {
   }
 
   async function close() {
-    for (const controller of pendingControllers)
+    for (const controller of pendingControllers) {
       controller.abort(new OcrError("busy", "The adapter is closed"));
+    }
     await queueTail;
     await thread.stop();
   }

@@ -13,6 +13,11 @@ const MIN_INK_WIDTH = 0.9;
 const RECENT_GLYPH_COUNT = 3;
 const MIN_DARKNESS = 100;
 const MAX_GLYPH_COUNT = 6000;
+// In pixels of the leveled image.
+const MIN_GLYPH_HEIGHT = GLYPH_SIZE * 0.4;
+const MAX_GLYPH_HEIGHT = GLYPH_SIZE * 4.5;
+// Blur can merge a whole word into one component.
+const MAX_GLYPH_ASPECT_RATIO = 10;
 
 /**
  * Chains the components of a leveled image into segments. `isPrint` is false for a chain that is
@@ -36,8 +41,8 @@ export function findSegments(components) {
 }
 
 function isGlyph({ width, height, darkness }) {
-  const hasGlyphHeight = height >= GLYPH_SIZE * 0.4 && height <= GLYPH_SIZE * 4.5;
-  return hasGlyphHeight && width <= height * 10 && darkness >= MIN_DARKNESS;
+  const hasGlyphHeight = height >= MIN_GLYPH_HEIGHT && height <= MAX_GLYPH_HEIGHT;
+  return hasGlyphHeight && width <= height * MAX_GLYPH_ASPECT_RATIO && darkness >= MIN_DARKNESS;
 }
 
 function findChain(chains, glyph) {

@@ -1,14 +1,19 @@
 import { findComponents } from "./findComponents.js";
 
 const INK_THRESHOLD = 200;
+const MIN_GLYPH_COUNT = 4;
+const MAX_GLYPH_COUNT = 3000;
+const MAX_ASPECT_RATIO = 5;
+const MAX_NEIGHBOR_SIZE_RATIO = 1.6;
+
+// In pixels, and as a share of the image's long edge.
 const MIN_GLYPH_SIZE = 6;
 const MAX_GLYPH_SHARE = 1 / 8;
-const MAX_ASPECT_RATIO = 5;
-const MAX_DIRECTION_DEVIATION = 0.4;
-const MAX_GLYPH_COUNT = 3000;
-const MIN_GLYPH_COUNT = 4;
+// In multiples of the glyph's size. A barcode's bars are closer together than letters are.
+const MIN_NEIGHBOR_DISTANCE = 0.35;
 const MAX_NEIGHBOR_DISTANCE = 1.5;
-const MAX_NEIGHBOR_SIZE_RATIO = 1.6;
+// The sine of the angle between a glyph's neighbor and the line.
+const MAX_DIRECTION_DEVIATION = 0.4;
 const FINE_SEARCH_RADIANS = 0.25;
 const FINE_STEP_RADIANS = 0.003;
 
@@ -76,7 +81,8 @@ function findNeighborDirection(glyph, glyphs) {
     minSquaredDistance = squaredDistance;
     direction = Math.atan2(other.y - glyph.y, other.x - glyph.x);
   }
-  return direction;
+  const isBar = minSquaredDistance < (glyph.size * MIN_NEIGHBOR_DISTANCE) ** 2;
+  return isBar ? null : direction;
 }
 
 // Angles are doubled so that opposite directions add up instead of cancelling out.
@@ -109,5 +115,9 @@ function refineAngle(glyphs, coarseAngle, glyphSize) {
 function findWeightedMedian(glyphs, key) {
   const sortedGlyphs = glyphs.toSorted((first, second) => first[key] - second[key]);
   let remainingWeight = glyphs.reduce((sum, { darkness }) => sum + darkness ** 2, 0) / 2;
-  return sortedGlyphs.find(({ darkness }) => (remainingWeight -= darkness ** 2) <= 0)[key];
+  const medianGlyph = sortedGlyphs.find(({ darkness }) => {
+    remainingWeight -= darkness ** 2;
+    return remainingWeight <= 0;
+  });
+  return medianGlyph[key];
 }

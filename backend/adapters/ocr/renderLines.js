@@ -76,23 +76,25 @@ function drawStrip(page, { segment, scaleX, scaleY, left, top, width }, source) 
   }
 }
 
-function getLabel({ image, labels }, x, y) {
+function getComponentIndex({ image, labels }, x, y) {
   return labels[Math.round(y) * image.width + Math.round(x)] ?? NO_COMPONENT;
 }
 
 /** True where a table's border crosses the line, which Tesseract would read as "1" or "[". */
 function isVerticalRule(source, segment, { x, centerY }) {
-  const label = getLabel(source, x, centerY);
+  const componentIndex = getComponentIndex(source, x, centerY);
   const reach = segment.height * RULE_REACH;
-  const isSameInk = (y) => getLabel(source, x, y) === label;
-  return label !== NO_COMPONENT && isSameInk(centerY - reach) && isSameInk(centerY + reach);
+  const isSameInk = (y) => getComponentIndex(source, x, y) === componentIndex;
+  return (
+    componentIndex !== NO_COMPONENT && isSameInk(centerY - reach) && isSameInk(centerY + reach)
+  );
 }
 
 /** True for a pixel of an adjacent line or of an underline. */
 function isForeignInk(source, segment, { x, y, centerY }) {
-  const label = getLabel(source, x, y);
-  if (label === NO_COMPONENT) return false;
-  const component = source.components[label];
+  const componentIndex = getComponentIndex(source, x, y);
+  if (componentIndex === NO_COMPONENT) return false;
+  const component = source.components[componentIndex];
   const maxOffset = segment.height * MAX_CENTER_OFFSET;
   // A tall component may be a glyph that touches the next line, so its part on this line is kept.
   const isTall = component.height > segment.height * MAX_COMPONENT_HEIGHT;

@@ -10,7 +10,7 @@ const RECEIPT_WIDTH = 760;
  * Generates a photo of a receipt. The same seed always gives the same photo.
  *
  * @param {{isService: boolean, createRows: Function}} layout
- * @returns {Promise<{jpeg: Buffer, purchase: {vendor: string, date: string, totalCents: number}}>}
+ * @returns {Promise<{jpeg: Buffer, expected: {vendor: string, date: string, totalCents: number}}>}
  */
 export async function generateReceipt(layout, seed) {
   const random = createRandom(seed);
@@ -21,5 +21,9 @@ export async function generateReceipt(layout, seed) {
     ),
     width: layout.isService ? INVOICE_WIDTH : RECEIPT_WIDTH,
   });
-  return { purchase, jpeg: await photographDocument(document, chooseConditions(random)) };
+  const { totalCents, date, vendor } = purchase;
+  return {
+    jpeg: await photographDocument(document, chooseConditions(random)),
+    expected: { totalCents, date, vendor },
+  };
 }

@@ -63,15 +63,20 @@ const DISTINCTIVE_NAMES = [
   "Zoeller",
 ];
 
+// The position between "Kitchen" and "Aid", where a plate may have a space.
+const INNER_CAPITAL_PATTERN = /(?<=[a-z])(?=[A-Z])/g;
+// OCR can lose the space before a company's legal form.
+const NAME_END = "(?=inc|corp|mfg|[^a-z]|$)";
+
 /** Tolerates any separator between words, and the characters that OCR confuses. */
 function createPattern(name) {
   const source = name
-    .replace(/(?<=[a-z])(?=[A-Z])/g, " ")
+    .replace(INNER_CAPITAL_PATTERN, " ")
     .toLowerCase()
     .replace(/[il]/g, "[il1|]")
     .replace(/o/g, "[o0]")
     .replace(/[ &-]+/g, "\\W{0,3}");
-  return new RegExp(`(?<![a-z])${source}(?![a-z])`, "i");
+  return new RegExp(`(?<![a-z])${source}${NAME_END}`, "i");
 }
 
 export const APPLIANCE_BRANDS = [

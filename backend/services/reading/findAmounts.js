@@ -1,47 +1,24 @@
+import { findAmountRole } from "./amountRoles.js";
 import { MONTH_NAME_SOURCE } from "./findDates.js";
 import { repairDigits } from "./ocrText.js";
 
+// The "May" of "May 22, 2025", which is no label.
 const MONTH_NAME_PATTERN = new RegExp(`${MONTH_NAME_SOURCE}(?=\\W{0,2}\\d\\d?\\W+\\d{4})`, "gi");
 
-// The lookarounds exclude parts of dates, phone numbers and percentages.
+// "1,284.50", "42 .80" or ".99". The lookarounds exclude parts of dates, phone numbers and percentages.
 const DECIMAL_AMOUNT_PATTERN =
   /(?<![\d/]|\d[.,:-])(?<dollars>\d{1,3}(?:[,.] ?\d{3})+|\d{1,6}|(?<=^|[\s$])) ?[.,] ?(?<cents>\d{2})(?!\d|[./-]\d| ?%)/g;
+// "$1,200", with no cents after it.
 const WHOLE_AMOUNT_PATTERN = /\$ ?(?<dollars>\d{1,3}(?:,\d{3})+|\d{1,4})(?![\d/]| ?[.,:] ?\d| \d)/g;
 // A faint decimal point is read as a space, a colon or a hyphen.
 const LOST_POINT_PATTERN =
   /(?<![\d/]|\d[.:-])(?<dollars>\d{1,3}[,.]\d{3}|\d{1,4})[ :-]{1,3}(?<cents>\d{2})\W*$/g;
 
-// The first match names the role, so "total tax" and "total savings" come before "total".
-const ROLE_PATTERNS = [
-  [
-    "ignored",
-    /suggest|tip guide|survey|\bwin\b|chance|year.to.date|\bytd\b|limit|points|over \$|under \$/i,
-  ],
-  ["discount", /sav(ed|ings?)|discount|coupon|rebate|reward|promo|\boff\b/i],
-  ["change", /\bcha?nge?\b|\bcg\b|cash ?back/i],
-  [
-    "ignored",
-    /(gift|card|remaining|previous|prior|new|unpaid|ending) *bal|items? ?sold|(number|#) ?of ?items/i,
-  ],
-  [
-    "subtotal",
-    /s[uo]b\W{0,3}(t[o0a]|ttl)|[bh] ?t[o0]ta|(net|item|merchandise|parts|labor|materials?) ?(total|sales)|total ?(parts|labor|materials?|before|\d+ item)|taxable|pre.?tax/i,
-  ],
-  ["total", /total.*(incl|with|after|w\/).*tax/i],
-  ["tax", /\b(ta[xk]|tax\w{1,2}|txtl|tx|hst|gst|vat)\b|(sales|state|local|county|city|total)tax/i],
-  ["deposit", /deposit|down payment|payments?\/credits?/i],
-  ["tendered", /\bcash\b|tender/i],
-  [
-    "grandTotal",
-    /(grand|invoice|job|contract|project) *t[o0]tal|total *(invoice|price|cost|charges?|amount|sale|purchase|paid)/i,
-  ],
-  ["total", /\b[t7f1il][o0aq] ?[t7f1il][a4]? ?[l1i|]\b|\bt[o0]ta\b|\b[o0]tal\b|\bttl\b/i],
-  ["due", /due\b|\bbal(ance)?\b|\bamount\b|\bamt\b|please pay|\bowed?\b/i],
-  [
-    "payment",
-    /visa|master ?card|\bmc\b|amex|american express|discover|debit|credit|\bcard\b|\bcheck\b|\bpaid|payment|\bcharged?\b|\busd\b/i,
-  ],
-];
+// LOST_POINT_PATTERN applies to a summary line without a date or time, and to one that ends like "$42 80".
+const SUMMARY_ROLES = ["subtotal", "total", "grandTotal", "due"];
+const DATE_OR_TIME_PATTERN = /date|\d:\d\d\W*[ap]m/i;
+const DOLLARS_AND_CENTS_PATTERN = /\$[\d,.]+ \d\d\W*$/;
+const WORD_PATTERN = /[a-z]{3}/i;
 
 /**
  * Lists the dollar amounts of a receipt in printed order. The last amount of a line takes the role
@@ -52,10 +29,10 @@ const ROLE_PATTERNS = [
  */
 export function findAmounts(lines) {
   const rows = lines.map(repairDigits).map((line) => {
-    const role = findRole(line);
+    const role = findAmountRole(line);
     return {
       role,
-      hasLabel: /[a-z]{3}/i.test(line.replace(MONTH_NAME_PATTERN, "")),
+      hasLabel: WORD_PATTERN.test(line.replace(MONTH_NAME_PATTERN, "")),
       values: parseValues(line, role),
     };
   });
@@ -70,16 +47,11 @@ export function findAmounts(lines) {
   });
 }
 
-function findRole(line) {
-  return ROLE_PATTERNS.find(([, pattern]) => pattern.test(line))?.[0] ?? "item";
-}
-
 function parseValues(line, role) {
-  const isSummaryLine = ["subtotal", "total", "grandTotal", "due"].includes(role);
   const patterns = [DECIMAL_AMOUNT_PATTERN, WHOLE_AMOUNT_PATTERN];
-  const mayHaveLostPoint = isSummaryLine
-    ? !/date|\d:\d\d\W*[ap]m/i.test(line)
-    : /\$[\d,.]+ \d\d\W*$/.test(line);
+  const mayHaveLostPoint = SUMMARY_ROLES.includes(role)
+    ? !DATE_OR_TIME_PATTERN.test(line)
+    : DOLLARS_AND_CENTS_PATTERN.test(line);
   if (mayHaveLostPoint) patterns.push(LOST_POINT_PATTERN);
 
   const matches = patterns

@@ -1,10 +1,15 @@
 import { findDates } from "./findDates.js";
 
+// The label patterns match the end of the text before a date.
 const OTHER_EVENT_PATTERN =
   /(due|expir|valid|until|thru|through|return|before|warranty|next|since|policy|period|installed|\b(exp|by|ends?|last)\b)\D{0,20}$/i;
 const PURCHASE_LABEL_PATTERN = /(date|issued|sold|paid|completed|serviced)\D{0,15}$/i;
 const INVOICE_LABEL_PATTERN = /(invoice|sale|purchase|transaction|order) *date\W*$/i;
 const TIME_PATTERN = /\d ?: ?\d\d/;
+// A register prints the time within this many characters after the date.
+const MAX_TIME_DISTANCE = 16;
+
+const SCORES = { invoiceLabel: 4, purchaseLabelOrTime: 3, unlabelled: 1, otherEvent: 0 };
 
 /**
  * Chooses the purchase or invoice date. Due dates and return deadlines follow the purchase, so the
@@ -25,9 +30,9 @@ export function findPurchaseDate(lines, today) {
 }
 
 function scoreContext({ textBefore, textAfter }) {
-  if (INVOICE_LABEL_PATTERN.test(textBefore)) return 4;
-  if (TIME_PATTERN.test(textAfter.slice(0, 16))) return 3;
-  if (OTHER_EVENT_PATTERN.test(textBefore)) return 0;
-  if (PURCHASE_LABEL_PATTERN.test(textBefore) || TIME_PATTERN.test(textBefore)) return 3;
-  return 1;
+  if (INVOICE_LABEL_PATTERN.test(textBefore)) return SCORES.invoiceLabel;
+  if (TIME_PATTERN.test(textAfter.slice(0, MAX_TIME_DISTANCE))) return SCORES.purchaseLabelOrTime;
+  if (OTHER_EVENT_PATTERN.test(textBefore)) return SCORES.otherEvent;
+  const isPurchase = PURCHASE_LABEL_PATTERN.test(textBefore) || TIME_PATTERN.test(textBefore);
+  return isPurchase ? SCORES.purchaseLabelOrTime : SCORES.unlabelled;
 }

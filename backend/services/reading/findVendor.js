@@ -1,31 +1,11 @@
 import { findKnownName } from "./ocrText.js";
-
-// A chain's logo is rarely legible, so its slogan and web address also identify it.
-const STORE_CHAINS = [
-  { name: "The Home Depot", pattern: /home ?depot|how doers|more saving\W+more doing/i },
-  { name: "Lowe's", pattern: /\blowe['’]?s\b|mylowe/i },
-  { name: "Menards", pattern: /\bmenard['’]?s\b/i },
-  { name: "Ace Hardware", pattern: /\bace ?(hardware|rewards)/i },
-  { name: "True Value", pattern: /\btrue ?value/i },
-  { name: "Harbor Freight", pattern: /harbor ?freight/i },
-  { name: "Tractor Supply", pattern: /tractor ?supply/i },
-  { name: "Sherwin-Williams", pattern: /sherwin\W?williams/i },
-  { name: "Floor & Decor", pattern: /floor ?(&|and) ?decor/i },
-  { name: "Walmart", pattern: /\bwal\W?mart|save money\W+live better/i },
-  { name: "Target", pattern: /^\W*target\W*$|target(\.com| circle)|expect more\W+pay less/i },
-  { name: "Costco", pattern: /\bcostco/i },
-  { name: "Sam's Club", pattern: /\bsam['’]?s ?club/i },
-  { name: "Best Buy", pattern: /\bbest ?buy\b/i },
-  { name: "IKEA", pattern: /\bikea\b/i },
-  { name: "Amazon", pattern: /\bamazon\.com/i },
-];
+import { STORE_CHAINS } from "./storeChains.js";
 
 const HEADER_LINE_COUNT = 8;
 const MAX_NAME_LENGTH = 60;
 // The header ends at the customer's name or the first price.
 const HEADER_END_PATTERN =
   /\b(bill(ed)?|sold|ship) to\b|\b(customer|client) ?:|prepared for|\d\.\d\d$/i;
-const STATE_SUFFIX_PATTERN = /, ?(?!co\b)[a-z]{2}\.?$/i;
 const BUSINESS_WORD_PATTERN =
   /\b(llc|inc|ltd|company|sons?|bros|hardware|lumber|supply|plumbing|heating|cooling|hvac|electric(al)?|roofing|construction|services|appliances?|paint(ing)?|landscaping|pest|garden|nursery|market)\b/i;
 const GREETING_PATTERN =
@@ -33,15 +13,35 @@ const GREETING_PATTERN =
 const TRAILING_PHONE_PATTERN = /\(?\d{3}\W{1,2}\d{3}\W\w{3,4}$/;
 const DOCUMENT_TITLE_PATTERN =
   /\b(sales |service |tax )?(invoice|receipt|estimate|ticket|work order|statement)\b.*$/i;
-const NOT_A_NAME_PATTERN =
-  /^\d+ |\d{3}\W{1,2}\d{4}|\d{5}|\d[.,/:]\d\d|www\b|\.com|@|\b(thank|welcome|survey|feedback|chance|date|order|cashier|server|table|copy|total|tel|phone|page|paid|guests?|issued)\b|due\b|^store\b/i;
+const STORE_NUMBER_PATTERN = /(store )?(# ?\d+|\b\d{4,}$).*/i;
+const LEADING_PUNCTUATION_PATTERN = /^[^\p{L}\d]+/u;
+const TRAILING_PUNCTUATION_PATTERN = /[^\p{L}\d.]+$/u;
+// A wide gap, which OCR can read as tildes. A name in large type has gaps of up to three spaces.
+const COLUMN_GAP_PATTERN = / {4,}| ~+ /;
+const WORD_PATTERN = /\p{L}[\p{L}'’]*/gu;
+const VOWEL_PATTERN = /[AEIOUY]/;
+const CAPITALIZED_WORD_PATTERN = /\p{Lu}\p{Ll}{3}/u;
+const NAME_CHARACTERS_PATTERN = /^[\p{L}\d &'’.,+/-]+$/u;
+
+// The other lines of a receipt's header.
+const OTHER_FIELD_PATTERNS = [
+  /^\d+ /, // street address
+  /, ?(?!co\b)[a-z]{2}\.?$/i, // city and state, but not "Smith, Co."
+  /\d{3}\W{1,2}\d{4}|\d{5}/, // phone number or ZIP
+  /\d[.,/:]\d\d/, // amount, date or time
+  /www\b|\.com|@/i,
+  /\b(thank|welcome|survey|feedback|chance|date|order|cashier|server|table|copy|total|tel|phone|page|paid|guests?|issued)\b|due\b|^store\b/i,
+];
 
 /** Returns the store's or contractor's name, or null. */
 export function findVendor(lines) {
   const topLines = lines.slice(0, HEADER_LINE_COUNT);
   const endIndex = topLines.findIndex((line) => HEADER_END_PATTERN.test(line));
   const header = endIndex > 0 ? topLines.slice(0, endIndex) : topLines;
-  const names = header.flatMap(splitColumns).map(cleanName).filter(isName);
+  const names = header
+    .flatMap((line) => line.split(COLUMN_GAP_PATTERN))
+    .map(cleanName)
+    .filter(isName);
 
   // A contractor's invoice may name the chain that supplied a part, so the header comes first.
   return (
@@ -53,32 +53,30 @@ export function findVendor(lines) {
   );
 }
 
-function splitColumns(line) {
-  return line.split(/ {4,}| ~+ /);
-}
-
 function cleanName(text) {
   const name = text
     .replace(/ +/g, " ")
-    .replace(/^[^\p{L}\d]+/u, "")
+    .replace(LEADING_PUNCTUATION_PATTERN, "")
     .replace(GREETING_PATTERN, "")
     .replace(TRAILING_PHONE_PATTERN, "")
     .replace(DOCUMENT_TITLE_PATTERN, "")
-    .replace(/(store )?(# ?\d+|\b\d{4,}$).*/i, "")
-    .replace(/[^\p{L}\d.]+$/u, "");
+    .replace(STORE_NUMBER_PATTERN, "")
+    .replace(TRAILING_PUNCTUATION_PATTERN, "");
   return name === name.toUpperCase() ? toTitleCase(name) : name;
 }
 
 function toTitleCase(name) {
-  return name.replace(/\p{L}[\p{L}'’]*/gu, (word) => {
-    const isAbbreviation = word === "HVAC" || !/[AEIOUY]/.test(word);
+  return name.replace(WORD_PATTERN, (word) => {
+    const isAbbreviation = word === "HVAC" || !VOWEL_PATTERN.test(word);
     return isAbbreviation ? word : word[0] + word.slice(1).toLowerCase();
   });
 }
 
 function isName(text) {
-  const hasWord = /\p{Lu}\p{Ll}{3}/u.test(text);
-  const hasOnlyNameCharacters = /^[\p{L}\d &'’.,+/-]+$/u.test(text);
-  const isOtherField = NOT_A_NAME_PATTERN.test(text) || STATE_SUFFIX_PATTERN.test(text);
-  return hasWord && hasOnlyNameCharacters && text.length <= MAX_NAME_LENGTH && !isOtherField;
+  return (
+    text.length <= MAX_NAME_LENGTH &&
+    CAPITALIZED_WORD_PATTERN.test(text) &&
+    NAME_CHARACTERS_PATTERN.test(text) &&
+    !OTHER_FIELD_PATTERNS.some((pattern) => pattern.test(text))
+  );
 }

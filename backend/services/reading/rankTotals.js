@@ -71,8 +71,9 @@ function scoreSubtotal(amounts, candidates) {
 
   const evidence = [...new Set(candidates.map(({ cents }) => cents))].flatMap((cents) => {
     if (cents < subtotal && !hasDiscount) return [[cents, BELOW_SUBTOTAL_SCORE]];
-    if (cents > subtotal * MAX_TOTAL_TO_SUBTOTAL_RATIO && tax > 0)
+    if (cents > subtotal * MAX_TOTAL_TO_SUBTOTAL_RATIO && tax > 0) {
       return [[cents, FAR_ABOVE_SUBTOTAL_SCORE]];
+    }
     return [];
   });
   if (tax === 0 || tax > subtotal * MAX_TAX_SHARE) return evidence;

@@ -24,8 +24,8 @@ beforeAll(() => {
 
 afterAll(() => ocr.close());
 
-function createPhoto(conditions) {
-  const document = renderDocument(ROWS, { fontName: "sans", width: 760 });
+function createPhoto(conditions, rows = ROWS) {
+  const document = renderDocument(rows, { fontName: "sans", width: 760 });
   return photographDocument(document, { ...chooseConditions(createRandom("test")), ...conditions });
 }
 
@@ -38,6 +38,13 @@ test.each([
   const text = await ocr.readText(await createPhoto(conditions), GENEROUS_TIMEOUT);
 
   expect(text).toMatch(TOTAL_LINE);
+});
+
+test("reads small text beside a barcode", async () => {
+  const rows = [...ROWS, { isBarcode: true }, { isBarcode: true }];
+  const photo = await createPhoto({ tiltDegrees: 9, inkColor: "#111" }, rows);
+
+  expect(await ocr.readText(photo, GENEROUS_TIMEOUT)).toMatch(TOTAL_LINE);
 });
 
 test("applies the photo's EXIF orientation", async () => {

@@ -20,6 +20,11 @@ describe("model and serial number", () => {
     ["under headings without column gaps", "SERIAL NUMBER MODEL NUMBER\nF82104537 WDT730PAHZ0"],
     ["before electrical ratings", "MODEL WDT730PAHZ0 120 V 60 Hz\nSERIAL F82104537 60Hz"],
     ["without spaces", "MODELWDT730PAHZ0\nSERIALNO.F82104537"],
+    ["abbreviated without spaces", "M/NWDT730PAHZ0\nSERF82104537"],
+    [
+      "under headings whose last gap is lost",
+      "MODEL NUMBER ~~ SERIAL NUMBER     ITEM ID\nWDT730PAHZ0 ~~ F82104537 9211459",
+    ],
     ["with OCR errors", "M0DEL ~~ WDT73OPAHZ0\nSER1AL# F82I04537."],
   ])("reads them %s", (_name, text) => {
     expect(parseLines(text)).toMatchObject(expected);
@@ -27,6 +32,24 @@ describe("model and serial number", () => {
 
   test("keeps a model number that is printed in groups", () => {
     expect(parseLines("MODEL GCV 40 300").model).toBe("GCV 40 300");
+  });
+
+  test("leaves out a number with an illegible character instead of cutting it off", () => {
+    expect(parseLines("MODEL 12BHP284C9%45").model).toBeNull();
+  });
+
+  test.each(["SERIES120", "SERVICE1800"])("does not take %s for a serial number", (line) => {
+    expect(parseLines(line).serialNumber).toBeNull();
+  });
+
+  test("reads any model and serial number after their labels", () => {
+    const identifiers = fc.stringMatching(/^[B-HJ-NP-Z]{2,3}\d{4}[B-HJ-NP-Z\d]{0,8}$/);
+    const property = fc.property(identifiers, identifiers, (model, serialNumber) => {
+      const reading = parseLines(`Model No. ${model}   Serial No. ${serialNumber}`);
+      expect(reading).toMatchObject({ model, serialNumber });
+    });
+
+    fc.assert(property, { seed: 7 });
   });
 
   test("does not take a sentence about the model for its number", () => {
@@ -38,6 +61,7 @@ describe("brand", () => {
   test.each([
     ["BRADFORD WHITE CORPORATION", "Bradford White"],
     ["A.0. Smith Water Products", "A. O. Smith"],
+    ["RheemInc., Atlanta", "Rheem"],
     ["Whir1pool", "Whirlpool"],
     ["GE Appliances, a Haier company", "GE"],
   ])("reads %s as %s", (line, brand) => {
@@ -58,6 +82,8 @@ describe("manufacture date", () => {
     "Date of Manufacture APRIL 2015",
     "MANUFACTURED: 2015.04",
     "GAS TYPE   BUILD DATE\nNATURAL   04/09/2015",
+    "GAS TYPE INPUT BUILD DATE\nNATURAL 40000 04/09/2015",
+    "MFG. DATE / FECHA DE FAB.: 04/2015",
   ])("reads %j as April 2015", (text) => {
     expect(parseLines(text)).toMatchObject({ manufactureYear: 2015, manufactureMonth: 4 });
   });

@@ -4,15 +4,25 @@ import { fontFiles, resolveFont } from "../theme.js";
 
 export const UNPRINTABLE_MARKER = "[unprintable text]";
 
+const CARRIAGE_RETURN_PATTERN = /\r\n?/g;
+// A tab or a narrow space, but not a line feed or a no-break space.
+const OTHER_WHITESPACE_PATTERN = /[^\S\n\u00A0]/g;
+// The joiner and the tags are excepted, because they combine emoji.
+const INVISIBLE_CHARACTER_PATTERN =
+  /(?![\u200D\u{E0020}-\u{E007F}])\p{Default_Ignorable_Code_Point}/gu;
+const WORD_PATTERN = /[^ \n]+/g;
+// NUL stands for one unprintable grapheme, and the spaces between two belong to the passage.
+const UNPRINTABLE_PASSAGE_PATTERN = /\0(?: *\0)*/g;
+
 function resolveNotoFamily(packageName, familyName) {
   const bold = resolveFont(packageName, familyName, "700Bold");
   return { medium: resolveFont(packageName, familyName, "500Medium"), bold, extraBold: bold };
 }
 
 /** Font files by weight, in order of preference. */
+const ALPHABETIC_FAMILIES = [fontFiles, resolveNotoFamily("noto-sans", "NotoSans")];
 const FONT_FAMILIES = [
-  fontFiles,
-  resolveNotoFamily("noto-sans", "NotoSans"),
+  ...ALPHABETIC_FAMILIES,
   resolveNotoFamily("noto-emoji", "NotoEmoji"),
   resolveNotoFamily("noto-sans-sc", "NotoSansSC"),
   resolveNotoFamily("noto-sans-kr", "NotoSansKR"),
@@ -37,15 +47,11 @@ export function splitGraphemes(text) {
 }
 
 function cleanText(text) {
-  return (
-    text
-      .normalize()
-      .replace(/\r\n?/g, "\n")
-      // Any other whitespace, such as a tab or a narrow space.
-      .replace(/[^\S\n\u00A0]/g, " ")
-      // Invisible characters, except the joiner and the tags that combine emoji.
-      .replace(/(?![\u200D\u{E0020}-\u{E007F}])\p{Default_Ignorable_Code_Point}/gu, "")
-  );
+  return text
+    .normalize()
+    .replace(CARRIAGE_RETURN_PATTERN, "\n")
+    .replace(OTHER_WHITESPACE_PATTERN, " ")
+    .replace(INVISIBLE_CHARACTER_PATTERN, "");
 }
 
 function markUnprintableGraphemes(word) {
@@ -57,17 +63,17 @@ function markUnprintableGraphemes(word) {
 
 /** Returns `text` as the fonts can draw it: UNPRINTABLE_MARKER replaces each passage that they lack. */
 export function toPrintableText(text) {
-  // NUL stands for one unprintable grapheme, and the spaces between two belong to the passage.
   return cleanText(text)
-    .replace(/[^ \n]+/g, markUnprintableGraphemes)
-    .replace(/\0(?: *\0)*/g, UNPRINTABLE_MARKER);
+    .replace(WORD_PATTERN, markUnprintableGraphemes)
+    .replace(UNPRINTABLE_PASSAGE_PATTERN, UNPRINTABLE_MARKER);
 }
 
 /**
- * Assigns fonts to a word of `toPrintableText`. It takes one font where it can, so that its letters match.
+ * Assigns fonts to a word of `toPrintableText`. An alphabetic word takes one font, so that its letters match.
  * @returns {{text: string, fontFile: string}[]}
  */
 export function splitByFont(word, weight) {
-  const parts = findFamily(word) ? [word] : splitGraphemes(word);
+  const isAlphabetic = ALPHABETIC_FAMILIES.some((family) => hasGlyphs(family, word));
+  const parts = isAlphabetic ? [word] : splitGraphemes(word);
   return parts.map((text) => ({ text, fontFile: findFamily(text)[weight] }));
 }

@@ -41,18 +41,15 @@ export function layOutText(document, text, { weight, size, width, characterSpaci
   const lines = [];
 
   function appendWord(word) {
-    const visibleText = word.trimEnd();
-    const runs = measureRuns(visibleText);
+    const runs = measureRuns(word);
     const wordWidth = runs.reduce((sum, run) => sum + run.width, 0);
     if (wordWidth > width && splitGraphemes(word).length > 1) {
       splitGraphemes(word).forEach(appendWord);
       return;
     }
     const line = lines.at(-1);
-    const isLineFull = visibleText !== "" && line.width > 0 && line.width + wordWidth > width;
-    if (isLineFull) lines.push({ runs: [], width: 0 });
-    const spaceRuns = measureRuns(word.slice(visibleText.length));
-    for (const run of [...runs, ...spaceRuns]) if (run.text) appendRun(lines.at(-1), run);
+    if (line.width > 0 && line.width + wordWidth > width) lines.push({ runs: [], width: 0 });
+    for (const run of runs) appendRun(lines.at(-1), run);
   }
 
   for (const paragraph of toPrintableText(text).split("\n")) {
