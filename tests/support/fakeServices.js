@@ -3,24 +3,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect, useImperativeHandle } from "react";
 import { createFakeBilling } from "../../dev/fakeBilling";
 import { datePicker } from "../../src/services/device/datePicker";
-import { createFakeSignal, createFakeTokenStorage } from "./memoryServices";
+import { createFakePhotoFiles, createFakeSignal, createFakeTokenStorage } from "./memoryServices";
 
 export const FAKE_PHOTO = { uri: "file:///cache/photo.jpg", width: 1536, height: 2048 };
-
-function createFakePhotoFiles() {
-  const paths = new Set();
-  return {
-    async save(_sourceUri, photoId) {
-      const relativePath = `photos/${photoId}.jpg`;
-      paths.add(relativePath);
-      return relativePath;
-    },
-    exists: (relativePath) => paths.has(relativePath),
-    getUri: (relativePath) => `file:///documents/${relativePath}`,
-    getUploadPart: async (uri) => uri,
-    remove: async (relativePath) => paths.delete(relativePath),
-  };
-}
 
 function FakeCameraPreview({ ref, onCameraReady }) {
   useImperativeHandle(ref, () => ({ takePictureAsync: async () => FAKE_PHOTO }));

@@ -12,7 +12,7 @@ import {
   selectRefreshStatus,
   selectSyncError,
 } from "../../src/store/syncQueue/syncQueueSlice";
-import { createFakeSignal, createFakeTokenStorage } from "./memoryServices";
+import { createFakePhotoFiles, createFakeSignal, createFakeTokenStorage } from "./memoryServices";
 
 function createMemoryStorage() {
   const values = new Map();
@@ -22,24 +22,6 @@ function createMemoryStorage() {
     multiGet: async (keys) => keys.map((key) => [key, values.get(key)]),
     multiSet: async (pairs) => pairs.forEach(([key, value]) => values.set(key, value)),
     multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
-  };
-}
-
-/** `cache` maps a URI to its bytes, and `documents` maps a relative path to its bytes. */
-function createMemoryPhotoFiles() {
-  const cache = new Map();
-  const documents = new Map();
-  return {
-    cache,
-    documents,
-    async save(uri, photoId) {
-      documents.set(`photos/${photoId}.jpg`, cache.get(uri));
-      return `photos/${photoId}.jpg`;
-    },
-    exists: (path) => documents.has(path),
-    getUri: (path) => path,
-    getUploadPart: async (uri) => new File([documents.get(uri)], uri, { type: "image/jpeg" }),
-    remove: async (path) => documents.delete(path),
   };
 }
 
@@ -54,7 +36,7 @@ export function createHeadlessDevice({ apiUrl = "http://api.test", httpAdapter }
     httpAdapter,
     createId: randomUUID,
     storage: createMemoryStorage(),
-    photoFiles: createMemoryPhotoFiles(),
+    photoFiles: createFakePhotoFiles(),
     connectivity: createFakeSignal(true),
     appState: createFakeSignal(true),
     imageCache: { clear: async () => {} },

@@ -6,12 +6,12 @@ import { i18n } from "../../locales/i18n";
 import { formatLabelInSentence } from "../../utils/systemDisplay";
 import { selectEntries, selectSystems, selectTasks } from "../record/recordSelectors";
 
-function suggest(key, values) {
+function formatQuestion(key, values) {
   return i18n.t(`agent.suggestions.${key}`, values);
 }
 
-function suggestAbout(key, system) {
-  return system && suggest(key, { name: formatLabelInSentence(system.label) });
+function formatSystemQuestion(key, system) {
+  return system && formatQuestion(key, { name: formatLabelInSentence(system.label) });
 }
 
 /** Questions that the current home's record can answer. */
@@ -25,14 +25,14 @@ export const selectSuggestedQuestions = createSelector(
     const servicedSystem = systems.find((system) => system.id === serviceEntry?.systemId);
     const datedSystem = systems.find((system) => system.installYear);
     return [
-      tasks.length > 0 && suggest("due"),
-      paidEntry && suggest("spending", { year: getYear(paidEntry.date) }),
-      suggestAbout("lastService", servicedSystem),
-      suggestAbout("age", datedSystem),
-      datedSystem && suggest("forecast"),
-      systems.some((system) => system.warrantyEndsOn) && suggest("warranties"),
-      suggest("score"),
-      suggest("help"),
+      tasks.length > 0 && formatQuestion("due"),
+      paidEntry && formatQuestion("spending", { year: getYear(paidEntry.date) }),
+      formatSystemQuestion("lastService", servicedSystem),
+      formatSystemQuestion("age", datedSystem),
+      datedSystem && formatQuestion("forecast"),
+      systems.some((system) => system.warrantyEndsOn) && formatQuestion("warranties"),
+      formatQuestion("score"),
+      formatQuestion("help"),
     ].filter(Boolean);
   },
 );

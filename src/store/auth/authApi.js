@@ -16,14 +16,14 @@ export const {
   useDeleteAccountMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    signUp: defineMutation(build, "POST", "/auth/signup"),
-    signIn: defineMutation(build, "POST", "/auth/login"),
-    requestCode: defineMutation(build, "POST", "/auth/code/request"),
-    signInWithCode: defineMutation(build, "POST", "/auth/code/verify"),
-    resetPassword: defineMutation(build, "POST", "/auth/password/reset"),
-    verifyEmail: defineMutation(build, "POST", "/me/email/verification"),
-    changeEmail: defineMutation(build, "PUT", "/me/email"),
-    changePassword: defineMutation(build, "PUT", "/me/password"),
-    deleteAccount: defineMutation(build, "POST", "/me/deletion"),
+    signUp: defineMutation(build, "post", "/auth/signup"),
+    signIn: defineMutation(build, "post", "/auth/login"),
+    requestCode: defineMutation(build, "post", "/auth/code/request"),
+    signInWithCode: defineMutation(build, "post", "/auth/code/verify"),
+    resetPassword: defineMutation(build, "post", "/auth/password/reset"),
+    verifyEmail: defineMutation(build, "post", "/me/email/verification"),
+    changeEmail: defineMutation(build, "put", "/me/email"),
+    changePassword: defineMutation(build, "put", "/me/password"),
+    deleteAccount: defineMutation(build, "post", "/me/deletion"),
   }),
 });

@@ -17,10 +17,6 @@ function createQueryFn(callBilling) {
   };
 }
 
-async function loadProducts(billing) {
-  return billing.getProducts();
-}
-
 async function refreshEntitlement(billing, dispatch) {
   const user = await billing.getEntitlement();
   dispatch(userUpdated(user));
@@ -53,7 +49,7 @@ export const {
   useOpenSubscriptionSettingsMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getProducts: build.query({ queryFn: createQueryFn(loadProducts) }),
+    getProducts: build.query({ queryFn: createQueryFn((billing) => billing.getProducts()) }),
     getEntitlement: build.query({ queryFn: createQueryFn(refreshEntitlement) }),
     purchaseProduct: build.mutation({ queryFn: createQueryFn(purchaseProduct) }),
     restorePurchases: build.mutation({ queryFn: createQueryFn(restorePurchases) }),

@@ -5,19 +5,8 @@ import { getTodaysWin } from "@homestamp/domain/todaysWin";
 import { createSelector } from "@reduxjs/toolkit";
 
 import { selectToday } from "../device/deviceSlice";
-import {
-  selectCurrentHome,
-  selectDailyScores,
-  selectEntries,
-  selectSystems,
-  selectTasks,
-} from "../record/recordSelectors";
-import { selectEntrySummary, selectHomeScore } from "../record/scoreSelectors";
-
-const selectScoreInput = createSelector(
-  [selectCurrentHome, selectSystems, selectEntrySummary, selectToday],
-  (home, systems, entrySummary, today) => ({ home: home ?? {}, systems, entrySummary, today }),
-);
+import { selectDailyScores, selectEntries, selectTasks } from "../record/recordSelectors";
+import { selectEntrySummary, selectHomeScore, selectScoreInput } from "../record/scoreSelectors";
 
 export const selectScoreActions = createSelector([selectScoreInput], getScoreActions);
 

@@ -1,6 +1,5 @@
-import { serializeError } from "../../services/api/client";
 import { baseApi, CURSOR_PAGINATION } from "../baseApi";
-import { uploadPhoto } from "../record/uploadPhoto";
+import { createUploadingQueryFn } from "../record/uploadPhoto";
 import { userRefreshRequested } from "../session/sessionSlice";
 
 // The server stops at 25 s, so a request that times out here was not charged.
@@ -8,16 +7,6 @@ const DIAGNOSIS_TIMEOUT_MS = 30_000;
 
 function buildCreateRequest(data) {
   return { url: "/diagnoses", method: "post", data, timeout: DIAGNOSIS_TIMEOUT_MS };
-}
-
-/** @param {{id: string, homeId: string, text: string, photos: {id: string, uri: string}[]}} input */
-async function uploadAndDiagnose({ photos, ...fields }, { dispatch }, _options, sendRequest) {
-  try {
-    await Promise.all(photos.map((photo) => dispatch(uploadPhoto(photo))));
-  } catch (error) {
-    return { error: serializeError(error) };
-  }
-  return sendRequest(buildCreateRequest({ ...fields, photoIds: photos.map((photo) => photo.id) }));
 }
 
 /** Shows the reply without a second request, and reloads the user's quota after any outcome. */
@@ -48,7 +37,10 @@ const diagnosisApi = baseApi
         query: (id) => ({ url: `/diagnoses/${encodeURIComponent(id)}` }),
         providesTags: ["Diagnosis"],
       }),
-      createDiagnosis: build.mutation({ queryFn: uploadAndDiagnose, ...WRITE_OPTIONS }),
+      createDiagnosis: build.mutation({
+        queryFn: createUploadingQueryFn(buildCreateRequest),
+        ...WRITE_OPTIONS,
+      }),
       retryDiagnosis: build.mutation({ query: buildCreateRequest, ...WRITE_OPTIONS }),
       answerQuestion: build.mutation({
         query: ({ id, ...data }) => ({ url: `/diagnoses/${id}/answers`, method: "post", data }),

@@ -1,9 +1,9 @@
 import { baseApi } from "../baseApi";
 
 const homesApi = baseApi.injectEndpoints({
-  endpoints: (builder) => ({
-    deleteHome: builder.mutation({
-      query: (homeId) => ({ url: `/homes/${homeId}`, method: "DELETE" }),
+  endpoints: (build) => ({
+    deleteHome: build.mutation({
+      query: (homeId) => ({ url: `/homes/${homeId}`, method: "delete" }),
     }),
   }),
 });

@@ -23,7 +23,7 @@ function createRequest({ homeId, file, columns = {}, dateOrder }, isDryRun) {
   data.append("file", file.uploadPart);
   return {
     url: `/homes/${homeId}/imports`,
-    method: "POST",
+    method: "post",
     headers: { "Content-Type": "multipart/form-data" },
     data,
     timeout: IMPORT_TIMEOUT_MS,

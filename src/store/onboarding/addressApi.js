@@ -12,7 +12,7 @@ export const { useSuggestAddressesQuery, useLookUpAddressMutation, useClaimAddre
         query: (address) => ({ url: "/lookup", params: { address } }),
       }),
       claimAddress: build.mutation({
-        query: (address) => ({ method: "POST", url: "/homes/claims", data: { address } }),
+        query: (address) => ({ method: "post", url: "/homes/claims", data: { address } }),
       }),
     }),
   });

@@ -11,9 +11,10 @@ export const selectStreak = createSelector([selectEntrySummary, selectToday], (s
   calculateStreak(summary.winDates, today),
 );
 
-/** The live `{score, parts}` of the current home, queued writes included. */
-export const selectHomeScore = createSelector(
+export const selectScoreInput = createSelector(
   [selectCurrentHome, selectSystems, selectEntrySummary, selectToday],
-  (home, systems, entrySummary, today) =>
-    calculateHomeScore({ home: home ?? {}, systems, entrySummary, today }),
+  (home, systems, entrySummary, today) => ({ home: home ?? {}, systems, entrySummary, today }),
 );
+
+/** The live `{score, parts}` of the current home, queued writes included. */
+export const selectHomeScore = createSelector([selectScoreInput], calculateHomeScore);

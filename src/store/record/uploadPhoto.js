@@ -1,3 +1,4 @@
+import { serializeError } from "../../services/api/client";
 import { selectCurrentHomeId } from "./recordSelectors";
 
 /**
@@ -9,5 +10,21 @@ export function uploadPhoto(photo) {
     const homeId = selectCurrentHomeId(getState());
     const file = await services.photoFiles.getUploadPart(photo.uri);
     return api.photos.upload({ id: photo.id, homeId, file });
+  };
+}
+
+/**
+ * Returns a `queryFn` that uploads its argument's `photos` and then sends `buildRequest(data)`,
+ * with their ids in `data.photoIds`. A photo with no `uri` is already on the server.
+ */
+export function createUploadingQueryFn(buildRequest) {
+  return async ({ photos, ...fields }, { dispatch }, _options, sendRequest) => {
+    try {
+      const newPhotos = photos.filter((photo) => photo.uri);
+      await Promise.all(newPhotos.map((photo) => dispatch(uploadPhoto(photo))));
+    } catch (error) {
+      return { error: serializeError(error) };
+    }
+    return sendRequest(buildRequest({ ...fields, photoIds: photos.map((photo) => photo.id) }));
   };
 }

@@ -1,22 +1,13 @@
-import { serializeError } from "../../services/api/client";
 import { baseApi, createPhotoRequest, CURSOR_PAGINATION } from "../baseApi";
-import { uploadPhoto } from "../record/uploadPhoto";
+import { createUploadingQueryFn } from "../record/uploadPhoto";
 
 const INVOICE_TIMEOUT_MS = 90_000;
 
 // Also after a refusal, which means that the other side changed the request first.
 const WRITE_OPTIONS = { invalidatesTags: ["Request"] };
 
-/** @param {{photos: {id: string, uri?: string}[]}} input A photo with no `uri` is on the server. */
-async function uploadAndSend({ photos, ...fields }, { dispatch }, _options, sendRequest) {
-  try {
-    const newPhotos = photos.filter((photo) => photo.uri);
-    await Promise.all(newPhotos.map((photo) => dispatch(uploadPhoto(photo))));
-  } catch (error) {
-    return { error: serializeError(error) };
-  }
-  const data = { ...fields, photoIds: photos.map((photo) => photo.id) };
-  return sendRequest({ url: "/requests", method: "post", data });
+function buildCreateRequest(data) {
+  return { url: "/requests", method: "post", data };
 }
 
 async function uploadInvoice(requestId, photo, services, sendRequest) {
@@ -58,7 +49,10 @@ const requestsApi = baseApi.enhanceEndpoints({ addTagTypes: ["Request"] }).injec
       query: (id) => ({ url: `/requests/${encodeURIComponent(id)}` }),
       providesTags: ["Request"],
     }),
-    createRequest: build.mutation({ queryFn: uploadAndSend, ...WRITE_OPTIONS }),
+    createRequest: build.mutation({
+      queryFn: createUploadingQueryFn(buildCreateRequest),
+      ...WRITE_OPTIONS,
+    }),
     cancelRequest: build.mutation({
       query: (id) => ({ url: `/requests/${id}/cancel`, method: "post" }),
       ...WRITE_OPTIONS,

@@ -49,11 +49,12 @@ function refersToAny(item, rowIds) {
 export function findNextItem(items) {
   const creates = items.filter((item) => item.operation === "create");
   const uncreatedIds = new Set(creates.map((item) => item.subjectId));
-  const heldIds = new Set();
+  const blockedIds = new Set();
   for (const item of items) {
-    const isHeld = item.error || heldIds.has(item.subjectId) || refersToAny(item, uncreatedIds);
-    if (!isHeld) return item;
-    heldIds.add(item.subjectId);
+    const isBlocked =
+      item.error || blockedIds.has(item.subjectId) || refersToAny(item, uncreatedIds);
+    if (!isBlocked) return item;
+    blockedIds.add(item.subjectId);
   }
   return undefined;
 }
