@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
 
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useOpenUrl } from "../../hooks/useOpenUrl";
 import { spacing } from "../../styles/tokens";
 import { Button, Column } from "../common";
 
-/** Each button is labelled with its number or address, for a device that cannot open it. */
+/** Each button shows its number or address, except an address that large text would break. */
 export function ContactButtons({ phone, email }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const openUrl = useOpenUrl();
   if (!phone && !email) return null;
 
@@ -26,7 +28,7 @@ export function ContactButtons({ phone, email }) {
           compact
           variant="tonal"
           icon="email-outline"
-          label={email}
+          label={isLargeText ? t("requests.sendEmail") : email}
           onPress={() => openUrl(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`)}
         />
       )}

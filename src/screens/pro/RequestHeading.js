@@ -7,6 +7,7 @@ import { getRequestIcon } from "../../components/requests/requestIcon";
 import { UrgencyBadge } from "../../components/diagnosis/UrgencyBadge";
 import { RecordPhoto } from "../../components/photos/RecordPhoto";
 import { CardHeading } from "../../components/requests/CardHeading";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { spacing } from "../../styles/tokens";
 import { formatTimeAgo, joinDetails } from "../../utils/format";
 import { getRequestPhotoPath } from "../../utils/requestDisplay";
@@ -24,13 +25,15 @@ function Thumbnail({ request }) {
 /** A request's thumbnail, title, locality and badges, as a pro sees them. */
 export function RequestHeading({ request }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const { title, stage, snapshot, distanceMiles, proCount, createdAt } = request;
   const isOpen = isTakingQuotes(request) && stage !== "declined";
-  const subtitle = joinDetails([
+  const location = joinDetails([
     t("requests.distance", { count: distanceMiles }),
     snapshot.locality,
-    formatTimeAgo(createdAt),
   ]);
+  const details = [location, formatTimeAgo(createdAt)];
+  const subtitle = isCompact ? details.join("\n") : joinDetails(details);
   return (
     <>
       <CardHeading left={<Thumbnail request={request} />} title={title} subtitle={subtitle} />

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { Button, EmptyState, ErrorBanner, QueryState, Screen } from "../../../components/common";
 import {
@@ -9,6 +10,7 @@ import {
 import { selectHomes } from "../../../store/record/recordSelectors";
 import { currentHomeChanged } from "../../../store/settings/settingsSlice";
 import { useAcceptTransferMutation } from "../../../store/transfers/transfersApi";
+import { spacing } from "../../../styles/tokens";
 import { splitAddress } from "../../../utils/format";
 import { CancelTransferButton } from "./CancelTransferButton";
 import { SoldNotice } from "./SoldNotice";
@@ -41,7 +43,12 @@ function OfferContent({ transfer, navigation }) {
         title={t("transfers.done.buyer")}
         message={t("transfers.done.buyerMessage", { street })}
       >
-        <Button label={t("transfers.done.open")} loading={!isDownloaded} onPress={openRecord} />
+        <Button
+          label={t("transfers.done.open")}
+          loading={!isDownloaded}
+          onPress={openRecord}
+          style={styles.action}
+        />
       </EmptyState>
     );
   }
@@ -95,3 +102,7 @@ export function TransferOfferScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { marginTop: spacing.gap },
+});
