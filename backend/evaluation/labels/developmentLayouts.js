@@ -75,6 +75,34 @@ const furnace = {
   ],
 };
 
+const boiler = {
+  hasDate: true,
+  createRows: (appliance) => [
+    { center: `Certified by ${appliance.brand}`, scale: 1.2 },
+    { isRule: true },
+    { left: "Boiler Model", right: appliance.model },
+    { left: "Boiler Serial Number", right: appliance.serialNumber },
+    { left: "Year Built", right: appliance.year },
+    { left: "MAWP Water", right: "50 PSI" },
+    { left: "Heating Capacity", right: "88,000 BTU/HR" },
+  ],
+};
+
+const washer = {
+  hasDate: true,
+  createRows: (appliance, random) => [
+    { left: `${appliance.brand} Home Appliances`, isBold: true },
+    { left: "Product: Clothes Washer", right: `P/N ${random.digits(9)}` },
+    { left: `Model Code : ${appliance.model}` },
+    { left: "Rating : 120 V, 60 Hz, 10 A" },
+    { isBarcode: true },
+    {
+      left: `SN: ${appliance.serialNumber}`,
+      right: `Date: ${formatDate(appliance.date, "padded")}`,
+    },
+  ],
+};
+
 export const DEVELOPMENT_LAYOUTS = {
   waterHeater,
   dishwasher,
@@ -82,4 +110,6 @@ export const DEVELOPMENT_LAYOUTS = {
   condenser,
   trilingual,
   furnace,
+  boiler,
+  washer,
 };

@@ -37,16 +37,15 @@ const microwave = {
   ],
 };
 
-const boiler = {
+const sumpPump = {
   hasDate: true,
   createRows: (appliance) => [
-    { center: `Certified by ${appliance.brand}`, scale: 1.2 },
+    { left: appliance.brand.toUpperCase(), right: "SUBMERSIBLE PUMP", isBold: true, scale: 1.2 },
     { isRule: true },
-    { left: "Boiler Model", right: appliance.model },
-    { left: "Boiler Serial Number", right: appliance.serialNumber },
-    { left: "Year Built", right: appliance.year },
-    { left: "MAWP Water", right: "50 PSI" },
-    { left: "Heating Capacity", right: "88,000 BTU/HR" },
+    { left: `MODEL: ${appliance.model}`, right: "1/3 HP 115 V 9.7 A" },
+    { left: `SER. NO.: ${appliance.serialNumber}`, right: "THERMALLY PROTECTED" },
+    { left: `PROD. DATE: ${appliance.year}-${appliance.month}` },
+    { left: "WARNING: RISK OF ELECTRIC SHOCK", scale: 0.8 },
   ],
 };
 
@@ -67,18 +66,14 @@ const airHandler = {
   ],
 };
 
-const washer = {
+const range = {
   hasDate: true,
-  createRows: (appliance, random) => [
-    { left: `${appliance.brand} Home Appliances`, isBold: true },
-    { left: "Product: Clothes Washer", right: `P/N ${random.digits(9)}` },
-    { left: `Model Code : ${appliance.model}` },
-    { left: "Rating : 120 V, 60 Hz, 10 A" },
+  createRows: (appliance) => [
+    { center: `${appliance.brand} Electric Range`, isBold: true },
+    { left: "Model Number", middle: "Serial Number" },
+    { left: appliance.model, middle: appliance.serialNumber, scale: 1.2 },
     { isBarcode: true },
-    {
-      left: `SN: ${appliance.serialNumber}`,
-      right: `Date: ${formatDate(appliance.date, "padded")}`,
-    },
+    { left: "12.1 kW at 120/240 V", right: `Mfd. ${formatDate(appliance.date, "medium")}` },
   ],
 };
 
@@ -86,7 +81,7 @@ export const HELD_OUT_LAYOUTS = {
   refrigerator,
   barcodeSticker,
   microwave,
-  boiler,
+  sumpPump,
   airHandler,
-  washer,
+  range,
 };

@@ -1,9 +1,9 @@
-// "No.", "Number" or "#" after a label.
-const NUMBER_SUFFIX = String.raw`(?:\W{0,2}(?:number|num(?![a-z])|n[o°º](?![a-z])|n0\b|#))?`;
+// "No.", "Number", "Code" or "#" after a label.
+const NUMBER_SUFFIX = String.raw`(?:\W{0,2}(?:number|code(?![a-z])|num(?![a-z])|n[o°º](?![a-z])|n0\b|#))?`;
 // Bilingual plates repeat the label after a slash, as in "MODEL/MODÈLE".
 const TRANSLATIONS = String.raw`(?:\.? ?/ ?(?:n[o°º]\W{0,2}(?:de )?)?(?:mod[eèé]l[eo]|s[eé]rie)\b)*`;
 // OCR can lose the space after a label, which then runs into its value or into "No.".
-const LABEL_END = String.raw`(?=\b|[a-z-]{0,8}\d|no\b|number)`;
+const LABEL_END = String.raw`(?=\b|[a-z-]{0,8}\d|no\b|number|code)`;
 
 // The brackets hold the characters that OCR confuses. "MOD" and "SER" must not start another word.
 const SPELLINGS_BY_FIELD = {

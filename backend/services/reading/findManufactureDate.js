@@ -4,6 +4,7 @@ import { repairDigits, splitTableCells } from "./ocrText.js";
 const LABEL_SPELLINGS = [
   "date ?of ?(?:manufactur(?:e|ing)|mf[gr])",
   String.raw`(?:manufactur(?:e|ed|ing)|mf[gdr]|prod(?:uction)?|build|built)\W{0,2}date`,
+  "year ?(?:built|of ?manufacture)",
   "manufactured",
   "mf[gd]",
   "date",

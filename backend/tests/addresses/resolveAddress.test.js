@@ -6,8 +6,8 @@ import { useTestServer } from "../support/testServer.js";
 
 const server = useTestServer();
 
-const resolve = (text) => resolveAddress(server.database, text);
-const resolveKey = async (text) => (await resolve(text)).addressKey;
+const resolveText = (text) => resolveAddress(server.database, text);
+const resolveKey = async (text) => (await resolveText(text)).addressKey;
 const addRecord = (address) => addPublicRecord(server.database, { address, zip: "97214" });
 
 async function claimAsAnotherUser(address) {
@@ -17,7 +17,7 @@ async function claimAsAnotherUser(address) {
 
 describe("an address with no public record", () => {
   test("is tidied and located by its ZIP", async () => {
-    expect(await resolve("12 n oak st apt 3 97214")).toMatchObject({
+    expect(await resolveText("12 n oak st apt 3 97214")).toMatchObject({
       address: "12 N Oak Street, Unit 3, Portland, OR 97214",
       zip: "97214",
       state: "OR",
@@ -38,7 +38,7 @@ describe("an address with no public record", () => {
   });
 
   test("keeps a typed town that shares its ZIP with a postal city", async () => {
-    const { address } = await resolve("12 oak st, wauwatosa, wi 53213");
+    const { address } = await resolveText("12 oak st, wauwatosa, wi 53213");
 
     expect(address).toBe("12 Oak Street, Wauwatosa, WI 53213");
   });
@@ -46,7 +46,7 @@ describe("an address with no public record", () => {
   test.each(["12 Oak St", "12 Oak St, Portland", "Oak St 97214", "12, 97214"])(
     "is refused as incomplete when typed as %j",
     async (text) => {
-      await expect(resolve(text)).rejects.toMatchObject({
+      await expect(resolveText(text)).rejects.toMatchObject({
         status: 400,
         code: "address_incomplete",
         fieldErrors: { address: expect.any(String) },

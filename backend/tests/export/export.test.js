@@ -83,6 +83,16 @@ test("holds each photo under the name that home.json gives", async () => {
   expect(files.get(photoFiles[0])).toEqual(await getBody(owner.get(`/photos/${photo.id}`)));
 });
 
+test("does not name a damaged photo in home.json", async () => {
+  const photo = await createPhoto(owner);
+  await createEntry(owner, { photoIds: [photo.id] });
+  await server.database.query("UPDATE photos SET is_damaged = true WHERE id = $1", [photo.id]);
+
+  const files = await downloadExport();
+
+  expect(JSON.parse(files.get("home.json")).entries).toMatchObject([{ photoFiles: [] }]);
+});
+
 test("holds the PDF report", async () => {
   const files = await downloadExport();
 

@@ -141,6 +141,14 @@ describe("systems and types", () => {
     expect(result.items[0].systemId).toBe(systems.find(({ kind }) => kind === "hvac").id);
   });
 
+  test("does not link a row to an archived system", async () => {
+    await createSystem(owner, { label: "Freezer", isArchived: true });
+
+    const result = await importFile(createCsv("date,system", "2018-03-25,Freezer"));
+
+    expect(result.items).toMatchObject([{ systemId: null }]);
+  });
+
   test("leaves a row unlinked when two systems have its label", async () => {
     await createSystem(owner, { label: "Freezer" });
     await createSystem(owner, { label: "Freezer" });
@@ -174,6 +182,17 @@ describe("duplicates", () => {
     const result = await importFile(createCsv(HEADER, FAUCET_ROW, FAUCET_ROW, GUTTER_ROW));
 
     expect(result.items.map(({ isDuplicate }) => isDuplicate)).toEqual([true, false, false]);
+  });
+
+  test.each([
+    ["cost", "2018-03-25,Faucet,70.00,Ace"],
+    ["vendor", "2018-03-25,Faucet,61.20,Corner Store"],
+  ])("adds a row that differs only in its %s", async (_field, row) => {
+    await importFile(createCsv(`${HEADER},vendor`, `${FAUCET_ROW},Ace`));
+
+    const result = await importFile(createCsv(`${HEADER},vendor`, row));
+
+    expect(result.newCount).toBe(1);
   });
 
   test("stores the rows once when the file is sent twice at once", async () => {

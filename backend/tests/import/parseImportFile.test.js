@@ -147,6 +147,12 @@ describe("invalid rows", () => {
     expect(error.details.problems).toMatchObject([{ row: 2, column: "cost", code: "extra_cells" }]);
   });
 
+  test("refuses a vendor that is too long", () => {
+    const file = createCsv("date,vendor", `2018-03-25,${"a".repeat(LIMITS.nameLength + 1)}`);
+
+    expect(getError(file).details.problems).toMatchObject([{ code: "vendor_too_long" }]);
+  });
+
   test("numbers rows as a spreadsheet does", () => {
     const file = createCsv("Title", "", HEADER, '2018-03-25,"Two\nlines",5', "", "soon,Roof,5");
 

@@ -25,6 +25,7 @@ describe("model and serial number", () => {
       "under headings whose last gap is lost",
       "MODEL NUMBER ~~ SERIAL NUMBER     ITEM ID\nWDT730PAHZ0 ~~ F82104537 9211459",
     ],
+    ["as a code", "Model Code : WDT730PAHZ0\nSN: F82104537"],
     ["with OCR errors", "M0DEL ~~ WDT73OPAHZ0\nSER1AL# F82I04537."],
   ])("reads them %s", (_name, text) => {
     expect(parseLines(text)).toMatchObject(expected);
@@ -88,19 +89,21 @@ describe("manufacture date", () => {
     expect(parseLines(text)).toMatchObject({ manufactureYear: 2015, manufactureMonth: 4 });
   });
 
-  test("reads a year without a month", () => {
-    expect(parseLines("Manufactured in 2015")).toMatchObject({
+  test.each(["Manufactured in 2015", "Year Built 2015"])("reads %j as a year", (line) => {
+    expect(parseLines(line)).toMatchObject({
       manufactureYear: 2015,
       manufactureMonth: null,
     });
   });
 
-  test.each(["ANSI Z21.10.1-2013", "For units manufactured after 04/16/2015", "MFG DATE 04/2031"])(
-    "finds none in %j",
-    (line) => {
-      expect(parseLines(line).manufactureYear).toBeNull();
-    },
-  );
+  test.each([
+    "ANSI Z21.10.1-2013",
+    "For units manufactured after 04/16/2015",
+    "MFG DATE 04/2031",
+    "INSTALLATION DATE 04/2015",
+  ])("finds none in %j", (line) => {
+    expect(parseLines(line).manufactureYear).toBeNull();
+  });
 });
 
 test("never returns an identifier longer than a system's field allows", () => {

@@ -1,4 +1,5 @@
 import { LIMITS } from "@homestamp/domain/limits";
+import { formatCents } from "@homestamp/domain/money";
 import fc from "fast-check";
 import { parseReceipt } from "../../services/reading/parseReceipt.js";
 
@@ -14,6 +15,7 @@ describe("total", () => {
     ],
     ["savings are also called a total", "TOTAL 42.80\nTOTAL SAVINGS 55.00\nTOTAL TAX 2.80"],
     ["a deposit lowers the balance", "Total $42.80\nDeposit -$20.00\nBalance due $22.80"],
+    ["an older debt raises the balance", "Total $42.80\nBalance due $60.00"],
     ["the invoice is paid", "Invoice total $42.80\nPayment $42.80\nBalance due $0.00"],
     ["a fee is added after a first total", "Total 40.00\nDelivery 2.80\nTotal 42.80"],
     ["a prize is advertised", "TOTAL 42.80\nEnter for a chance to win $5,000"],
@@ -42,6 +44,14 @@ describe("total", () => {
     expect(parseLines(line).totalCents).toBe(cents);
   });
 
+  test("is any amount that is printed as the total", () => {
+    const property = fc.property(fc.integer({ min: 1, max: 99_999_999 }), (cents) => {
+      expect(parseLines(`TOTAL ${formatCents(cents)}`).totalCents).toBe(cents);
+    });
+
+    fc.assert(property, { seed: 7 });
+  });
+
   test("is not taken from a phone number, a date or a tax rate", () => {
     expect(parseLines("818.855.1280", "30.07.2019", "RATE 8.25%").totalCents).toBeNull();
   });
@@ -66,6 +76,14 @@ describe("date", () => {
     "Date: 03042024",
   ])("reads %s as 2024-03-04", (line) => {
     expect(parseLines(line).date).toBe("2024-03-04");
+  });
+
+  test("reads today's date", () => {
+    expect(parseLines("01/10/2027").date).toBe("2027-01-10");
+  });
+
+  test("reads a two-digit year of the last century", () => {
+    expect(parseLines("03/04/98").date).toBe("1998-03-04");
   });
 
   test("prefers the invoice date to the due date", () => {

@@ -115,6 +115,14 @@ test("reads a local street type as the mapping defines it", async () => {
   expect(await lookUp("12 River Pk")).toMatchObject({ address: "12 River Parkway, Salem, OR" });
 });
 
+test("ignores a ZIP of another state", async () => {
+  const mapping = buildMapping({ fields: { id: "Id", address: "Address", zip: "Zip" } });
+
+  await importFile("Id,Address,Zip\n1,12 Oak St,02139", mapping);
+
+  expect(await lookUp("12 Oak St")).toMatchObject({ address: "12 Oak Street, Salem, OR" });
+});
+
 test("does not split a hyphenated number unless the mapping has ranges", async () => {
   await importFile(`${HEADER}\n1,37-45 Oak St,1950,900`);
 
