@@ -62,6 +62,33 @@ test("answers 'did I spend more than' with the whole total", () => {
   expect(askQuestion("Did I spend more than $1000 on the roof?").text).toContain("$1,475.00");
 });
 
+test("adds no apology for a question that only repeats another", () => {
+  expect(askQuestion("I can't remember if we cleaned the gutters. Did we?").text).not.toContain(
+    "didn't understand",
+  );
+});
+
+test("does not read the heat pump as the AC when the home has an air conditioner", () => {
+  const airConditioner = { id: "ac", kind: "hvac", label: "Central air", expectedLifeYears: 15 };
+  const record = { ...FRESH_RECORD, systems: [...FRESH_RECORD.systems, airConditioner] };
+
+  expect(askQuestion("How much have we spent on the AC?", record).text).not.toContain("$");
+});
+
+test("counts a painter's receipt as painting", () => {
+  const record = buildRecord([
+    { type: "receipt", description: "Deck paint", vendor: "Ace Painting" },
+  ]);
+
+  expect(askQuestion("When was the deck painted?", record).text).toContain("Jun 1, 2026");
+});
+
+test("grades a reply that asks back as a decline", () => {
+  const testCase = { question: "Fixed the fence on Monday and Friday", expected: ["fence"] };
+
+  expect(gradeCase(testCase).outcome).toBe("declined");
+});
+
 test("forecasts a replacement that is more than ten years away", () => {
   const roof = {
     id: "roof",

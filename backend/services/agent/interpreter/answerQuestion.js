@@ -6,18 +6,13 @@ import { planDraft } from "./drafts/planDraft.js";
 import { ABILITIES, findFixedReply, TOO_LONG_REPLY } from "./fixedReplies.js";
 import { splitMessage } from "./message/splitMessage.js";
 import { planCalls } from "./planCalls.js";
+import { planPriceCheck, PRICE_CHECK_NOTE } from "./planPriceCheck.js";
 import { MOVE_IN_PATTERN } from "./rephraseQuestion.js";
+import { replaceEntryPeriod } from "./replaceEntryPeriod.js";
 
 const MAX_QUESTION_COUNT = 3;
 const MAX_MESSAGE_LENGTH = 1000;
 const MOVE_IN_NOTE = "I don't know when you moved in, so this covers everything recorded.";
-
-function planMessagePart(record, text, previousCall) {
-  const draftCall = planDraft(record, text, previousCall);
-  if (draftCall) return [draftCall];
-  // A draft is not in the record, so a question cannot refer to it.
-  return planCalls(record, text, previousCall?.name === "draft_entry" ? undefined : previousCall);
-}
 
 /** Returns the result of `createAnswer`, or its UnclearInputError as the answer. */
 function catchUnclearInput(createAnswer) {
@@ -34,9 +29,16 @@ function answerMessagePart(record, text, previousCall) {
   const foldedText = foldText(text);
   const fixedReply = findFixedReply(foldedText);
   if (fixedReply) return { results: [fixedReply] };
-  const calls = planMessagePart(record, text, previousCall);
+  const draftCall = planDraft(record, text, previousCall);
+  if (draftCall) return { results: [runTool(record, draftCall)], toolCall: draftCall };
+
+  const { text: question, note } = replaceEntryPeriod(record, text);
+  // A draft is not in the record, so a question cannot refer to it.
+  const contextCall = previousCall?.name === "draft_entry" ? undefined : previousCall;
+  const calls = planCalls(record, question, contextCall);
   if (calls.length === 0) return { results: [{ text: `I didn't understand that. ${ABILITIES}` }] };
   const results = calls.map((call) => runTool(record, call));
+  if (note) results.push({ text: note });
   if (MOVE_IN_PATTERN.test(foldedText)) results.push({ text: MOVE_IN_NOTE });
   return { results, toolCall: calls.at(-1) };
 }
@@ -45,6 +47,13 @@ function answerMessage(record, message, previousCall) {
   if (message.length > MAX_MESSAGE_LENGTH) throw new UnclearInputError(TOO_LONG_REPLY);
   const fixedReply = findFixedReply(foldText(message));
   if (fixedReply) return { results: [fixedReply] };
+  const priceCall = planPriceCheck(record, message);
+  if (priceCall) {
+    return {
+      results: [{ text: PRICE_CHECK_NOTE }, runTool(record, priceCall)],
+      toolCall: priceCall,
+    };
+  }
   const { parts, remarkCall } = splitMessage(record, message);
   if (parts.length > MAX_QUESTION_COUNT) throw new UnclearInputError(TOO_LONG_REPLY);
 

@@ -6,6 +6,7 @@ import { listRequiredTerms, listStems } from "../language/terms.js";
 import { isContractor } from "../language/vendors.js";
 import { readsEntries } from "../tools/index.js";
 import { selectEntries } from "../tools/selectEntries.js";
+import { selectSystems } from "../tools/selectSystems.js";
 
 const PRICE_PATTERN = /\b(pay|paid) for (the|my|our)\b|^how much was (the|my|our)\b|\bprice\b/;
 const COST_PATTERN = /^(how much|what) did (the|my|our) .* cost( me| us)?\W*$/;
@@ -18,12 +19,15 @@ const SINGLE_JOB_PATTERN = new RegExp(
 const VISIT_TOOLS = ["find_last_service", "list_vendors", "count_entries"];
 const VISIT_PATTERN =
   /\b(visits?|come|came|work(s|ed)?|maintenance|maintained|upkeep|guys?|tech|technician|call(ed|s)?)\b/;
+const PURCHASE_PATTERN = /\b(buy|bought|purchase[ds]?)\b/;
 const TYPE_RULES = [
-  { type: "purchase", pattern: /\b(buy|bought|purchase[ds]?)\b/ },
+  { type: "purchase", pattern: PURCHASE_PATTERN },
   { type: "repair", pattern: /\b(break|broke|(last|many)\b.* (problems?|issues?|trouble))\b/ },
 ];
 
 const listEntries = (record, { input }) => selectEntries(record, input).entries;
+const isSystemTopic = (subject) =>
+  findReplacedTopic(listRequiredTerms(listStems(`new ${subject}`)));
 const addInput = (call, fields) => ({ ...call, input: { ...call.input, ...fields } });
 
 /**
@@ -37,7 +41,7 @@ function narrowToPrice(record, call, text) {
     return undefined;
   }
   const priceCall = addInput(call, { subject: `new ${subject}` });
-  if (!findReplacedTopic(listRequiredTerms(listStems(priceCall.input.subject)))) return undefined;
+  if (!isSystemTopic(subject)) return undefined;
   if (PRICE_PATTERN.test(text)) return [priceCall];
   if (!COST_PATTERN.test(text)) return undefined;
   return listEntries(record, priceCall).length > 0 ? [priceCall] : [priceCall, call];
@@ -74,9 +78,22 @@ function narrowToService(record, call, text) {
   return services.size > 0 && canDropOthers ? [serviceCall] : undefined;
 }
 
+/** "When did we buy the dryer?" is answered from its entry when the dryer is not a system. */
+function findAcquisitionCall(record, { name, input: { subject } }, text) {
+  if (name !== "get_system_age" || !subject || !/^(when|what year|how old)\b/.test(text))
+    return undefined;
+  if (selectSystems(record, subject).systems.length > 0) return undefined;
+  // Only for a system can "Replaced dryer belt" be told from a new unit.
+  const isSystem = isSystemTopic(subject);
+  if (!isSystem && !PURCHASE_PATTERN.test(text)) return undefined;
+  const input = isSystem ? { subject: `new ${subject}` } : { subject, type: "purchase" };
+  const entryCall = { name: "find_last_service", input };
+  return listEntries(record, entryCall).length > 0 ? entryCall : undefined;
+}
+
 /** @returns {object[]} The calls that replace `call`. */
 export function applyImpliedFilters(record, call, text) {
-  if (!readsEntries(call)) return [call];
+  if (!readsEntries(call)) return [findAcquisitionCall(record, call, text) ?? call];
   return (
     narrowToPrice(record, call, text) ??
     listAmbiguousJobs(record, call, text) ??

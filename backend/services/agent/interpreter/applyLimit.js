@@ -2,7 +2,7 @@ import { UnclearInputError } from "../UnclearInputError.js";
 
 const DEFAULT_LIMIT = 5;
 const PLURAL_PATTERN =
-  /\b(entries|repairs|expenses|costs|jobs|purchases|receipts|bills|things|items|projects)\b/;
+  /\b(entries|repairs|expenses|costs|jobs|purchases|receipts|bills|things|items|projects|improvements|upgrades)\b/;
 // "Which of my repairs" and "when did I last do repairs" ask for one entry despite the plural.
 const SINGLE_ENTRY_PATTERN = /^(when|which|how long)|\bof\b|\bcosts (me|us|the)\b/;
 const TOTAL_PATTERN = /\b(total|spen[dt]|altogether)\b/;

@@ -1,5 +1,5 @@
 import { foldText, splitWords } from "../language/normalizeText.js";
-import { listRequiredTerms, listStems } from "../language/terms.js";
+import { listRequiredTerms, listStems, toWordTerm } from "../language/terms.js";
 import { isTypoOf } from "../language/typos.js";
 import { hasEntryAbout } from "../tools/selectEntries.js";
 
@@ -15,7 +15,7 @@ function listEntryWords({ entries }) {
 export function correctSubject(record, words) {
   const unlistedStems = listRequiredTerms(listStems(words.join(" ")));
   const isUnknown = (word) =>
-    unlistedStems.includes(listStems(word)[0]) && !hasEntryAbout(record, word);
+    unlistedStems.includes(toWordTerm(listStems(word)[0] ?? "")) && !hasEntryAbout(record, word);
   if (words.length > MAX_WORD_COUNT || !words.some(isUnknown)) return words;
 
   const recordWords = listEntryWords(record);

@@ -11,24 +11,24 @@ const LIST_COMMA_PATTERN = /,(?=(?: \w+){1,3}(?:, \w+| and | or ))/g;
 // A word of these kinds that no intent explained changes the meaning in a way that is not known.
 const REFUSALS = [
   {
-    words: splitWords(`more less most least fewer fewest percent percentage share median each per
-      every twice second third will should if`),
-    message:
-      "I can't work that out from your record. I can give totals, averages, counts and comparisons.",
-  },
-  {
-    words: splitWords(`since before after until ago between during day days week weeks month months
-      year years decade decades season seasons quarter half weekend weekends christmas thanksgiving
-      easter halloween holiday holidays recent recently lately early earlier late later mid last
-      next past previous`),
-    message:
-      "I couldn't tell which dates you mean. Try a year, a month or a season, such as “in 2025” or “since last spring”.",
-  },
-  {
     words: splitWords(`not no non never nothing neither nor didnt dont doesnt havent hasnt hadnt
       wasnt werent isnt arent`),
     message:
       "I can't answer a question about what didn't happen. I can leave a subject out, as in “not counting the roof”.",
+  },
+  {
+    words: splitWords(`since before after until ago during decade decades season seasons weekend
+      weekends easter holiday holidays recent recently lately early earlier late later mid last past
+      previous`),
+    message:
+      "I couldn't tell which dates you mean. Try a year, a month or a season, such as “in 2025” or “since last spring”.",
+  },
+  {
+    words: splitWords(`more less most least fewer fewest percent percentage share median each per
+      every twice second third will should if next between day days week weeks month months year years
+      quarter half`),
+    message:
+      "I can't work that out from your record. I can give totals, averages, counts and comparisons.",
   },
 ];
 

@@ -21,6 +21,7 @@ import {
   VENDOR_NOUN,
   VISIT_WORDS,
 } from "./intents/sharedWords.js";
+import { moveVendorFromSubject } from "./moveVendorFromSubject.js";
 import { planFragment } from "./planFragment.js";
 
 const CONTINUATION_PREFIX_PATTERN = /^(and )?((what|how) about\b ?|same for )?/;
@@ -32,7 +33,8 @@ const HIRING_PATTERN = new RegExp(
   `\\b(${VENDOR_NOUN}|used?|hired?|work(ed)?|paid|people|come|been)\\b`,
 );
 // In "did I spend over $500", the amount is compared with the total and filters no entry.
-const TOTAL_THRESHOLD_PATTERN = /^(did|have) (i|we) (spen[dt]|pa(y|id))\b(?!.*\b(any|single|one))/;
+const TOTAL_THRESHOLD_PATTERN =
+  /^(did|have) (i|we) (spen[dt]|pa(y|id))\b(?!.*\b(any|single|one)(?!( one| single)? (year|month)))|^(is|was) there any (year|month)/;
 
 function extractTopic(record, intent, { rest, vendor }) {
   if (!readsEntries({ name: intent.tool })) return extractSubject(record, rest, intent.words);
@@ -101,6 +103,7 @@ export function planCalls(record, question, previousCall) {
   if (!call) return [];
   if (call.name === "find_guide") return [call];
   return expandCall(call, filters)
+    .map((partCall) => moveVendorFromSubject(record, partCall))
     .flatMap((partCall) => applyImpliedFilters(record, partCall, filters.rest))
     .filter((partCall) => !lacksObject(partCall, filters.rest));
 }

@@ -1,4 +1,5 @@
 import { applyRewrites, normalizeQuestion } from "../language/normalizeText.js";
+import { MATERIAL_VERB } from "../language/vocabulary.js";
 
 const COURTESY_PATTERN =
   /^(?:[\s,.!]|(?:so|ok|okay|hey|hi|please|roughly|approximately|exactly|(?:can|could) you|(?:tell|remind) me|check|look up|find out|do you know|(?:id|i would) like to know|i (?:want|need) to know)\b)+/;
@@ -14,20 +15,41 @@ const EMPTY_IDIOMS = [
   "(?:running|bottom line|ballpark)(?= (?:total|figure|number))",
 ];
 
+// "In 25", "summer 25", "in 24 or 25"; but "March 25" is a day and "in 10 years" a duration.
+const SHORT_YEAR_PATTERN =
+  /(?<=\b(?:in|since|during|before|after|spring|summer|fall|winter|q[1-4]|(?<!out |top |total )of|(?:totals?|spending|spen[dt]|expenses|costs) for|(?:in|from) (?:20)?\d\d (?:and|or|to|vs|versus|than)(?: in)?) |^(?:and|what about|how about) )[12]\d(?=\W*$|,? (?:and|or|to|vs|versus|than|on|for|how|what|spending|total|expenses)\b)/g;
+const COST_COMPONENT =
+  "(?:(?:the|any|all) )?(?:repairs?|service|maintenance|parts|labor|tax(?:es)?|fees|everything)";
+
 const REWRITES = [
   [COURTESY_PATTERN, ""],
+  [SHORT_YEAR_PATTERN, "20$&"],
+  // A total includes these anyway, unless it is about one kind of work.
+  [
+    new RegExp(
+      `(?<!\\b(?:new|replac|install|inspect|clean|b(?:uy|ought)).*)\\b(?:including|(?<!not )counting) ${COST_COMPONENT}(?:(?:,| and) ${COST_COMPONENT})*(?=\\W*$| in\\b)`,
+    ),
+    "altogether",
+  ],
+  // "Between the plumber and the electrician" lists subjects; two jobs could bound a period.
+  [
+    /^between (the (?:\w+ ){1,2}and the \w+)(?<!(?:ed|job|repair)\b.*),? (how much|whats)\b/,
+    "on $1 $2",
+  ],
+  // "When did we paint?" asks about the work, as "painted" does.
+  [new RegExp(`(?<=\\bdid (?:i|we) (?:last |ever )?)(?:${MATERIAL_VERB})\\b`), "$&ed"],
   // "Sump pump when?"
   [/^(?!and |by |for )(.+?),? (when|who|how much|how old)\W*$/, "$2 $1"],
   // "Was it Garcia or Apex that fixed the roof?"
   [/^was it .+ or .+? (?:that|who) /, "who "],
   // "I need the totals for 2026."
   [
-    /^(?:i|we) (?:need|want) (?!to\b|a\b|an\b|new\b)(?=.*\b(?:totals?|numbers|figures|spending)\b)/,
+    /^(?:(?:i|we) )?(?:just )?(?:need|want) (?!to\b|new\b)(?=.*\b(?:totals?|numbers|figures|spending)\b)/,
     "",
   ],
   [MOVE_IN_PATTERN, "all time"],
   // "What's the damage for 2026?"
-  [/\bthe damage\b(?= (for|in|on|so far)\b)/, "the total"],
+  [/\bthe damage\b(?= (for|in|on|so far)\b|(?<=whats the damage)\W*$)/, "the total"],
   // "When did we get the fridge?", but not "…get the fridge fixed?"
   [/^(when|what year) did (i|we) get (?!.*\b(new|\w+ed|done|swept|last)\b)/, "$1 did $2 buy "],
   // "How long have we had the roof?"
@@ -39,6 +61,7 @@ const REWRITES = [
   ],
   [new RegExp(`\\b(?:${EMPTY_IDIOMS.join("|")})\\b`, "g"), ""],
   [/\bhow (?:expensive|pricey|costly)\b/, "how much"],
+  [/(?<=\bdid .*) need\b(?! to)/, " needed"],
   [/\bprice tag\b/, "price"],
   [/\b(?:taken care of|dealt with)\b/, "done"],
   [/(?<=\blast (?:year|month)\b.* the (?:year|month) before)\W*$/, " last"],

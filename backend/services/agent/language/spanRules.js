@@ -1,5 +1,6 @@
 import { addDays, addMonths, getYear, isCalendarDate } from "@homestamp/domain/dates";
 import { COUNT, parseCount } from "./counts.js";
+import { getHolidayDate, HOLIDAY } from "./holidays.js";
 import {
   addUnits,
   chooseOccurrence,
@@ -12,6 +13,16 @@ import {
 
 const MONTH_PREFIXES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const WEEKDAYS = "sunday monday tuesday wednesday thursday friday saturday".split(" ");
+// No noun follows, as one does in "sun shade" or "Christmas lights".
+const CLAUSE_END = String.raw`(?=\s*(?:$|[,.!?$\d]|(?:i|we|and|or|to|through|for|on|at|how|what|morning|afternoon|evening|night)\b))`;
+// "Sat", "sun" and "wed" are also words, so they need a modifier or must end their clause.
+const WEEKDAY = [
+  ...WEEKDAYS,
+  "mon|tues?|weds|thu|thurs?|fri",
+  String.raw`(?<=^in |\b(?:last|past) )(?:sat|sun|wed)`,
+  String.raw`(?<!\b(?:the|a|of|from|by|to|in|it|and|morning|afternoon|full|direct) )(?:sat|sun|wed)${CLAUSE_END}`,
+].join("|");
+const HOLIDAY_MARGIN_DAYS = 7;
 const ORDINALS = ["first", "second", "third", "fourth"];
 // Meteorological seasons. Month 0 is the December before, so winter 2026 ends in February 2026.
 const FIRST_MONTH_BY_SEASON = { winter: 0, spring: 3, summer: 6, fall: 9, autumn: 9 };
@@ -29,6 +40,10 @@ const AFTER_PREPOSITION = String.raw`(?<=\b(?:in|during|over|since|from|between|
 
 function parseMonth(name) {
   return MONTH_PREFIXES.indexOf(name.slice(0, 3)) + 1;
+}
+
+function parseWeekday(name) {
+  return WEEKDAYS.findIndex((weekday) => weekday.startsWith(name.slice(0, 3)));
 }
 
 function parseYear(text, today) {
@@ -58,6 +73,14 @@ function resolveNamedMonths(context, modifier, name, yearText) {
   return resolveYearly(context, { modifier, yearText }, (year) =>
     createMonthsSpan(year, firstMonth, isSeason ? 3 : 1),
   );
+}
+
+function resolveHoliday(context, approximation, modifier, name, yearText) {
+  const { from: date } = resolveYearly(context, { modifier, yearText }, (year) =>
+    createDaySpan(getHolidayDate(name, year)),
+  );
+  const marginDays = approximation ? HOLIDAY_MARGIN_DAYS : 0;
+  return { from: addDays(date, -marginDays), to: addDays(date, marginDays) };
 }
 
 function resolveYearPart(context, partNumber, monthCount, yearText) {
@@ -104,6 +127,11 @@ function resolveOffset({ today }, unit, offset) {
  * pattern's groups, and gives nothing for a date that does not exist.
  */
 export const SPAN_RULES = [
+  // around Thanksgiving 2024, but not Christmas lights
+  [
+    `(?:(around|near|over) )?(?:(${MODIFIER}) )?(?:the )?(?<!for )(${HOLIDAY})${YEAR_SUFFIX}?${CLAUSE_END}`,
+    resolveHoliday,
+  ],
   // 2026-03-04
   [
     `(${YEAR})-(\\d\\d)-(\\d\\d)`,
@@ -183,8 +211,8 @@ export const SPAN_RULES = [
   ],
   // last Friday
   [
-    `(?:(${MODIFIER}) )?(${WEEKDAYS.join("|")})(?: morning| afternoon| evening| night)?`,
-    (context, modifier, name) => resolveWeekly(context, modifier, WEEKDAYS.indexOf(name), 1),
+    `(?:(${MODIFIER}) )?(${WEEKDAY})(?: morning| afternoon| evening| night)?`,
+    (context, modifier, name) => resolveWeekly(context, modifier, parseWeekday(name), 1),
   ],
   [
     "yesterday(?: morning| afternoon| evening)?|last night",

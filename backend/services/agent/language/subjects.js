@@ -3,6 +3,7 @@ import { normalizeQuestion, splitWords } from "./normalizeText.js";
 import { findReplacedTopic, namesWholeUnit } from "./replacements.js";
 import {
   getSystemTerms,
+  isCooledByHeatPump,
   isGeneralHvac,
   isVocabularyTerm,
   listGeneralHvacTerms,
@@ -11,10 +12,13 @@ import {
   matchNames,
   toTerm,
 } from "./terms.js";
-import { ACTIONS, TOPICS } from "./vocabulary.js";
+import { ACTIONS, MATERIAL_VERB, TOPICS } from "./vocabulary.js";
 
 const ARTICLES = new Set(["a", "an", "the", "my", "our"]);
 const ACTION_TERMS = new Set(Object.keys(ACTIONS).map(toTerm));
+
+const MATERIAL_PARTICIPLE_PATTERN = new RegExp(`\\b(re)?(${MATERIAL_VERB})ed\\b`);
+const LABOR_PATTERN = new RegExp(`(${MATERIAL_VERB})(ed|ing|ers)\\b|\\b(job|labor|repaint)`, "i");
 
 const listFormat = new Intl.ListFormat("en-US");
 
@@ -35,7 +39,14 @@ function parseAlternative(text) {
   // The tokenizer drops other scripts, and a dropped word would widen the match.
   if (stems.length < words.length) throw new UnclearInputError(`I couldn't read “${text.trim()}”.`);
   const terms = listRequiredTerms(stems);
-  return { stems, terms, label: describeTerms(terms) ?? `“${words.join(" ")}”` };
+  const requiresLabor = MATERIAL_PARTICIPLE_PATTERN.test(text);
+  return {
+    words,
+    stems,
+    terms,
+    requiresLabor,
+    label: describeTerms(terms) ?? `“${words.join(" ")}”`,
+  };
 }
 
 /** In "roof repairs and inspections", the inspections are also the roof's. "Roof and repairs" is ambiguous. */
@@ -47,9 +58,8 @@ function distributeObject(alternatives) {
   if (!objectTerms && actionCount > 0 && actionCount < alternatives.length) {
     throw new UnclearInputError("I couldn't tell which work you mean. Ask about one at a time.");
   }
-  return alternatives.map(({ stems, terms, label }) => ({
-    stems,
-    label,
+  return alternatives.map(({ terms, ...alternative }) => ({
+    ...alternative,
     terms: objectTerms && terms.every(isAction) ? [...terms, ...objectTerms] : terms,
   }));
 }
@@ -68,7 +78,13 @@ export function parseSubject(text) {
   return { alternatives: distributeObject(alternatives), label: listFormat.format(labels) };
 }
 
-function matchesAlternative(row, { stems, terms }) {
+/** A receipt for paint does not show that anything was painted. */
+function isMaterialReceipt({ type, description, vendor }) {
+  return type === "receipt" && !LABOR_PATTERN.test(`${description} ${vendor}`);
+}
+
+function matchesAlternative(row, { stems, terms, requiresLabor }) {
+  if (requiresLabor && isMaterialReceipt(row)) return false;
   if (!terms.every((term) => row.hasTerm(term))) {
     // Consecutive words also match, as a company's name does.
     return terms.length > 1 && row.hasPhrase(stems);
@@ -121,6 +137,13 @@ export function findSystems(systems, subject) {
   return systems.filter((system) => {
     const unitTerms = isGeneralHvac(system) ? listGeneralHvacTerms() : [];
     const systemTerms = new Set([...getSystemTerms(system), ...unitTerms]);
+    if (
+      systemTerms.has(toTerm("heat_pump")) &&
+      system.kind === "hvac" &&
+      isCooledByHeatPump(systems)
+    ) {
+      systemTerms.add(toTerm("central_air"));
+    }
     const isNamed = ({ terms }) => terms.every((term) => systemTerms.has(term));
     return !system.isArchived && subject.alternatives.some(isNamed);
   });

@@ -2,6 +2,7 @@ import { memoize } from "../../../memoize.js";
 import {
   findTopics,
   getSystemTerms,
+  isCooledByHeatPump,
   isGeneralHvac,
   listAncestry,
   listGeneralHvacTerms,
@@ -101,6 +102,7 @@ function createTermReader(systems) {
       { terms: getSystemTerms(system), isGeneralHvac: isGeneralHvac(system) },
     ]),
   );
+  const hasHeatPumpCooling = isCooledByHeatPump(systems);
   const getStems = memoize(listStems);
   const getVendor = memoize(readVendor);
 
@@ -118,8 +120,12 @@ function createTermReader(systems) {
       listImpliedTradeTerms(vendor, contextTerms),
       listImpliedServiceTerms(vendor, words, type),
     ];
+    if (hasHeatPumpCooling && contextTerms.includes(toTerm("heat_pump"))) {
+      termLists.push([toTerm("central_air")]);
+    }
     return {
       description,
+      vendor: vendorName,
       type,
       hasTerm: (term) =>
         termLists.some((terms) => terms.includes(term)) || isImpliedByType(term, type),

@@ -73,6 +73,14 @@ export function getSystemTerms({ kind, subtype, label, brand }) {
   return [...stems.map(toWordTerm), ...keys.flatMap(listAncestry).map(toTerm)];
 }
 
+/** True when the home has a heat pump and no air conditioner, so that "the AC" is the heat pump. */
+export function isCooledByHeatPump(systems) {
+  const terms = systems
+    .filter(({ kind, isArchived }) => kind === "hvac" && !isArchived)
+    .flatMap(getSystemTerms);
+  return terms.includes(toTerm("heat_pump")) && !terms.includes(toTerm("central_air"));
+}
+
 /** A heating and cooling system with no known unit may be a furnace or an air conditioner. */
 export function listGeneralHvacTerms() {
   return HVAC_UNITS.flatMap(listAncestry).map(toTerm);

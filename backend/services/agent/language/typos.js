@@ -1,4 +1,5 @@
 const MIN_LENGTH_FOR_TRANSPOSITION = 4;
+const MIN_LENGTH_FOR_SOUND = 6;
 const MIN_LENGTH_FOR_OMISSION = 7;
 
 function transposeAt(word, index) {
@@ -22,8 +23,15 @@ function listOmissions(word) {
   return Array.from({ length }, (_, index) => word.slice(0, index + 2) + word.slice(index + 3));
 }
 
-/** A wrong letter does not count, because it often gives another word: "painting", "pointing". */
+/** Equal for spellings that differ in a doubled letter or in "i" for "y": "instalation", "drywal". */
+function getSoundKey(word) {
+  return word.replaceAll("y", "i").replace(/([^aeiou])\1/g, "$1");
+}
+
+/** Any other wrong letter does not count, because it often gives another word: "painting", "pointing". */
 export function isTypoOf(typedWord, word) {
+  if (word.length >= MIN_LENGTH_FOR_SOUND && getSoundKey(typedWord) === getSoundKey(word))
+    return true;
   if (word.length >= MIN_LENGTH_FOR_TRANSPOSITION && typedWord.length === word.length) {
     return listTranspositions(word).includes(typedWord);
   }

@@ -57,7 +57,7 @@ export const TOPICS = {
   dishwasher: { label: "the dishwasher", parent: "appliance", names: "dishwasher, dish washer" },
   range: { label: "the range", parent: "appliance", names: "range, stove, oven, cooktop" },
   washer: { label: "the washer", parent: "appliance", names: "washer, washing machine" },
-  dryer: { label: "the dryer", parent: "appliance", names: "dryer" },
+  dryer: { label: "the dryer", parent: "appliance", names: "dryer, drier" },
   microwave: { label: "the microwave", parent: "appliance", names: "microwave, microwave oven" },
   freezer: { label: "the freezer", parent: "appliance", names: "freezer" },
   disposal: { label: "the disposal", parent: "appliance", names: "garbage disposal, disposal" },
@@ -137,6 +137,9 @@ export const SYNONYMS = {
   treat: "treat, treatment",
   tune_up: "tune up, tuneup, tune",
 };
+
+/** A regular expression's source for the verbs that are also a material that a store sells. */
+export const MATERIAL_VERB = "paint|stain|caulk|seal|mulch|grout|carpet|seed";
 
 /** Subtypes whose topic has another key. */
 export const TOPICS_BY_SUBTYPE = {

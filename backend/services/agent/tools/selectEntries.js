@@ -4,7 +4,7 @@ import { getTermReader } from "../language/termReader.js";
 import { foldText } from "../language/normalizeText.js";
 import { describePeriod, isInPeriod, parsePeriod } from "../language/periods.js";
 import { matchesSubject, parseSubject, widenSubject } from "../language/subjects.js";
-import { listRequiredTerms, listStems } from "../language/terms.js";
+import { listRequiredTerms, listStems, toWordTerm } from "../language/terms.js";
 import { createVendorPattern, getVendorKey, listVendors } from "../language/vendors.js";
 import { UnclearInputError } from "../UnclearInputError.js";
 import { createEntryLinks } from "./links.js";
@@ -149,6 +149,14 @@ export function selectEntries(record, input) {
   return { entries, period: period?.period ?? {}, subject: subject?.subject, describe };
 }
 
+/** The words outside the vocabulary that no entry has, when the subject also has a word that one does. */
+function listUnmatchedWords(record, { alternatives: [{ words, terms }] }) {
+  const unmatchedWords = words.filter(
+    (word) => terms.includes(toWordTerm(listStems(word)[0])) && !hasEntryAbout(record, word),
+  );
+  return unmatchedWords.length < words.length ? unmatchedWords : [];
+}
+
 /** The reply when nothing matches. It links near misses, but quotes no figure from them. */
 export function describeNoEntries(record, selection) {
   const text = `${joinWords("I found no entries", selection.describe("for"))} in your record.`;
@@ -160,7 +168,12 @@ export function describeNoEntries(record, selection) {
   );
   if (related.length === 0) return { text };
   const links = createEntryLinks(related.slice(0, RELATED_ENTRY_COUNT));
-  return { text: `${text} These come closest.`, links };
+  const unmatchedText = listUnmatchedWords(record, selection.subject).join(" ");
+  if (unmatchedText === "") return { text: `${text} These come closest.`, links };
+  return {
+    text: `I found no entry that says “${unmatchedText}”. These come closest; you can also ask again without it.`,
+    links,
+  };
 }
 
 /** Adds to `result` the latest entry about `filters.subject`, which may hold the answer. */

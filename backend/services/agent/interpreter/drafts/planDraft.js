@@ -1,6 +1,7 @@
 import { normalizeQuestion } from "../../language/normalizeText.js";
 import { REQUEST_VERB, WH_WORD } from "../../language/questionWords.js";
 import { omitUndefined } from "../../omitUndefined.js";
+import { UnclearInputError } from "../../UnclearInputError.js";
 import { extractDraftFields } from "./extractDraftFields.js";
 import { findDraftVendor } from "./findDraftVendor.js";
 
@@ -36,6 +37,26 @@ const WORK_PATTERN = new RegExp(
 // Without a verb, "breakdown for 2026" has a year and "jobs over $500" a cost range.
 const NON_PRICE_PATTERN = /\b(over|under|above|below|than|between)\b|\b(for|cost) (19|20)\d\d\W*$/;
 
+const VAGUE_DATE_PATTERN =
+  /\b(ago|the other day|(while|days|weeks|months) back|last (wk|mo)|yday)\b/;
+// The text before the first verb of a search: "things we did", "spending since it was replaced".
+const SUBORDINATE_PREFIX_PATTERN =
+  /^(the )?(last|latest|first|(most )?recent|top)\b(?! floor| coat)|^(?!.*,)\w.* (since|after|before) /;
+const RELATIVE_PREFIX_PATTERN =
+  /\w(?<!\b(and|so|but|then|also|finally|oh|ok)) (i|we|they)(ve| have| had| got)? $/;
+const OBJECTLESS_VERB_PATTERN = /^\w+( up| in)?(\W*$| (on|to|for|in|at|from|with|so far|since)\b)/;
+
+/** True when the verb of `description` only qualifies a noun, so that no work is reported. */
+function isNounPhrase(description) {
+  const text = normalizeQuestion(description);
+  const verbIndex = text.search(WORK_PATTERN);
+  if (verbIndex === -1) return false;
+  const prefix = text.slice(0, verbIndex);
+  const isRelativeClause =
+    RELATIVE_PREFIX_PATTERN.test(prefix) && OBJECTLESS_VERB_PATTERN.test(text.slice(verbIndex));
+  return isRelativeClause || SUBORDINATE_PREFIX_PATTERN.test(prefix);
+}
+
 /** True for "Log…", "Add an entry…" or "Note: …". */
 export function isDraftCommand(message) {
   return COMMAND_PATTERN.test(message) && !/\b(reminder|task)\b/i.test(message);
@@ -68,8 +89,13 @@ function planNewDraft(record, message) {
   const hasPrice = fields.cost && !NON_PRICE_PATTERN.test(normalizedText);
   // With no date or cost, "did the warranty cover it" is more likely a question than a report.
   const namesWork =
-    WORK_PATTERN.test(normalizedText) && (fields.date || !normalizedText.startsWith("did "));
+    WORK_PATTERN.test(normalizedText) &&
+    (fields.date || !normalizedText.startsWith("did ")) &&
+    !isNounPhrase(fields.description);
   if (!isCommand && !hasPrice && !namesWork) return null;
+  if (!isCommand && !fields.date && VAGUE_DATE_PATTERN.test(normalizedText)) {
+    throw new UnclearInputError("Which day was that? Send it again with the date.");
+  }
   const vendor = findDraftVendor(record, fields.description);
   const type = findType(command, normalizedText);
   return { name: "draft_entry", input: omitUndefined({ ...fields, vendor, type }) };

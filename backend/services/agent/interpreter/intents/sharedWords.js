@@ -20,7 +20,7 @@ export const ENTRY_WORDS = `spend spent spending pay paid paying payment payment
 /** Words that are filler only beside a subject or a company. */
 export const VISIT_WORDS = `visit visits visited crew folks people man tech technician hire hired
   call called calls problem problems issue issues trouble fee fees callout callouts appointment
-  appointments trip trips arrive arrived showed outfit fella lady gal touch touched company`;
+  appointments trip trips arrive arrived showed outfit fella lady gal touch touched company contractor person`;
 
 /** Verbs that are filler only beside an amount: "put into the house", but not "put on the roof". */
 export const AMOUNT_WORDS = `invested invest put sunk shell shelled fork pour poured throw thrown threw lay laid hand handed cough coughed

@@ -29,7 +29,7 @@ function defineGrouping({ groupBy, noun = groupBy, words = groupBy, ...intent })
     input: { groupBy },
     anyOf: [
       new RegExp(
-        `\\b(by|per|each|every|which|what|top|expensive|biggest|priciest|costliest|cheapest) (${noun})\\b`,
+        `\\b(by|per|each|every|any(?: one| single)?|which|what|top|expensive|biggest|priciest|costliest|cheapest) (${noun})\\b`,
       ),
       // "The most I spent in a month", "monthly spending"
       new RegExp(
@@ -76,8 +76,11 @@ export const SPENDING_INTENTS = [
     example: "who have i used the most",
     tool: "list_vendors",
     input: { order: "most_used" },
-    anyOf: [/^(who|which|what)\b.*\b(used?|hired?|call(ed)?)\b.*\bmost\b(?! recent)/],
-    words: `${VENDOR_WORDS} most often`,
+    anyOf: [
+      /^(who|which|what)\b.*\b(used?|hired?|call(ed)?)\b.*\bmost\b(?! recent)/,
+      new RegExp(`\\b(who|anyone|${VENDOR_NOUN})\\b.*\\b(more than once|twice|multiple times)\\b`),
+    ],
+    words: `${VENDOR_WORDS} most often more than once twice multiple`,
   },
   defineGrouping({ example: "which year did i spend the most", groupBy: "year" }),
   defineGrouping({ example: "show my spending by month", groupBy: "month" }),
@@ -145,9 +148,9 @@ export const SPENDING_INTENTS = [
     anyOf: [
       /\b(most (expensive|costly)|biggest|largest|priciest|costliest|highest|top)\b/,
       /\b(costs?|paid|spent) (me |us )?the most\b|\bthe most (i|we)/,
-      /\b(big|major) (jobs|projects|repairs|purchases)\b/,
+      /\b(big|major) (jobs|projects|repairs|purchases|improvements|upgrades)\b/,
     ],
-    words: "big major",
+    words: "big major improvement improvements upgrade upgrades",
   }),
   defineRanking({
     example: "what was the cheapest repair",

@@ -14,12 +14,21 @@ import { hasPronoun } from "../followUps/followUpKinds.js";
 // Each word is searched for in every entry.
 const MAX_WORD_COUNT = 30;
 // A phrase such as "On average," has no subject or full stop, and is part of its question.
-const SENTENCE_PATTERN =
-  /^(?:i|im|ive|we|were|weve|my|our|its|this is)\b|^the .* (?:is|are|was|has)\b|[.!]$/;
+const SENTENCE_PATTERN = new RegExp(
+  [
+    "^(?:i|im|ive|we|were|weve|my|our|its|this is)\\b|^the .* (?:is|are|was|has)\\b|[.!]$",
+    // With "I" or an article omitted: "doing my taxes", "need to call them", "realtor is asking".
+    "^(?:just )?(?:do|work|try|gett|fill|fil|sell|think|mak|putt|plann|prepar|refinanc|updat|sort)ing\\b",
+    "^(?:(?:need|want|have|about) to|gotta|tax time)\\b|^(?:\\w+ ){1,3}(?:wants|needs|asked|is (?:asking|coming))\\b",
+  ].join("|"),
+);
 const FILTER_HINT_PATTERN =
   /\d|\b(?:only|just(?! (?:wonder|curious|want|need|try|check))|not(?! sure)|except|ignore|exclude|skip|leave|count|include|mean|average|year|month|week|spring|summer|fall|winter)\b/;
 const WHOLE_RECORD_PATTERN =
   /\bhave (?:i|we) spent (?:in total|overall)|\b(?:the|my|our) (?:house|home)\b/;
+// "Working on the pool" names an object, although the record lacks it.
+const OBJECT_PATTERN =
+  /\b(?:on|about|\w+ing|redo|fix|replace) the (?!house|home|place|budget|tax|books|numbers|paperwork|record|app)/;
 // "We list the house next month" dates a plan, not the question.
 const PLAN_DATE_PATTERN =
   /(?<=\b(?:selling|listing|moving|closing|refinancing)\b.*)\b(?:next|this|in the) \w+/;
@@ -51,7 +60,7 @@ export function isIncidentalRemark(record, remark, question) {
   const questionText = normalizeQuestion(question);
   const isSelfContained =
     WHOLE_RECORD_PATTERN.test(questionText) || namesObject(record, questionText);
-  return isSelfContained || !namesObject(record, text);
+  return isSelfContained || !(namesObject(record, text) || OBJECT_PATTERN.test(text));
 }
 
 /** In "We had the roof fixed in 2025. Who did it?", the search that "it" refers to. */

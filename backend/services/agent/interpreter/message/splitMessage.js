@@ -14,14 +14,25 @@ const OPENING_REQUEST_PATTERN =
 const PURPOSE_PATTERN =
   /,? for (?:(?:my|our|the) )?(?:taxes|tax purposes|accountant|realtor)\b|,? for (?:my|our|the) insurance\b/i;
 
+// "'25" is expanded here, because folding drops the apostrophe and leaves "March 25".
+const ELIDED_YEAR_PATTERN = /(?<!\w)['’‘]([0-4]\d)\b(?!['’])/g;
+// "Did we?" or "Any idea?" beside a question repeats it.
+const ECHO_PATTERN = new RegExp(
+  `^(?:(?:or )?${AUXILIARY}(?:n['’]?t)? (?:i|we|it|they)(?: ever| not)?|(?:do you )?(?:know|remember)|any idea|right|yes or no)\\W*$`,
+  "i",
+);
+
+const FIGURE_REQUEST =
+  "(?:(?:i|we) )?(?:just )?(?:need|want) (?:\\w+ ){0,2}(?:totals?|numbers|figures|spending)\\b";
+const TERSE_TOTAL = "totals? (?:for|in|spent|spending)\\b(?!.*\\$)";
 const SUBJECT_WORD = "(?:i|we|you|it|that|they|he|she|there|the|my|our|any\\w*)";
 // "When we moved in" and "which cost $120" are subordinate clauses, not questions.
-const QUESTION_START = `(?:${WH_WORD}\\b(?! (?:i|we|the|cost)\\b)|${AUXILIARY} ${SUBJECT_WORD}\\b|${REQUEST_VERB} (?:me|my|all|the)\\b)`;
+const QUESTION_START = `(?:${WH_WORD}\\b(?! (?:i|we|the|cost)\\b)|${AUXILIARY} ${SUBJECT_WORD}\\b|${REQUEST_VERB} (?:me|my|all|the)\\b|${FIGURE_REQUEST}|${TERSE_TOTAL})`;
 const QUESTION_PATTERN = new RegExp(`^(?:and |also,? )?${QUESTION_START}|\\?$`, "i");
 const CLAUSE_SEPARATOR = new RegExp(
   [
     `(?<=[.!?;:,]| -) (?:(?:so|but|also),? )?(?=(?:and )?${QUESTION_START})`,
-    ` (?=and ${QUESTION_START})`,
+    ` (?=and ${QUESTION_START})|(?<!\\b(?:i|we|just|and)) (?=${FIGURE_REQUEST})`,
     `(?<=\\?) |(?<=\\w{4}[.!]) (?=(?:i|we|my|our)\\b)`,
   ].join("|"),
   "i",
@@ -52,10 +63,13 @@ function splitClauses(message) {
     .replace(GREETING_PATTERN, "")
     .replace(OPENING_REQUEST_PATTERN, "")
     .replace(CLOSING_PATTERN, "")
-    .replace(PURPOSE_PATTERN, "");
+    .replace(PURPOSE_PATTERN, "")
+    .replace(ELIDED_YEAR_PATTERN, "20$1");
   // An entry keeps the owner's text, even where it reads as a question.
   if (isDraftCommand(text)) return [{ text, isQuestion: false }];
-  return rephraseClaim(text).split(CLAUSE_SEPARATOR).flatMap(splitIndirectQuestion);
+  const clauses = rephraseClaim(text).split(CLAUSE_SEPARATOR).flatMap(splitIndirectQuestion);
+  const ownClauses = clauses.filter((clause) => !ECHO_PATTERN.test(clause.text));
+  return ownClauses.some(({ isQuestion }) => isQuestion) ? ownClauses : clauses;
 }
 
 /**
