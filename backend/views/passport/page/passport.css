@@ -141,6 +141,9 @@
   height: 104px;
   border-radius: 10px;
 }
+.link > div {
+  flex: 1 1 140px;
+}
 .app-link {
   flex-basis: 100%;
 }
