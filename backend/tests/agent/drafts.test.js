@@ -57,6 +57,7 @@ test.each([
   "I need the gutters cleaned",
   "I haven't cleaned the gutters",
   "Got a quote of $9,000 for the roof",
+  "The inspector wants proof the flashing got fixed",
   "Have I cleaned the gutters",
   "Cleaned the gutters tomorrow",
   "Cleaned the gutters on Feb 30",

@@ -62,6 +62,7 @@ const REWRITES = [
   [new RegExp(`\\b(?:${EMPTY_IDIOMS.join("|")})\\b`, "g"), ""],
   [/\bhow (?:expensive|pricey|costly)\b/, "how much"],
   [/(?<=\bdid .*) need\b(?! to)/, " needed"],
+  [/^(?:what|how much) have (i|we) given\b/, "how much have $1 paid"],
   [/\bprice tag\b/, "price"],
   [/\b(?:taken care of|dealt with)\b/, "done"],
   [/(?<=\blast (?:year|month)\b.* the (?:year|month) before)\W*$/, " last"],

@@ -25,7 +25,7 @@ const FILLER_WORDS = new Set(
   things this tho those though thru thus time timeline times to together told too total totaled
   totaling totally totals toward towards tracked trying ugh uh um unit up upkeep us ve wanna
   want wanted wants was we wed went were weve what whatd whatever whats whatve when whens where
-  whereabouts wheres which who whole whos wish with wonder wondering work worked would wow ya
+  whereabouts wheres which who whole whos whys wish with wonder wondering work worked would wow ya
   yall yet you your youre youve`.split(/\s+/),
 );
 

@@ -51,6 +51,8 @@ const PHRASE_RULES = [
   // "When was the roof put on?", "who put the roof on?"
   [/^((?:when|what year|who)\b.*)\b(?:put (?:in|on|up)|go in|went in)\b/, "$1installed"],
   [/^((?:when|what|who|which)\b.*)\bput ((?:\w+ ){1,4})(?:in|on|up)\W*$/, "$1installed $2"],
+  // "…what year the roof went on", but not "what went on in March?"
+  [/(?<=\b(?:when|what year)\b.* (?:the|my|our) .+ )(?:go|went) (?:on|in)\W*$/, "installed"],
   [/(?<=\b(?:the|my|our|main|water|gas) )shut[ -]off\b/g, "shutoff"],
   [/\btune[ -]up/g, "tuneup"],
   [/\b(?:look(?:ed)?|a look) at\b(?! (?:my|the) (?:record|entries|history))/g, "serviced"],

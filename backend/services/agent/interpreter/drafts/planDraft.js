@@ -23,7 +23,7 @@ const NON_REPORT_PATTERNS = [
   /\b(what|when|who|where|why|how)( \w+)? (did|do|does|was|were|is|are|have|has)\b/,
   /\b(did|have|has) (i|we|they|anyone|someone)\b/,
   // Work that is uncertain, planned or not done.
-  /\b(think|believe|wonder|remember|needs?|want|should|will|going to|plan(ning)? to|have to|quoted?|estimate)\b/,
+  /\b(think|believe|wonder|remember|needs?|wants?|proof|should|will|going to|plan(ning)? to|have to|quoted?|estimate)\b/,
   /\b(never|not|\w+nt (been|yet)|havent|didnt|hasnt)\b/,
 ];
 const WORK_VERBS = `replaced fixed repaired installed cleaned cleared changed serviced inspected
