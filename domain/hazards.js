@@ -1,6 +1,7 @@
 import { describeHazard } from "./hazards/advice.js";
 import { findConcepts } from "./hazards/findConcepts.js";
 import { HAZARD_RULES } from "./hazards/rules.js";
+import { tokenize } from "./text/tokenize.js";
 
 // In tokens: about one long sentence, so unrelated remarks in a long text do not combine.
 const DEFAULT_DISTANCE = 18;
@@ -43,7 +44,7 @@ function matchesRule(indexesByConcept, { terms, distance, exceptions }) {
  * @returns {import("./hazards/advice.js").Hazard[]} Most urgent first.
  */
 export function detectHazards(text) {
-  const indexesByConcept = findConcepts(text);
+  const indexesByConcept = findConcepts(tokenize(text));
   return PARSED_RULES.filter(({ rules }) =>
     rules.some((rule) => matchesRule(indexesByConcept, rule)),
   ).map(({ hazardCode }) => describeHazard(hazardCode));

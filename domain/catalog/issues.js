@@ -5,7 +5,7 @@ import { dryerIssues } from "./appliances/dryers.js";
 import { refrigeratorIssues } from "./appliances/refrigerators.js";
 import { washerIssues } from "./appliances/washers.js";
 import { circuitIssues } from "./electrical/circuits.js";
-import { electricalDangerIssues } from "./electrical/dangers.js";
+import { electricalHazardIssues } from "./electrical/hazards.js";
 import { fixtureIssues } from "./electrical/fixtures.js";
 import { doorIssues } from "./general/doors.js";
 import { floorIssues } from "./general/floors.js";
@@ -24,7 +24,7 @@ import { waterHeaterIssues } from "./plumbing/waterHeaters.js";
 import { gutterIssues } from "./roofing/gutters.js";
 import { roofIssues } from "./roofing/roof.js";
 import { concreteAndMoistureIssues } from "./structure/concreteAndMoisture.js";
-import { structuralDangerIssues } from "./structure/dangers.js";
+import { structuralHazardIssues } from "./structure/hazards.js";
 import { garageDoorIssues } from "./windowsAndGarage/garageDoors.js";
 import { windowIssues } from "./windowsAndGarage/windows.js";
 
@@ -62,7 +62,7 @@ export const ISSUES = [
   ...airflowIssues,
   ...heatingIssues,
   ...gasAndFumeIssues,
-  ...electricalDangerIssues,
+  ...electricalHazardIssues,
   ...circuitIssues,
   ...fixtureIssues,
   ...roofIssues,
@@ -77,7 +77,7 @@ export const ISSUES = [
   ...doorIssues,
   ...windowIssues,
   ...garageDoorIssues,
-  ...structuralDangerIssues,
+  ...structuralHazardIssues,
   ...concreteAndMoistureIssues,
   ...pestIssues,
 ].map((issue) => ({ ...issue, trade: getTradeForSpecialist(issue.specialist).code }));

@@ -24,6 +24,7 @@ function splitWords(text) {
     text
       .toLowerCase()
       .replace(/['’]/g, "")
+      .replace(/\ba\/c\b/g, "ac")
       .match(/[a-z0-9]+/g) ?? []
   );
 }

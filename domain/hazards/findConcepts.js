@@ -14,13 +14,16 @@ const CORRECTED_WORDS = `appliance balcony basement breaker chimney circuit crac
   foundation furnace generator headache horizontal microwave monoxide nauseous outlet propane
   receptacle refrigerator scorch separate sizzle sulfur sulphur voltage`;
 
-const correctSpelling = createSpellingCorrector(new Set(tokenize(CORRECTED_WORDS)));
+const correctSpelling = createSpellingCorrector(tokenize(CORRECTED_WORDS));
 const matchSubjects = createPhraseMatcher(SUBJECTS);
 const matchQualifiers = createOverlappingPhraseMatcher(QUALIFIERS);
 
-/** @returns {Map<string, number[]>} The token indexes at which the text affirms each concept. */
-export function findConcepts(text) {
-  const tokens = tokenize(text).map(correctSpelling);
+/**
+ * @param {string[]} textTokens
+ * @returns {Map<string, number[]>} The token indexes at which the text affirms each concept.
+ */
+export function findConcepts(textTokens) {
+  const tokens = textTokens.map(correctSpelling);
   const { signs, negatedIndexes } = findSigns(tokens);
   const affirmedMatches = [...signs, ...matchSubjects(tokens), ...matchQualifiers(tokens)].filter(
     (match) => !negatedIndexes.has(match.startIndex),

@@ -2,20 +2,11 @@
 export const CLAUSE_BOUNDARY = ".";
 
 // Stemming would merge these with an unrelated word, such as "molding" with "mold".
-const UNSTEMMED_WORDS = new Set([
-  "alarming",
-  "bearing",
-  "ceiling",
-  "dropping",
-  "flashing",
-  "framing",
-  "housing",
-  "molding",
-  "nothing",
-  "siding",
-  "sinking",
-  "something",
-]);
+const UNSTEMMED_WORDS = new Set(
+  `alarming bearing blinding caved caving ceiling covering dropping fitting flashing footing framing
+  housing landing listing molding nothing opening parting pitted sawed severed siding sinking
+  something stepped stripped tipped tipping tired welding`.split(/\s+/),
+);
 
 // Porter's short-stem test. It keeps "tape" apart from "tap" and "pane" apart from "pan".
 const SHORT_STEM = /^[^aeiou]*[aeiou][^aeiouwxy]$/;

@@ -116,6 +116,10 @@ describe("searchGuides", () => {
     expect(searchCodes(query)[0]).toBe(expectedCode);
   });
 
+  test("reads A/C as AC", () => {
+    expect(searchCodes("A/C")).toEqual(searchCodes("ac"));
+  });
+
   test("narrows the results with each matching word", () => {
     expect(searchCodes("dishwasher drain")).toEqual(["dishwasher_not_draining"]);
   });

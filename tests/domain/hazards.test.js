@@ -87,6 +87,28 @@ describe("detectHazards", () => {
   });
 
   test.each([
+    "We just moved in and the basement is damp",
+    "Any tips for painting a wall?",
+    "The power is out in part of the house",
+    "I saw a wire behind the desk",
+    "We stained the deck last fall",
+    "The blinds block the light",
+    "Where should the carbon monoxide alarm go?",
+  ])("does not read an everyday word in %j as a sign", (text) => {
+    expect(detectHazards(text)).toEqual([]);
+  });
+
+  test.each([
+    ["The grass next to the meter is dying", "gas_leak"],
+    ["Dirt is shooting up by the curb", "gas_leak"],
+    ["The cat is listless when the furnace runs", "carbon_monoxide_exposure"],
+    ["We lit the charcoal grill inside", "carbon_monoxide_exposure"],
+    ["The faucet stings my hand", "electric_shock_fault"],
+  ])("finds the indirect sign in %j", (text, expectedCode) => {
+    expect(detectIssueCodes(text)).toContain(expectedCode);
+  });
+
+  test.each([
     ["I smell propain", "gas_leak"],
     ["The receptical crackels", "outlet_overheating"],
     ["The chimnee is leaning", "chimney_leaning"],
@@ -97,6 +119,7 @@ describe("detectHazards", () => {
   test.each([
     ["The door frame zaps me and it's not static", "electric_shock_fault"],
     ["Sulfur smell in the bathroom, and it's not the drain", "gas_leak"],
+    ["The switch is warm and it's not a dimmer", "outlet_overheating"],
     ["CO alarm still beeps with a new battery", "carbon_monoxide_exposure"],
   ])("alerts when %j rules out the harmless explanation", (text, expectedCode) => {
     expect(detectIssueCodes(text)).toContain(expectedCode);

@@ -2,6 +2,7 @@ import {
   createOverlappingPhraseMatcher,
   createPhraseMatcher,
 } from "@homestamp/domain/text/createPhraseMatcher";
+import { createSpellingCorrector } from "@homestamp/domain/text/createSpellingCorrector";
 import { CLAUSE_BOUNDARY, tokenize } from "@homestamp/domain/text/tokenize";
 
 const VOCABULARY = { smoke: "smoke, smoky", alarm: "smoke alarm" };
@@ -28,6 +29,9 @@ describe("tokenize", () => {
     ["molding", "mold"],
     ["sinking", "sink"],
     ["hissing", "his"],
+    ["footing", "foot"],
+    ["sawed", "saw"],
+    ["tired", "tire"],
   ])("keeps %s apart from %s", (first, second) => {
     expect(tokenize(first)).not.toEqual(tokenize(second));
   });
@@ -52,5 +56,22 @@ describe("createOverlappingPhraseMatcher", () => {
     const matchPhrases = createOverlappingPhraseMatcher(VOCABULARY);
 
     expect(listConcepts(matchPhrases, "smoke alarm")).toEqual(["smoke", "alarm"]);
+  });
+});
+
+describe("createSpellingCorrector", () => {
+  test.each(["furnce", "furnacce", "furance", "furnice"])("corrects the one edit in %s", (word) => {
+    expect(createSpellingCorrector(["furnace"])(word)).toBe("furnace");
+  });
+
+  test("keeps a word that is in the dictionary", () => {
+    expect(createSpellingCorrector(["header", "heater"])("header")).toBe("header");
+  });
+
+  test.each([
+    [6, "dryre"],
+    [5, "dryer"],
+  ])("with a minWordLength of %d gives %s for a five-letter word", (minWordLength, expected) => {
+    expect(createSpellingCorrector(["dryer"], minWordLength)("dryre")).toBe(expected);
   });
 });

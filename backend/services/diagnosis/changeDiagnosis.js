@@ -38,7 +38,8 @@ export async function answerQuestion(dependencies, user, diagnosisId, { question
 /** Keeps the stored hazards: choosing a milder issue does not remove a warning. */
 export async function switchIssue({ database }, user, diagnosisId, issueCode) {
   const { diagnosis, home } = await getOwnedDiagnosis(database, user, diagnosisId);
-  if (!diagnosis.likelyIssueCodes.includes(issueCode))
+  if (!diagnosis.likelyIssueCodes.includes(issueCode)) {
     throw new ApiError(diagnosisErrors.issueNotOffered);
+  }
   return presentDiagnosis(await updateDiagnosisIssue(database, diagnosisId, issueCode), home);
 }

@@ -27,8 +27,9 @@ export function decideOutcome({ engineName, text, evidence, answers }, systems) 
   const { hazards, question, issueCodes, confidence, basedOn } = decision;
   const outcome = { ...EMPTY_OUTCOME, hazards };
   if (decision.status === "question") return { ...outcome, status: "pending", question };
-  if (decision.status === "undecided")
+  if (decision.status === "undecided") {
     return { ...outcome, status: "failed", failureReason: "undecided" };
+  }
   return {
     ...outcome,
     status: "done",

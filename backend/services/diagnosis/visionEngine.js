@@ -58,11 +58,11 @@ function decideIssue({ text, evidence, answers }) {
     text !== "" && "text",
     answers.length > 0 && "answers",
   ];
-  const isModelsChoice = issueCodes[0] === evidence.issueCodes[0];
+  const isChosenByModel = issueCodes[0] === evidence.issueCodes[0];
   return {
     status: "done",
     issueCodes,
-    confidence: isModelsChoice ? evidence.confidence : "medium",
+    confidence: isChosenByModel ? evidence.confidence : "medium",
     basedOn: basedOn.filter(Boolean),
     hazards,
   };

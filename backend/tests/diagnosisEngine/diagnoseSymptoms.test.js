@@ -1,5 +1,8 @@
+import { detectHazards } from "@homestamp/domain/hazards";
 import { diagnoseSymptoms } from "../../services/diagnosis/engine/diagnoseSymptoms.js";
 import { assessSymptoms } from "../../services/diagnosis/engine/assessSymptoms.js";
+
+const INDIRECT_HAZARD_TEXT = "The brick stack on the roof no longer looks vertical";
 
 function getBestCode(input) {
   return assessSymptoms(input).issueCodes[0];
@@ -57,6 +60,25 @@ describe("a description", () => {
     expect(assessSymptoms({ text })).toMatchObject({ isUnrelated: false });
   });
 
+  test("stays in scope amid requests for help", () => {
+    const text = "Hi, new homeowner here. The bathtub is clogged. How do I fix it? Any advice?";
+
+    expect(diagnoseSymptoms({ text })).toMatchObject({ status: "done" });
+  });
+
+  test("of a project is undecided, with no warning", () => {
+    const text = "Which lumber should I buy for the joists of a new deck?";
+
+    expect(diagnoseSymptoms({ text })).toEqual({ status: "undecided", hazards: [] });
+  });
+
+  test.each(["it's broken", "strange noise", "outlet"])(
+    "as vague as %j gets a question and no warning",
+    (text) => {
+      expect(diagnoseSymptoms({ text })).toMatchObject({ status: "question", hazards: [] });
+    },
+  );
+
   test.each(["What is the capital of Peru?", "My truck leaks oil", "qwerty zxcv", "洗衣机"])(
     "such as %j, which names no home fault, is undecided",
     (text) => {
@@ -71,6 +93,19 @@ describe("a hazard", () => {
 
     expect(result).toMatchObject({ status: "done", hazards: [{ issueCode: "gas_leak" }] });
     expect(result.issueCodes[0]).toBe("gas_leak");
+  });
+
+  test("that no rule finds is suspected from the ranking", () => {
+    expect(detectHazards(INDIRECT_HAZARD_TEXT)).toEqual([]);
+    expect(assessSymptoms({ text: INDIRECT_HAZARD_TEXT }).hazards).toMatchObject([
+      { issueCode: "chimney_leaning" },
+    ]);
+  });
+
+  test("that is only suspected is cleared by the safety question", () => {
+    const answers = [{ questionId: "structure_safety", optionId: "none" }];
+
+    expect(assessSymptoms({ text: INDIRECT_HAZARD_TEXT, answers }).hazards).toEqual([]);
   });
 
   test("that a rule found stays among the issues when another ranks first", () => {

@@ -1,7 +1,6 @@
 import { ISSUES } from "@homestamp/domain/catalog/issues";
 import { detectHazards } from "@homestamp/domain/hazards";
 import { ISSUE_CUES } from "../../services/diagnosis/engine/cues/issueCues.js";
-import { SYMPTOM_PHRASES } from "../../services/diagnosis/engine/phrases/symptomPhrases.js";
 import {
   DIAGNOSTIC_QUESTIONS,
   isHazardCode,
@@ -9,11 +8,17 @@ import {
 } from "../../services/diagnosis/engine/questions.js";
 import { BUILDING } from "../../services/diagnosis/engine/vocabulary/building.js";
 import { EQUIPMENT } from "../../services/diagnosis/engine/vocabulary/equipment.js";
+import { ISSUE_DESCRIPTIONS } from "../../services/diagnosis/training/descriptions/issueDescriptions.js";
+import { UNRELATED_DESCRIPTIONS } from "../../services/diagnosis/training/descriptions/unrelated.js";
+import { SYMPTOM_PHRASES } from "../../services/diagnosis/training/phrases/symptomPhrases.js";
+import { UNRELATED_PHRASES } from "../../services/diagnosis/training/phrases/unrelated.js";
+import { TRAINING_TEXTS } from "../../services/diagnosis/training/trainingTexts.js";
 
 const ISSUE_CODES = new Set(ISSUES.map((issue) => issue.code));
 
 test.each([
   ["symptom phrases", Object.keys(SYMPTOM_PHRASES)],
+  ["descriptions", Object.keys(ISSUE_DESCRIPTIONS)],
   ["cues", Object.keys(ISSUE_CUES)],
   ["a location", LOCATION_QUESTION.options.flatMap((option) => option.issueCodes)],
 ])("has %s for exactly the catalog's issues", (_description, codes) => {
@@ -28,6 +33,12 @@ test("gives no phrase to two issues", () => {
   const phrases = Object.values(SYMPTOM_PHRASES).flat();
 
   expect(new Set(phrases).size).toBe(phrases.length);
+});
+
+test("gives each unrelated topic a label of its own", () => {
+  const topics = [...Object.keys(UNRELATED_PHRASES), ...Object.keys(UNRELATED_DESCRIPTIONS)];
+
+  expect(TRAINING_TEXTS.size).toBe(ISSUES.length + topics.length);
 });
 
 test("names only vocabulary concepts as the subject of a cue", () => {

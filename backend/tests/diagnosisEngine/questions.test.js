@@ -1,7 +1,7 @@
 import { ISSUES } from "@homestamp/domain/catalog/issues";
 import * as fc from "fast-check";
 import { diagnoseSymptoms } from "../../services/diagnosis/engine/diagnoseSymptoms.js";
-import { SYMPTOM_PHRASES } from "../../services/diagnosis/engine/phrases/symptomPhrases.js";
+import { SYMPTOM_PHRASES } from "../../services/diagnosis/training/phrases/symptomPhrases.js";
 import {
   findSafetyQuestion,
   NONE_OPTION,

@@ -14,6 +14,7 @@ export const COMBUSTION_RULES = {
   gas_burner_sooting: [
     { all: ["yellow", "flame gasAppliance"], within: 12 },
     { all: ["yellow", "burning", "burner"], within: 5 },
+    { all: ["colorChange", "flame", "gas gasAppliance"], within: 10 },
     { all: ["soot", "flame burner gasAppliance cookware"] },
     { all: ["soot", "fireplace airVent"], within: 14, unless: "otherOdor" },
   ],

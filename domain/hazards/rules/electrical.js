@@ -9,6 +9,8 @@ export const ELECTRICAL_RULES = {
     { all: ["shock"], unless: "static" },
     { all: ["touching", "buzz", "plumbing appliance"], within: 12, unless: "hot" },
     { all: ["shock", "plumbing appliance tapWater hotWater"], within: 8 },
+    { all: ["sensation", "touching", "plumbing appliance metalwork tapWater"], unless: "hot" },
+    { all: ["current", "plumbing metalwork"], within: 8 },
     { all: ["voltageTester", "metalwork plumbing appliance"], within: 10 },
     {
       all: ["toGround", "beeping voltage", "appliance plumbing metalwork"],

@@ -14,6 +14,7 @@ export const STRUCTURE_RULES = {
       unless: "surface light exhaustFan hairline",
     },
     { all: ["wall", "sag falling", "framing"], within: 6, unless: "foundation floor" },
+    { all: ["ceiling", "rot", "wet"], within: 10, unless: "surface" },
     { all: ["ceiling", "collapse"], within: 8 },
     { all: ["ceiling", "hanging"], within: 10, unless: "surface light exhaustFan wet" },
     { all: ["wall", "falling", "light"], within: 8, unless: "surface wet" },

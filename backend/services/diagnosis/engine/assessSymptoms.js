@@ -1,5 +1,6 @@
+import { findIssue } from "@homestamp/domain/catalog/issues";
 import { detectHazards } from "@homestamp/domain/hazards";
-import { describeHazard } from "@homestamp/domain/hazards/advice";
+import { addIssueHazard } from "@homestamp/domain/issueHazards";
 import { findPhotoIssueCodes } from "./findPhotoIssueCodes.js";
 import { getSystemFactors } from "./getSystemFactors.js";
 import {
@@ -12,24 +13,25 @@ import {
   resolveAnswer,
 } from "./questions.js";
 import { rankIssues } from "./rankIssues.js";
-import { scoreText } from "./scoreText.js";
+import { EMPTY_TEXT_SCORE, scoreText } from "./scoreText.js";
 
 const SHOWN_ISSUE_COUNT = 3;
 
-// Low, because a missed danger costs far more than a warning that the safety question then clears.
-const MIN_HAZARD_PROBABILITY = 0.03;
+// Of all hazard issues together. Low, because a missed danger costs far more than a warning that
+// the safety question then clears.
+const MIN_HAZARD_PROBABILITY = 0.15;
 
 // Below this, rank order is noise, and an issue of the same equipment is the better alternative.
 const MIN_ALTERNATIVE_PROBABILITY = 0.02;
 
-/** A confirmed hazard leads, and a hazard that a rule found is never left out. */
-function selectIssueCodes(ranking, confirmedCodes, ruleIssueCodes) {
+/** A confirmed hazard leads, and the likeliest of `warnedCodes` is never left out. */
+function selectIssueCodes(ranking, confirmedCodes, warnedCodes) {
   const rankedCodes = ranking.map(({ code }) => code);
   const relatedCodes = listRelatedIssueCodes(rankedCodes[0]);
   const issueCodes = [
     ...confirmedCodes,
     rankedCodes[0],
-    ...rankedCodes.filter((code) => ruleIssueCodes.includes(code)).slice(0, 1),
+    ...rankedCodes.filter((code) => warnedCodes.includes(code)).slice(0, 1),
     ...rankedCodes.filter((_, index) => ranking[index].probability >= MIN_ALTERNATIVE_PROBABILITY),
     ...rankedCodes.filter((code) => relatedCodes.includes(code)),
     ...rankedCodes,
@@ -37,23 +39,17 @@ function selectIssueCodes(ranking, confirmedCodes, ruleIssueCodes) {
   return [...new Set(issueCodes)].slice(0, SHOWN_ISSUE_COUNT);
 }
 
+/** @returns {string[]} The likeliest hazard, if the hazards together are likely enough. */
 function findSuspectedHazardCodes(ranking) {
-  const suspect = ranking
-    .slice(0, SHOWN_ISSUE_COUNT)
-    .find(({ code, probability }) => isHazardCode(code) && probability >= MIN_HAZARD_PROBABILITY);
-  return suspect ? [suspect.code] : [];
-}
-
-function addHazards(ruleHazards, issueCodes) {
-  const addedCodes = issueCodes.filter(
-    (code) => !ruleHazards.some((hazard) => hazard.issueCode === code),
-  );
-  return [...ruleHazards, ...[...new Set(addedCodes)].map(describeHazard)];
+  const hazardRanking = ranking.filter(({ code }) => isHazardCode(code));
+  const hazardProbability = hazardRanking.reduce((sum, { probability }) => sum + probability, 0);
+  return hazardProbability >= MIN_HAZARD_PROBABILITY ? [hazardRanking[0].code] : [];
 }
 
 /** Weighs all the evidence so far, without deciding whether to ask for more. */
 export function assessSymptoms({ text, photoText = "", systems = [], answers = [] }) {
-  const { scores, isAboutHome } = scoreText(text);
+  const hasText = /[\p{L}\p{N}]/u.test(text);
+  const { probabilitiesByCode, isAboutHome, isSpecific } = hasText ? scoreText(text) : EMPTY_TEXT_SCORE;
   const ruleHazards = detectHazards(text);
   const ruleIssueCodes = ruleHazards.map((hazard) => hazard.issueCode);
   const photoIssueCodes = findPhotoIssueCodes(photoText);
@@ -62,19 +58,20 @@ export function assessSymptoms({ text, photoText = "", systems = [], answers = [
   const confirmedCodes = findConfirmedHazardCodes(answers);
 
   const ranking = rankIssues({
-    scores,
+    probabilitiesByCode,
     ruleIssueCodes,
     photoIssueCodes,
     systemFactors,
     resolvedAnswers,
   });
-  const issueCodes = selectIssueCodes(ranking, confirmedCodes, ruleIssueCodes);
-  const hasText = /[\p{L}\p{N}]/u.test(text);
   const isNowhereInHome = resolvedAnswers.some(
     ({ question, option }) => question === LOCATION_QUESTION && option === NONE_OPTION,
   );
-  const isUnrelated = isNowhereInHome || (hasText && !isAboutHome && !ruleIssueCodes.some(Boolean));
-  const suspectedCodes = hasText && !isUnrelated ? findSuspectedHazardCodes(ranking) : [];
+  const isUnrelated = isNowhereInHome || (!isAboutHome && !ruleIssueCodes.some(Boolean));
+  const canSuspectHazard = isSpecific && !isUnrelated && ruleHazards.length === 0;
+  const suspectedCodes = canSuspectHazard ? findSuspectedHazardCodes(ranking) : [];
+  const warnedCodes = [...ruleIssueCodes, ...suspectedCodes];
+  const issueCodes = selectIssueCodes(ranking, confirmedCodes, warnedCodes);
   const evidence = {
     text: hasText,
     photo_text: photoIssueCodes.includes(issueCodes[0]),
@@ -87,7 +84,7 @@ export function assessSymptoms({ text, photoText = "", systems = [], answers = [
     ranking,
     issueCodes,
     isHazardReported: [...confirmedCodes, ...ruleIssueCodes].includes(issueCodes[0]),
-    hazards: addHazards(ruleHazards, [...confirmedCodes, ...suspectedCodes]),
+    hazards: [...confirmedCodes, ...suspectedCodes].map(findIssue).reduce(addIssueHazard, ruleHazards),
     askedQuestions: resolvedAnswers.map(({ question }) => question),
     basedOn: Object.keys(evidence).filter((source) => evidence[source]),
   };

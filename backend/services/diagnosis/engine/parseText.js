@@ -4,6 +4,7 @@ import { CLAUSE_BOUNDARY, tokenize } from "@homestamp/domain/text/tokenize";
 import { BUILDING, CIRCUMSTANCES } from "./vocabulary/building.js";
 import { EQUIPMENT } from "./vocabulary/equipment.js";
 import { SYMPTOMS } from "./vocabulary/symptoms.js";
+import { UNRELATED_SUBJECTS } from "./vocabulary/unrelated.js";
 
 export const NEGATION = "not";
 
@@ -37,7 +38,8 @@ const RULED_OUT_SYMPTOMS = new Set([
   "sulfur",
 ]);
 
-const matchSubjects = createPhraseMatcher({ ...EQUIPMENT, ...BUILDING });
+// One matcher for all three, so that "hair dryer" does not also name the dryer.
+const matchSubjects = createPhraseMatcher({ ...EQUIPMENT, ...BUILDING, ...UNRELATED_SUBJECTS });
 const matchSymptoms = createPhraseMatcher(SYMPTOMS);
 const matchCircumstances = createPhraseMatcher(CIRCUMSTANCES);
 
@@ -76,13 +78,22 @@ export function listContentWords(tokens) {
 }
 
 /**
- * @typedef {{words: string[], subjects: string[], symptoms: string[], circumstances: string[]}} ParsedText
+ * @typedef {object} ParsedText
+ * @property {string[]} tokens
+ * @property {string[]} words The content words, without the symptoms that the text rules out.
+ * @property {string[]} subjects Vocabulary concepts, as are `symptoms` and `circumstances`.
+ * @property {string[]} symptoms
+ * @property {string[]} circumstances
+ */
+
+/**
  * @param {string[]} textTokens
- * @returns {ParsedText} The content words, and the vocabulary concepts that they name.
+ * @returns {ParsedText}
  */
 export function parseText(textTokens) {
   const tokens = removeRuledOutSymptoms(textTokens);
   return {
+    tokens: textTokens,
     words: listContentWords(tokens),
     subjects: listConcepts(matchSubjects(tokens)),
     symptoms: listSymptoms(tokens),

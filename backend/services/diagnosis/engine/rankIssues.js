@@ -1,18 +1,12 @@
 import { ISSUES } from "@homestamp/domain/catalog/issues";
 import { NONE_OPTION, NOT_SURE_OPTION } from "./questions.js";
 
-// Softmax scale: a text score that is higher by 0.1 makes an issue e^2.5 times as likely.
-const SCORE_SCALE = 25;
-
 // The share of probability spread over all issues, so that answers can overturn a misread text.
 const SMOOTHING = 0.02;
 
-const RULE_MATCH_FACTOR = 150;
+const RULE_MATCH_FACTOR = 25;
 const PHOTO_MATCH_FACTOR = 4;
 const CONTRADICTED_FACTOR = 0.00001;
-
-// Hazards are rarer than routine faults, so one ranks first only on evidence.
-const HAZARD_PRIOR = 0.8;
 
 /** @typedef {{code: string, probability: number}[]} Ranking Most probable first. */
 
@@ -30,25 +24,19 @@ function isConsistent({ question, option }, issueCode) {
 }
 
 /**
- * Multiplies a prior by the likelihood of each kind of evidence.
+ * Multiplies the probabilities from the text by the likelihood of each other kind of evidence.
  * @returns {Ranking}
  */
 export function rankIssues({
-  scores,
+  probabilitiesByCode,
   ruleIssueCodes,
   photoIssueCodes,
   systemFactors,
   resolvedAnswers,
 }) {
-  const prior = ISSUES.map(({ code, urgency }) => ({
-    code,
-    probability: urgency === "hazard" ? HAZARD_PRIOR : 1,
-  }));
-  const textRanking = applyFactors(
-    prior,
-    (code) =>
-      Math.exp(SCORE_SCALE * scores.get(code)) *
-      (ruleIssueCodes.includes(code) ? RULE_MATCH_FACTOR : 1),
+  const prior = ISSUES.map(({ code }) => ({ code, probability: probabilitiesByCode.get(code) }));
+  const textRanking = applyFactors(prior, (code) =>
+    ruleIssueCodes.includes(code) ? RULE_MATCH_FACTOR : 1,
   ).map(({ code, probability }) => ({
     code,
     probability: probability + SMOOTHING / ISSUES.length,

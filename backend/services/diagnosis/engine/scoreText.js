@@ -1,65 +1,76 @@
-import { ISSUES } from "@homestamp/domain/catalog/issues";
-import { createSpellingCorrector } from "@homestamp/domain/text/createSpellingCorrector";
+import { findIssue, ISSUES } from "@homestamp/domain/catalog/issues";
 import { tokenize } from "@homestamp/domain/text/tokenize";
-import { createCentroidClassifier } from "./createCentroidClassifier.js";
-import { ISSUE_CUES } from "./cues/issueCues.js";
+import { correctSpelling } from "./correctSpelling.js";
 import { extractFeatures } from "./extractFeatures.js";
-import { getScopeThreshold } from "./getScopeThreshold.js";
+import { calculateLogits, calculateSoftmax } from "./linearModel.js";
 import { parseText } from "./parseText.js";
-import { SYMPTOM_PHRASES } from "./phrases/symptomPhrases.js";
-import { UNRELATED_PHRASES } from "./phrases/unrelated.js";
 import { scoreCues } from "./scoreCues.js";
-import { BUILDING, CIRCUMSTANCES } from "./vocabulary/building.js";
-import { EQUIPMENT } from "./vocabulary/equipment.js";
-import { SYMPTOMS } from "./vocabulary/symptoms.js";
-import { UNRELATED_SUBJECTS } from "./vocabulary/unrelated.js";
+import { TEXT_MODEL } from "./textModel.js";
+import { hasOnlyUnrelatedSubjects } from "./vocabulary/unrelated.js";
 
-const CUE_WEIGHT = 0.08;
+// The constants of this file were chosen by cross-validation.
+const CUE_WEIGHT = 0.5;
 
-const PHRASES_BY_LABEL = [
-  ...ISSUES.map((issue) => [
-    issue.code,
-    [issue.name, issue.summary, ...SYMPTOM_PHRASES[issue.code]],
-  ]),
-  ...Object.entries(UNRELATED_PHRASES),
-];
+// Dropout leaves the model underconfident. This scale gives the lowest held-out log loss.
+const LOGIT_SCALE = 1.6;
 
-const KNOWN_WORDS = new Set(
-  [
-    ...[UNRELATED_SUBJECTS, EQUIPMENT, BUILDING, CIRCUMSTANCES, SYMPTOMS].flatMap(Object.values),
-    ...Object.values(ISSUE_CUES).map((cues) => cues.signs),
-    ...PHRASES_BY_LABEL.flatMap(([, phrases]) => phrases),
-  ].flatMap(tokenize),
-);
+// Unrelated texts are more varied than the training texts can show.
+const UNRELATED_BIAS = 1.5;
 
-const correctSpelling = createSpellingCorrector(KNOWN_WORDS);
+const MIN_ISSUE_PROBABILITY = 0.55;
 
-const classifyFeatures = createCentroidClassifier(
-  new Map(
-    PHRASES_BY_LABEL.map(([label, phrases]) => [
-      label,
-      phrases.map((phrase) => extractFeatures(parseText(tokenize(phrase)))),
+// In content words. The model cannot classify "it's broken", but the questions can.
+const MAX_VAGUE_WORD_COUNT = 3;
+
+// Hazards are rarer than routine faults, so one ranks first only on evidence.
+const HAZARD_PRIOR = 0.8;
+
+/** Replaces the result of `scoreText` when there is no text. */
+export const EMPTY_TEXT_SCORE = {
+  probabilitiesByCode: new Map(
+    ISSUES.map(({ code, urgency }) => [
+      code,
+      (urgency === "hazard" ? HAZARD_PRIOR : 1) / ISSUES.length,
     ]),
   ),
-);
+  isAboutHome: true,
+  isSpecific: false,
+};
+
+function isVagueReport({ words, subjects, symptoms }) {
+  return words.length <= MAX_VAGUE_WORD_COUNT && subjects.length + symptoms.length > 0;
+}
+
+function adjustLogit(label, logit, cueScores) {
+  return findIssue(label)
+    ? LOGIT_SCALE * (logit + CUE_WEIGHT * cueScores.get(label))
+    : LOGIT_SCALE * logit + UNRELATED_BIAS;
+}
 
 /**
- * @returns {{scores: Map<string, number>, isAboutHome: boolean}} `scores` holds, by issue code, the
- *   cosine similarity of `text` to the symptom phrases plus a share of its cue score.
+ * @returns {{probabilitiesByCode: Map<string, number>, isAboutHome: boolean, isSpecific: boolean}}
+ *   The probabilities sum to less than 1: the remainder is the chance that `text` describes no
+ *   issue. A text such as "outlet" or "strange noise" is about the home but not specific.
  */
 export function scoreText(text) {
-  const tokens = tokenize(text).map(correctSpelling);
-  const parsedText = parseText(tokens);
-  const similarities = classifyFeatures(extractFeatures(parsedText));
+  const { labels } = TEXT_MODEL;
+  const parsedText = parseText(tokenize(text).map(correctSpelling));
+  const logits = calculateLogits(TEXT_MODEL, extractFeatures(parsedText));
   const cueScores = scoreCues(parsedText);
-  const scores = new Map(
-    ISSUES.map(({ code }) => [code, similarities.get(code) + CUE_WEIGHT * cueScores.get(code)]),
+  const probabilities = calculateSoftmax(
+    labels.map((label, index) => adjustLogit(label, logits[index], cueScores)),
   );
-  const scopeThreshold = getScopeThreshold({
-    tokens,
-    parsedText,
-    similarities,
-    hasUnknownWord: parsedText.words.some((word) => !KNOWN_WORDS.has(word)),
-  });
-  return { scores, isAboutHome: Math.max(...scores.values()) > scopeThreshold };
+  const probabilitiesByCode = new Map(
+    labels
+      .map((label, index) => [label, probabilities[index]])
+      .filter(([label]) => findIssue(label)),
+  );
+  const issueProbability = [...probabilitiesByCode.values()].reduce((sum, value) => sum + value);
+  const isLikelyIssue = issueProbability >= MIN_ISSUE_PROBABILITY;
+  const isReport = isLikelyIssue || isVagueReport(parsedText);
+  return {
+    probabilitiesByCode,
+    isAboutHome: isReport && !hasOnlyUnrelatedSubjects(parsedText.subjects),
+    isSpecific: isLikelyIssue && parsedText.words.length > 1,
+  };
 }

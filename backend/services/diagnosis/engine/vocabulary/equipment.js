@@ -57,9 +57,8 @@ export const EQUIPMENT = {
   wallSwitch:
     "switch, light switch, lightswitch, wall switch, dimmer, toggle, rocker, three way, 3 way",
   breaker: "breaker, circuit, fuse, afci, arc fault, amp, circuit breaker",
-  panel: `panel, breaker box, fuse box, breaker panel, electrical panel, electric box, electrical box, main box, gray box, grey box,
-   
-    subpanel, load center, bus bar`,
+  panel: `panel, breaker box, fuse box, breaker panel, electrical panel, electric box, electrical box,
+    main box, gray box, grey box, subpanel, load center, bus bar`,
   wire: "wire, wiring, cable, romex, cord, conductor, junction box, wire nut, electrical",
   power: "power, electricity, electric, voltage, volt, juice, current",
   light: `light, bulb, lightbulb, lamp, fixture, light fixture, chandelier, sconce, led, fluorescent,

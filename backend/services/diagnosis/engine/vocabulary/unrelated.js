@@ -65,3 +65,12 @@ export const UNRELATED_SUBJECTS = {
     essay, exam, resume, interview, boss, coworker, flight, hotel, passport, wedding, birthday,
     election, president, lottery, forecast`,
 };
+
+export function isUnrelatedSubject(subject) {
+  return subject in UNRELATED_SUBJECTS;
+}
+
+/** @param {string[]} subjects */
+export function hasOnlyUnrelatedSubjects(subjects) {
+  return subjects.length > 0 && subjects.every(isUnrelatedSubject);
+}

@@ -1,4 +1,4 @@
-export const electricalDangerPhrases = {
+export const electricalHazardPhrases = {
   outlet_overheating: [
     "outlet is hot to the touch",
     "black scorch marks around the socket",

@@ -7,7 +7,7 @@ import { dishwasherPhrases } from "./dishwashers.js";
 import { doorPhrases } from "./doors.js";
 import { drainPhrases } from "./drains.js";
 import { dryerPhrases } from "./dryers.js";
-import { electricalDangerPhrases } from "./electricalDangers.js";
+import { electricalHazardPhrases } from "./electricalHazards.js";
 import { faucetPhrases } from "./faucets.js";
 import { fixturePhrases } from "./fixtures.js";
 import { floorPhrases } from "./floors.js";
@@ -21,7 +21,7 @@ import { pumpPhrases } from "./pumps.js";
 import { refrigeratorPhrases } from "./refrigerators.js";
 import { roofPhrases } from "./roof.js";
 import { strayCurrentPhrases } from "./strayCurrent.js";
-import { structuralDangerPhrases } from "./structuralDangers.js";
+import { structuralHazardPhrases } from "./structuralHazards.js";
 import { toiletPhrases } from "./toilets.js";
 import { wallPhrases } from "./walls.js";
 import { washerPhrases } from "./washers.js";
@@ -39,7 +39,7 @@ export const SYMPTOM_PHRASES = {
   ...doorPhrases,
   ...drainPhrases,
   ...dryerPhrases,
-  ...electricalDangerPhrases,
+  ...electricalHazardPhrases,
   ...faucetPhrases,
   ...fixturePhrases,
   ...floorPhrases,
@@ -53,7 +53,7 @@ export const SYMPTOM_PHRASES = {
   ...refrigeratorPhrases,
   ...roofPhrases,
   ...strayCurrentPhrases,
-  ...structuralDangerPhrases,
+  ...structuralHazardPhrases,
   ...toiletPhrases,
   ...wallPhrases,
   ...washerPhrases,

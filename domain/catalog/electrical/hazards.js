@@ -1,4 +1,4 @@
-export const electricalDangerIssues = [
+export const electricalHazardIssues = [
   {
     code: "outlet_overheating",
     name: "Overheating outlet or switch",

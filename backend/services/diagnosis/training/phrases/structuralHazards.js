@@ -1,4 +1,4 @@
-export const structuralDangerPhrases = {
+export const structuralHazardPhrases = {
   foundation_wall_bowing: [
     "basement wall is bowing inward",
     "long horizontal crack across the block wall",

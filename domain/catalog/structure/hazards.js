@@ -1,4 +1,4 @@
-export const structuralDangerIssues = [
+export const structuralHazardIssues = [
   {
     code: "foundation_wall_bowing",
     name: "Bowing basement wall",
