@@ -80,9 +80,10 @@ export const GAS_AND_FIRE_RULES = {
     { all: ["beeping", "fourfold"], within: 2, unless: "appliance" },
     { all: ["carbonMonoxide", "beeping", "newBattery"], unless: "chirping" },
     {
-      all: ["malaise", "household householdPet", "burner gasAppliance alarm smell"],
+      all: ["malaise", "household", "burner gasAppliance alarm smell"],
       unless: "otherOdor plumbing",
     },
+    { all: ["malaise", "householdPet", "burner gasAppliance"] },
     { all: ["malaise", "alarm"], unless: "chirping" },
     {
       all: ["alarm", "alarmReading"],

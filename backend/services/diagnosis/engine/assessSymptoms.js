@@ -49,7 +49,9 @@ function findSuspectedHazardCodes(ranking) {
 /** Weighs all the evidence so far, without deciding whether to ask for more. */
 export function assessSymptoms({ text, photoText = "", systems = [], answers = [] }) {
   const hasText = /[\p{L}\p{N}]/u.test(text);
-  const { probabilitiesByCode, isAboutHome, isSpecific } = hasText ? scoreText(text) : EMPTY_TEXT_SCORE;
+  const { probabilitiesByCode, isAboutHome, isSpecific } = hasText
+    ? scoreText(text)
+    : EMPTY_TEXT_SCORE;
   const ruleHazards = detectHazards(text);
   const ruleIssueCodes = ruleHazards.map((hazard) => hazard.issueCode);
   const photoIssueCodes = findPhotoIssueCodes(photoText);
@@ -84,7 +86,9 @@ export function assessSymptoms({ text, photoText = "", systems = [], answers = [
     ranking,
     issueCodes,
     isHazardReported: [...confirmedCodes, ...ruleIssueCodes].includes(issueCodes[0]),
-    hazards: [...confirmedCodes, ...suspectedCodes].map(findIssue).reduce(addIssueHazard, ruleHazards),
+    hazards: [...confirmedCodes, ...suspectedCodes]
+      .map(findIssue)
+      .reduce(addIssueHazard, ruleHazards),
     askedQuestions: resolvedAnswers.map(({ question }) => question),
     basedOn: Object.keys(evidence).filter((source) => evidence[source]),
   };

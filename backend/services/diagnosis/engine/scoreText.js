@@ -6,16 +6,18 @@ import { calculateLogits, calculateSoftmax } from "./linearModel.js";
 import { parseText } from "./parseText.js";
 import { scoreCues } from "./scoreCues.js";
 import { TEXT_MODEL } from "./textModel.js";
-import { hasOnlyUnrelatedSubjects } from "./vocabulary/unrelated.js";
-
-// The constants of this file were chosen by cross-validation.
-const CUE_WEIGHT = 0.5;
+import { hasOnlyUnrelatedSubjects, isUnrelatedSubject } from "./vocabulary/unrelated.js";
 
 // Dropout leaves the model underconfident. This scale gives the lowest held-out log loss.
 const LOGIT_SCALE = 1.6;
 
 // Unrelated texts are more varied than the training texts can show.
-const UNRELATED_BIAS = 1.5;
+const UNRELATED_BIAS = 2.2;
+
+// In logits for each unit of cue score. A cue raises its issue, and lowers every unrelated topic
+// unless the first subject of the text is unrelated.
+const ISSUE_CUE_WEIGHT = 0.8;
+const UNRELATED_CUE_WEIGHT = 1.5;
 
 const MIN_ISSUE_PROBABILITY = 0.55;
 
@@ -37,14 +39,28 @@ export const EMPTY_TEXT_SCORE = {
   isSpecific: false,
 };
 
-function isVagueReport({ words, subjects, symptoms }) {
-  return words.length <= MAX_VAGUE_WORD_COUNT && subjects.length + symptoms.length > 0;
+function isVagueReport({ words, subjects, symptoms, circumstances }) {
+  return (
+    words.length <= MAX_VAGUE_WORD_COUNT &&
+    subjects.length + symptoms.length > 0 &&
+    !subjects.some(isUnrelatedSubject) &&
+    !circumstances.includes("advice")
+  );
 }
 
-function adjustLogit(label, logit, cueScores) {
-  return findIssue(label)
-    ? LOGIT_SCALE * (logit + CUE_WEIGHT * cueScores.get(label))
-    : LOGIT_SCALE * logit + UNRELATED_BIAS;
+/** @returns {number[]} By label index. */
+function calculateProbabilities(parsedText) {
+  const logits = calculateLogits(TEXT_MODEL, extractFeatures(parsedText));
+  const cueScores = scoreCues(parsedText);
+  const unrelatedBias = isUnrelatedSubject(parsedText.subjects[0])
+    ? UNRELATED_BIAS
+    : UNRELATED_BIAS - UNRELATED_CUE_WEIGHT * Math.max(...cueScores.values());
+  return calculateSoftmax(
+    TEXT_MODEL.labels.map((label, index) => {
+      const bias = findIssue(label) ? ISSUE_CUE_WEIGHT * cueScores.get(label) : unrelatedBias;
+      return LOGIT_SCALE * logits[index] + bias;
+    }),
+  );
 }
 
 /**
@@ -53,15 +69,10 @@ function adjustLogit(label, logit, cueScores) {
  *   issue. A text such as "outlet" or "strange noise" is about the home but not specific.
  */
 export function scoreText(text) {
-  const { labels } = TEXT_MODEL;
   const parsedText = parseText(tokenize(text).map(correctSpelling));
-  const logits = calculateLogits(TEXT_MODEL, extractFeatures(parsedText));
-  const cueScores = scoreCues(parsedText);
-  const probabilities = calculateSoftmax(
-    labels.map((label, index) => adjustLogit(label, logits[index], cueScores)),
-  );
+  const probabilities = calculateProbabilities(parsedText);
   const probabilitiesByCode = new Map(
-    labels
+    TEXT_MODEL.labels
       .map((label, index) => [label, probabilities[index]])
       .filter(([label]) => findIssue(label)),
   );

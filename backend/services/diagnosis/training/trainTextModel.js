@@ -35,7 +35,9 @@ function selectFeatures(examplesByLabel) {
     }
   }
   return [...exampleCounts.keys()]
-    .filter((feature) => isSingleWordFeature(feature) || exampleCounts.get(feature) >= MIN_EXAMPLE_COUNT)
+    .filter(
+      (feature) => isSingleWordFeature(feature) || exampleCounts.get(feature) >= MIN_EXAMPLE_COUNT,
+    )
     .sort();
 }
 
