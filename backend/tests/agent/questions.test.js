@@ -104,6 +104,10 @@ test("forecasts a replacement that is more than ten years away", () => {
   expect(text).not.toContain("no install year");
 });
 
+test("declines a subject with a word that has no Latin stem", () => {
+  expect(askInOrder(["What's", "Ⰰ Āͻ𝐀 2025? What's"]).text).toMatch(/^I (found no|couldn't)/);
+});
+
 test("answers any sequence of its own words without throwing", () => {
   const words = TUNED_CASES.flatMap(({ question }) => question.split(" "));
   const messages = fc

@@ -151,8 +151,10 @@ export function selectEntries(record, input) {
 
 /** The words outside the vocabulary that no entry has, when the subject also has a word that one does. */
 function listUnmatchedWords(record, { alternatives: [{ words, terms }] }) {
+  const isOutsideVocabulary = (word) =>
+    listStems(word).some((stem) => terms.includes(toWordTerm(stem)));
   const unmatchedWords = words.filter(
-    (word) => terms.includes(toWordTerm(listStems(word)[0])) && !hasEntryAbout(record, word),
+    (word) => isOutsideVocabulary(word) && !hasEntryAbout(record, word),
   );
   return unmatchedWords.length < words.length ? unmatchedWords : [];
 }
