@@ -34,6 +34,8 @@ function createAppProject(platform) {
 module.exports = {
   // The first render of a test file includes transforming every module that it imports.
   testTimeout: 300_000,
+  // A worker's heap grows with each test file. At 2 GB it needs more than Jest's 500 ms to exit.
+  workerIdleMemoryLimit: "512MB",
   projects: [
     {
       displayName: "domain",
