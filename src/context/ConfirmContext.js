@@ -1,32 +1,31 @@
-import { createContext, useCallback, useContext, useEffect, useEffectEvent, useState } from "react";
+import { createContext, useCallback, useContext, useState } from "react";
 import { Keyboard } from "react-native";
 import { useSelector } from "react-redux";
 import { ConfirmDialog } from "../components/common/ConfirmDialog";
-import { selectIsSessionExpired } from "../store/session/sessionSlice";
+import { selectUser } from "../store/session/sessionSlice";
 import { useModalRegistration } from "./ModalContext";
 
 const ConfirmContext = createContext(null);
 
 export function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
-  const isSessionExpired = useSelector(selectIsSessionExpired);
+  const userId = useSelector((state) => selectUser(state)?.id);
+  // Another user can sign in over the open dialog of an expired session.
+  if (request && request.userId !== userId) setRequest(null);
   useModalRegistration(request !== null);
 
-  const confirm = useCallback((options) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setRequest({ options, resolve }));
-  }, []);
+  const confirm = useCallback(
+    (options) => {
+      Keyboard.dismiss();
+      return new Promise((resolve) => setRequest({ options, resolve, userId }));
+    },
+    [userId],
+  );
 
   function handleAnswer(isConfirmed) {
     setRequest(null);
     request.resolve(isConfirmed);
   }
-
-  // The next person to sign in may be another user.
-  const cancelRequest = useEffectEvent(() => request && handleAnswer(false));
-  useEffect(() => {
-    if (isSessionExpired) cancelRequest();
-  }, [isSessionExpired]);
 
   return (
     <ConfirmContext value={confirm}>

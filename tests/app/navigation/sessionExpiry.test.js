@@ -50,14 +50,16 @@ test("discards the form on Use another account", async () => {
   expect(queryCoveredText()).toBeNull();
 });
 
-test("cancels a dialog that was open", async () => {
+test("closes an open dialog when another user signs in", async () => {
   const app = await renderOwnerApp({ route: ["EntryForm"] });
   await fillField("What was it for?", TYPED_TEXT);
   await pressButton("Back");
   await screen.findByText("Keep editing");
-
   await expireSession(app);
 
+  await signIn(app.server, app.server.addUser({ email: "lee@example.com" }));
+
+  await screen.findByLabelText("Home address");
   expect(screen.queryByText("Keep editing", { includeHiddenElements: true })).toBeNull();
 });
 
