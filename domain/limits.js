@@ -8,6 +8,7 @@ export const LIMITS = {
   photoLongEdgePixels: 2048,
   photosPerEntry: 10,
   photosPerDiagnosis: 4,
+  questionsPerDiagnosis: 3,
   textLength: 4000,
   nameLength: 200,
   addressLength: 200,

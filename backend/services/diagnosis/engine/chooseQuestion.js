@@ -1,6 +1,5 @@
+import { LIMITS } from "@homestamp/domain/limits";
 import { DIAGNOSTIC_QUESTIONS, isHazardCode, offersIssue, SAFETY_QUESTIONS } from "./questions.js";
-
-const MAX_QUESTION_COUNT = 3;
 
 // An issue at least this probable is shown without a diagnostic question.
 const DECISIVE_PROBABILITY = 0.8;
@@ -69,7 +68,7 @@ function chooseDiagnosticQuestion(ranking, askedQuestions) {
  * @returns {import("./questions.js").Question | undefined} Undefined when no question is needed.
  */
 export function chooseQuestion({ ranking, issueCodes, askedQuestions }) {
-  if (askedQuestions.length >= MAX_QUESTION_COUNT) {
+  if (askedQuestions.length >= LIMITS.questionsPerDiagnosis) {
     return undefined;
   }
   const diagnosticQuestion = chooseDiagnosticQuestion(ranking, askedQuestions);
@@ -80,7 +79,7 @@ export function chooseQuestion({ ranking, issueCodes, askedQuestions }) {
     return diagnosticQuestion;
   }
   // The last question has to do both jobs where it can.
-  const isLastQuestion = askedQuestions.length === MAX_QUESTION_COUNT - 1;
+  const isLastQuestion = askedQuestions.length === LIMITS.questionsPerDiagnosis - 1;
   if (isLastQuestion && diagnosticQuestion && offersIssue(diagnosticQuestion, unaskedHazardCode)) {
     return diagnosticQuestion;
   }

@@ -1,11 +1,10 @@
+import { LIMITS } from "@homestamp/domain/limits";
 import { useTranslation } from "react-i18next";
 
 import { Column, ErrorBanner, ProgressBar, RadioCard, Text } from "../../../components/common";
 import { useAnswerQuestionMutation } from "../../../store/diagnosis/diagnosisApi";
 import { spacing } from "../../../styles/tokens";
 import { isPaymentRequired, usePurchasePrompt } from "./usePurchasePrompt";
-
-const MAX_QUESTION_COUNT = 3;
 
 export function DiagnosisQuestion({ diagnosis: { id, question, answerCount } }) {
   const { t } = useTranslation();
@@ -20,12 +19,12 @@ export function DiagnosisQuestion({ diagnosis: { id, question, answerCount } }) 
 
   return (
     <>
-      <ProgressBar value={questionNumber / (MAX_QUESTION_COUNT + 1)} />
+      <ProgressBar value={questionNumber / (LIMITS.questionsPerDiagnosis + 1)} />
       <Column gap={spacing.xs}>
         <Text variant="overline">
           {t("diagnosis.question.progress", {
             number: questionNumber,
-            maxCount: MAX_QUESTION_COUNT,
+            maxCount: LIMITS.questionsPerDiagnosis,
           })}
         </Text>
         <Text role="heading" aria-live="polite" variant="headline">

@@ -1,14 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import {
-  Column,
-  HeroPanel,
-  ListCard,
-  ListRow,
-  SectionHeader,
-  Text,
-} from "../../../components/common";
-import { splitAddress } from "../../../utils/format";
+import { HeroPanel, ListCard, ListRow, SectionHeader, Text } from "../../../components/common";
+import { AddressHeading } from "../../../components/home/AddressHeading";
 
 const CONTENT_ICONS = {
   report: "file-document-outline",
@@ -20,18 +13,10 @@ const CONTENT_ICONS = {
 
 export function ExportContents({ home }) {
   const { t } = useTranslation();
-  const { street, locality } = splitAddress(home.address);
   return (
     <>
       <HeroPanel>
-        <Column gap={0}>
-          <Text role="heading" variant="heading" color="onPrimary">
-            {street}
-          </Text>
-          <Text variant="secondary" color="onPrimary">
-            {locality}
-          </Text>
-        </Column>
+        <AddressHeading address={home.address} />
         <Text color="onPrimary">{t("export.message")}</Text>
       </HeroPanel>
       <SectionHeader title={t("export.contents.title")} />

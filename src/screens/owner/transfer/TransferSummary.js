@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Column, HeroPanel, ListCard, ListRow, Row, Stat, Text } from "../../../components/common";
+import { AddressHeading } from "../../../components/home/AddressHeading";
 import { spacing } from "../../../styles/tokens";
-import { formatDate, formatNumber, splitAddress } from "../../../utils/format";
+import { formatDate, formatNumber } from "../../../utils/format";
 
 function Step({ isDone, ...rowProps }) {
   return (
@@ -17,7 +18,6 @@ function Step({ isDone, ...rowProps }) {
 export function TransferSummary({ transfer }) {
   const { t } = useTranslation();
   const { side, status, entryCount, closingDate } = transfer;
-  const { street, locality } = splitAddress(transfer.address);
   return (
     <>
       <HeroPanel>
@@ -25,12 +25,7 @@ export function TransferSummary({ transfer }) {
           <Text variant="overline" color="onPrimary">
             {t(`transfers.row.${side}`)}
           </Text>
-          <Text role="heading" variant="heading" color="onPrimary">
-            {street}
-          </Text>
-          <Text variant="secondary" color="onPrimary">
-            {locality}
-          </Text>
+          <AddressHeading address={transfer.address} />
         </Column>
         <Row wrap gap={spacing.lg}>
           <Stat
