@@ -1,16 +1,14 @@
 import { getButton, getField, getText } from "./support/actions";
-import { createApiClient } from "./support/api";
 import { openEntryForm, waitUntilSynced } from "./support/entries";
 import { expect, test } from "./support/fixtures";
+import { expireSession } from "./support/session";
 
 const DESCRIPTION = "Valve is behind the dryer";
 
 test("saves a form that was open when the session expired", async ({ page, owner }) => {
   await openEntryForm(page);
   await getField(page, "What was it for?").fill(DESCRIPTION);
-  const token = await page.evaluate(() => globalThis.devServices.tokenStorage.getToken());
-  await createApiClient(token).post("/auth/logout");
-  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await expireSession(page);
   await expect(getText(page, /Your session ended/)).toBeVisible();
 
   await getField(page, "Password").fill(owner.password);

@@ -144,8 +144,9 @@ test("one phone's random writes all reach the server through faults and restarts
       for (const { name, number } of steps) {
         const recordBefore = readDeviceRecord(device);
         await STEPS[name]({ device, entryIds, number });
-        if (name === "sync" || name === "restart")
+        if (name === "sync" || name === "restart") {
           expect(readDeviceRecord(device)).toEqual(recordBefore);
+        }
       }
       const expectedRecord = readDeviceRecord(device);
 

@@ -1,6 +1,7 @@
 import { getButton, getField, getText } from "../support/actions";
 import { test } from "../support/fixtures";
 import { captureScreen, captureText } from "../support/screenshots";
+import { expireSession } from "../support/session";
 
 const GUEST_SCREENS = [
   { name: "sign-in", path: "/sign-in", text: "Welcome back" },
@@ -45,6 +46,12 @@ test("sign-in with a wrong password, and offline", async ({ page, context }) => 
   await context.setOffline(true);
   await getButton(page, "Sign in").click();
   await captureText(page, "Couldn't reach Homestamp", "sign-in-offline");
+});
+
+test("sign-in after the session expired", async ({ page, owner }) => {
+  await expireSession(page);
+  await getField(page, "Password").fill(owner.password);
+  await captureText(page, /Your session ended/, "sign-in-expired");
 });
 
 test("account screens", async ({ page, context, owner }) => {

@@ -81,7 +81,8 @@ export async function swipeLeft(locator) {
   const getPoint = (distance) => ({ x: x + width - 20 - distance, y: y + height / 2 });
 
   await sendTouch("touchStart", [getPoint(0)]);
-  for (let distance = 20; distance <= 200; distance += 20)
+  for (let distance = 20; distance <= 200; distance += 20) {
     await sendTouch("touchMove", [getPoint(distance)]);
+  }
   await sendTouch("touchEnd", []);
 }
