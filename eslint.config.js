@@ -36,6 +36,7 @@ module.exports = defineConfig([
       // The resolver does not read `exports` maps; Metro and Jest fail on an unresolved import.
       "import/no-unresolved": "off",
       "import/namespace": "off",
+      curly: ["error", "multi-line"],
       "no-empty": "error",
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "prefer-const": "error",

@@ -22,6 +22,7 @@ export default defineConfig([
     rules: {
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "prefer-const": "error",
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
     },
   },

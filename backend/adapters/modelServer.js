@@ -48,8 +48,9 @@ export function createModelServer({ url, name, apiKey }) {
       await delay(RETRY_DELAY_MS, undefined, { signal });
       reply = await postCompletion(parameters, signal);
     }
-    if (reply.status !== 200)
+    if (reply.status !== 200) {
       throw new Error(`status ${reply.status}, ${reply.text.slice(0, 300)}`);
+    }
 
     const choice = JSON.parse(reply.text).choices?.[0];
     if (!choice?.message) throw new Error("the reply has no choices[0].message");

@@ -38,8 +38,9 @@ beforeEach(async () => {
   };
   child = spawn(process.execPath, [path.join(import.meta.dirname, "..", "server.js")], { env });
   logText = "";
-  for (const stream of [child.stdout, child.stderr])
+  for (const stream of [child.stdout, child.stderr]) {
     stream.on("data", (chunk) => (logText += chunk));
+  }
   await waitUntilHealthy(api.guest);
 });
 

@@ -37,8 +37,9 @@ test("a token revoked on one process is refused by the other", async () => {
 
 test("both processes count against one rate limit", async () => {
   const credentials = { email: createEmail(), password: "wrong password" };
-  for (let count = 0; count < 10; count += 1)
+  for (let count = 0; count < 10; count += 1) {
     await apis[count % 2].guest.post("/auth/login", credentials);
+  }
 
   expect((await apis[0].guest.post("/auth/login", credentials)).status).toBe(429);
 });

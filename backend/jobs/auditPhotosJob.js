@@ -12,10 +12,12 @@ export const auditPhotosJob = {
     const photos = await listPhotosToAudit(database, { afterId, limit: BATCH_SIZE });
     for (const photo of photos) {
       const bytes = await readIntactPhoto(dependencies, photo);
-      if (!bytes)
+      if (!bytes) {
         logger.warn({ photoId: photo.id }, "stored photo is missing or differs from its digest");
+      }
     }
-    if (photos.length === BATCH_SIZE)
+    if (photos.length === BATCH_SIZE) {
       await jobQueue.enqueue(auditPhotosJob, { afterId: photos.at(-1).id });
+    }
   },
 };

@@ -21,8 +21,9 @@ export const cleanUpJob = {
         createdBefore,
         limit: PHOTOS_PER_RUN,
       });
-      for (const photo of photos)
+      for (const photo of photos) {
         await jobQueue.enqueue(deletePhotoFilesJob, photo, { transaction });
+      }
     });
   },
 };

@@ -17,8 +17,9 @@ const INBOX_PAGE = `<!doctype html>
 
 /** The inbox holds sign-in codes, so the rest of the network cannot read it. */
 function requireLoopback(request, response, next) {
-  if (!LOOPBACK_ADDRESS.test(request.socket.remoteAddress))
+  if (!LOOPBACK_ADDRESS.test(request.socket.remoteAddress)) {
     throw new ApiError(commonErrors.notFound);
+  }
   next();
 }
 

@@ -10,8 +10,9 @@ import { SUBSCRIPTION_PERIOD_MS } from "../fakeStore.js";
 
 function assertValidBody({ plan, freeDiagnosesUsed = 0, diagnosisCredits = 0 }) {
   const isCount = (value) => Number.isInteger(value) && value >= 0 && value <= 1000;
-  if (["free", "plus"].includes(plan) && [freeDiagnosesUsed, diagnosisCredits].every(isCount))
+  if (["free", "plus"].includes(plan) && [freeDiagnosesUsed, diagnosisCredits].every(isCount)) {
     return;
+  }
   const message = "plan must be free or plus; freeDiagnosesUsed and diagnosisCredits, 0 to 1000";
   throw new ApiError(commonErrors.invalidRequest, { message });
 }

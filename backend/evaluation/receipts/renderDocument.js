@@ -41,8 +41,9 @@ export function renderDocument(rows, { fontName, width }) {
   const shapes = rows.map((row) => {
     y += LINE_HEIGHT * (row.scale ?? row.heightScale ?? (row.isBarcode ? 2 : 1));
     if (row.isRule) return drawLine({ y: y - LINE_HEIGHT / 3, width, thickness: 2, dashes: "9 5" });
-    if (row.isBarcode)
+    if (row.isBarcode) {
       return drawLine({ y: y - LINE_HEIGHT * 0.8, width, thickness: 54, dashes: "3 5 8 3 2 6 5" });
+    }
     return drawRow(row, { font: row.isBold ? boldFont : regularFont, y, width });
   });
   return { shapes: shapes.join(""), width, height: y + MARGIN * 2 };

@@ -29,8 +29,9 @@ export async function confirmPendingAnchors(dependencies) {
 
 async function confirmAnchor({ database, ledger, logger }, anchor) {
   const { proof, errors } = await ledger.upgradeProof(anchor.ledgerProof);
-  for (const error of errors)
+  for (const error of errors) {
     logger.warn({ err: error, anchorId: anchor.id }, "proof upgrade failed");
+  }
 
   const block = await ledger.findAttestingBlock(proof, calculateCheckpointDigest(anchor));
   if (!block) return;

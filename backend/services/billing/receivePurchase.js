@@ -21,10 +21,12 @@ function getStore(stores, storeName) {
 
 function throwApiError(error) {
   const { message } = error;
-  if (error instanceof InvalidReceiptError)
+  if (error instanceof InvalidReceiptError) {
     throw new ApiError(billingErrors.receiptInvalid, { message });
-  if (error instanceof StoreUnavailableError)
+  }
+  if (error instanceof StoreUnavailableError) {
     throw new ApiError(billingErrors.storeUnavailable, { message });
+  }
   throw error;
 }
 

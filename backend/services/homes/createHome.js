@@ -48,8 +48,9 @@ async function startRecord(transaction, home, { contentHash, systems, publicReco
     change.takeChangeSequence();
     change.appendEvent({ kind: "home_created", subjectId: home.id, contentHash });
     for (const system of systems) await addSystem(change, system);
-    if (publicRecord)
+    if (publicRecord) {
       await addEntries(change, [createPublicRecordEntry(publicRecord, change.today)]);
+    }
     await storeDailyScore(transaction, home, change.today);
   });
 }

@@ -35,8 +35,9 @@ export async function normalizeJpeg(upload) {
   // Phone cameras write harmless irregularities that the default, "warning", refuses.
   const image = sharp(upload, { limitInputPixels: false, failOn: "error", autoOrient: true });
   const { width, height } = await image.metadata().catch(throwNotJpeg);
-  if (width * height > LIMITS.photoPixels)
+  if (width * height > LIMITS.photoPixels) {
     throw createFieldError(photoErrors.tooManyPixels, "file");
+  }
 
   const { data, info } = await encodeWithin(image, LIMITS.photoLongEdgePixels).catch(throwNotJpeg);
   return { bytes: data, width: info.width, height: info.height };

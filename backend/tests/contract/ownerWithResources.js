@@ -44,8 +44,9 @@ export async function createOwnerWithResources(server, operation) {
   const pro = await createPro(server, owner);
   const request = await sendRequest(owner, { diagnosisId: diagnosis.id, issueCode: undefined });
   const quote = await sendQuote(pro, request);
-  if (JOB_OPERATION_IDS.includes(operation?.operationId))
+  if (JOB_OPERATION_IDS.includes(operation?.operationId)) {
     await getBody(postAcceptance(owner, quote));
+  }
   const transfer = await getBody(postTransfer(owner, { buyerEmail: createEmail() }));
 
   const knownValues = {

@@ -47,8 +47,9 @@ export function createSampleRequest(operation, knownValues = {}) {
   const request = { path: {}, query: {}, body: {} };
   for (const field of operation.fields) {
     const knownValue = knownValues[getFieldKey(operation, field)];
-    if (knownValue || field.required)
+    if (knownValue || field.required) {
       request[field.in][field.name] = knownValue ?? createSampleValue(field.schema);
+    }
   }
   return request;
 }

@@ -67,8 +67,9 @@ describe("a code", () => {
 
   test("is refused after 20 unknown codes, even when it is valid", async () => {
     const { code } = await createShareLink(await createOwner(server));
-    for (let count = 0; count < 20; count += 1)
+    for (let count = 0; count < 20; count += 1) {
       await server.guest.get("/verify/00000000").expect(404);
+    }
 
     expect((await server.guest.get(`/verify/${code}`)).status).toBe(429);
   });

@@ -79,8 +79,9 @@ test("returns 401 without a token", async () => {
 });
 
 test("returns 429 past the hourly limit, which receipts and labels share", async () => {
-  for (let count = 0; count < HOURLY_LIMIT; count += 1)
+  for (let count = 0; count < HOURLY_LIMIT; count += 1) {
     await getBody(postReading(owner, "receipt"));
+  }
 
   expect((await postReading(owner, "label")).status).toBe(429);
 });

@@ -17,8 +17,9 @@ const APPEARANCE_BY_OUTCOME = {
 /** Describes the API's CheckResult. The date is the first anchor's block time, which the ledger proves. */
 function describeCheck({ status, reason, firstBlockTime, isEdited }, t) {
   const date = firstBlockTime && formatDate(getBlockDate(firstBlockTime));
-  if (status === "authentic" && !isEdited)
+  if (status === "authentic" && !isEdited) {
     return { label: t("verify.check.authenticSince", { date }) };
+  }
   const outcome = status === "authentic" ? "anchoredEdit" : (reason ?? status);
   return { label: t(`verify.status.${status}`), detail: t(`verify.check.${outcome}`, { date }) };
 }

@@ -36,8 +36,9 @@ export async function recheckPassport(passport) {
   async function recheckEntry(entry) {
     const countName = entry.status === "authentic" ? "authentic" : entry.reason;
     const isReportedIntact = ["authentic", "newer", "edited"].includes(countName);
-    if (!isReportedIntact || (await calculateContentHash(entry)) === entry.contentHash)
+    if (!isReportedIntact || (await calculateContentHash(entry)) === entry.contentHash) {
       return entry;
+    }
 
     counts[countName] -= 1;
     counts.mismatched += 1;

@@ -43,8 +43,9 @@ function* restoreAccount() {
 function* downloadQueuedHomes() {
   const sendableItems = (yield select(selectItems)).filter((item) => !item.error);
   for (const homeId of Object.keys(yield select(selectHomeRecords))) {
-    if (sendableItems.some((item) => item.homeId === homeId))
+    if (sendableItems.some((item) => item.homeId === homeId)) {
       yield call(downloadHomeChanges, homeId);
+    }
   }
 }
 

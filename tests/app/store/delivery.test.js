@@ -52,8 +52,9 @@ test("sends writes in the order in which they were made, also after a restart", 
   const { device, server } = await createOwnerSetup();
   device.setOnline(false);
   const descriptions = Array.from({ length: 12 }, (_, index) => `Entry ${index}`);
-  for (const description of descriptions)
+  for (const description of descriptions) {
     await device.dispatch(createEntry(buildEntry({ description })));
+  }
   device.services.storage.getAllKeys = async () =>
     [...device.services.storage.values.keys()].sort();
 

@@ -80,8 +80,9 @@ function narrowToService(record, call, text) {
 
 /** "When did we buy the dryer?" is answered from its entry when the dryer is not a system. */
 function findAcquisitionCall(record, { name, input: { subject } }, text) {
-  if (name !== "get_system_age" || !subject || !/^(when|what year|how old)\b/.test(text))
+  if (name !== "get_system_age" || !subject || !/^(when|what year|how old)\b/.test(text)) {
     return undefined;
+  }
   if (selectSystems(record, subject).systems.length > 0) return undefined;
   // Only for a system can "Replaced dryer belt" be told from a new unit.
   const isSystem = isSystemTopic(subject);

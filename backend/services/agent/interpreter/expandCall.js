@@ -16,8 +16,9 @@ function planComparison({ name, input }, periods) {
     return { name, input: { ...input, period: period ?? input.period, subject, otherSubject } };
   }
   // "Is that more than 2025?" has its first period from the previous question.
-  if (periods.length === 1 && input.period)
+  if (periods.length === 1 && input.period) {
     return { name, input: { ...input, otherPeriod: period } };
+  }
   throw new UnclearInputError(
     "I can compare two periods or two subjects, as in “Did I spend more in 2025 or 2026?”",
   );

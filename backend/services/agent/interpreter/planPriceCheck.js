@@ -43,8 +43,9 @@ export function planPriceCheck(record, message) {
     const { systems } = selectSystems(record, object);
     if (systems.length > 0) return { name: "forecast_replacements", input: { subject: object } };
   }
-  if (object && hasEntryAbout(record, subject))
+  if (object && hasEntryAbout(record, subject)) {
     return { name: "search_entries", input: { subject } };
+  }
   if (object && findGuides(subject).length === 1) {
     return { name: "find_guide", input: { query: subject } };
   }

@@ -22,8 +22,9 @@ const ACQUISITION_PATTERN = /\b(?:bought|buying|purchased|(?:got|getting)(?!.*ed
 export function replaceEntryPeriod(record, text) {
   const foldedText = foldText(text);
   const [phrase, preposition, clause] = CLAUSE_PATTERN.exec(foldedText) ?? [];
-  if (!phrase || NON_PERIOD_PATTERN.test(foldedText) || MOVE_IN_PATTERN.test(phrase))
+  if (!phrase || NON_PERIOD_PATTERN.test(foldedText) || MOVE_IN_PATTERN.test(phrase)) {
     return { text };
+  }
   if (findPeriods(phrase, record).periods.length > 0) return { text };
 
   const words = removeFiller(normalizeQuestion(clause).replace(ACQUISITION_PATTERN, "new"), "last");

@@ -54,8 +54,9 @@ function applyPreposition(preposition = "in", edge, { from, to }) {
   if (name === "since") return { from: isEnd ? addDays(to, 1) : from };
   if (name === "after") return { from: isStart ? from : addDays(to, 1) };
   if (["before", "prior to"].includes(name)) return { to: isEnd ? to : addDays(from, -1) };
-  if (["until", "through", "by", "up to", "as of"].includes(name))
+  if (["until", "through", "by", "up to", "as of"].includes(name)) {
     return { to: isStart ? from : to };
+  }
   return edge ? null : { from, to };
 }
 
@@ -93,8 +94,9 @@ export function findPeriods(text, context) {
       return addSpan(phrase, (spanContext) => resolve(spanContext, ...groups));
     });
   }
-  for (const [, marker, nextMarker] of marked.matchAll(LIST_PATTERN))
+  for (const [, marker, nextMarker] of marked.matchAll(LIST_PATTERN)) {
     inheritYear(marker, nextMarker);
+  }
   marked = marked.replace(RANGE_PATTERN, (phrase, ...details) => {
     const [first, last] = details.slice(0, -2).filter(Boolean);
     return addSpan(phrase, () => ({ from: inheritYear(first, last).from, to: getSpan(last).to }));

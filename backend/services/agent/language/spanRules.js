@@ -113,8 +113,9 @@ function resolveDayOfMonth(context, day) {
 
 function resolveRolling({ today }, direction, countText = "1", unit) {
   const count = parseCount(countText);
-  if (["next", "coming"].includes(direction))
+  if (["next", "coming"].includes(direction)) {
     return { from: today, to: addUnits(today, unit, count) };
+  }
   return { from: addDays(addUnits(today, unit, -count), 1), to: today };
 }
 

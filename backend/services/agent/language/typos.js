@@ -30,8 +30,9 @@ function getSoundKey(word) {
 
 /** Any other wrong letter does not count, because it often gives another word: "painting", "pointing". */
 export function isTypoOf(typedWord, word) {
-  if (word.length >= MIN_LENGTH_FOR_SOUND && getSoundKey(typedWord) === getSoundKey(word))
+  if (word.length >= MIN_LENGTH_FOR_SOUND && getSoundKey(typedWord) === getSoundKey(word)) {
     return true;
+  }
   if (word.length >= MIN_LENGTH_FOR_TRANSPOSITION && typedWord.length === word.length) {
     return listTranspositions(word).includes(typedWord);
   }

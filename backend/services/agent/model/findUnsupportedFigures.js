@@ -24,8 +24,9 @@ function listFigures(text) {
   }
   // "One" is usually a pronoun.
   for (const [word] of textWithoutDates.matchAll(NUMBER_WORD_PATTERN)) {
-    if (word !== "one")
+    if (word !== "one") {
       figures.push(NUMBER_WORDS.includes(word) ? `${NUMBER_WORDS.indexOf(word)}` : word);
+    }
   }
   return figures;
 }

@@ -75,8 +75,9 @@ export const listWarrantiesTool = {
     const covered = systems
       .filter(({ warrantyEndsOn }) => warrantyEndsOn && isInPeriod(warrantyEndsOn, period))
       .sort((first, second) => first.warrantyEndsOn.localeCompare(second.warrantyEndsOn));
-    if (covered.length === 0)
+    if (covered.length === 0) {
       return { text: `${joinWords("I found no warranty", scope)} in your record.` };
+    }
     return describeEachSystem(`${joinWords("Your warranties", scope)}:`, covered, describeSystem);
   },
 };

@@ -63,8 +63,9 @@ export const listDueTasksTool = {
   run(record, input) {
     const { today } = record;
     const { tasks, topic } = selectTasks(record, input.subject);
-    if (tasks.length === 0)
+    if (tasks.length === 0) {
       return { text: `${joinWords("You have no tasks", topic)} in your record.` };
+    }
 
     const { due, scope } = chooseTasks(tasks, input, today);
     if (due.length > 0) {

@@ -19,8 +19,9 @@ const MAX_HEADING_LENGTH = 100;
 /** The first line is the heading unless it is long; the other lines are body text. */
 function EntryDescription({ entry }) {
   const title = getEntryTitle(entry);
-  if (title.length > MAX_HEADING_LENGTH)
+  if (title.length > MAX_HEADING_LENGTH) {
     return <Text selectable>{entry.description || title}</Text>;
+  }
 
   const body = entry.description.trim().slice(title.length).trim();
   return (

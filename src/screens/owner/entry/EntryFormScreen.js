@@ -16,8 +16,9 @@ export function EntryFormScreen({ route }) {
     setNewForm({ index: newForm.index + 1, initialValues: { type, date } });
   }
 
-  if (entryId)
+  if (entryId) {
     return entry ? <EditEntryForm entry={entry} /> : <MissingRowScreen resource="entry" />;
+  }
   return (
     <NewEntryForm
       key={newForm.index}

@@ -52,8 +52,9 @@ export function ImportReview({ importer }) {
 
 function FileError({ error, onRetry }) {
   const { t } = useTranslation();
-  if (!FILE_ERROR_STATUSES.includes(error.status))
+  if (!FILE_ERROR_STATUSES.includes(error.status)) {
     return <ErrorState error={error} onRetry={onRetry} />;
+  }
   const message =
     error.code === "import_unclosed_quote"
       ? t("import.unclosedQuote", { row: error.details.row })

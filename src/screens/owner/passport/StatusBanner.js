@@ -24,8 +24,9 @@ export function StatusBanner({ query }) {
       />
     );
   }
-  if (!verdict)
+  if (!verdict) {
     return isOnline && <Banner icon="progress-check" message={t("passport.status.checking")} />;
+  }
 
   const summary =
     verdict.status === "authentic"

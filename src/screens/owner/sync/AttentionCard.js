@@ -34,8 +34,9 @@ export function AttentionCard({ row }) {
   }
 
   function renderActions() {
-    if (error?.code === HOME_UNAVAILABLE)
+    if (error?.code === HOME_UNAVAILABLE) {
       return <ShareActions row={row} onDiscard={discardChanges} />;
+    }
     if ([EDIT_CONFLICT, DELETED_ELSEWHERE].includes(error?.code) && row.serverRow) {
       return <ConflictChoice row={row} onKeepTheirs={discardChanges} />;
     }

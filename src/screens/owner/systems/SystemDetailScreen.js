@@ -38,8 +38,9 @@ export function SystemDetailScreen({ navigation, route }) {
       isDestructive: true,
     });
     const message = t("systems.detail.removed", { label: system.label });
-    if (isConfirmed && (await writeRecord(removeSystem(systemId), { message })))
+    if (isConfirmed && (await writeRecord(removeSystem(systemId), { message }))) {
       navigation.goBack();
+    }
   }
 
   return (

@@ -43,8 +43,9 @@ export function TransferForm({ homeId, cancelledTransfer }) {
         confirmLabel: t("transfers.form.confirm"),
         cancelLabel: t("transfers.form.edit"),
       });
-      if (isConfirmed)
+      if (isConfirmed) {
         await createTransfer({ id: createId(), homeId, buyerEmail, closingDate }).unwrap();
+      }
     },
   });
   useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);

@@ -82,8 +82,9 @@ function planNewDraft(record, message) {
   const text = message.slice(command.length);
   const normalizedText = normalizeQuestion(text);
   const isCommand = isDraftCommand(message);
-  if (!isCommand && NON_REPORT_PATTERNS.some((pattern) => pattern.test(normalizedText)))
+  if (!isCommand && NON_REPORT_PATTERNS.some((pattern) => pattern.test(normalizedText))) {
     return null;
+  }
 
   const fields = extractDraftFields(record, text);
   const hasPrice = fields.cost && !NON_PRICE_PATTERN.test(normalizedText);

@@ -65,8 +65,9 @@ export function planRelativeCall(record, text, previousCall) {
     return previousCall;
   }
   if (!previousCall || !readsEntries(previousCall)) return undefined;
-  if (ALL_TIME_PATTERN.test(text))
+  if (ALL_TIME_PATTERN.test(text)) {
     return continueCall(record, previousCall, { period: "all time" });
+  }
   if (LIST_REQUEST_PATTERN.test(text)) {
     return { name: "search_entries", input: pickFilters(previousCall.input) };
   }

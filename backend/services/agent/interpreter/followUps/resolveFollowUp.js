@@ -117,8 +117,9 @@ export function resolveFollowUp(record, call, text, previousCall) {
     return resolveVendorReference(record, call, previousCall);
   }
   const isReference = hasPronoun(text) || isElliptical(text);
-  if (isContinuation(text) && !isReference)
+  if (isContinuation(text) && !isReference) {
     return resolveContinuation(record, call, text, previousCall);
+  }
   return isReference && !isSelfContained
     ? resolveReference(record, call, text, previousCall)
     : call;
