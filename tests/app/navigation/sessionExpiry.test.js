@@ -41,10 +41,10 @@ test("discards the form when another user signs in", async () => {
   expect(queryCoveredText()).toBeNull();
 });
 
-test("discards the form on Use another account", async () => {
+test("discards the form on Switch account", async () => {
   await renderExpiredForm();
 
-  await pressButton("Use another account");
+  await pressButton("Switch account");
 
   await screen.findByLabelText("Home address");
   expect(queryCoveredText()).toBeNull();
