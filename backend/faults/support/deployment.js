@@ -1,16 +1,14 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { rm } from "node:fs/promises";
 import path from "node:path";
-import { parseConfig } from "../../config.js";
 import { closeDependencies, createDependencies } from "../../createDependencies.js";
 import { createDatabaseIfMissing, dropDatabase } from "../../database/administration.js";
 import { startFakeCalendar } from "../../dev/ledger/fakeCalendarServer.js";
 import { startMailInbox } from "../../dev/mailInbox.js";
 import { createApiClient } from "../../tests/support/apiClient.js";
+import { createTestConfig } from "../../tests/support/createTestConfig.js";
 import { findFreePorts } from "../../tests/support/findFreePorts.js";
-import { createTemporaryDatabaseUrl } from "../../tests/support/temporaryDatabase.js";
 import { waitUntil } from "../../tests/support/waitUntil.js";
 
 // The allocator setting of `npm start`.
@@ -49,14 +47,10 @@ function createApi(config, database) {
 }
 
 async function createConfig({ inbox, calendar }, variables) {
-  const config = parseConfig({
-    DATABASE_URL: createTemporaryDatabaseUrl(),
-    PUBLIC_URL: "https://homestamp.example",
+  const config = await createTestConfig({
     SMTP_URL: inbox.smtpUrl,
-    MAIL_FROM: "hello@homestamp.example",
     RATE_LIMIT_MULTIPLIER: "1000",
     LOG_LEVEL: "silent",
-    PHOTO_DIRECTORY: await mkdtemp(path.join(tmpdir(), "homestamp-faults-")),
     ...variables,
   });
   return { ...config, ledger: calendar.ledgerSettings };

@@ -1,12 +1,9 @@
 // A child process of e2e/restore.spec.js: the API on a database of its own. It sends its URL, then
 // runs the commands "backUp" and "restore" and acknowledges each. It ends when its parent disconnects.
 
-import { mkdtemp, rm } from "node:fs/promises";
+import { rm } from "node:fs/promises";
 import { createServer } from "node:http";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { createApp } from "../../app.js";
-import { parseConfig } from "../../config.js";
 import { closeDependencies, createDependencies } from "../../createDependencies.js";
 import {
   copyDatabase,
@@ -14,21 +11,14 @@ import {
   dropDatabase,
 } from "../../database/administration.js";
 import { migrateDatabase } from "../../database/migrate.js";
+import { createTestConfig } from "./createTestConfig.js";
 import { createFakeJobQueue } from "./fakeJobQueue.js";
 import { listenOnLoopback } from "./listenOnLoopback.js";
 import { createTemporaryDatabaseUrl } from "./temporaryDatabase.js";
 
-const databaseUrl = createTemporaryDatabaseUrl();
+const config = await createTestConfig({ LOG_LEVEL: "error", RATE_LIMIT_MULTIPLIER: "1000" });
+const { databaseUrl } = config;
 const backupUrl = createTemporaryDatabaseUrl();
-const config = parseConfig({
-  DATABASE_URL: databaseUrl,
-  PUBLIC_URL: "https://homestamp.example",
-  SMTP_URL: "smtp://127.0.0.1:1",
-  MAIL_FROM: "hello@homestamp.example",
-  LOG_LEVEL: "error",
-  RATE_LIMIT_MULTIPLIER: "1000",
-  PHOTO_DIRECTORY: await mkdtemp(path.join(tmpdir(), "homestamp-photos-")),
-});
 
 let dependencies;
 let app;

@@ -1,29 +1,18 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import { parseConfig } from "../../config.js";
+import { rm } from "node:fs/promises";
 import { closeDependencies, createDependencies } from "../../createDependencies.js";
 import { copyDatabase, dropDatabase } from "../../database/administration.js";
 import { createDevApp } from "../../dev/createDevApp.js";
 import { createFakeStore } from "../../dev/fakeStore.js";
 import { startFakeCalendar } from "../../dev/ledger/fakeCalendarServer.js";
 import { createApiClient } from "./apiClient.js";
+import { createTestConfig } from "./createTestConfig.js";
 import { createFakeClock } from "./fakeClock.js";
 import { createFakeJobQueue } from "./fakeJobQueue.js";
 import { listenOnLoopback } from "./listenOnLoopback.js";
-import { createTemporaryDatabaseUrl } from "./temporaryDatabase.js";
 
 async function createTestDependencies({ clock, calendar, sentMail }) {
-  const databaseUrl = createTemporaryDatabaseUrl();
-  await copyDatabase(process.env.TEMPLATE_DATABASE_URL, databaseUrl);
-  const config = parseConfig({
-    DATABASE_URL: databaseUrl,
-    PUBLIC_URL: "https://homestamp.example",
-    SMTP_URL: "smtp://127.0.0.1:1",
-    MAIL_FROM: "hello@homestamp.example",
-    LOG_LEVEL: "error",
-    PHOTO_DIRECTORY: await mkdtemp(path.join(tmpdir(), "homestamp-photos-")),
-  });
+  const config = await createTestConfig({ LOG_LEVEL: "error" });
+  await copyDatabase(process.env.TEMPLATE_DATABASE_URL, config.databaseUrl);
   return {
     ...createDependencies({ ...config, ledger: calendar.ledgerSettings }, clock),
     jobQueue: createFakeJobQueue(),
